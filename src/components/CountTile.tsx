@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing, type ColorName } from '../constants/theme';
+import { AppText } from './AppText';
+import { Card } from './Card';
+
+interface CountTileProps {
+  value: string | number;
+  label: string;
+  color?: ColorName;
+  isSelected?: boolean;
+  onPress?: () => void;
+}
+
+/** A figure with its label. Place several in a `Grid`. */
+export function CountTile({
+  value,
+  label,
+  color,
+  isSelected,
+  onPress,
+}: CountTileProps): ReactElement {
+  return (
+    <Card
+      gap="none"
+      accessibilityLabel={`${label}: ${value}`}
+      isSelected={isSelected}
+      onPress={onPress}
+      style={styles.tile}
+    >
+      <AppText variant="figure" color={color} numberOfLines={1} adjustsFontSizeToFit>
+        {value}
+      </AppText>
+      <AppText variant="caption" color="muted">
+        {label}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, paddingVertical: spacing.md, paddingLeft: 14, paddingRight: spacing.xs },
+});

@@ -1,0 +1,37 @@
+import { range } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { radius } from '../constants/theme';
+import { createStyles } from '../hooks/useTheme';
+import { Card } from './Card';
+import { Column } from './layout/Flex';
+
+const LINE_SIZES = [
+  { width: '28%', height: 12 },
+  { width: '78%', height: 18 },
+  { width: '55%', height: 12 },
+  { width: '32%', height: 22 },
+] as const;
+
+/** The loading state of a list or a detail screen: cards that fade toward the bottom. */
+export function Skeleton({ cardCount = 4 }: { cardCount?: number }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Column accessible role="progressbar" aria-label={t('common.loading')} aria-busy>
+      {range(cardCount).map((cardIndex) => (
+        <Card key={cardIndex} gap="md" style={{ opacity: 1 - cardIndex / (cardCount + 1) }}>
+          {LINE_SIZES.map((size) => (
+            <View key={size.width} style={[styles.line, size]} />
+          ))}
+        </Card>
+      ))}
+    </Column>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  line: { borderRadius: radius.pill, backgroundColor: colors.neutralTint },
+}));

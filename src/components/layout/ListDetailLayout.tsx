@@ -1,0 +1,85 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, StyleSheet, View } from 'react-native';
+
+import { sizes } from '../../constants/theme';
+import { createStyles } from '../../hooks/useTheme';
+import { useWidthClass } from '../../hooks/useWidthClass';
+import { StateView } from '../StateView';
+import { PaneContext } from './paneContext';
+import { Screen } from './Screen';
+
+export interface ListSelection {
+  /** The record in the detail pane, for `Card`'s `isSelected`. */
+  selectedId: string | null;
+  onOpen: (id: string) => void;
+}
+
+interface ListDetailLayoutProps {
+  /** Both functions return a `Screen`. */
+  renderList: (selection: ListSelection) => ReactNode;
+  renderDetail: (id: string) => ReactNode;
+  /** Navigates to the detail screen, on a window too narrow for two panes. */
+  onNavigate: (id: string) => void;
+  /** Fills the detail pane until a record is opened. */
+  emptyDetail: ComponentProps<typeof StateView>;
+}
+
+/** Shows a list beside its detail on a wide window, and the list alone on a narrow one. */
+export function ListDetailLayout({
+  renderList,
+  renderDetail,
+  onNavigate,
+  emptyDetail,
+}: ListDetailLayoutProps): ReactElement {
+  const styles = useStyles();
+  const isFocused = useIsFocused();
+  const hasTwoPanes = useWidthClass() === 'expanded';
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  // When rotation narrows the window, the open detail covers the list, so both keep their state.
+  const isListCovered = !hasTwoPanes && selectedId !== null;
+
+  useEffect(() => {
+    if (!isListCovered || !isFocused) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setSelectedId(null);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isListCovered, isFocused]);
+
+  return (
+    <View style={styles.container}>
+      <View aria-hidden={isListCovered} style={hasTwoPanes ? styles.listPane : styles.flexiblePane}>
+        <PaneContext value={{ kind: hasTwoPanes ? 'list' : 'single' }}>
+          {renderList({ selectedId, onOpen: hasTwoPanes ? setSelectedId : onNavigate })}
+        </PaneContext>
+      </View>
+      {(hasTwoPanes || isListCovered) && (
+        <View key={selectedId} style={hasTwoPanes ? styles.flexiblePane : StyleSheet.absoluteFill}>
+          <PaneContext
+            value={
+              hasTwoPanes
+                ? { kind: 'detail' }
+                : { kind: 'single', onBack: () => setSelectedId(null) }
+            }
+          >
+            {selectedId === null ? (
+              <Screen title="">
+                <StateView {...emptyDetail} />
+              </Screen>
+            ) : (
+              renderDetail(selectedId)
+            )}
+          </PaneContext>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  container: { flex: 1, flexDirection: 'row' },
+  listPane: { width: sizes.listPane, borderRightWidth: 1, borderRightColor: colors.border },
+  flexiblePane: { flex: 1 },
+}));

@@ -1,0 +1,76 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { sizes, spacing } from '../../constants/theme';
+import { createStyles } from '../../hooks/useTheme';
+import { ActionBar } from './ActionBar';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { useRefreshControl } from './useRefreshControl';
+
+interface ScreenProps extends ScreenHeaderProps {
+  /**
+   * `column` scrolls a padded column of at most `sizes.formMaxWidth`, and `wide` lifts that limit.
+   * `fill` leaves scrolling and padding to the content, such as a list or a map.
+   */
+  layout?: 'column' | 'wide' | 'fill';
+  /** `TopTabs`, which stay under the header. */
+  tabs?: ReactNode;
+  /** A row of buttons. Give the primary one `isFlexible`. */
+  actionBar?: ReactNode;
+  /** Adds pull to refresh to a scrolling layout. */
+  onRefresh?: () => unknown;
+  /** A change of this value, such as another tab or step, remounts the content at its top. */
+  contentKey?: string;
+  children: ReactNode;
+}
+
+export function Screen({
+  layout = 'column',
+  tabs,
+  actionBar,
+  onRefresh,
+  contentKey,
+  children,
+  ...headerProps
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(onRefresh);
+  const [actionBarHeight, setActionBarHeight] = useState(0);
+
+  return (
+    <View style={styles.screen}>
+      <ScreenHeader {...headerProps} />
+      {tabs}
+      <View key={contentKey} style={styles.body}>
+        {layout === 'fill' ? (
+          children
+        ) : (
+          <KeyboardAwareScrollView
+            // The extra space keeps the error under the focused field visible.
+            bottomOffset={actionBarHeight + sizes.control}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={[
+              styles.content,
+              layout === 'column' && styles.column,
+              { paddingBottom: actionBar ? spacing.lg : insets.bottom + sizes.touchTarget },
+            ]}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        )}
+      </View>
+      {actionBar && <ActionBar onHeightChange={setActionBarHeight}>{actionBar}</ActionBar>}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.header },
+  body: { flex: 1, backgroundColor: colors.background },
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
+  column: { width: '100%', maxWidth: sizes.formMaxWidth, alignSelf: 'center' },
+}));

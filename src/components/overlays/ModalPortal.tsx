@@ -1,0 +1,35 @@
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import { useContext, useId, useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useOverlayState } from '../../hooks/useOverlays';
+
+interface ModalPortalProps {
+  children: ReactNode;
+  onDismiss?: () => void;
+}
+
+/** Renders `children` in `ModalHost`, with the navigation context of the screen that owns them. */
+export function ModalPortal({ children, onDismiss }: ModalPortalProps): null {
+  const id = useId();
+  const upsertLayer = useOverlayState((state) => state.upsertLayer);
+  const removeLayer = useOverlayState((state) => state.removeLayer);
+  const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
+
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    return () => removeLayer(id);
+  }, [id, removeLayer]);
+
+  useLayoutEffect(() => {
+    const content = (
+      <NavigationContext value={navigation}>
+        <NavigationRouteContext value={route}>{children}</NavigationRouteContext>
+      </NavigationContext>
+    );
+    upsertLayer({ id, content, onDismiss });
+  }, [id, children, onDismiss, navigation, route, upsertLayer]);
+
+  return null;
+}

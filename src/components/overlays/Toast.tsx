@@ -1,0 +1,96 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radius, sizes, spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useOverlayState } from '../../hooks/useOverlays';
+import { createStyles } from '../../hooks/useTheme';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Row } from '../layout/Flex';
+import { Touchable } from '../Touchable';
+
+const DURATION_MS = 3500;
+const DURATION_WITH_ACTION_MS = 8000;
+/** Clears the action bar, and the tab bar with its raised button. */
+const BOTTOM_OFFSET = 100;
+
+/** Shows the latest request of `useToast`. Touches pass through, except on its action. */
+export function Toast({ position }: { position: 'top' | 'bottom' }): ReactElement | null {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const toast = useOverlayState((state) => state.toast);
+  const hideToast = useOverlayState((state) => state.hideToast);
+  useAnnouncement(toast?.message);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(hideToast, toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast, hideToast]);
+
+  if (!toast) return null;
+  const { message, tone, action } = toast;
+  const offset =
+    position === 'top'
+      ? { top: insets.top + spacing.sm }
+      : { bottom: insets.bottom + BOTTOM_OFFSET };
+
+  return (
+    <View style={[styles.container, offset, !action && styles.passive]}>
+      <Row role="status" gap="md" style={styles.toast}>
+        {tone === 'warning' ? (
+          <Icon icon={TriangleAlert} color="onHeaderWarning" />
+        ) : (
+          <Icon icon={CircleCheck} color="onHeaderSuccess" />
+        )}
+        <AppText variant="control" color="onHeader" style={styles.message}>
+          {message}
+        </AppText>
+        {action && (
+          <Touchable
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
+            style={styles.action}
+          >
+            <AppText variant="button" color="onHeaderAccent">
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  container: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  passive: { pointerEvents: 'none' },
+  toast: {
+    width: '100%',
+    maxWidth: sizes.dialogMaxWidth,
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.field,
+    backgroundColor: colors.headerControl,
+    boxShadow: '0 6px 20px rgba(4, 18, 26, 0.3)',
+  },
+  message: { flex: 1, paddingVertical: spacing.md },
+  action: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));
