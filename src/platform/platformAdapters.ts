@@ -102,6 +102,8 @@ export interface ViewAdapters {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Returns a mounted `<Svg>` as PNG bytes. Draw the background inside it, or it is transparent. */
   captureSvgAsPng: (svg: Svg) => Promise<Uint8Array>;
+  /** Applies the Appearance setting to what the system draws: pickers, the keyboard and the map. */
+  setColorScheme: (scheme: 'system' | 'light' | 'dark') => void;
 }
 
 /** All that an entry point passes to the app. */
