@@ -1,0 +1,225 @@
+CREATE TYPE "public"."safety_item_type" AS ENUM('hazard', 'precaution', 'lockout');--> statement-breakpoint
+CREATE TYPE "public"."work_order_status" AS ENUM('WAPPR', 'APPR', 'WMATL', 'INPRG', 'COMP', 'CLOSE', 'CAN');--> statement-breakpoint
+CREATE TYPE "public"."work_type" AS ENUM('CM', 'PM', 'EM', 'PDM', 'INSP');--> statement-breakpoint
+CREATE TABLE "assets" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"record_version" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" text COLLATE "C" NOT NULL,
+	"description" text NOT NULL,
+	"barcode" text COLLATE "C",
+	"status" text DEFAULT 'OPERATING' NOT NULL,
+	"lat" double precision,
+	"lon" double precision,
+	"rowstamp" integer DEFAULT 1 NOT NULL,
+	"assetnum" text COLLATE "C" NOT NULL,
+	"location" text COLLATE "C",
+	"parent_assetnum" text COLLATE "C",
+	CONSTRAINT "assets_site_assetnum" UNIQUE("site_id","assetnum")
+);
+--> statement-breakpoint
+CREATE TABLE "locations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"record_version" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" text COLLATE "C" NOT NULL,
+	"description" text NOT NULL,
+	"barcode" text COLLATE "C",
+	"status" text DEFAULT 'OPERATING' NOT NULL,
+	"lat" double precision,
+	"lon" double precision,
+	"rowstamp" integer DEFAULT 1 NOT NULL,
+	"location" text COLLATE "C" NOT NULL,
+	"parent_location" text COLLATE "C",
+	CONSTRAINT "locations_site_location" UNIQUE("site_id","location")
+);
+--> statement-breakpoint
+CREATE TABLE "start_center_portlets" (
+	"group_id" text COLLATE "C" NOT NULL,
+	"source" text COLLATE "C" NOT NULL,
+	"position" integer NOT NULL,
+	"title" text NOT NULL,
+	"target" numeric(14, 2),
+	CONSTRAINT "start_center_portlets_group_id_source_pk" PRIMARY KEY("group_id","source")
+);
+--> statement-breakpoint
+CREATE TABLE "group_grants" (
+	"group_id" text COLLATE "C" NOT NULL,
+	"grant" text COLLATE "C" NOT NULL,
+	CONSTRAINT "group_grants_group_id_grant_pk" PRIMARY KEY("group_id","grant")
+);
+--> statement-breakpoint
+CREATE TABLE "security_groups" (
+	"group_id" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"approval_limit" numeric(14, 2)
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"token_hash" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sites" (
+	"site_id" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"currency" text NOT NULL,
+	"allows_negative_balances" boolean DEFAULT false NOT NULL,
+	"shared_version" uuid DEFAULT gen_random_uuid() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "user_groups" (
+	"user_id" uuid NOT NULL,
+	"group_id" text COLLATE "C" NOT NULL,
+	CONSTRAINT "user_groups_user_id_group_id_pk" PRIMARY KEY("user_id","group_id")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" text COLLATE "C" NOT NULL,
+	"username" text COLLATE "C" NOT NULL,
+	"display_name" text NOT NULL,
+	"craft" text,
+	"password_hash" text,
+	"is_disabled" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "users_username_unique" UNIQUE("username"),
+	CONSTRAINT "users_site_username" UNIQUE("site_id","username"),
+	CONSTRAINT "users_username_lowercase" CHECK ("users"."username" = lower("users"."username"))
+);
+--> statement-breakpoint
+CREATE TABLE "applied_transactions" (
+	"user_id" uuid NOT NULL,
+	"local_id" uuid NOT NULL,
+	"payload_hash" text NOT NULL,
+	"record_keys" json NOT NULL,
+	CONSTRAINT "applied_transactions_user_id_local_id_pk" PRIMARY KEY("user_id","local_id")
+);
+--> statement-breakpoint
+CREATE TABLE "record_history" (
+	"sequence" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "record_history_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"record_type" text NOT NULL,
+	"record_id" uuid NOT NULL,
+	"local_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"user_id" uuid NOT NULL,
+	"device_id" text,
+	"rowstamp" integer,
+	"status" text,
+	"memo" text
+);
+--> statement-breakpoint
+CREATE TABLE "sync_batches" (
+	"user_id" uuid NOT NULL,
+	"batch_id" uuid NOT NULL,
+	"outcome" json NOT NULL,
+	"received_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "sync_batches_user_id_batch_id_pk" PRIMARY KEY("user_id","batch_id")
+);
+--> statement-breakpoint
+CREATE TABLE "labor_entries" (
+	"local_id" uuid PRIMARY KEY NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "labor_entries_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"wo_id" uuid NOT NULL,
+	"labor_code" text COLLATE "C" NOT NULL,
+	"hours" numeric(14, 2) NOT NULL,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "labor_entries_hours_range" CHECK ("labor_entries"."hours" > 0 and "labor_entries"."hours" <= 24)
+);
+--> statement-breakpoint
+CREATE TABLE "safety_items" (
+	"wo_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"type" "safety_item_type" NOT NULL,
+	"text" text NOT NULL,
+	CONSTRAINT "safety_items_wo_id_position_pk" PRIMARY KEY("wo_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "work_order_tasks" (
+	"wo_id" uuid NOT NULL,
+	"task_id" integer NOT NULL,
+	"description" text NOT NULL,
+	"status" "work_order_status" DEFAULT 'APPR' NOT NULL,
+	CONSTRAINT "work_order_tasks_wo_id_task_id_pk" PRIMARY KEY("wo_id","task_id")
+);
+--> statement-breakpoint
+CREATE TABLE "work_orders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"record_version" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" text COLLATE "C" NOT NULL,
+	"wonum" text COLLATE "C" NOT NULL,
+	"description" text NOT NULL,
+	"long_description" text,
+	"status" "work_order_status" DEFAULT 'WAPPR' NOT NULL,
+	"priority" smallint DEFAULT 3 NOT NULL,
+	"work_type" "work_type" DEFAULT 'CM' NOT NULL,
+	"assetnum" text COLLATE "C",
+	"location" text COLLATE "C",
+	"parent_wo_id" uuid,
+	"assigned_to" text COLLATE "C",
+	"reported_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"due_date" date,
+	"due_time" text,
+	"scheduled_date" date,
+	"estimated_hours" numeric(14, 2),
+	"started_at" timestamp (3) with time zone,
+	"finished_at" timestamp (3) with time zone,
+	"lat" double precision,
+	"lon" double precision,
+	"rowstamp" integer DEFAULT 1 NOT NULL,
+	"changed_by" text COLLATE "C",
+	"changed_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"asset_description" text,
+	"location_description" text,
+	"search_text" text DEFAULT '' NOT NULL,
+	CONSTRAINT "work_orders_site_wonum" UNIQUE("site_id","wonum"),
+	CONSTRAINT "work_orders_priority_range" CHECK ("work_orders"."priority" between 1 and 5),
+	CONSTRAINT "work_orders_due_time_format" CHECK ("work_orders"."due_time" ~ '^([01][0-9]|2[0-3]):[0-5][0-9]$')
+);
+--> statement-breakpoint
+CREATE TABLE "workflow_transitions" (
+	"from_status" "work_order_status" NOT NULL,
+	"to_status" "work_order_status" NOT NULL,
+	"grant" text COLLATE "C" NOT NULL,
+	"position" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "workflow_transitions_from_status_to_status_pk" PRIMARY KEY("from_status","to_status")
+);
+--> statement-breakpoint
+ALTER TABLE "assets" ADD CONSTRAINT "assets_site_id_sites_site_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("site_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assets" ADD CONSTRAINT "assets_location_fk" FOREIGN KEY ("site_id","location") REFERENCES "public"."locations"("site_id","location") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assets" ADD CONSTRAINT "assets_parent_fk" FOREIGN KEY ("site_id","parent_assetnum") REFERENCES "public"."assets"("site_id","assetnum") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "locations" ADD CONSTRAINT "locations_site_id_sites_site_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("site_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "locations" ADD CONSTRAINT "locations_parent_fk" FOREIGN KEY ("site_id","parent_location") REFERENCES "public"."locations"("site_id","location") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "start_center_portlets" ADD CONSTRAINT "start_center_portlets_group_id_security_groups_group_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."security_groups"("group_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_grants" ADD CONSTRAINT "group_grants_group_id_security_groups_group_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."security_groups"("group_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "user_groups" ADD CONSTRAINT "user_groups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "user_groups" ADD CONSTRAINT "user_groups_group_id_security_groups_group_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."security_groups"("group_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_site_id_sites_site_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("site_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applied_transactions" ADD CONSTRAINT "applied_transactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "record_history" ADD CONSTRAINT "record_history_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_batches" ADD CONSTRAINT "sync_batches_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "labor_entries" ADD CONSTRAINT "labor_entries_wo_id_work_orders_id_fk" FOREIGN KEY ("wo_id") REFERENCES "public"."work_orders"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "labor_entries" ADD CONSTRAINT "labor_entries_labor_code_users_username_fk" FOREIGN KEY ("labor_code") REFERENCES "public"."users"("username") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "safety_items" ADD CONSTRAINT "safety_items_wo_id_work_orders_id_fk" FOREIGN KEY ("wo_id") REFERENCES "public"."work_orders"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_order_tasks" ADD CONSTRAINT "work_order_tasks_wo_id_work_orders_id_fk" FOREIGN KEY ("wo_id") REFERENCES "public"."work_orders"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_site_id_sites_site_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("site_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_parent_wo_id_work_orders_id_fk" FOREIGN KEY ("parent_wo_id") REFERENCES "public"."work_orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_asset_fk" FOREIGN KEY ("site_id","assetnum") REFERENCES "public"."assets"("site_id","assetnum") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_location_fk" FOREIGN KEY ("site_id","location") REFERENCES "public"."locations"("site_id","location") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_assignee_fk" FOREIGN KEY ("site_id","assigned_to") REFERENCES "public"."users"("site_id","username") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "assets_location" ON "assets" USING btree ("site_id","location");--> statement-breakpoint
+CREATE INDEX "assets_parent" ON "assets" USING btree ("site_id","parent_assetnum");--> statement-breakpoint
+CREATE INDEX "locations_parent" ON "locations" USING btree ("site_id","parent_location");--> statement-breakpoint
+CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "record_history_record" ON "record_history" USING btree ("record_id");--> statement-breakpoint
+CREATE INDEX "labor_entries_work_order" ON "labor_entries" USING btree ("wo_id");--> statement-breakpoint
+CREATE INDEX "work_orders_by_priority" ON "work_orders" USING btree ("site_id","priority",coalesce("due_date", 'infinity'::date),"wonum");--> statement-breakpoint
+CREATE INDEX "work_orders_by_due" ON "work_orders" USING btree ("site_id",coalesce("due_date", 'infinity'::date),"priority","wonum");--> statement-breakpoint
+CREATE INDEX "work_orders_by_newest" ON "work_orders" USING btree ("site_id","reported_at","wonum");--> statement-breakpoint
+CREATE INDEX "work_orders_assignee" ON "work_orders" USING btree ("site_id","assigned_to","status");--> statement-breakpoint
+CREATE INDEX "work_orders_status" ON "work_orders" USING btree ("site_id","status");--> statement-breakpoint
+CREATE INDEX "work_orders_asset" ON "work_orders" USING btree ("site_id","assetnum");--> statement-breakpoint
+CREATE INDEX "work_orders_location" ON "work_orders" USING btree ("site_id","location");--> statement-breakpoint
+CREATE INDEX "work_orders_parent" ON "work_orders" USING btree ("parent_wo_id") WHERE "work_orders"."parent_wo_id" is not null;--> statement-breakpoint
+CREATE INDEX "work_orders_search" ON "work_orders" USING gin ("search_text" gin_trgm_ops);

@@ -1,0 +1,55 @@
+import { bodyLimit } from 'hono/body-limit';
+import { compress } from 'hono/compress';
+
+import { ApiError, handleError } from './http/errors.js';
+import { createRouter, type AppDependencies, type Router } from './http/router.js';
+import { authRouter } from './modules/auth/routes.js';
+import { healthRouter } from './modules/health/routes.js';
+import { offlineRouter } from './modules/offline/routes.js';
+import { moduleRouters } from './modules/registry.js';
+import { syncRouter } from './modules/sync/routes.js';
+
+const MAX_BODY_MEGABYTES = 10;
+
+/** Returns every route, without the dependencies that the handlers need. */
+export function createApiRouter(): Router {
+  const api = createRouter();
+  api.openAPIRegistry.registerComponent('securitySchemes', 'bearerAuth', {
+    type: 'http',
+    scheme: 'bearer',
+  });
+  for (const router of [healthRouter, authRouter, syncRouter, offlineRouter, ...moduleRouters]) {
+    api.route('/', router);
+  }
+  return api;
+}
+
+export function createApp({ database, logger }: AppDependencies): Router {
+  const app = createRouter();
+  app.use(async (context, next) => {
+    context.set('database', database);
+    context.set('logger', logger);
+    // Responses are per user and devices are shared, so no HTTP cache may keep one.
+    context.header('Cache-Control', 'no-store');
+    await next();
+  });
+  app.use(compress());
+  app.use(
+    bodyLimit({
+      maxSize: MAX_BODY_MEGABYTES * 1024 * 1024,
+      onError: () => {
+        throw new ApiError(
+          413,
+          'bodyTooLarge',
+          `The request is larger than ${MAX_BODY_MEGABYTES} MB.`,
+        );
+      },
+    }),
+  );
+  app.route('/', createApiRouter());
+  app.notFound((context) =>
+    context.json({ code: 'notFound', message: 'The server has no such address.' }, 404),
+  );
+  app.onError(handleError);
+  return app;
+}

@@ -1,0 +1,26 @@
+import { customType, doublePrecision, integer, numeric, uuid } from 'drizzle-orm/pg-core';
+
+/** An identifier such as `wonum`. It compares bytewise, as it does in SQLite on the device. */
+export const code = customType<{ data: string }>({ dataType: () => 'text COLLATE "C"' });
+
+/** A point in time with millisecond precision, read and written as an ISO 8601 string. */
+export const instant = customType<{ data: string; driverData: string }>({
+  dataType: () => 'timestamp (3) with time zone',
+  fromDriver: (value) => new Date(value).toISOString(),
+});
+
+/** Hours, a quantity or money, with two decimals. */
+export const decimal = () => numeric({ precision: 14, scale: 2, mode: 'number' });
+
+/** The columns of a table that devices download. Needs `CALL track_record_version`. */
+export const recordColumns = () => ({
+  id: uuid().primaryKey().defaultRandom(),
+  recordVersion: uuid().notNull().defaultRandom(),
+});
+
+export const INITIAL_ROWSTAMP = 1;
+
+/** Counts the changes to a row's own fields. Needs `CALL track_rowstamp`. */
+export const rowstamp = () => integer().notNull().default(INITIAL_ROWSTAMP);
+
+export const coordinateColumns = () => ({ lat: doublePrecision(), lon: doublePrecision() });

@@ -1,0 +1,65 @@
+import {
+  and,
+  DrizzleQueryError,
+  getTableColumns,
+  like,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+
+import type { Database } from './client.js';
+
+/** Like `inArray`, but with one parameter however many `values` there are. */
+export function isAnyOf(column: SQLWrapper, values: readonly (string | number)[]): SQL {
+  return sql`${column} = any(${sql.param(values)})`;
+}
+
+/** Matches when every whitespace-separated term of `search` is a substring of `lowercaseText`. */
+export function buildSearchCondition(lowercaseText: SQLWrapper, search = ''): SQL | undefined {
+  const terms = search.toLowerCase().match(/\S+/g) ?? [];
+  return and(
+    ...terms.map((term) => like(sql`${lowercaseText}`, `%${term.replace(/[\\%_]/g, '\\$&')}%`)),
+  );
+}
+
+/**
+ * Inserts `rows` in order, with one statement and one parameter. A column that no row sets takes
+ * its default; a column that only some rows set is `null` in the others.
+ */
+export async function insertRows<Table extends PgTable>(
+  database: Database,
+  table: Table,
+  rows: Table['$inferInsert'][],
+): Promise<void> {
+  if (rows.length === 0) return;
+  const columns = Object.entries(getTableColumns<PgTable>(table)).filter(([key]) =>
+    rows.some((row: Record<string, unknown>) => row[key] !== undefined),
+  );
+  const names = columns.map(([, column]) => sql.identifier(toSnakeCase(column.name)));
+  const definitions = columns.map(
+    ([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
+  );
+  await database.execute(sql`
+    insert into ${table} ${names}
+    select * from json_to_recordset(${JSON.stringify(rows)}) as input ${definitions}`);
+}
+
+/** Returns the driver's error. Drizzle's wrapper holds the SQL and its parameters. */
+export function unwrapQueryError(error: unknown): unknown {
+  return error instanceof DrizzleQueryError ? error.cause : error;
+}
+
+/** Returns the SQLSTATE of an error that PostgreSQL raised. */
+export function getSqlState(error: unknown): string | undefined {
+  const cause = unwrapQueryError(error);
+  return cause instanceof pg.DatabaseError ? cause.code : undefined;
+}
+
+/** Whether PostgreSQL refused a value, such as a malformed date or a number out of range. */
+export function isDataException(error: unknown): boolean {
+  return getSqlState(error)?.startsWith('22') ?? false;
+}

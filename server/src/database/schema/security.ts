@@ -1,0 +1,83 @@
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  index,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import type { Grant } from '../../modules/auth/grants.js';
+import { code, decimal, instant } from '../columns.js';
+
+export const sites = pgTable('sites', {
+  siteId: code().primaryKey(),
+  name: text().notNull(),
+  timeZone: text().notNull(),
+  currency: text().notNull(),
+  allowsNegativeBalances: boolean().notNull().default(false),
+  /** Renewed by triggers when data that any record may embed changes, such as a user's name. */
+  sharedVersion: uuid().notNull().defaultRandom(),
+});
+
+export const siteReference = () =>
+  code()
+    .notNull()
+    .references(() => sites.siteId);
+
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    siteId: siteReference(),
+    /** Lowercase. Also the user's labor code. */
+    username: code().notNull().unique(),
+    displayName: text().notNull(),
+    craft: text(),
+    /** `null` for a person who can be assigned work but cannot sign in. */
+    passwordHash: text(),
+    isDisabled: boolean().notNull().default(false),
+  },
+  (table) => [
+    unique('users_site_username').on(table.siteId, table.username),
+    check('users_username_lowercase', sql`${table.username} = lower(${table.username})`),
+  ],
+);
+
+export const userReference = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id);
+
+export const securityGroups = pgTable('security_groups', {
+  groupId: code().primaryKey(),
+  name: text().notNull(),
+  /** The largest total that members may approve; `null` for no limit. */
+  approvalLimit: decimal(),
+});
+
+export const groupReference = () =>
+  code()
+    .notNull()
+    .references(() => securityGroups.groupId, { onDelete: 'cascade' });
+
+export const groupGrants = pgTable(
+  'group_grants',
+  { groupId: groupReference(), grant: code().$type<Grant>().notNull() },
+  (table) => [primaryKey({ columns: [table.groupId, table.grant] })],
+);
+
+export const userGroups = pgTable(
+  'user_groups',
+  { userId: userReference(), groupId: groupReference() },
+  (table) => [primaryKey({ columns: [table.userId, table.groupId] })],
+);
+
+export const sessions = pgTable(
+  'sessions',
+  { tokenHash: code().primaryKey(), userId: userReference(), expiresAt: instant().notNull() },
+  (table) => [index('sessions_user').on(table.userId)],
+);

@@ -1,0 +1,18 @@
+import { createHash } from 'node:crypto';
+
+import { isPlainObject, sortBy } from 'es-toolkit';
+
+export function hashText(text: string): string {
+  return createHash('sha256').update(text).digest('base64url');
+}
+
+/** Returns a hash of the JSON form of `value` that does not depend on the order of object keys. */
+export function hashJson(value: object): string {
+  return hashText(
+    JSON.stringify(value, (_key, child: unknown) =>
+      isPlainObject(child)
+        ? Object.fromEntries(sortBy(Object.entries(child), [([key]) => key]))
+        : child,
+    ),
+  );
+}

@@ -1,0 +1,125 @@
+import { z } from '@hono/zod-openapi';
+import { and, asc, desc, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { PgTable, SelectedFields } from 'drizzle-orm/pg-core';
+import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
+import { attempt } from 'es-toolkit';
+
+import type { Database } from '../database/client.js';
+import { isDataException } from '../database/queries.js';
+import { ApiError } from './errors.js';
+
+const DEFAULT_PAGE_SIZE = 50;
+const MAX_PAGE_SIZE = 200;
+
+export const pageQuerySchema = z.object({
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).optional(),
+  offset: z.coerce.number().int().min(0).optional().openapi({ type: 'integer', minimum: 0 }),
+  cursor: z.string().max(2000).optional().describe('The nextCursor or previousCursor of a page'),
+});
+
+export interface Page<Item> {
+  items: Item[];
+  /** Set on the first page only. */
+  totalCount: number | null;
+  nextCursor: string | null;
+  previousCursor: string | null;
+}
+
+export function createPageSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Page<Item>> {
+  return z.object({
+    items: z.array(itemSchema),
+    totalCount: z.int().nullable().describe('Set on the first page only'),
+    nextCursor: z.string().nullable(),
+    previousCursor: z.string().nullable(),
+  });
+}
+
+/** `keys` are never null, are unique together, and should match an index. */
+export interface SortOrder {
+  keys: SQLWrapper[];
+  direction: 'asc' | 'desc';
+}
+
+interface PageSource<Fields> {
+  table: PgTable;
+  /** Read other tables through scalar subqueries, which run only for the returned rows. */
+  fields: Fields;
+  where: SQL | undefined;
+  sortOrder: SortOrder;
+}
+
+/** A `null` boundary is the start of the list, or its end when `isBackward`. */
+const cursorSchema = z.object({
+  isBackward: z.boolean(),
+  boundary: z.array(z.string()).nullable(),
+});
+type Cursor = z.infer<typeof cursorSchema>;
+
+const START_CURSOR: Cursor = { isBackward: false, boundary: null };
+
+function createCursorError(): ApiError {
+  return new ApiError(400, 'invalidCursor', 'This page is no longer valid. Refresh the list.');
+}
+
+function encodeCursor(cursor: Cursor): string {
+  return Buffer.from(JSON.stringify(cursor)).toString('base64url');
+}
+
+function decodeCursor(text: string, keyCount: number): Cursor {
+  const [, cursor] = attempt(() =>
+    cursorSchema.parse(JSON.parse(Buffer.from(text, 'base64url').toString())),
+  );
+  if (!cursor || (cursor.boundary && cursor.boundary.length !== keyCount))
+    throw createCursorError();
+  return cursor;
+}
+
+/** Reads one page by keyset, in either direction, so its cost does not grow with its depth. */
+export async function fetchPage<Fields extends SelectedFields>(
+  database: Database,
+  { table, fields, where, sortOrder: { keys, direction } }: PageSource<Fields>,
+  { limit = DEFAULT_PAGE_SIZE, offset = 0, cursor }: z.infer<typeof pageQuerySchema>,
+): Promise<Page<SelectResultFields<Fields>>> {
+  const { isBackward, boundary } = cursor ? decodeCursor(cursor, keys.length) : START_CURSOR;
+  const isFirstPage = !cursor && offset === 0;
+  const isAscending = (direction === 'asc') !== isBackward;
+  const comparison = isAscending ? sql`>` : sql`<`;
+  const keyTexts = keys.map((key) => sql`(${key})::text`);
+  const selection: SelectedFields = {
+    ...fields,
+    sortKey: sql`array[${sql.join(keyTexts, sql`, `)}]`,
+  };
+
+  const [selectedRows, totalCount] = await Promise.all([
+    database
+      .select(selection)
+      .from(table)
+      .where(and(where, boundary ? sql`${keys} ${comparison} ${boundary}` : undefined))
+      .orderBy(...keys.map(isAscending ? asc : desc))
+      .limit(limit + 1)
+      .offset(cursor ? 0 : offset),
+    isFirstPage ? database.$count(table, where) : null,
+  ]).catch((error: unknown) => {
+    throw boundary && isDataException(error) ? createCursorError() : error;
+  });
+
+  const hasMoreRows = selectedRows.length > limit;
+  const rows = selectedRows.slice(0, limit).map(({ sortKey, ...item }) => ({
+    sortKey: sortKey as string[],
+    item: item as SelectResultFields<Fields>,
+  }));
+  if (isBackward) rows.reverse();
+  const hasNextPage = isBackward || hasMoreRows;
+  const hasPreviousPage = isBackward ? hasMoreRows : boundary !== null || offset > 0;
+
+  return {
+    items: rows.map(({ item }) => item),
+    totalCount,
+    nextCursor: hasNextPage
+      ? encodeCursor({ isBackward: false, boundary: rows.at(-1)?.sortKey ?? null })
+      : null,
+    previousCursor: hasPreviousPage
+      ? encodeCursor({ isBackward: true, boundary: rows[0]?.sortKey ?? null })
+      : null,
+  };
+}

@@ -1,0 +1,54 @@
+import { and, eq, gt, sql } from 'drizzle-orm';
+
+import type { Database } from '../../database/client.js';
+import { groupGrants, sessions, sites, userGroups, users } from '../../database/schema/security.js';
+import { hashJson, hashText } from '../../hash.js';
+import { ApiError } from '../../http/errors.js';
+import type { Grant } from './grants.js';
+import type { SessionProfile } from './schemas.js';
+
+export interface SessionUser {
+  id: string;
+  username: string;
+  displayName: string;
+  siteId: string;
+  site: SessionProfile['site'];
+  grants: Grant[];
+  session: { tokenHash: string; expiresAt: string };
+  /** A hash of what a record's JSON depends on besides its own rows. Part of `recordVersion`. */
+  versionSalt: string;
+}
+
+/** The first parameter of every service. A route handler passes `context.var`. */
+export interface UserContext {
+  database: Database;
+  user: SessionUser;
+}
+
+/** Returns the user of `token`, or throws a 401 if the token is unknown, expired or revoked. */
+export async function getSessionUser(database: Database, token: string): Promise<SessionUser> {
+  const grantsQuery = database
+    .selectDistinct({ grant: groupGrants.grant })
+    .from(userGroups)
+    .innerJoin(groupGrants, eq(groupGrants.groupId, userGroups.groupId))
+    .where(eq(userGroups.userId, users.id))
+    .orderBy(groupGrants.grant);
+  const [row] = await database
+    .select({
+      id: users.id,
+      username: users.username,
+      displayName: users.displayName,
+      siteId: users.siteId,
+      site: sites,
+      grants: sql<Grant[]>`array${grantsQuery}`,
+      session: { tokenHash: sessions.tokenHash, expiresAt: sessions.expiresAt },
+    })
+    .from(sessions)
+    .innerJoin(users, and(eq(users.id, sessions.userId), eq(users.isDisabled, false)))
+    .innerJoin(sites, eq(sites.siteId, users.siteId))
+    .where(and(eq(sessions.tokenHash, hashText(token)), gt(sessions.expiresAt, sql`now()`)));
+  if (!row) throw new ApiError(401, 'unauthorized', 'Your session has expired. Sign in again.');
+
+  const { sharedVersion, ...site } = row.site;
+  return { ...row, site, versionSalt: hashJson([sharedVersion, row.grants]) };
+}

@@ -1,0 +1,93 @@
+import { and, count, eq, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+
+import { isAnyOf } from '../../database/queries.js';
+import { idSchema } from '../../http/schemas.js';
+import type { GrantRequirement } from '../auth/grants.js';
+import type { SessionUser, UserContext } from '../auth/sessionUser.js';
+import { selectRecordVersion, type RecordData, type RecordType } from '../records/recordType.js';
+
+interface ScopeDefinition {
+  dataset: string;
+  /** Required in addition to the grant of `recordType`. */
+  grant: GrantRequirement;
+  recordType: RecordType;
+}
+
+/** The records of one type in one data set. A data set is all the scopes that name it. */
+export interface DatasetScope extends ScopeDefinition {
+  /** `checksum` changes whenever a record enters the scope, leaves it or changes. */
+  summarizeRecords(context: UserContext): Promise<{ recordCount: number; checksum: string | null }>;
+  listVersions(context: UserContext): Promise<RecordData[]>;
+  /** Returns the records among `ids` that are in the scope. */
+  loadRecords: RecordType['loadRecords'];
+}
+
+interface TableScopeDefinition extends ScopeDefinition {
+  table: PgTable & { id: PgColumn; siteId: PgColumn; recordVersion: PgColumn };
+  /** Narrows the rows of the user's site. */
+  buildCondition?: (user: SessionUser) => SQL | undefined;
+}
+
+/** Defines a scope whose records are rows of `table`. */
+export function defineTableScope({
+  table,
+  buildCondition,
+  ...definition
+}: TableScopeDefinition): DatasetScope {
+  const id = sql<string>`${table.id}`;
+  const checksum = sql<string | null>`
+    sum(uuid_hash_extended(${table.id}, uuid_hash_extended(${table.recordVersion}, 0)))`;
+  const buildScopeCondition = (user: SessionUser): SQL | undefined =>
+    and(eq(table.siteId, user.siteId), buildCondition?.(user));
+
+  return {
+    ...definition,
+    async summarizeRecords({ database, user }) {
+      const [summary] = await database
+        .select({ recordCount: count(), checksum })
+        .from(table)
+        .where(buildScopeCondition(user));
+      return summary ?? { recordCount: 0, checksum: null };
+    },
+    async listVersions({ database, user }) {
+      return database
+        .select({ id, recordVersion: selectRecordVersion(table, user) })
+        .from(table)
+        .where(buildScopeCondition(user));
+    },
+    async loadRecords(context, ids) {
+      const validIds = ids.filter((candidate) => idSchema.safeParse(candidate).success);
+      const rows = await context.database
+        .select({ id })
+        .from(table)
+        .where(and(buildScopeCondition(context.user), isAnyOf(table.id, validIds)));
+      return definition.recordType.loadRecords(
+        context,
+        rows.map((row) => row.id),
+      );
+    },
+  };
+}
+
+interface ComputedScopeDefinition extends ScopeDefinition {
+  loadAllRecords: (context: UserContext) => Promise<RecordData[]>;
+}
+
+/** Defines a scope of a few computed records, each with a content hash as its `recordVersion`. */
+export function defineComputedScope({
+  loadAllRecords,
+  ...definition
+}: ComputedScopeDefinition): DatasetScope {
+  return {
+    ...definition,
+    async summarizeRecords(context) {
+      const versions = (await loadAllRecords(context)).map((record) => record.recordVersion);
+      return { recordCount: versions.length, checksum: versions.join() };
+    },
+    listVersions: loadAllRecords,
+    async loadRecords(context, ids) {
+      return (await loadAllRecords(context)).filter((record) => ids.includes(record.id));
+    },
+  };
+}

@@ -1,0 +1,90 @@
+import { createRoute, z } from '@hono/zod-openapi';
+import { uniq } from 'es-toolkit';
+
+import { createRouter } from '../../http/router.js';
+import { describeBody, describeResponses } from '../../http/schemas.js';
+import { requireGrant } from '../auth/requireGrant.js';
+import { datasetScopes, recordTypes, syncRecordSchema } from '../registry.js';
+import { getManifest, listDatasets, loadDatasetRecords } from './service.js';
+
+const MAX_RECORD_COUNT = 1000;
+
+const datasetNameSchema = z
+  .enum(uniq(datasetScopes.map((scope) => scope.dataset)))
+  .openapi('DatasetName');
+const datasetParamsSchema = z.object({ dataset: datasetNameSchema });
+
+const recordKeyShape = {
+  type: z.enum(recordTypes.map(({ name }) => name)).openapi('RecordType'),
+  id: z.string(),
+};
+
+const datasetSummarySchema = z
+  .object({ dataset: datasetNameSchema, recordCount: z.int() })
+  .openapi('DatasetSummary');
+
+const manifestSchema = z
+  .object({
+    recordCount: z.int(),
+    manifest: z.array(
+      z.object({ ...recordKeyShape, recordVersion: z.string() }).openapi('ManifestEntry'),
+    ),
+  })
+  .openapi('Manifest');
+
+const recordsRequestSchema = z.object({
+  records: z.array(z.object(recordKeyShape).openapi('RecordKey')).max(MAX_RECORD_COUNT),
+});
+
+const listRoute = createRoute({
+  method: 'get',
+  path: '/offline',
+  ...requireGrant(null),
+  responses: describeResponses(
+    z.object({ items: z.array(datasetSummarySchema) }),
+    'The data sets that the user may download',
+  ),
+});
+
+const manifestRoute = createRoute({
+  method: 'get',
+  path: '/offline/{dataset}',
+  ...requireGrant(null),
+  request: { params: datasetParamsSchema },
+  responses: {
+    ...describeResponses(manifestSchema, 'The version of every record in scope, under an ETag'),
+    304: { description: 'The ETag in If-None-Match is current' },
+  },
+});
+
+const recordsRoute = createRoute({
+  method: 'post',
+  path: '/offline/{dataset}/records',
+  ...requireGrant(null),
+  request: { params: datasetParamsSchema, body: describeBody(recordsRequestSchema) },
+  responses: describeResponses(
+    z.object({ records: z.array(syncRecordSchema) }),
+    'The requested records that are in scope',
+  ),
+});
+
+export const offlineRouter = createRouter()
+  .openapi(listRoute, async (context) =>
+    context.json({ items: await listDatasets(context.var) }, 200),
+  )
+  .openapi(manifestRoute, async (context) => {
+    const { dataset } = context.req.valid('param');
+    const knownEtag = context.req.header('If-None-Match');
+    const { etag, manifest } = await getManifest(context.var, dataset, knownEtag);
+    context.header('ETag', etag);
+    if (!manifest) return context.body(null, 304);
+    return context.json({ recordCount: manifest.length, manifest }, 200);
+  })
+  .openapi(recordsRoute, async (context) => {
+    const { dataset } = context.req.valid('param');
+    const recordKeys = context.req.valid('json').records;
+    return context.json(
+      { records: await loadDatasetRecords(context.var, dataset, recordKeys) },
+      200,
+    );
+  });

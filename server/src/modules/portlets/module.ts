@@ -1,0 +1,53 @@
+import { createRoute, z } from '@hono/zod-openapi';
+
+import { createRouter } from '../../http/router.js';
+import { codeSchema, describeResponses } from '../../http/schemas.js';
+import { requireGrant } from '../auth/requireGrant.js';
+import { defineComputedScope } from '../offline/datasetScope.js';
+import { getRecord, type RecordType } from '../records/recordType.js';
+import type { ServerModule } from '../serverModule.js';
+import type { PortletSource } from './portletSource.js';
+import { portletSchema, type Portlet } from './schemas.js';
+import { loadPortlets } from './service.js';
+
+const listRoute = createRoute({
+  method: 'get',
+  path: '/portlets',
+  ...requireGrant(null),
+  responses: describeResponses(
+    z.object({ items: z.array(portletSchema) }),
+    "The user's start center",
+  ),
+});
+
+const detailRoute = createRoute({
+  method: 'get',
+  path: '/portlets/{id}',
+  ...requireGrant(null),
+  request: { params: z.object({ id: codeSchema }) },
+  responses: describeResponses(portletSchema, 'The portlet'),
+});
+
+export function createPortletsModule(sources: PortletSource[]): ServerModule {
+  const recordType: RecordType<Portlet> = {
+    name: 'portlet',
+    schema: portletSchema,
+    grant: null,
+    loadRecords: async (context, ids) =>
+      (await loadPortlets(context, sources)).filter(({ id }) => ids.includes(id)),
+  };
+  const scope = defineComputedScope({
+    dataset: 'reference',
+    grant: null,
+    recordType,
+    loadAllRecords: (context) => loadPortlets(context, sources),
+  });
+  const router = createRouter()
+    .openapi(listRoute, async (context) =>
+      context.json({ items: await loadPortlets(context.var, sources) }, 200),
+    )
+    .openapi(detailRoute, async (context) =>
+      context.json(await getRecord(context.var, recordType, context.req.valid('param').id), 200),
+    );
+  return { router, recordTypes: [recordType], datasetScopes: [scope] };
+}

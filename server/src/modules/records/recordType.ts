@@ -1,0 +1,97 @@
+import { z } from '@hono/zod-openapi';
+import { sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { pascalCase } from 'es-toolkit';
+
+import type { RecordKey } from '../../database/schema/sync.js';
+import { ApiError } from '../../http/errors.js';
+import type { GrantRequirement } from '../auth/grants.js';
+import type { SessionUser, UserContext } from '../auth/sessionUser.js';
+
+export interface RecordData {
+  id: string;
+  recordVersion: string;
+}
+
+export interface SyncRecord {
+  type: string;
+  data: RecordData;
+}
+
+/** A kind of record that devices store. */
+export interface RecordType<Data extends RecordData = RecordData> {
+  name: string;
+  schema: z.ZodType<Data>;
+  /** A user without this grant never receives a record of this type. */
+  grant: GrantRequirement;
+  /** Returns the records among `ids` that belong to the user's site, in any order. */
+  loadRecords: (context: UserContext, ids: string[]) => Promise<Data[]>;
+}
+
+/** Returns the `recordVersion` of the rows of `table` as `user` sees them. */
+export function selectRecordVersion(
+  table: { recordVersion: PgColumn },
+  user: SessionUser,
+): SQL<string> {
+  return sql`left(md5(${table.recordVersion}::text || ${user.versionSalt}), 16)`;
+}
+
+/** Runs `read` on one snapshot, so that a record's version, fields and children agree. */
+export function readSnapshot<Result>(
+  { database, user }: UserContext,
+  read: (context: UserContext) => Promise<Result>,
+): Promise<Result> {
+  return database.transaction((snapshot) => read({ database: snapshot, user }), {
+    isolationLevel: 'repeatable read',
+    accessMode: 'read only',
+  });
+}
+
+/** Returns the record for a detail route, or throws a 404. */
+export async function getRecord<Data extends RecordData>(
+  context: UserContext,
+  recordType: RecordType<Data>,
+  id: string,
+): Promise<Data> {
+  const [record] = await readSnapshot(context, (snapshot) =>
+    recordType.loadRecords(snapshot, [id]),
+  );
+  if (!record) throw new ApiError(404, 'notFound', 'This record was not found.');
+  return record;
+}
+
+/** Groups child rows by `parentId`, keeping their order and removing that key. */
+export function groupByParent<Row extends { parentId: string }>(
+  rows: Row[],
+): Map<string, Omit<Row, 'parentId'>[]> {
+  const childrenByParentId = new Map<string, Omit<Row, 'parentId'>[]>();
+  for (const { parentId, ...child } of rows) {
+    const children = childrenByParentId.get(parentId) ?? [];
+    children.push(child);
+    childrenByParentId.set(parentId, children);
+  }
+  return childrenByParentId;
+}
+
+export function createSyncRecordSchema(recordTypes: RecordType[]): z.ZodType<SyncRecord> {
+  const [first, ...rest] = recordTypes.map(({ name, schema }) =>
+    z.object({ type: z.literal(name), data: schema }).openapi(`${pascalCase(name)}SyncRecord`),
+  );
+  if (!first) throw new Error('recordTypes is empty');
+  return z.discriminatedUnion('type', [first, ...rest]).openapi('SyncRecord');
+}
+
+/** Loads `recordKeys` with one call per record type, omitting the types not in `recordTypes`. */
+export async function loadSyncRecords(
+  context: UserContext,
+  recordTypes: Pick<RecordType, 'name' | 'loadRecords'>[],
+  recordKeys: RecordKey[],
+): Promise<SyncRecord[]> {
+  const records: SyncRecord[] = [];
+  for (const { name, loadRecords } of recordTypes) {
+    const ids = recordKeys.filter(({ type }) => type === name).map(({ id }) => id);
+    if (ids.length === 0) continue;
+    for (const data of await loadRecords(context, ids)) records.push({ type: name, data });
+  }
+  return records;
+}

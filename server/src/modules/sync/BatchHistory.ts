@@ -1,0 +1,88 @@
+import { and, eq, isNotNull } from 'drizzle-orm';
+
+import { INITIAL_ROWSTAMP } from '../../database/columns.js';
+import { insertRows, isAnyOf } from '../../database/queries.js';
+import { recordHistory } from '../../database/schema/sync.js';
+import type { UserContext } from '../auth/sessionUser.js';
+import type { RecordType } from '../records/recordType.js';
+import { BusinessRuleError } from './errors.js';
+
+type HistoryRow = typeof recordHistory.$inferInsert;
+
+/** A record that a transaction touched. It gets a history entry, and the response includes it. */
+export interface RecordChange extends Pick<HistoryRow, 'rowstamp' | 'status' | 'memo'> {
+  recordType: RecordType;
+  id: string;
+}
+
+function buildChangeKey(change: Pick<HistoryRow, 'recordType' | 'recordId' | 'rowstamp'>): string {
+  return `${change.recordType}/${change.recordId}/${change.rowstamp}`;
+}
+
+/** Collects the history entries of one batch, and knows which rowstamps its device produced. */
+export class BatchHistory {
+  private readonly newRows: HistoryRow[] = [];
+  private readonly ownChangeKeys = new Set<string>();
+
+  constructor(
+    private readonly context: UserContext,
+    private readonly deviceId: string,
+  ) {}
+
+  /** Loads the changes that this device made to `recordIds` in earlier batches. */
+  async loadOwnChanges(recordIds: string[]): Promise<void> {
+    const changes = await this.context.database
+      .select({
+        recordType: recordHistory.recordType,
+        recordId: recordHistory.recordId,
+        rowstamp: recordHistory.rowstamp,
+      })
+      .from(recordHistory)
+      .where(
+        and(
+          isAnyOf(recordHistory.recordId, recordIds),
+          eq(recordHistory.userId, this.context.user.id),
+          eq(recordHistory.deviceId, this.deviceId),
+          isNotNull(recordHistory.rowstamp),
+        ),
+      );
+    for (const change of changes) this.ownChangeKeys.add(buildChangeKey(change));
+  }
+
+  /** Rejects with `conflict` unless this device made every change to `row` since `seenRowstamp`. */
+  assertRowstamp(
+    { name: recordType }: RecordType,
+    row: { id: string; rowstamp: number },
+    seenRowstamp: string | null,
+  ): void {
+    const expectedRowstamp = seenRowstamp ?? String(INITIAL_ROWSTAMP);
+    for (let rowstamp = row.rowstamp; String(rowstamp) !== expectedRowstamp; rowstamp -= 1) {
+      if (!this.ownChangeKeys.has(buildChangeKey({ recordType, recordId: row.id, rowstamp }))) {
+        throw new BusinessRuleError('conflict', 'Changed by another user', {
+          type: recordType,
+          id: row.id,
+        });
+      }
+    }
+  }
+
+  addEntry(
+    transaction: Pick<HistoryRow, 'localId' | 'kind' | 'at'>,
+    { recordType, id, ...details }: RecordChange,
+  ): void {
+    const row: HistoryRow = {
+      ...transaction,
+      ...details,
+      recordType: recordType.name,
+      recordId: id,
+      userId: this.context.user.id,
+      deviceId: this.deviceId,
+    };
+    this.newRows.push(row);
+    if (row.rowstamp) this.ownChangeKeys.add(buildChangeKey(row));
+  }
+
+  saveEntries(): Promise<void> {
+    return insertRows(this.context.database, recordHistory, this.newRows);
+  }
+}

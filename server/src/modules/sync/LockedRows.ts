@@ -1,0 +1,103 @@
+import { and, eq, getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { isUndefined, omitBy, sortBy, uniq } from 'es-toolkit';
+
+import { isAnyOf } from '../../database/queries.js';
+import type { UserContext } from '../auth/sessionUser.js';
+import { BusinessRuleError } from './errors.js';
+
+type LockableTable = PgTable & { id: PgColumn; siteId: PgColumn; rowstamp?: PgColumn };
+type Row = Record<string, unknown>;
+
+/** How payloads identify the rows of `table`. */
+export interface RowLock<Table extends LockableTable = LockableTable> {
+  table: Table;
+  /** An indexed column or expression that is unique within a site. */
+  key: PgColumn | SQL;
+  describeMissingRow(key: string): string;
+}
+
+export interface LockRequest {
+  lock: RowLock;
+  key: string;
+}
+
+/** The rows of the user's site that a batch has locked, as its transactions have left them. */
+export class LockedRows {
+  private readonly rowsByLock = new Map<RowLock, Map<string, Row>>();
+
+  constructor(private readonly context: UserContext) {}
+
+  /**
+   * Locks with one query per `RowLock`, in the order of table name and row ID, so that two batches
+   * cannot deadlock. Returns the IDs of the rows that exist.
+   */
+  async lockAll(requests: LockRequest[]): Promise<string[]> {
+    const locks = uniq(requests.map(({ lock }) => lock));
+    for (const lock of sortBy(locks, [({ table }) => getTableName(table)])) {
+      const keys = requests.filter((request) => request.lock === lock).map(({ key }) => key);
+      await this.lockRows(lock, uniq(keys));
+    }
+    return locks.flatMap((lock) => [...this.getCache(lock).values()].map(({ id }) => String(id)));
+  }
+
+  /** Returns the row with `key`, if any. It costs a query only if the row is not locked yet. */
+  async find<Table extends LockableTable>(
+    lock: RowLock<Table>,
+    key: string,
+  ): Promise<Table['$inferSelect'] | undefined> {
+    if (!this.getCache(lock).has(key)) await this.lockRows(lock, [key]);
+    return this.getCache(lock).get(key);
+  }
+
+  /** Returns the row with `key`, or rejects the transaction with `notFound`. */
+  async get<Table extends LockableTable>(
+    lock: RowLock<Table>,
+    key: string,
+  ): Promise<Table['$inferSelect']> {
+    const row = await this.find(lock, key);
+    if (!row) throw new BusinessRuleError('notFound', lock.describeMissingRow(key));
+    return row;
+  }
+
+  /** Updates the row with `key`. `newRowstamp` is `null` if the update changed nothing. */
+  async update<Table extends LockableTable>(
+    lock: RowLock<Table>,
+    key: string,
+    values: Partial<Table['$inferSelect']>,
+  ): Promise<{ newRowstamp: number | null }> {
+    const table: LockableTable = lock.table;
+    const row: Row = await this.get(lock, key);
+    const [updated] = await this.context.database
+      .update(table)
+      .set(values)
+      .where(eq(table.id, row.id))
+      .returning({ rowstamp: sql<number | null>`${table.rowstamp ?? sql`null`}` });
+    const rowstamp = updated?.rowstamp ?? null;
+    this.getCache(lock).set(key, { ...row, ...omitBy<Row>(values, isUndefined), rowstamp });
+    return { newRowstamp: rowstamp === row.rowstamp ? null : rowstamp };
+  }
+
+  /** Discards the cached rows of `lock`. Call it after changing its table without `update`. */
+  invalidate(lock: RowLock): void {
+    this.rowsByLock.delete(lock);
+  }
+
+  private getCache(lock: RowLock): Map<string, Row> {
+    const cache = this.rowsByLock.get(lock) ?? new Map<string, Row>();
+    this.rowsByLock.set(lock, cache);
+    return cache;
+  }
+
+  private async lockRows(lock: RowLock, keys: string[]): Promise<void> {
+    const { database, user } = this.context;
+    const { table, key } = lock;
+    const results = await database
+      .select({ lockKey: sql<string>`${key}`, row: getTableColumns(table) })
+      .from(table)
+      .where(and(eq(table.siteId, user.siteId), isAnyOf(key, keys)))
+      .orderBy(table.id)
+      .for('no key update');
+    for (const { lockKey, row } of results) this.getCache(lock).set(lockKey, row);
+  }
+}

@@ -1,0 +1,103 @@
+import { and, eq, sql } from 'drizzle-orm';
+import { mapValues, without } from 'es-toolkit';
+
+import type { Database } from '../../database/client.js';
+import { isAnyOf } from '../../database/queries.js';
+import { users } from '../../database/schema/security.js';
+import {
+  laborEntries,
+  safetyItems,
+  workOrders,
+  workOrderTasks,
+} from '../../database/schema/workOrders.js';
+import { selectDisplayName } from '../auth/displayName.js';
+import type { UserContext } from '../auth/sessionUser.js';
+import { loadHistory } from '../records/history.js';
+import { groupByParent, selectRecordVersion, type RecordType } from '../records/recordType.js';
+import { summaryFields } from './list.js';
+import { workOrderSchema, type WorkOrder, type WorkOrderStatus } from './schemas.js';
+import { loadDefaultTransitions } from './workflow.js';
+
+type ChildrenByWoId<Key extends keyof WorkOrder> = Promise<Map<string, WorkOrder[Key]>>;
+
+/** Whether costs were reported against the work order, which then cannot be cancelled. */
+export const hasActuals = sql<boolean>`
+  exists (select from ${laborEntries} where ${eq(laborEntries.woId, workOrders.id)})`;
+
+async function loadTasks(database: Database, woIds: string[]): ChildrenByWoId<'tasks'> {
+  const rows = await database
+    .select({
+      parentId: workOrderTasks.woId,
+      taskId: workOrderTasks.taskId,
+      description: workOrderTasks.description,
+      status: workOrderTasks.status,
+    })
+    .from(workOrderTasks)
+    .where(isAnyOf(workOrderTasks.woId, woIds))
+    .orderBy(workOrderTasks.taskId);
+  return groupByParent(rows);
+}
+
+async function loadSafetyItems(database: Database, woIds: string[]): ChildrenByWoId<'safetyItems'> {
+  const rows = await database
+    .select({ parentId: safetyItems.woId, type: safetyItems.type, text: safetyItems.text })
+    .from(safetyItems)
+    .where(isAnyOf(safetyItems.woId, woIds))
+    .orderBy(safetyItems.position);
+  return groupByParent(rows);
+}
+
+async function loadLabor(database: Database, woIds: string[]): ChildrenByWoId<'labor'> {
+  const rows = await database
+    .select({
+      parentId: laborEntries.woId,
+      localId: laborEntries.localId,
+      laborCode: laborEntries.laborCode,
+      hours: laborEntries.hours,
+      startAt: laborEntries.startAt,
+      laborName: users.displayName,
+    })
+    .from(laborEntries)
+    .innerJoin(users, eq(users.username, laborEntries.laborCode))
+    .where(isAnyOf(laborEntries.woId, woIds))
+    .orderBy(laborEntries.startAt, laborEntries.sequence);
+  return groupByParent(rows);
+}
+
+async function loadWorkOrders(context: UserContext, ids: string[]): Promise<WorkOrder[]> {
+  const { database, user } = context;
+  const rows = await database
+    .select({
+      ...summaryFields,
+      longDescription: workOrders.longDescription,
+      startedAt: workOrders.startedAt,
+      changedAt: workOrders.changedAt,
+      recordVersion: selectRecordVersion(workOrders, user),
+      changedByName: selectDisplayName(workOrders.changedBy),
+      canCancel: sql<boolean>`not (${hasActuals})`,
+    })
+    .from(workOrders)
+    .where(and(eq(workOrders.siteId, user.siteId), isAnyOf(workOrders.id, ids)));
+  const tasks = await loadTasks(database, ids);
+  const safetyPlans = await loadSafetyItems(database, ids);
+  const labor = await loadLabor(database, ids);
+  const history = await loadHistory<WorkOrderStatus>(database, workOrderRecordType.name, ids);
+  const transitions = await loadDefaultTransitions(context);
+  const transitionsWithoutCancel = mapValues(transitions, (statuses) => without(statuses, 'CAN'));
+
+  return rows.map(({ canCancel, ...row }) => ({
+    ...row,
+    tasks: tasks.get(row.id) ?? [],
+    safetyItems: safetyPlans.get(row.id) ?? [],
+    labor: labor.get(row.id) ?? [],
+    history: history.get(row.id) ?? [],
+    transitions: canCancel ? transitions : transitionsWithoutCancel,
+  }));
+}
+
+export const workOrderRecordType: RecordType<WorkOrder> = {
+  name: 'workOrder',
+  schema: workOrderSchema,
+  grant: 'workorders.read',
+  loadRecords: loadWorkOrders,
+};
