@@ -5,9 +5,12 @@ import { device } from './device';
 import { home } from './home';
 import { more } from './more';
 import { offlineData } from './offlineData';
+import { saving } from './saving';
 import { sync } from './sync';
 import { syncLog } from './syncLog';
+import { workOrderChanges } from './workOrderChanges';
 import { workOrders } from './workOrders';
+import { workOrderStatus } from './workOrderStatus';
 
 export const en = {
   auth,
@@ -17,7 +20,10 @@ export const en = {
   home,
   more,
   offlineData,
+  saving,
   sync,
   syncLog,
+  workOrderChanges,
   workOrders,
+  workOrderStatus,
 } as const;

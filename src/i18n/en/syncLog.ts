@@ -1,1 +1,27 @@
-export const syncLog = {} as const;
+export const syncLog = {
+  sending_one: 'Sending 1 change.',
+  sending_other: 'Sending {{count, number}} changes.',
+  applied_one: 'Synced 1 change.',
+  applied_other: 'Synced {{count, number}} changes.',
+  rejected_one: '“{{title}}” ({{subject}}) was rejected: {{message}}',
+  rejected_other:
+    'Nothing was applied. Change {{position}} of {{count}}, “{{title}}” ({{subject}}), was rejected: {{message}}',
+  unanswered: 'The server did not confirm the changes. They are safe on this device. ({{reason}})',
+  unresolved: 'Could not check whether the changes arrived. Keyway will check again. ({{reason}})',
+  notApplied_one: 'The server did not receive 1 change. It is waiting again.',
+  notApplied_other: 'The server did not receive {{count, number}} changes. They are waiting again.',
+  unreachable: {
+    online: 'Server unreachable; offline data not prepared.',
+    offline: 'Server unreachable. Working from the data on this device.',
+  },
+  reachable: 'Connection is back.',
+  online: 'Switched to Online.',
+  workOfflineStarted: 'Switched to Offline at your request.',
+  sessionExpired: 'Your session has expired. Sign in again to sync.',
+  downloaded_zero: 'Offline data is up to date.',
+  downloaded_one: 'Downloaded 1 record.',
+  downloaded_other: 'Downloaded {{count, number}} records.',
+  downloadFailed: 'The download stopped early. ({{reason}})',
+  downloadCancelled: 'Download cancelled.',
+  downloadRemoved: 'Downloaded data removed. Unsent work was kept.',
+} as const;

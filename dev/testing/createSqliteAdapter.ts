@@ -1,0 +1,48 @@
+import LibsqlDatabase from 'libsql';
+
+import type { SqliteAdapter, SqlValue } from '../../src/platform/coreAdapters';
+
+export interface TestSqliteAdapter extends SqliteAdapter {
+  /** While set, every statement that adds or changes a row fails as it does on a full disk. */
+  isDiskFull: boolean;
+}
+
+/** Real SQLite in memory. A file outlives its connections, so a test can restart the app on it. */
+export function createSqliteAdapter(): TestSqliteAdapter {
+  const databases = new Map<string, LibsqlDatabase.Database>();
+
+  const adapter: TestSqliteAdapter = {
+    isDiskFull: false,
+    async openDatabase(fileName) {
+      const database = databases.get(fileName) ?? new LibsqlDatabase(':memory:');
+      databases.set(fileName, database);
+      let isClosed = false;
+
+      function assertUsable(sql: string): void {
+        if (isClosed) throw new Error(`The connection to ${fileName} is closed`);
+        if (adapter.isDiskFull && /^\s*(insert|update)/i.test(sql)) {
+          throw new Error('database or disk is full');
+        }
+      }
+
+      return {
+        async executeScript(sql) {
+          assertUsable(sql);
+          database.exec(sql);
+        },
+        async executeStatement(sql, parameters) {
+          assertUsable(sql);
+          const statement = database.prepare(sql);
+          if (statement.columns().length > 0)
+            return statement.raw().all(parameters) as SqlValue[][];
+          statement.run(parameters);
+          return [];
+        },
+        async close() {
+          isClosed = true;
+        },
+      };
+    },
+  };
+  return adapter;
+}

@@ -1,0 +1,23 @@
+/** Packages that ship untranspiled code or ES modules only. */
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'standard-navigation',
+  'supercluster',
+  'kdbush',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  testMatch: ['**/*.test.{ts,tsx}'],
+  testTimeout: 30_000,
+  moduleNameMapper: {
+    '^lucide-react-native/icons/(.*)$':
+      '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+  transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
+};

@@ -1,0 +1,70 @@
+import { Mutex } from 'async-mutex';
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import { noop } from 'es-toolkit';
+
+import type { SqliteAdapter, SqliteConnection } from '../platform/coreAdapters';
+import bundledMigrations from './migrations/migrations';
+
+export type QueryRunner = SqliteRemoteDatabase;
+
+// With `synchronous = FULL`, a committed change also survives a loss of power.
+const CONNECTION_SETTINGS =
+  'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON;';
+
+/** One user's SQLite file. It has one connection, so a mutex keeps transactions from overlapping. */
+export class Database {
+  private readonly mutex = new Mutex();
+  private readonly runner: QueryRunner;
+
+  private constructor(private readonly connection: SqliteConnection) {
+    this.runner = drizzle(async (sql, parameters, method) => {
+      const rows = await connection.executeStatement(sql, parameters);
+      return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
+    });
+  }
+
+  static async open(sqlite: SqliteAdapter, userId: string): Promise<Database> {
+    const connection = await sqlite.openDatabase(`keyway-${userId}.db`);
+    await connection.executeScript(CONNECTION_SETTINGS);
+    const database = new Database(connection);
+    await database.applyMigrations();
+    return database;
+  }
+
+  runQuery<Result>(query: (runner: QueryRunner) => Promise<Result>): Promise<Result> {
+    return this.mutex.runExclusive(() => query(this.runner));
+  }
+
+  runTransaction<Result>(write: (runner: QueryRunner) => Promise<Result>): Promise<Result> {
+    return this.mutex.runExclusive(async () => {
+      await this.connection.executeScript('BEGIN IMMEDIATE');
+      try {
+        const result = await write(this.runner);
+        await this.connection.executeScript('COMMIT');
+        return result;
+      } catch (error) {
+        // On a full disk SQLite has already rolled back, and this error would hide that cause.
+        await this.connection.executeScript('ROLLBACK').catch(noop);
+        throw error;
+      }
+    });
+  }
+
+  close(): Promise<void> {
+    return this.mutex.runExclusive(() => this.connection.close());
+  }
+
+  /** `user_version` counts the applied migrations, and commits together with each one. */
+  private async applyMigrations(): Promise<void> {
+    const rows = await this.connection.executeStatement('PRAGMA user_version', []);
+    const appliedCount = Number(rows[0]?.[0]);
+    const scripts: string[] = Object.values(bundledMigrations.migrations);
+    for (const [index, script] of scripts.entries()) {
+      if (index < appliedCount) continue;
+      await this.runTransaction(async () => {
+        await this.connection.executeScript(script);
+        await this.connection.executeScript(`PRAGMA user_version = ${index + 1}`);
+      });
+    }
+  }
+}

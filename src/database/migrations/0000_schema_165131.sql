@@ -1,0 +1,51 @@
+CREATE TABLE `datasets` (
+	`name` text PRIMARY KEY NOT NULL,
+	`manifest_etag` text,
+	`record_count` integer DEFAULT 0 NOT NULL,
+	`byte_count` integer DEFAULT 0 NOT NULL,
+	`completed_at` text,
+	`is_paused` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `log_entries` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`at` text NOT NULL,
+	`level` text NOT NULL,
+	`message` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `manifest_entries` (
+	`type` text NOT NULL,
+	`id` text NOT NULL,
+	`dataset` text NOT NULL,
+	`record_version` text NOT NULL,
+	PRIMARY KEY(`type`, `id`, `dataset`),
+	FOREIGN KEY (`dataset`) REFERENCES `datasets`(`name`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `pending_transactions` (
+	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`local_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`payload` text NOT NULL,
+	`created_at` text NOT NULL,
+	`state` text NOT NULL,
+	`batch_id` text,
+	`error` text
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `pending_transactions_local_id_unique` ON `pending_transactions` (`local_id`);--> statement-breakpoint
+CREATE TABLE `records` (
+	`type` text NOT NULL,
+	`id` text NOT NULL,
+	`record_version` text NOT NULL,
+	`search_text` text NOT NULL,
+	`data` text NOT NULL,
+	PRIMARY KEY(`type`, `id`)
+);
+--> statement-breakpoint
+CREATE INDEX `work_orders_by_priority` ON `records` (`type`,data ->> 'priority',data ->> 'dueDate' is null,data ->> 'dueDate',data ->> 'wonum',`id`,data ->> 'status',data ->> 'assignedTo') WHERE type = 'workOrder';--> statement-breakpoint
+CREATE TABLE `stored_values` (
+	`key` text PRIMARY KEY NOT NULL,
+	`value` text NOT NULL
+);

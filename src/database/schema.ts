@@ -1,0 +1,86 @@
+import { sql } from 'drizzle-orm';
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { DatasetName, SyncRecord, Transaction } from '../api/types';
+import type { RecordType } from '../domain/records/recordKeys';
+import type { TransactionError, TransactionKind } from '../domain/transactions/types';
+
+/** Unmodified server copies of every record type. */
+export const records = sqliteTable(
+  'records',
+  {
+    type: text().$type<RecordType>().notNull(),
+    id: text().notNull(),
+    recordVersion: text('record_version').notNull(),
+    searchText: text('search_text').notNull(),
+    data: text({ mode: 'json' }).$type<SyncRecord['data']>().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.type, table.id] }),
+    // SQLite uses an expression index only for the same expression: see `buildFieldSql`.
+    index('work_orders_by_priority')
+      .on(
+        table.type,
+        sql`data ->> 'priority'`,
+        sql`data ->> 'dueDate' is null`,
+        sql`data ->> 'dueDate'`,
+        sql`data ->> 'wonum'`,
+        table.id,
+        sql`data ->> 'status'`,
+        sql`data ->> 'assignedTo'`,
+      )
+      .where(sql`type = 'workOrder'`),
+  ],
+);
+
+/** The data sets that the user chose to download. */
+export const datasets = sqliteTable('datasets', {
+  name: text().$type<DatasetName>().primaryKey(),
+  manifestEtag: text('manifest_etag'),
+  recordCount: integer('record_count').notNull().default(0),
+  byteCount: integer('byte_count').notNull().default(0),
+  /** `null` until the first download of this data set is complete. */
+  completedAt: text('completed_at'),
+  /** The user cancelled the first download, so it does not resume by itself. */
+  isPaused: integer('is_paused', { mode: 'boolean' }).notNull().default(false),
+});
+
+/** The latest manifest of each data set. An entry that differs from `records` is still to fetch. */
+export const manifestEntries = sqliteTable(
+  'manifest_entries',
+  {
+    type: text().$type<RecordType>().notNull(),
+    id: text().notNull(),
+    dataset: text()
+      .$type<DatasetName>()
+      .notNull()
+      .references(() => datasets.name, { onDelete: 'cascade' }),
+    recordVersion: text('record_version').notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.type, table.id, table.dataset] })],
+);
+
+export const pendingTransactions = sqliteTable('pending_transactions', {
+  /** Creation order, which a clock change cannot disturb. */
+  sequence: integer().primaryKey({ autoIncrement: true }),
+  localId: text('local_id').notNull().unique(),
+  kind: text().$type<TransactionKind>().notNull(),
+  payload: text({ mode: 'json' }).$type<Transaction['payload']>().notNull(),
+  createdAt: text('created_at').notNull(),
+  state: text({ enum: ['queued', 'sending', 'rejected'] }).notNull(),
+  batchId: text('batch_id'),
+  error: text({ mode: 'json' }).$type<TransactionError>(),
+});
+
+export const logEntries = sqliteTable('log_entries', {
+  id: integer().primaryKey(),
+  at: text().notNull(),
+  level: text({ enum: ['info', 'warn', 'error'] }).notNull(),
+  message: text().notNull(),
+});
+
+/** Small JSON values of this user: the device ID, list filters, work in progress. */
+export const storedValues = sqliteTable('stored_values', {
+  key: text().primaryKey(),
+  value: text({ mode: 'json' }).notNull(),
+});

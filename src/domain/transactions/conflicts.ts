@@ -1,0 +1,61 @@
+import { isEqual } from 'es-toolkit';
+
+import type { SyncRecord } from '../../api/types';
+import { getRecordKey, getReferenceKey } from '../records/recordKeys';
+import { getReducer, getSubjectReference } from './reducers';
+import type { Change } from './types';
+
+type FieldValues = Record<string, unknown>;
+
+export interface FieldConflict {
+  field: string;
+  localValue: unknown;
+  serverValue: unknown;
+}
+
+function getOverwrittenFields(change: Change, record: SyncRecord): FieldValues | undefined {
+  if (getReferenceKey(getSubjectReference(change)) !== getRecordKey(record)) return undefined;
+  return getReducer(change.kind).getOverwrittenFields?.(change.payload);
+}
+
+/** Returns both versions of each field of `currentRecord` that `changes` would overwrite. */
+export function getFieldConflicts(changes: Change[], currentRecord: SyncRecord): FieldConflict[] {
+  const serverValues: FieldValues = currentRecord.data;
+  const localValues: FieldValues = {};
+  for (const change of changes) {
+    Object.assign(localValues, getOverwrittenFields(change, currentRecord));
+  }
+  return Object.entries(localValues).map(([field, localValue]) => ({
+    field,
+    localValue,
+    serverValue: serverValues[field],
+  }));
+}
+
+/**
+ * Gives the changes that overwrite fields of `currentRecord` its `rowstamp`, and drops those whose
+ * values already hold. Every other change is returned as it is.
+ */
+export function rebaseChanges<Item extends Change>(
+  changes: Item[],
+  currentRecord: SyncRecord,
+): Item[] {
+  const values: FieldValues = { ...currentRecord.data };
+  return changes.flatMap((change) => {
+    const fields = getOverwrittenFields(change, currentRecord);
+    if (!fields) return [change];
+    if (Object.entries(fields).every(([field, value]) => isEqual(values[field], value))) return [];
+    Object.assign(values, fields);
+    return [{ ...change, payload: { ...change.payload, rowstamp: values.rowstamp } }];
+  });
+}
+
+/** Returns who last changed the record's own fields, and when, if its type says so. */
+export function getLastChange({ data }: SyncRecord): {
+  userName: string | null;
+  at: string | null;
+} {
+  return 'changedByName' in data
+    ? { userName: data.changedByName, at: data.changedAt }
+    : { userName: null, at: null };
+}

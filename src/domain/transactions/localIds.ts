@@ -1,0 +1,5 @@
+import type { Transaction } from '../../api/types';
+
+export function getLocalIds(transactions: Transaction[]): string[] {
+  return transactions.map(({ localId }) => localId);
+}

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+
+import type { SendResult } from '../services/sync/BatchSender';
+import { useToast } from './useOverlays';
+import { useUserServices } from './useServices';
+
+/** Returns what every Sync button does: send the queue, and say in a toast how that ended. */
+export function useSyncAction(): () => Promise<SendResult['outcome']> {
+  const { t } = useTranslation();
+  const { sync, adapters } = useUserServices();
+  const showToast = useToast();
+
+  return async () => {
+    const { outcome } = await sync.syncQueue();
+    const tone = outcome === 'applied' ? 'success' : 'warning';
+    adapters.haptics.playFeedback(tone);
+    showToast({ message: t(`saving.syncOutcome.${outcome}`), tone });
+    return outcome;
+  };
+}

@@ -1,0 +1,96 @@
+import { noop } from 'es-toolkit';
+import { createStore } from 'zustand/vanilla';
+
+import { ApiClient } from '../../api/ApiClient';
+import type { SessionProfile } from '../../api/types';
+import type { AppContext } from '../context';
+import { createUserServices, type UserServices } from '../createUserServices';
+import { findServer, type ServerInfo } from './findServer';
+
+export interface AuthState {
+  /** `false` until `restoreSession` has finished. */
+  isRestored: boolean;
+  /** `null` while nobody is signed in. */
+  userServices: UserServices | null;
+}
+
+/** Chooses the server, signs users in and out, and opens and closes their services. */
+export class AuthService {
+  readonly store = createStore<AuthState>(() => ({ isRestored: false, userServices: null }));
+
+  constructor(private readonly context: AppContext) {}
+
+  /** Reopens the last session without the network. */
+  async restoreSession(): Promise<void> {
+    const { settings, tokens } = this.context;
+    await settings.load();
+    const { profile } = settings.store.getState();
+    if (profile) {
+      await this.openUserServices(profile);
+    } else {
+      // The iOS keychain outlives a reinstall. If it is locked now, the next start deletes it.
+      await tokens.deleteToken().catch(noop);
+    }
+    this.store.setState({ isRestored: true });
+  }
+
+  testServer(input: string): Promise<ServerInfo> {
+    return findServer(input, this.context.adapters);
+  }
+
+  /** Signs out first, so that no token is sent to another server. `null` opens Server setup. */
+  async selectServer(server: ServerInfo | null): Promise<void> {
+    await this.signOut();
+    await this.context.settings.update(server ?? { serverUrl: null, serverVersion: null });
+  }
+
+  /** For the user who is already signed in, this only renews the session. */
+  async signIn(username: string, password: string): Promise<void> {
+    const { token, ...profile } = await this.createApiClient(null).fetchData(
+      (client) => client.POST('/auth/login', { body: { username: username.trim(), password } }),
+      { isExpectedBody: (body) => typeof body.token === 'string' },
+    );
+    const sessionStore = this.store.getState().userServices?.sessionStore;
+    const isRenewal = sessionStore?.getState().profile.user.id === profile.user.id;
+
+    if (!isRenewal) await this.signOut();
+    await this.context.tokens.saveToken(token);
+    await this.context.settings.update({ profile });
+    if (isRenewal) sessionStore.setState({ profile, isExpired: false, isSignInPostponed: false });
+    else await this.openUserServices(profile);
+  }
+
+  /** Leaves the user's database, with their unsent work, on the device. */
+  async signOut(): Promise<void> {
+    if (!this.store.getState().userServices) return;
+    const { settings, tokens } = this.context;
+    const api = this.createApiClient(await tokens.getToken());
+    await this.closeUserServices();
+    await settings.update({ profile: null, connection: null });
+    await tokens.deleteToken();
+    // Sign-out does not wait for the network. A token that is not revoked expires by itself.
+    api.fetchData((client) => client.POST('/auth/logout')).catch(noop);
+  }
+
+  async closeUserServices(): Promise<void> {
+    const { userServices } = this.store.getState();
+    this.store.setState({ userServices: null });
+    await userServices?.close();
+  }
+
+  private async openUserServices(profile: SessionProfile): Promise<void> {
+    const userServices = await createUserServices(this.context, this.getServerUrl(), profile);
+    this.store.setState({ userServices });
+  }
+
+  private createApiClient(token: string | null): ApiClient {
+    const { fetch } = this.context.adapters;
+    return new ApiClient({ serverUrl: this.getServerUrl(), fetch, getToken: async () => token });
+  }
+
+  private getServerUrl(): string {
+    const { serverUrl } = this.context.settings.store.getState();
+    if (!serverUrl) throw new Error('serverUrl is null: call selectServer before signing in');
+    return serverUrl;
+  }
+}
