@@ -125,7 +125,8 @@ export class ConnectionMonitor {
       this.api.abortAllCalls();
       log.addEntry('info', i18n.t('syncLog.workOfflineStarted'));
     } else if (previous.isReachable && !isReachable) {
-      this.api.abortOrdinaryCalls();
+      // Releases a form that waits on a send. Without offline data, a slow call is worth waiting for.
+      if (mode === 'offline') this.api.abortOrdinaryCalls();
       log.addEntry('warn', i18n.t(`syncLog.unreachable.${mode}`));
     } else if (!previous.isReachable && isReachable) {
       log.addEntry('info', i18n.t('syncLog.reachable'));
