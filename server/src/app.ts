@@ -1,7 +1,7 @@
 import { bodyLimit } from 'hono/body-limit';
 import { compress } from 'hono/compress';
 
-import { ApiError, handleError } from './http/errors.js';
+import { ApiError, createErrorHandler } from './http/errors.js';
 import { createRouter, type AppDependencies, type Router } from './http/router.js';
 import { authRouter } from './modules/auth/routes.js';
 import { healthRouter } from './modules/health/routes.js';
@@ -50,6 +50,6 @@ export function createApp({ database, logger }: AppDependencies): Router {
   app.notFound((context) =>
     context.json({ code: 'notFound', message: 'The server has no such address.' }, 404),
   );
-  app.onError(handleError);
+  app.onError(createErrorHandler(logger));
   return app;
 }

@@ -1,9 +1,9 @@
-import type { Context } from 'hono';
+import type { ErrorHandler } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
+import type { Logger } from 'pino';
 
 import { unwrapQueryError } from '../database/queries.js';
-import type { AppEnvironment } from './router.js';
 
 /** An error that is sent as `{ code, message }`. The app shows `message` to the user. */
 export class ApiError extends Error {
@@ -16,17 +16,19 @@ export class ApiError extends Error {
   }
 }
 
-export function handleError(error: Error, context: Context<AppEnvironment>): Response {
-  if (error instanceof ApiError) {
-    return context.json({ code: error.code, message: error.message }, error.status);
-  }
-  if (error instanceof HTTPException && error.status < 500) {
-    return context.json({ code: 'invalidRequest', message: error.message }, error.status);
-  }
-  const { method, path } = context.req;
-  context.var.logger.error({ err: unwrapQueryError(error), method, path }, 'Request failed');
-  return context.json(
-    { code: 'internalError', message: 'The server had a problem. Try again.' },
-    500,
-  );
+export function createErrorHandler(logger: Logger): ErrorHandler {
+  return (error, context) => {
+    if (error instanceof ApiError) {
+      return context.json({ code: error.code, message: error.message }, error.status);
+    }
+    if (error instanceof HTTPException && error.status < 500) {
+      return context.json({ code: 'invalidRequest', message: error.message }, error.status);
+    }
+    const { method, path } = context.req;
+    logger.error({ err: unwrapQueryError(error), method, path }, 'Request failed');
+    return context.json(
+      { code: 'internalError', message: 'The server had a problem. Try again.' },
+      500,
+    );
+  };
 }

@@ -30,10 +30,10 @@ export interface RecordType<Data extends RecordData = RecordData> {
 
 /** Returns the `recordVersion` of the rows of `table` as `user` sees them. */
 export function selectRecordVersion(
-  table: { recordVersion: PgColumn },
+  table: { id: PgColumn; recordVersion: PgColumn },
   user: SessionUser,
 ): SQL<string> {
-  return sql`left(md5(${table.recordVersion}::text || ${user.versionSalt}), 16)`;
+  return sql`left(md5(${table.id}::text || ${table.recordVersion} || ${user.versionSalt}), 16)`;
 }
 
 /** Runs `read` on one snapshot, so that a record's version, fields and children agree. */

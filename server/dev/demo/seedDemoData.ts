@@ -1,0 +1,28 @@
+import { sql } from 'drizzle-orm';
+
+import type { Database } from '../../src/database/client.js';
+import { seedAssets } from './assets/seedAssets.js';
+import type { DemoContext } from './demoContext.js';
+import { seedPeople } from './people/seedPeople.js';
+import { Random } from './random.js';
+import { seedWorkOrders } from './workOrders/seedWorkOrders.js';
+
+const DEMO_SEED = 'riverside';
+
+/** In dependency order. */
+// prettier-ignore
+const SEEDERS: ((context: DemoContext) => Promise<void>)[] = [
+  seedPeople,
+  seedAssets,
+  seedWorkOrders,
+];
+
+/** Fills an empty database with the same records every time, dated relative to today. */
+export async function seedDemoData(database: Database): Promise<void> {
+  await database.transaction(async (transaction) => {
+    for (const seed of SEEDERS) {
+      await seed({ database: transaction, random: new Random(`${DEMO_SEED}/${seed.name}`) });
+      await transaction.execute(sql`analyze`);
+    }
+  });
+}

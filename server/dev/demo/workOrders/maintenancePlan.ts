@@ -1,0 +1,19 @@
+import type { WorkOrder } from '../../../src/modules/workOrders/schemas.js';
+import type { Craft } from '../people/seedPeople.js';
+
+export interface JobPlan {
+  description: string;
+  workType: WorkOrder['workType'];
+  estimatedHours: number;
+  longDescription: string;
+  tasks: string[];
+}
+
+/** The jobs done on one type of equipment, and the safety plan that they share. */
+export interface MaintenancePlan {
+  craft: Craft;
+  hazards: string[];
+  precautions: string[];
+  lockouts: string[];
+  jobs: JobPlan[];
+}

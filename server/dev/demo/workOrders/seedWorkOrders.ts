@@ -1,0 +1,55 @@
+import { difference, range, sortBy, zipWith } from 'es-toolkit';
+
+import { insertRows } from '../../../src/database/queries.js';
+import { recordHistory } from '../../../src/database/schema/sync.js';
+import {
+  laborEntries,
+  safetyItems,
+  workOrders,
+  workOrderTasks,
+} from '../../../src/database/schema/workOrders.js';
+import type { DemoContext } from '../demoContext.js';
+import { buildRows } from './buildRows.js';
+import { scheduleFixedJobs } from './fixedJobs.js';
+import { scheduleGeneratedJobs } from './generatedJobs.js';
+
+const FIRST_NUMBER = 1001;
+
+export async function seedWorkOrders({ database, random }: DemoContext): Promise<void> {
+  const fixedJobs = scheduleFixedJobs();
+  const generatedJobs = sortBy(scheduleGeneratedJobs(random, fixedJobs), ['reportedDay']);
+  const unusedWonums = difference(
+    range(fixedJobs.length + generatedJobs.length).map((index) => `WO-${FIRST_NUMBER + index}`),
+    fixedJobs.map(({ wonum }) => wonum),
+  );
+  const rows = [
+    ...fixedJobs.map((job) => buildRows(random, job.wonum, job)),
+    ...zipWith(unusedWonums, generatedJobs, (wonum, job) => buildRows(random, wonum, job)),
+  ];
+
+  await insertRows(
+    database,
+    workOrders,
+    rows.map(({ workOrder }) => workOrder),
+  );
+  await insertRows(
+    database,
+    workOrderTasks,
+    rows.flatMap(({ tasks }) => tasks),
+  );
+  await insertRows(
+    database,
+    safetyItems,
+    rows.flatMap(({ safetyPlan }) => safetyPlan),
+  );
+  await insertRows(
+    database,
+    laborEntries,
+    rows.flatMap(({ labor }) => labor),
+  );
+  await insertRows(
+    database,
+    recordHistory,
+    rows.flatMap(({ history }) => history),
+  );
+}

@@ -1,0 +1,21 @@
+import { serve } from '@hono/node-server';
+import { pino } from 'pino';
+
+import { openDatabase } from '../src/database/client.js';
+import { loadDevConfig } from './databases.js';
+import { createDevApp } from './devApp.js';
+import { exitWithError, prepareDatabase } from './prepareDatabase.js';
+
+try {
+  const config = loadDevConfig();
+  const logger = pino({ level: config.logLevel });
+  await prepareDatabase(config.databaseUrl);
+  const app = createDevApp({ database: openDatabase(config.databaseUrl, logger), logger });
+
+  const server = serve({ fetch: app.fetch, port: config.port }, ({ port }) => {
+    console.log(`Keyway development server listening on http://localhost:${port}`);
+  });
+  server.on('error', exitWithError);
+} catch (error) {
+  exitWithError(error);
+}

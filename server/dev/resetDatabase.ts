@@ -1,0 +1,11 @@
+import { dropDatabase, getDatabaseName, loadDevConfig } from './databases.js';
+import { exitWithError, prepareDatabase } from './prepareDatabase.js';
+
+try {
+  const { databaseUrl } = loadDevConfig();
+  await dropDatabase(databaseUrl);
+  await prepareDatabase(databaseUrl);
+  console.log(`Recreated the database "${getDatabaseName(databaseUrl)}" with demo data.`);
+} catch (error) {
+  exitWithError(error);
+}
