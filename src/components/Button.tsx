@@ -47,7 +47,7 @@ export function Button({
   const labelColor = LABEL_COLORS[variant];
 
   function handlePress(): void {
-    if (isLocked.current || isLoading) return;
+    if (isLocked.current) return;
     const result = onPress();
     if (!(result instanceof Promise)) return;
     isLocked.current = true;
@@ -62,9 +62,9 @@ export function Button({
     <Touchable
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
-      disabled={isDisabled}
+      disabled={isDisabled || isBusy}
       onPress={handlePress}
-      style={[styles.button, styles[variant], isFlexible && styles.flexible]}
+      style={[styles.button, styles[variant], isFlexible && styles.flexible, isBusy && styles.busy]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
       {!isBusy && icon && <Icon icon={icon} color={labelColor} size={18} />}
@@ -90,5 +90,6 @@ const useStyles = createStyles(({ colors }) => ({
   danger: { backgroundColor: colors.danger },
   outline: { borderWidth: 1, borderColor: colors.text },
   text: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
+  busy: { opacity: 0.85 },
   flexible: { flex: 1, paddingHorizontal: spacing.md },
 }));

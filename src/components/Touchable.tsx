@@ -17,7 +17,7 @@ export function Touchable({ style, disabled, ...pressableProps }: TouchableProps
     <Pressable
       role="button"
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [disabled && styles.disabled, style, pressed && styles.pressed]}
       {...pressableProps}
     />
   );

@@ -1,11 +1,13 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '../../constants/theme';
 import { createStyles } from '../../hooks/useTheme';
+import { ConnectionBanner, HideBannerContext } from '../connection/ConnectionBanner';
 import { ActionBar } from './ActionBar';
+import { PaneContext } from './paneContext';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -39,14 +41,18 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   const [actionBarHeight, setActionBarHeight] = useState(0);
+  const [isBannerHidden, setIsBannerHidden] = useState(false);
+  const pane = useContext(PaneContext);
+  const content = <HideBannerContext value={setIsBannerHidden}>{children}</HideBannerContext>;
 
   return (
     <View style={styles.screen}>
       <ScreenHeader {...headerProps} />
+      {!isBannerHidden && pane.kind !== 'list' && <ConnectionBanner />}
       {tabs}
       <View key={contentKey} style={styles.body}>
         {layout === 'fill' ? (
-          children
+          content
         ) : (
           <KeyboardAwareScrollView
             // The extra space keeps the error under the focused field visible.
@@ -59,7 +65,7 @@ export function Screen({
               { paddingBottom: actionBar ? spacing.lg : insets.bottom + sizes.touchTarget },
             ]}
           >
-            {children}
+            {content}
           </KeyboardAwareScrollView>
         )}
       </View>

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '../../constants/theme';
 import { AppText } from '../AppText';
+import { ModeIndicator } from '../connection/ModeIndicator';
 import { IconButton } from '../IconButton';
 import { Mark } from '../Mark';
 import { Column, Row } from './Flex';
@@ -65,6 +66,7 @@ export function ScreenHeader({
             {title}
           </AppText>
         </Row>
+        {pane.kind !== 'list' && <ModeIndicator />}
         {headerActions && (
           <Row gap="none" style={styles.actions}>
             {headerActions}

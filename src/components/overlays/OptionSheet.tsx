@@ -9,7 +9,7 @@ import { ListRow } from '../ListRow';
 import { Touchable } from '../Touchable';
 import { Sheet } from './Sheet';
 
-interface SheetOption<Value> {
+export interface SheetOption<Value> {
   value: Value;
   label: string;
   description?: string;

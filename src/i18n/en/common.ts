@@ -9,8 +9,50 @@ export const common = {
   done: 'Done',
   increase: 'Increase',
   loading: 'Loading',
+  notNow: 'Not now',
+  notSynced: 'Not synced',
   scanCode: 'Scan a code',
   tryAgain: 'Try again',
+  tabs: { home: 'Home', scan: 'Scan', sync: 'Sync', more: 'More' },
+  list: {
+    loadMore: 'Load more',
+    pageFailed: 'Could not load more.',
+    noResults: 'No results for “{{search}}”',
+    noResultsAdvice: 'Check the spelling, or try fewer words or filters.',
+  },
+  readError: {
+    unreachable: {
+      title: 'Server unreachable',
+      advice: 'Check your Wi-Fi or mobile signal, then try again.',
+    },
+    notDownloaded: {
+      title: 'Not downloaded',
+      advice: 'This is not on your device. It opens once you are back online.',
+    },
+    sessionExpired: { title: 'Session expired', advice: 'Sign in again to load this.' },
+    notPermitted: {
+      title: 'Not permitted',
+      advice: 'Your account cannot open this. Ask your administrator for access.',
+    },
+    notFound: {
+      title: 'Not found',
+      advice: 'This record was removed, or belongs to another site.',
+    },
+    unexpected: {
+      title: 'Could not load this',
+      advice: 'Try again. If it keeps happening, tell your administrator.',
+    },
+  },
+  unsavedChanges: {
+    title: 'Discard your changes?',
+    message: 'What you entered here has not been saved.',
+    discard: 'Discard',
+    keepEditing: 'Keep editing',
+  },
+  crash: {
+    title: 'Something went wrong',
+    advice: 'Everything that you saved is safe on this device.',
+  },
   format: {
     timePattern: 'HH:mm',
     datePattern: 'EEE d MMM',

@@ -1,0 +1,38 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { Component, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useTheme } from '../hooks/useTheme';
+import { Column } from './layout/Flex';
+import { StateView } from './StateView';
+
+function RecoveryScreen({ onRetry }: { onRetry: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <Column isFlexible style={{ backgroundColor: colors.background }}>
+      <StateView
+        icon={TriangleAlert}
+        tone="danger"
+        title={t('common.crash.title')}
+        advice={t('common.crash.advice')}
+        action={{ label: t('common.tryAgain'), icon: RotateCw, onPress: onRetry }}
+      />
+    </Column>
+  );
+}
+
+/** After a rendering error, offers to mount `children` again. It touches no stored data. */
+export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
+  override state = { hasError: false };
+
+  static getDerivedStateFromError(): { hasError: boolean } {
+    return { hasError: true };
+  }
+
+  override render(): ReactNode {
+    if (!this.state.hasError) return this.props.children;
+    return <RecoveryScreen onRetry={() => this.setState({ hasError: false })} />;
+  }
+}

@@ -1,0 +1,62 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import ServerOff from 'lucide-react-native/icons/server-off';
+import ShieldX from 'lucide-react-native/icons/shield-x';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Tone } from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useOfflineReadiness } from '../hooks/useConnectionStatus';
+import type { ReadResult } from '../hooks/useRead';
+import { getErrorCategory, type ErrorCategory } from '../services/errors';
+import { useHiddenBanner } from './connection/ConnectionBanner';
+import { Skeleton } from './Skeleton';
+import { StateView } from './StateView';
+
+const ERROR_APPEARANCES: Record<ErrorCategory, { icon: LucideIcon; tone: Tone }> = {
+  unreachable: { icon: ServerOff, tone: 'warning' },
+  notDownloaded: { icon: CloudDownload, tone: 'info' },
+  sessionExpired: { icon: LockKeyhole, tone: 'warning' },
+  notPermitted: { icon: ShieldX, tone: 'neutral' },
+  notFound: { icon: FileQuestionMark, tone: 'neutral' },
+  unexpected: { icon: TriangleAlert, tone: 'danger' },
+};
+
+interface ReadFallbackProps {
+  read: Pick<ReadResult<unknown>, 'error' | 'refresh'>;
+}
+
+function ReadErrorState({ read }: ReadFallbackProps): ReactElement {
+  const { t } = useTranslation();
+  const category = getErrorCategory(read.error);
+  const isNotPrepared = useOfflineReadiness() !== 'ready' && category === 'unreachable';
+  const title = isNotPrepared
+    ? t('connection.unreachableNotPrepared')
+    : t(`common.readError.${category}.title`);
+  const canRetry = category === 'unreachable' || category === 'unexpected';
+  useHiddenBanner(isNotPrepared);
+  useAnnouncement(title);
+
+  return (
+    <StateView
+      {...ERROR_APPEARANCES[category]}
+      title={title}
+      advice={t(`common.readError.${category}.advice`)}
+      action={
+        canRetry
+          ? { label: t('common.tryAgain'), icon: RotateCw, onPress: read.refresh }
+          : undefined
+      }
+    />
+  );
+}
+
+/** What to render while `read` has no data: a skeleton, or the state that explains its error. */
+export function ReadFallback({ read }: ReadFallbackProps): ReactElement {
+  return read.error ? <ReadErrorState read={read} /> : <Skeleton />;
+}

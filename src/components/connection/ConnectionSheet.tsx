@@ -1,0 +1,78 @@
+import type { TFunction } from 'i18next';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ConnectionStatus } from '../../hooks/useConnectionStatus';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useUserServices } from '../../hooks/useServices';
+import { useSyncAction } from '../../hooks/useSyncAction';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { DetailRow } from '../DetailRow';
+import { SwitchRow } from '../forms/SwitchRow';
+import { ListCard } from '../ListCard';
+import { Sheet } from '../overlays/Sheet';
+
+interface ConnectionSheetProps {
+  title: string;
+  status: ConnectionStatus;
+  onClose: () => void;
+}
+
+function explainStatus(status: ConnectionStatus, t: TFunction): string {
+  if (status.sendingCount > 0) return t('connection.explanation.syncing');
+  if (status.isWorkingOffline) return t('connection.explanation.workingOffline');
+  if (status.isReachable && status.queuedCount > 0) return t('connection.explanation.waiting');
+  if (status.mode === 'offline') return t('connection.explanation.offline');
+  return t(`connection.explanation.${status.isReachable ? 'online' : 'unreachable'}`);
+}
+
+export function ConnectionSheet({ title, status, onClose }: ConnectionSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { connection } = useUserServices();
+  const { formatNumber, formatTimeAgo } = useFormatter();
+  const syncQueue = useSyncAction();
+  const { lastSyncAt, queuedCount, readiness, isWorkingOffline } = status;
+
+  return (
+    <Sheet
+      isOpen
+      overline={t('connection.title')}
+      title={title}
+      onClose={onClose}
+      footer={<Button label={t('connection.syncNow')} icon={RefreshCw} onPress={syncQueue} />}
+    >
+      <AppText color="muted">{explainStatus(status, t)}</AppText>
+      <ListCard>
+        <DetailRow
+          label={t('connection.lastSync')}
+          value={lastSyncAt ? formatTimeAgo(lastSyncAt) : t('connection.never')}
+        />
+        <DetailRow
+          label={t('connection.waitingChanges')}
+          value={queuedCount > 0 ? formatNumber(queuedCount) : t('connection.none')}
+        />
+        <DetailRow
+          label={t('connection.offlineData')}
+          value={t(`connection.readiness.${readiness}`)}
+          color={readiness === 'ready' ? 'success' : 'text'}
+        />
+      </ListCard>
+      {(readiness === 'ready' || isWorkingOffline) && (
+        <ListCard>
+          <SwitchRow
+            icon={CloudOff}
+            title={t('connection.workOffline')}
+            subtitle={t('connection.workOfflineHint')}
+            value={isWorkingOffline}
+            onChange={(isOn) =>
+              connection.dispatchEvent(isOn ? 'workOfflineStarted' : 'workOfflineEnded')
+            }
+          />
+        </ListCard>
+      )}
+    </Sheet>
+  );
+}

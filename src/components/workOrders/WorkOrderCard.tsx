@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { WorkOrderSummary } from '../../api/types';
+import { joinDetails } from '../../i18n/createFormatter';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { Row } from '../layout/Flex';
+import { NotSyncedBadge } from '../NotSyncedBadge';
+import { describePriority } from './describePriority';
+import { DueText } from './DueText';
+import { StatusBadge } from './StatusBadge';
+
+interface WorkOrderCardProps {
+  workOrder: WorkOrderSummary;
+  isSelected?: boolean;
+  onPress: () => void;
+}
+
+export function WorkOrderCard({
+  workOrder,
+  isSelected,
+  onPress,
+}: WorkOrderCardProps): ReactElement {
+  const { t } = useTranslation();
+  const priority = describePriority(workOrder.priority, t);
+  const assetAndLocation = joinDetails(workOrder.assetDescription, workOrder.locationDescription);
+
+  return (
+    <Card gap="md" isSelected={isSelected} onPress={onPress} style={styles.card}>
+      <View style={styles.summary}>
+        <Row justify="space-between" canWrap>
+          <AppText variant="captionStrong" color="muted">
+            {workOrder.wonum}
+          </AppText>
+          <Row canWrap>
+            <NotSyncedBadge type="workOrder" id={workOrder.id} />
+            <Row gap="xs">
+              <Icon icon={priority.icon} color={priority.tone} size={14} />
+              <AppText variant="captionStrong" color={priority.tone}>
+                {priority.label}
+              </AppText>
+            </Row>
+          </Row>
+        </Row>
+        <AppText variant="cardTitle" numberOfLines={2}>
+          {workOrder.description}
+        </AppText>
+        {assetAndLocation !== '' && (
+          <AppText variant="caption" color="muted" numberOfLines={2}>
+            {assetAndLocation}
+          </AppText>
+        )}
+      </View>
+      <Row justify="space-between" canWrap>
+        <StatusBadge status={workOrder.status} />
+        <DueText workOrder={workOrder} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: 'space-between', paddingVertical: 14 },
+  summary: { gap: 2 },
+});

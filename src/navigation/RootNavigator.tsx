@@ -1,0 +1,38 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { OverlayProvider } from '../components/overlays/OverlayProvider';
+import { UserServicesContext, useServices } from '../hooks/useServices';
+import { useTheme } from '../hooks/useTheme';
+import { ServerSetupScreen } from '../screens/auth/ServerSetupScreen';
+import { SessionExpiredSheet } from '../screens/auth/SessionExpiredSheet';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { SignedInNavigator } from './SignedInNavigator';
+
+function SignedOutScreen(): ReactElement {
+  const serverUrl = useStore(useServices().settings.store, (settings) => settings.serverUrl);
+  return serverUrl === null ? <ServerSetupScreen /> : <SignInScreen serverUrl={serverUrl} />;
+}
+
+export function RootNavigator(): ReactElement {
+  const { colors, isDark } = useTheme();
+  const userServices = useStore(useServices().auth.store, (state) => state.userServices);
+  if (!userServices) return <SignedOutScreen />;
+
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
+  return (
+    <UserServicesContext value={userServices}>
+      <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+        <OverlayProvider>
+          <SignedInNavigator />
+          <SessionExpiredSheet />
+        </OverlayProvider>
+      </NavigationContainer>
+    </UserServicesContext>
+  );
+}

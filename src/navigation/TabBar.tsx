@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Column, Row } from '../components/layout/Flex';
+import { useTheme } from '../hooks/useTheme';
+import { TabButton } from './TabButton';
+import type { TabName } from './types';
+import { useTabs } from './useTabs';
+
+export interface TabBarProps {
+  selectedName: string | undefined;
+  onSelect: (name: TabName) => void;
+}
+
+export function TabBar({ selectedName, onSelect }: TabBarProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { colors } = useTheme();
+  const tabs = useTabs();
+  return (
+    <Row
+      role="tablist"
+      gap="none"
+      style={{ paddingBottom: insets.bottom, backgroundColor: colors.header }}
+    >
+      {tabs.map((tab) => (
+        <Column key={tab.name} isFlexible>
+          <TabButton
+            tab={tab}
+            isSelected={tab.name === selectedName}
+            isRaised={tab.name === 'Scan'}
+            onPress={() => onSelect(tab.name)}
+          />
+        </Column>
+      ))}
+    </Row>
+  );
+}

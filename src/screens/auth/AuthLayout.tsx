@@ -1,0 +1,110 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Path } from 'react-native-svg';
+
+import { AppText } from '../../components/AppText';
+import { Column } from '../../components/layout/Flex';
+import { Mark } from '../../components/Mark';
+import { MARK } from '../../constants/mark';
+import { radius, sizes, spacing } from '../../constants/theme';
+import { createStyles, useTheme } from '../../hooks/useTheme';
+import { useWidthClass } from '../../hooks/useWidthClass';
+
+/** Keeps the next field and the button visible under the focused field. */
+const KEYBOARD_OFFSET = 180;
+const MARK_SIZE = 80;
+const OUTLINE_SIZES = [150, 330, 510, 690];
+
+interface AuthLayoutProps {
+  title: string;
+  subtitle: string;
+  children: ReactNode;
+}
+
+function BrandHero(): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <Column gap="xs" align="center">
+      <View aria-hidden style={styles.mark}>
+        {OUTLINE_SIZES.map((size, index) => (
+          <Svg key={size} width={size} height={size} viewBox={MARK.viewBox} style={styles.outline}>
+            <Path d={MARK.nutPath} fill={colors.onHeader} fillOpacity={0.045 - index * 0.01} />
+          </Svg>
+        ))}
+        <Mark size={MARK_SIZE} />
+      </View>
+      <AppText variant="figure" color="onHeader">
+        {t('common.appName')}
+      </AppText>
+      <AppText color="onHeaderMuted" align="center">
+        {t('auth.tagline')}
+      </AppText>
+    </Column>
+  );
+}
+
+/** The frame of the screens that precede sign-in. */
+export function AuthLayout({ title, subtitle, children }: AuthLayoutProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isCompact = useWidthClass() === 'compact';
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_OFFSET}
+      bounces={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingTop: insets.top }]}
+    >
+      <View style={[styles.hero, isCompact && styles.compactHero]}>
+        <BrandHero />
+      </View>
+      <Column
+        gap="lg"
+        style={[
+          styles.panel,
+          isCompact ? { paddingBottom: insets.bottom + spacing.lg } : styles.card,
+        ]}
+      >
+        <Column gap="xs">
+          <AppText role="heading" variant="title">
+            {title}
+          </AppText>
+          <AppText color="muted">{subtitle}</AppText>
+        </Column>
+        {children}
+      </Column>
+    </KeyboardAwareScrollView>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  content: { flexGrow: 1, justifyContent: 'center', overflow: 'hidden' },
+  hero: { justifyContent: 'center', padding: spacing.xl, pointerEvents: 'none' },
+  compactHero: { flexGrow: 1 },
+  mark: {
+    width: MARK_SIZE,
+    height: MARK_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: spacing.xl,
+  },
+  outline: { position: 'absolute' },
+  panel: {
+    padding: spacing.xl,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.background,
+  },
+  card: {
+    width: sizes.dialogMaxWidth,
+    alignSelf: 'center',
+    marginBottom: spacing.xxl,
+    padding: spacing.xxl,
+    borderRadius: radius.sheet,
+  },
+}));

@@ -1,0 +1,50 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { TFunction } from 'i18next';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { ApiError, ConnectionError } from '../../api/errors';
+import type { Schemas } from '../../api/types';
+import { useServices } from '../../hooks/useServices';
+
+export interface SignInForm {
+  form: UseFormReturn<Schemas['Credentials']>;
+  submit: () => Promise<void>;
+  isSubmitting: boolean;
+  errorMessage: string | undefined;
+}
+
+function describeSignInError(error: unknown, t: TFunction): string {
+  if (error instanceof ApiError) return error.message;
+  return t(error instanceof ConnectionError ? 'auth.unreachable' : 'auth.deviceError');
+}
+
+export function useSignInForm(initialUsername = ''): SignInForm {
+  const { t } = useTranslation();
+  const { auth } = useServices();
+  const form = useForm({
+    defaultValues: { username: initialUsername, password: '' },
+    resolver: zodResolver(
+      z.object({
+        username: z.string().trim().min(1, t('auth.usernameRequired')),
+        password: z.string().min(1, t('auth.passwordRequired')),
+      }),
+    ),
+  });
+  const { isSubmitting, errors } = form.formState;
+
+  async function signIn({ username, password }: Schemas['Credentials']): Promise<void> {
+    try {
+      await auth.signIn(username, password);
+    } catch (error) {
+      form.setError('root', { message: describeSignInError(error, t) });
+    }
+  }
+
+  async function submit(): Promise<void> {
+    if (!isSubmitting) await form.handleSubmit(signIn)();
+  }
+
+  return { form, submit, isSubmitting, errorMessage: errors.root?.message };
+}

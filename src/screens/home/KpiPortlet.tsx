@@ -1,0 +1,65 @@
+import Check from 'lucide-react-native/icons/check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { Schemas } from '../../api/types';
+import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
+import { BarChart } from '../../components/BarChart';
+import { Card } from '../../components/Card';
+import { Column, Row } from '../../components/layout/Flex';
+import { useFormatter } from '../../hooks/useFormatter';
+
+export function KpiPortlet({ portlet }: { portlet: Schemas['KpiPortlet'] }): ReactElement {
+  const { t } = useTranslation();
+  const { formatHours, formatQuantity } = useFormatter();
+  const { value, unit, target, isHigherBetter, trend } = portlet.payload;
+
+  function formatValue(figure: number | null): string {
+    if (figure === null) return t('home.kpi.noValue');
+    return unit === 'hours' ? formatHours(figure) : formatQuantity(figure, '%');
+  }
+
+  function renderTarget(): ReactElement | null {
+    if (target === null || value === null) return null;
+    const isMet = isHigherBetter ? value >= target : value <= target;
+    const label = t(isMet ? 'home.kpi.targetMet' : 'home.kpi.targetMissed', {
+      target: formatValue(target),
+    });
+    return (
+      <Badge
+        tone={isMet ? 'success' : 'warning'}
+        icon={isMet ? Check : TriangleAlert}
+        label={label}
+      />
+    );
+  }
+
+  return (
+    <Card>
+      <Row gap="lg" align="flex-end">
+        <Column gap="xs" align="flex-start" style={styles.summary}>
+          <AppText variant="caption" color="muted">
+            {portlet.title}
+          </AppText>
+          <AppText variant={value === null ? 'heading' : 'figure'}>{formatValue(value)}</AppText>
+          {renderTarget()}
+        </Column>
+        <Column isFlexible>
+          <BarChart
+            values={trend.map((period) => period.value ?? 0)}
+            accessibilityLabel={t('home.kpi.trend', {
+              values: trend.map((period) => formatValue(period.value)).join(', '),
+            })}
+          />
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { width: '52%' },
+});

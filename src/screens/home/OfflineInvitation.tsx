@@ -1,0 +1,83 @@
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { FieldError } from '../../components/forms/FieldError';
+import { Column, Row } from '../../components/layout/Flex';
+import { ListRow } from '../../components/ListRow';
+import { ProgressBar } from '../../components/ProgressBar';
+import { spacing } from '../../constants/theme';
+import type { OfflineReadiness } from '../../domain/connection/offlineReadiness';
+import { useConnectionStatus } from '../../hooks/useConnectionStatus';
+import { useFullDownload } from '../../hooks/useFullDownload';
+import { useToast } from '../../hooks/useOverlays';
+import { useStoredValue } from '../../hooks/useStoredValue';
+
+/** Invites the user to prepare offline data, only while the server can supply it. */
+export function OfflineInvitation(): ReactElement | null {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const { readiness, isReachable } = useConnectionStatus();
+  const { downloadAllDatasets, progress, isDownloading, hasFailed } = useFullDownload();
+  const [dismissedReadiness, setDismissedReadiness] = useStoredValue<OfflineReadiness>(
+    'home.dismissedInvitation',
+  );
+
+  async function download(): Promise<void> {
+    if (await downloadAllDatasets()) showToast({ message: t('home.invitation.ready') });
+  }
+
+  if (readiness === 'ready' || readiness === dismissedReadiness || !isReachable) return null;
+  if (isDownloading) {
+    const title = t('home.invitation.downloading');
+    return (
+      <Card gap="none" style={styles.card}>
+        <ListRow
+          icon={CloudDownload}
+          tone="info"
+          title={title}
+          subtitle={
+            progress
+              ? t('home.invitation.progress', { ...progress })
+              : t('home.invitation.starting')
+          }
+        />
+        <ProgressBar
+          color="info"
+          accessibilityLabel={title}
+          progress={progress ? progress.storedCount / progress.totalCount : 0}
+        />
+      </Card>
+    );
+  }
+  return (
+    <Card gap="none" style={styles.card}>
+      <ListRow
+        icon={CloudDownload}
+        tone="info"
+        title={t('home.invitation.title')}
+        subtitle={t(
+          readiness === 'stale' ? 'home.invitation.staleMessage' : 'home.invitation.message',
+        )}
+      />
+      <Column>
+        {hasFailed && <FieldError message={t('home.invitation.failed')} />}
+        <Row>
+          <Button
+            variant="outline"
+            label={t('common.notNow')}
+            onPress={() => setDismissedReadiness(readiness)}
+          />
+          <Button isFlexible label={t('home.invitation.download')} onPress={download} />
+        </Row>
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: spacing.xs },
+});

@@ -1,0 +1,11 @@
+import type { WorkOrder } from '../../../api/types';
+
+export type WorkOrderTabKey = 'main' | 'tasks' | 'safety' | 'labor';
+
+export interface WorkOrderProps {
+  workOrder: WorkOrder;
+}
+
+export interface WorkOrderTabProps extends WorkOrderProps {
+  onSelectTab: (tab: WorkOrderTabKey) => void;
+}

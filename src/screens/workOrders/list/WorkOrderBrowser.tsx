@@ -1,0 +1,97 @@
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SearchField } from '../../../components/forms/SearchField';
+import { ListDetailLayout, type ListSelection } from '../../../components/layout/ListDetailLayout';
+import { Screen } from '../../../components/layout/Screen';
+import { ListToolbar } from '../../../components/lists/ListToolbar';
+import { PagedList } from '../../../components/lists/PagedList';
+import { WorkOrderCard } from '../../../components/workOrders/WorkOrderCard';
+import type { WorkOrderFilter } from '../../../domain/workOrders/listQuery';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useWorkOrderList } from '../../../hooks/useWorkOrderList';
+import { WorkOrderDetail } from '../detail/WorkOrderDetailScreen';
+
+interface WorkOrderBrowserProps {
+  title: string;
+  /** Must be memoized. */
+  filter: WorkOrderFilter;
+  filterChips?: ReactNode;
+  /** Offered when the list is empty. */
+  onClearFilter?: () => void;
+}
+
+/** A searchable list of work orders, beside the open one on a wide window. */
+export function WorkOrderBrowser({
+  title,
+  filter,
+  filterChips,
+  onClearFilter,
+}: WorkOrderBrowserProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [search, setSearch] = useState('');
+  const filterWithSearch = useMemo(() => ({ ...filter, search }), [filter, search]);
+  const list = useWorkOrderList(filterWithSearch);
+  const findWonum = (woId: string): string | undefined =>
+    list.data?.find(({ id }) => id === woId)?.wonum;
+
+  function renderList({ selectedId, onOpen }: ListSelection): ReactElement {
+    const searchLabel = t('workOrders.list.search');
+    return (
+      <Screen title={title} layout="fill">
+        <ListToolbar>
+          <SearchField
+            accessibilityLabel={searchLabel}
+            placeholder={
+              list.totalCount
+                ? t('workOrders.list.searchCount', { count: list.totalCount })
+                : searchLabel
+            }
+            onSearch={setSearch}
+          />
+          {filterChips}
+        </ListToolbar>
+        <PagedList
+          accessibilityLabel={title}
+          list={list}
+          filter={filterWithSearch}
+          renderRow={(workOrder) => (
+            <WorkOrderCard
+              workOrder={workOrder}
+              isSelected={workOrder.id === selectedId}
+              onPress={() => onOpen(workOrder.id)}
+            />
+          )}
+          emptyState={{
+            icon: ClipboardCheck,
+            title: t('workOrders.list.emptyTitle'),
+            advice: t('workOrders.list.emptyAdvice'),
+            action: onClearFilter && {
+              variant: 'outline',
+              label: t('workOrders.list.showAll'),
+              onPress: onClearFilter,
+            },
+          }}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <ListDetailLayout
+      renderList={renderList}
+      renderDetail={(woId) => <WorkOrderDetail woId={woId} wonum={findWonum(woId)} />}
+      onNavigate={(woId) =>
+        navigation.navigate('WorkOrderDetail', { woId, wonum: findWonum(woId) })
+      }
+      emptyDetail={{
+        icon: ClipboardList,
+        title: t('workOrders.list.selectTitle'),
+        advice: t('workOrders.list.selectAdvice'),
+      }}
+    />
+  );
+}
