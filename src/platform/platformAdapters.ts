@@ -1,6 +1,7 @@
 import type { ComponentType, Ref } from 'react';
 import type Svg from 'react-native-svg';
 
+import type { Tone } from '../constants/theme';
 import type { Coordinates, PermissionAdapter, ServiceAdapters } from './serviceAdapters';
 
 export interface ScannerViewProps {
@@ -38,7 +39,7 @@ export interface MapRegion extends Coordinates {
 
 export interface MapPin extends Coordinates {
   id: string;
-  tone: 'accent' | 'success' | 'warning' | 'danger' | 'info' | 'approved' | 'neutral';
+  tone: Tone;
   accessibilityLabel: string;
   /** The number of records that a cluster stands for. A single record has none. */
   clusterCount?: number;

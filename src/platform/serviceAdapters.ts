@@ -114,7 +114,7 @@ export interface DeviceAdapters {
   linking: LinkingAdapter;
   haptics: HapticsAdapter;
   keepAwake: KeepAwakeAdapter;
-  /** True in a release build, where the operating system refuses `http://` requests. */
+  /** True in a release build, where Server setup refuses an `http://` address. */
   isHttpsRequired: boolean;
 }
 

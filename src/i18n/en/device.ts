@@ -1,1 +1,1 @@
-export const device = {} as const;
+export const device = { confirmDate: 'Done' } as const;
