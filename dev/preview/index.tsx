@@ -1,0 +1,21 @@
+import './shell/shell.css';
+import './adapters/standIns.css';
+
+import { noop } from 'es-toolkit';
+import { registerRootComponent } from 'expo';
+import { BackHandler } from 'react-native';
+
+import { App } from '../../src/App';
+import { createPreviewAdapters } from './adapters/createPreviewAdapters';
+import { PreviewShell } from './shell/PreviewShell';
+
+// A browser has no hardware Back, and react-native-web logs an error for each modal that asks.
+BackHandler.addEventListener = () => ({ remove: noop });
+
+const adapters = createPreviewAdapters();
+
+registerRootComponent(() => (
+  <PreviewShell>
+    <App adapters={adapters} />
+  </PreviewShell>
+));

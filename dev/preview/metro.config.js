@@ -1,0 +1,11 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const { generatePdfViewer } = require('../../scripts/pdfViewer/generatePdfViewer');
+
+generatePdfViewer();
+
+const config = getDefaultConfig(__dirname);
+// In a browser, expo-sqlite runs as WebAssembly.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;
