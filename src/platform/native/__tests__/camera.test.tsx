@@ -34,14 +34,12 @@ it('reports a camera that cannot start', () => {
 });
 
 it('returns the URI of a photo', async () => {
-  jest
-    .spyOn(CameraView.prototype, 'takePictureAsync')
-    .mockResolvedValue({
-      uri: 'file:///cache/photo.jpg',
-      width: 3024,
-      height: 4032,
-      format: 'jpg',
-    });
+  jest.spyOn(CameraView.prototype, 'takePictureAsync').mockResolvedValue({
+    uri: 'file:///cache/photo.jpg',
+    width: 3024,
+    height: 4032,
+    format: 'jpg',
+  });
   const ref = createRef<PhotoCameraHandle>();
   render(<PhotoCameraView ref={ref} isTorchOn={false} onReady={jest.fn()} onError={jest.fn()} />);
 

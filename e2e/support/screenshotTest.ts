@@ -1,0 +1,44 @@
+import path from 'node:path';
+
+import { z } from 'zod';
+
+import { ROOT_DIRECTORY } from './paths';
+import { test as appTest } from './test';
+import { applyVariant, VARIANTS, type VariantName } from './variants';
+
+/** Long enough for a transition to end and for lists to measure themselves again. */
+const LAYOUT_DELAY_MS = 350;
+
+const allVariantNames = Object.keys(VARIANTS) as VariantName[];
+const variantNames = z
+  .array(z.enum(allVariantNames))
+  .parse(process.env.VARIANTS?.split(',') ?? allVariantNames);
+
+interface ScreenshotFixtures {
+  /** Saves the current screen as `screenshots/<scenario file>/<name>.<variant>.png`. */
+  capture: (name: string) => Promise<void>;
+}
+
+export const test = appTest.extend<ScreenshotFixtures>({
+  capture: async ({ context, page }, provide, { file }) => {
+    const session = await context.newCDPSession(page);
+    const outputDirectory = path.join(
+      ROOT_DIRECTORY,
+      'screenshots',
+      path.basename(file, '.scenario.ts'),
+    );
+    await applyVariant(page, session, 'light');
+
+    await provide(async (name) => {
+      for (const variantName of variantNames) {
+        await applyVariant(page, session, variantName);
+        await page.waitForTimeout(LAYOUT_DELAY_MS);
+        await page.screenshot({ path: path.join(outputDirectory, `${name}.${variantName}.png`) });
+      }
+      await applyVariant(page, session, 'light');
+      await page.waitForTimeout(LAYOUT_DELAY_MS);
+    });
+  },
+});
+
+export { expect } from '@playwright/test';

@@ -1,0 +1,107 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { expect, type ConsoleMessage } from '@playwright/test';
+import which from 'which';
+
+import type { DeviceConditions } from '../../dev/preview/deviceConditions';
+import { getAccount, type Role } from './accounts';
+import { serverTest } from './serverTest';
+import { VARIANTS } from './variants';
+
+interface AppFixtures {
+  /** Goes from Server setup or Sign-in to the Start Center. */
+  signIn: (role: Role) => Promise<void>;
+  /** Changes the simulated device: its permissions, camera, GPS, mail account or storage. */
+  setDeviceConditions: (conditions: Partial<DeviceConditions>) => Promise<void>;
+  cutNetwork: () => Promise<void>;
+  restoreNetwork: () => Promise<void>;
+  /** Kills and reopens the app. Its storage and the device conditions persist. */
+  restartApp: () => Promise<void>;
+  /** Shows `code` to the open camera scanner. */
+  scanWithCamera: (code: string) => Promise<void>;
+  /** Types `code` and Enter, as a hardware scanner does. */
+  scanWithHardware: (code: string) => Promise<void>;
+}
+
+function isConsoleProblem(message: ConsoleMessage): boolean {
+  // Chromium logs every failed request, including those that the app handles.
+  if (message.text().startsWith('Failed to load resource')) return false;
+  return message.type() === 'warning' || message.type() === 'error';
+}
+
+/** Gives each test a fresh install of the app. A page error or console warning fails the test. */
+export const test = serverTest.extend<AppFixtures>({
+  context: async ({ playwright, deviceScaleFactor }, provide) => {
+    const profileDirectory = await mkdtemp(path.join(tmpdir(), 'keyway-profile-'));
+    // SQLite is several times faster in a persistent profile than in an incognito one.
+    const context = await playwright.chromium.launchPersistentContext(profileDirectory, {
+      executablePath: process.env.CHROMIUM_PATH ?? (await which('chromium')),
+      viewport: VARIANTS.light.viewport,
+      deviceScaleFactor,
+      reducedMotion: 'reduce',
+    });
+    await provide(context);
+    await context.close();
+    await rm(profileDirectory, { recursive: true, maxRetries: 3 });
+  },
+
+  page: async ({ context, server }, provide) => {
+    const page = context.pages()[0] ?? (await context.newPage());
+    const problems: string[] = [];
+    page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
+    page.on('console', (message) => {
+      if (isConsoleProblem(message)) problems.push(message.text());
+    });
+
+    const query = new URLSearchParams({ serverUrl: server.url, menu: 'hidden' });
+    await page.goto(`${process.env.E2E_PREVIEW_URL}/?${query}`);
+    await provide(page);
+    expect(problems, 'page errors and console warnings').toEqual([]);
+  },
+
+  signIn: ({ page }, provide) =>
+    provide(async (role) => {
+      const { username, password } = getAccount(role);
+      const testButton = page.getByRole('button', { name: 'Test', exact: true });
+      const usernameField = page.getByLabel('Username', { exact: true });
+
+      await testButton.or(usernameField).waitFor();
+      if (await testButton.isVisible()) {
+        await testButton.click();
+        await page.getByRole('button', { name: 'Continue' }).click();
+      }
+      await usernameField.fill(username);
+      await page.getByLabel('Password', { exact: true }).fill(password);
+      await page.getByRole('button', { name: 'Sign in' }).click();
+      await page.getByRole('tab', { name: 'Home' }).waitFor();
+    }),
+
+  setDeviceConditions: ({ page }, provide) =>
+    provide((conditions) =>
+      page.evaluate((values) => window.setDeviceConditions(values), conditions),
+    ),
+
+  cutNetwork: ({ setDeviceConditions }, provide) =>
+    provide(() => setDeviceConditions({ hasNetwork: false })),
+
+  restoreNetwork: ({ setDeviceConditions }, provide) =>
+    provide(() => setDeviceConditions({ hasNetwork: true })),
+
+  restartApp: ({ page }, provide) =>
+    provide(async () => {
+      await page.reload();
+    }),
+
+  scanWithCamera: ({ page }, provide) =>
+    provide(async (code) => {
+      const field = page.getByRole('textbox', { name: 'Simulated bar code' });
+      await field.fill(code);
+      await field.press('Enter');
+    }),
+
+  scanWithHardware: ({ page }, provide) => provide((code) => page.keyboard.type(`${code}\n`)),
+});
+
+export { expect };

@@ -1,0 +1,22 @@
+import { defineConfig } from '@playwright/test';
+
+export default defineConfig({
+  globalSetup: './e2e/support/globalSetup.ts',
+  fullyParallel: true,
+  // Each test runs a browser, a server and PostgreSQL queries, which together fill a core.
+  workers: '75%',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: { actionTimeout: 20_000, screenshot: 'only-on-failure' },
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      testMatch: '*.scenario.ts',
+      timeout: 300_000,
+      use: { deviceScaleFactor: 2 },
+    },
+  ],
+});
