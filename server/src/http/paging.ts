@@ -74,16 +74,31 @@ function decodeCursor(text: string, keyCount: number): Cursor {
   return cursor;
 }
 
+/** Skips `offset` rows by reading only their sort keys, which an index holds. */
+function buildOffsetCondition(
+  { table, where, sortOrder: { keys, direction } }: PageSource<unknown>,
+  offset: number,
+): SQL | undefined {
+  if (offset === 0) return undefined;
+  const [comparison, applyDirection] = direction === 'asc' ? [sql`>=`, asc] : [sql`<=`, desc];
+  return sql`${keys} ${comparison} (
+    select ${sql.join(keys, sql`, `)} from ${table} where ${where ?? sql`true`}
+    order by ${sql.join(keys.map(applyDirection), sql`, `)} offset ${offset} limit 1)`;
+}
+
 /** Reads one page by keyset, in either direction, so its cost does not grow with its depth. */
 export async function fetchPage<Fields extends SelectedFields>(
   database: Database,
-  { table, fields, where, sortOrder: { keys, direction } }: PageSource<Fields>,
+  source: PageSource<Fields>,
   { limit = DEFAULT_PAGE_SIZE, offset = 0, cursor }: z.infer<typeof pageQuerySchema>,
 ): Promise<Page<SelectResultFields<Fields>>> {
+  const { table, fields, where } = source;
+  const { keys, direction } = source.sortOrder;
   const { isBackward, boundary } = cursor ? decodeCursor(cursor, keys.length) : START_CURSOR;
   const isFirstPage = !cursor && offset === 0;
   const isAscending = (direction === 'asc') !== isBackward;
   const comparison = isAscending ? sql`>` : sql`<`;
+  const boundaryCondition = boundary ? sql`${keys} ${comparison} ${boundary}` : undefined;
   const keyTexts = keys.map((key) => sql`(${key})::text`);
   const selection: SelectedFields = {
     ...fields,
@@ -94,10 +109,9 @@ export async function fetchPage<Fields extends SelectedFields>(
     database
       .select(selection)
       .from(table)
-      .where(and(where, boundary ? sql`${keys} ${comparison} ${boundary}` : undefined))
+      .where(and(where, cursor ? boundaryCondition : buildOffsetCondition(source, offset)))
       .orderBy(...keys.map(isAscending ? asc : desc))
-      .limit(limit + 1)
-      .offset(cursor ? 0 : offset),
+      .limit(limit + 1),
     isFirstPage ? database.$count(table, where) : null,
   ]).catch((error: unknown) => {
     throw boundary && isDataException(error) ? createCursorError() : error;

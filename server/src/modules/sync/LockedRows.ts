@@ -3,6 +3,7 @@ import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { isUndefined, omitBy, sortBy, uniq } from 'es-toolkit';
 
 import { isAnyOf } from '../../database/queries.js';
+import type { RowWriter } from '../../database/RowWriter.js';
 import type { UserContext } from '../auth/sessionUser.js';
 import { BusinessRuleError } from './errors.js';
 
@@ -26,7 +27,10 @@ export interface LockRequest {
 export class LockedRows {
   private readonly rowsByLock = new Map<RowLock, Map<string, Row>>();
 
-  constructor(private readonly context: UserContext) {}
+  constructor(
+    private readonly context: UserContext,
+    private readonly writer: RowWriter,
+  ) {}
 
   /**
    * Locks with one query per `RowLock`, in the order of table name and row ID, so that two batches
@@ -66,14 +70,8 @@ export class LockedRows {
     key: string,
     values: Partial<Table['$inferSelect']>,
   ): Promise<{ newRowstamp: number | null }> {
-    const table: LockableTable = lock.table;
     const row: Row = await this.get(lock, key);
-    const [updated] = await this.context.database
-      .update(table)
-      .set(values)
-      .where(eq(table.id, row.id))
-      .returning({ rowstamp: sql<number | null>`${table.rowstamp ?? sql`null`}` });
-    const rowstamp = updated?.rowstamp ?? null;
+    const rowstamp = await this.writer.updateRow(lock.table, { ...values, id: row.id });
     this.getCache(lock).set(key, { ...row, ...omitBy<Row>(values, isUndefined), rowstamp });
     return { newRowstamp: rowstamp === row.rowstamp ? null : rowstamp };
   }

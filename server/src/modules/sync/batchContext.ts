@@ -1,6 +1,7 @@
 import { clamp } from 'date-fns';
 import { memoize } from 'es-toolkit';
 
+import { RowWriter } from '../../database/RowWriter.js';
 import type { UserContext } from '../auth/sessionUser.js';
 import { BatchHistory } from './BatchHistory.js';
 import type { BatchContext } from './handler.js';
@@ -14,7 +15,8 @@ export async function createBatchContext(
   deviceId: string,
   lockRequests: LockRequest[],
 ): Promise<BatchContext> {
-  const rows = new LockedRows(context);
+  const writer = new RowWriter(context.database);
+  const rows = new LockedRows(context, writer);
   const history = new BatchHistory(context, deviceId);
   await history.loadOwnChanges(await rows.lockAll(lockRequests));
 
@@ -24,6 +26,7 @@ export async function createBatchContext(
     ...context,
     rows,
     history,
+    insertRow: (table, values) => writer.insertRow(table, values),
     loadOnce: <Result>(load: Loader<Result>) => loadMemoized(load) as Promise<Result>,
     clampTime: (deviceTime) => clamp(deviceTime, validInterval).toISOString(),
   };

@@ -1,4 +1,5 @@
 import { z } from '@hono/zod-openapi';
+import type { PgTable } from 'drizzle-orm/pg-core';
 
 import type { GrantRequirement } from '../auth/grants.js';
 import type { UserContext } from '../auth/sessionUser.js';
@@ -15,6 +16,8 @@ export const rowstampSchema = z
 export interface BatchContext extends UserContext {
   rows: LockedRows;
   history: BatchHistory;
+  /** Like `database.insert`, through a statement that is prepared once. */
+  insertRow<Table extends PgTable>(table: Table, values: Table['$inferInsert']): Promise<void>;
   /** Calls `load` once per batch. For data that no transaction changes, such as the workflow. */
   loadOnce<Result>(load: (context: UserContext) => Promise<Result>): Promise<Result>;
   /** Returns a device's timestamp in UTC, no later than the server's time. */

@@ -40,9 +40,7 @@ export const createLaborHandler = defineHandler({
     }
 
     const startAt = context.clampTime(payload.startAt);
-    await context.database
-      .insert(laborEntries)
-      .values({ localId, woId, laborCode, hours, startAt });
+    await context.insertRow(laborEntries, { localId, woId, laborCode, hours, startAt });
     return [{ recordType: workOrderRecordType, id: woId }];
   },
 });
