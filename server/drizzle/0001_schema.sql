@@ -81,6 +81,7 @@ CREATE TABLE "users" (
 	"display_name" text NOT NULL,
 	"craft" text,
 	"password_hash" text,
+	"must_change_password" boolean DEFAULT false NOT NULL,
 	"is_disabled" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "users_username_unique" UNIQUE("username"),
 	CONSTRAINT "users_site_username" UNIQUE("site_id","username"),

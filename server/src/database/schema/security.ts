@@ -39,6 +39,8 @@ export const users = pgTable(
     craft: text(),
     /** `null` for a person who can be assigned work but cannot sign in. */
     passwordHash: text(),
+    /** Set while the password is one that an administrator knows, after a reset or an import. */
+    mustChangePassword: boolean().notNull().default(false),
     isDisabled: boolean().notNull().default(false),
   },
   (table) => [
