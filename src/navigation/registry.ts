@@ -4,11 +4,35 @@ import { HomeScreen } from '../screens/home/HomeScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import { workOrderRoutes, type WorkOrderParamList } from './routes/workOrderRoutes';
 import type { RouteScreens, TabName } from './types';
+import { assetRoutes, type AssetParamList } from './routes/assetRoutes';
+import { inventoryRoutes, type InventoryParamList } from './routes/inventoryRoutes';
+import { inspectionRoutes, type InspectionParamList } from './routes/inspectionRoutes';
+import { purchasingRoutes, type PurchasingParamList } from './routes/purchasingRoutes';
+import { assignmentRoutes, type AssignmentParamList } from './routes/assignmentRoutes';
+import { attachmentRoutes, type AttachmentParamList } from './routes/attachmentRoutes';
+import { scanRoutes, type ScanParamList } from './routes/scanRoutes';
+import { reportRoutes, type ReportParamList } from './routes/reportRoutes';
 
-export type ModuleParamList = WorkOrderParamList;
+export type ModuleParamList = AssetParamList &
+  InventoryParamList &
+  InspectionParamList &
+  PurchasingParamList &
+  AssignmentParamList &
+  AttachmentParamList &
+  ScanParamList &
+  ReportParamList &
+  WorkOrderParamList;
 
 /** All modules share one stack, so any screen can open any other. */
 export const ROUTE_SCREENS: RouteScreens<ModuleParamList> = {
+  ...assetRoutes,
+  ...inventoryRoutes,
+  ...inspectionRoutes,
+  ...purchasingRoutes,
+  ...assignmentRoutes,
+  ...attachmentRoutes,
+  ...scanRoutes,
+  ...reportRoutes,
   ...workOrderRoutes,
 };
 

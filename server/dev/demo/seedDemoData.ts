@@ -6,6 +6,12 @@ import type { DemoContext } from './demoContext.js';
 import { seedPeople } from './people/seedPeople.js';
 import { Random } from './random.js';
 import { seedWorkOrders } from './workOrders/seedWorkOrders.js';
+import { seedAssetDetails } from './assets/seedAssetDetails.js';
+import { seedInventory } from './inventory/seedInventory.js';
+import { seedMeters } from './meters/seedMeters.js';
+import { seedRoutes } from './routes/seedRoutes.js';
+import { seedPurchasing } from './purchasing/seedPurchasing.js';
+import { seedAssignments } from './assignments/seedAssignments.js';
 
 const DEMO_SEED = 'riverside';
 
@@ -15,6 +21,12 @@ const SEEDERS: ((context: DemoContext) => Promise<void>)[] = [
   seedPeople,
   seedAssets,
   seedWorkOrders,
+  seedAssetDetails,
+  seedInventory,
+  seedMeters,
+  seedRoutes,
+  seedPurchasing,
+  seedAssignments,
 ];
 
 /** Fills an empty database with the same records every time, dated relative to today. */

@@ -3,11 +3,29 @@ import { createSyncRecordSchema } from './records/recordType.js';
 import { referenceModule } from './reference/module.js';
 import type { ServerModule } from './serverModule.js';
 import { workOrdersModule } from './workOrders/module.js';
+import { assetsModule } from './assets/module.js';
+import { inventoryModule } from './inventory/module.js';
+import { metersModule } from './meters/module.js';
+import { routesModule } from './routes/module.js';
+import { purchasingModule } from './purchasing/module.js';
+import { assignmentsModule } from './assignments/module.js';
+import { attachmentsModule } from './attachments/module.js';
+import { lookupModule } from './lookup/module.js';
+import { reportsModule } from './reports/module.js';
 
 // prettier-ignore
 const featureModules: ServerModule[] = [
   referenceModule,
   workOrdersModule,
+  assetsModule,
+  inventoryModule,
+  metersModule,
+  routesModule,
+  purchasingModule,
+  assignmentsModule,
+  attachmentsModule,
+  lookupModule,
+  reportsModule,
 ];
 
 const portletSources = featureModules.flatMap((module) => module.portletSources ?? []);

@@ -1,11 +1,23 @@
 import type { SyncRecord } from '../../api/types';
 import { WORK_ORDER_SEARCH_FIELDS } from '../workOrders/searchFields';
 import type { RecordOf, RecordType } from './recordKeys';
+import { ASSET_SEARCH_FIELDS } from '../assets/searchFields';
+import { INVENTORY_SEARCH_FIELDS } from '../inventory/searchFields';
+import { METER_SEARCH_FIELDS } from '../meters/searchFields';
+import { ROUTE_SEARCH_FIELDS } from '../routes/searchFields';
+import { PURCHASING_SEARCH_FIELDS } from '../purchasing/searchFields';
+import { ASSIGNMENT_SEARCH_FIELDS } from '../assignments/searchFields';
 
 /** The fields that the server searches for each record type. */
 const SEARCH_FIELDS: { [Type in RecordType]: readonly (keyof RecordOf<Type>)[] } = {
   portlet: [],
   reference: [],
+  ...ASSET_SEARCH_FIELDS,
+  ...INVENTORY_SEARCH_FIELDS,
+  ...METER_SEARCH_FIELDS,
+  ...ROUTE_SEARCH_FIELDS,
+  ...PURCHASING_SEARCH_FIELDS,
+  ...ASSIGNMENT_SEARCH_FIELDS,
   ...WORK_ORDER_SEARCH_FIELDS,
 };
 

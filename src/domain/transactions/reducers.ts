@@ -7,9 +7,21 @@ import {
 } from '../records/recordKeys';
 import { workOrderReducers } from '../workOrders/reducers';
 import type { Change, TransactionKind, TransactionReducer, TransactionReducers } from './types';
+import { assetReducers } from '../assets/reducers';
+import { inventoryReducers } from '../inventory/reducers';
+import { meterReducers } from '../meters/reducers';
+import { routeReducers } from '../routes/reducers';
+import { purchasingReducers } from '../purchasing/reducers';
+import { assignmentReducers } from '../assignments/reducers';
 
 /** Covers every kind in the API types, so a new kind does not compile without its reducer. */
 const REDUCERS: TransactionReducers = {
+  ...assetReducers,
+  ...inventoryReducers,
+  ...meterReducers,
+  ...routeReducers,
+  ...purchasingReducers,
+  ...assignmentReducers,
   ...workOrderReducers,
 };
 

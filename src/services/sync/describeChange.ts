@@ -5,9 +5,21 @@ import type { Change, TransactionKind } from '../../domain/transactions/types';
 import type { QueueState } from '../../stores/queueStore';
 import { workOrderDescribers } from '../workOrders/describers';
 import type { ChangeDescribers, ChangeDescription } from './descriptionTypes';
+import { assetDescribers } from '../assets/describers';
+import { inventoryDescribers } from '../inventory/describers';
+import { meterDescribers } from '../meters/describers';
+import { routeDescribers } from '../routes/describers';
+import { purchasingDescribers } from '../purchasing/describers';
+import { assignmentDescribers } from '../assignments/describers';
 
 /** Covers every kind in the API types, so a new kind does not compile without its description. */
 const DESCRIBERS: ChangeDescribers = {
+  ...assetDescribers,
+  ...inventoryDescribers,
+  ...meterDescribers,
+  ...routeDescribers,
+  ...purchasingDescribers,
+  ...assignmentDescribers,
   ...workOrderDescribers,
 };
 

@@ -1,0 +1,3 @@
+import type { FakeModule } from '../types';
+
+export const lookupModule: FakeModule = { routes: {} };

@@ -1,0 +1,3 @@
+import type { FakeModule } from '../types';
+
+export const reportsModule: FakeModule = { routes: {} };

@@ -1,0 +1,1 @@
+export async function seedAssetDetails(): Promise<void> {}

@@ -1,0 +1,1 @@
+export async function seedPurchasing(): Promise<void> {}

@@ -1,0 +1,3 @@
+import type { ServerModule } from '../serverModule.js';
+
+export const lookupModule: ServerModule = {};

@@ -1,0 +1,1 @@
+export const ASSET_SEARCH_FIELDS = {} as const;

@@ -1,0 +1,1 @@
+export const METER_SEARCH_FIELDS = {} as const;

@@ -1,0 +1,1 @@
+export const PURCHASING_SEARCH_FIELDS = {} as const;

@@ -1,0 +1,5 @@
+import type { RouteScreens } from '../types';
+
+export type AttachmentParamList = Record<never, never>;
+
+export const attachmentRoutes: RouteScreens<AttachmentParamList> = {};

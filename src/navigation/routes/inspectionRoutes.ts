@@ -1,0 +1,5 @@
+import type { RouteScreens } from '../types';
+
+export type InspectionParamList = Record<never, never>;
+
+export const inspectionRoutes: RouteScreens<InspectionParamList> = {};

@@ -1,0 +1,5 @@
+import type { RouteScreens } from '../types';
+
+export type InventoryParamList = Record<never, never>;
+
+export const inventoryRoutes: RouteScreens<InventoryParamList> = {};

@@ -1,0 +1,5 @@
+import type { RouteScreens } from '../types';
+
+export type ReportParamList = Record<never, never>;
+
+export const reportRoutes: RouteScreens<ReportParamList> = {};

@@ -1,0 +1,3 @@
+import type { AppModule } from '../modules';
+
+export const reportMenuEntries: AppModule[] = [];

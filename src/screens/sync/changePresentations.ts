@@ -1,0 +1,25 @@
+import type { TransactionKind } from '../../domain/transactions/types';
+import { assetPresentations } from '../assets/changePresentations';
+import { assignmentPresentations } from '../assignments/changePresentations';
+import { inventoryPresentations } from '../inventory/changePresentations';
+import { meterPresentations } from '../meters/changePresentations';
+import { purchasingPresentations } from '../purchasing/changePresentations';
+import { routePresentations } from '../routes/changePresentations';
+import { workOrderPresentations } from '../workOrders/changePresentations';
+import type { ChangePresentation, ChangePresentations } from './presentationTypes';
+
+const PRESENTATIONS: ChangePresentations = {
+  ...assetPresentations,
+  ...assignmentPresentations,
+  ...inventoryPresentations,
+  ...meterPresentations,
+  ...purchasingPresentations,
+  ...routePresentations,
+  ...workOrderPresentations,
+};
+
+export function getPresentation<Kind extends TransactionKind>(
+  kind: Kind,
+): ChangePresentation<Kind> {
+  return PRESENTATIONS[kind];
+}

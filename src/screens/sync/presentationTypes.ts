@@ -1,0 +1,33 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+
+import type { PayloadOf, TransactionKind } from '../../domain/transactions/types';
+import type { useAppNavigation } from '../../hooks/useAppNavigation';
+import type { Formatter } from '../../i18n/createFormatter';
+import type { DescriptionContext } from '../../services/sync/descriptionTypes';
+
+type Navigation = ReturnType<typeof useAppNavigation>;
+
+interface FieldDescription {
+  label: string;
+  /** The value in the user's words, or a badge. */
+  content: string | ReactElement;
+}
+
+/** How Sync Center shows and opens one kind of change. */
+export interface ChangePresentation<Kind extends TransactionKind> {
+  icon: LucideIcon;
+  openRecord(navigation: Navigation, payload: PayloadOf<Kind>): void;
+  /** Opens the form that edits the queued change. Omit it for a change without input. */
+  openEditor?(navigation: Navigation, payload: PayloadOf<Kind>, localId: string): void;
+  /** For a kind that can conflict: one field from its reducer's `getOverwrittenFields`. */
+  describeField?(
+    field: string,
+    value: unknown,
+    context: DescriptionContext & { formatter: Formatter },
+  ): FieldDescription;
+}
+
+export type ChangePresentations<Kinds extends TransactionKind = TransactionKind> = {
+  [Kind in Kinds]: ChangePresentation<Kind>;
+};
