@@ -2,7 +2,7 @@ import { and, count, eq, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
 import { isAnyOf } from '../../database/queries.js';
-import { idSchema } from '../../http/schemas.js';
+import { codeSchema, idSchema } from '../../http/schemas.js';
 import type { GrantRequirement } from '../auth/grants.js';
 import type { SessionUser, UserContext } from '../auth/sessionUser.js';
 import { selectRecordVersion, type RecordData, type RecordType } from '../records/recordType.js';
@@ -25,6 +25,8 @@ export interface DatasetScope extends ScopeDefinition {
 
 interface TableScopeDefinition extends ScopeDefinition {
   table: PgTable & { id: PgColumn; siteId: PgColumn; recordVersion: PgColumn };
+  /** The column that is the records' `id`, if that is not `table.id`. */
+  naturalKey?: PgColumn;
   /** Narrows the rows of the user's site. */
   buildCondition?: (user: SessionUser) => SQL | undefined;
 }
@@ -32,10 +34,13 @@ interface TableScopeDefinition extends ScopeDefinition {
 /** Defines a scope whose records are rows of `table`. */
 export function defineTableScope({
   table,
+  naturalKey,
   buildCondition,
   ...definition
 }: TableScopeDefinition): DatasetScope {
-  const id = sql<string>`${table.id}`;
+  const keyColumn = naturalKey ?? table.id;
+  const keySchema = naturalKey ? codeSchema : idSchema;
+  const id = sql<string>`${keyColumn}`;
   const checksum = sql<string | null>`
     sum(uuid_hash_extended(${table.id}, uuid_hash_extended(${table.recordVersion}, 0)))`;
   const buildScopeCondition = (user: SessionUser): SQL | undefined =>
@@ -57,11 +62,11 @@ export function defineTableScope({
         .where(buildScopeCondition(user));
     },
     async loadRecords(context, ids) {
-      const validIds = ids.filter((candidate) => idSchema.safeParse(candidate).success);
+      const validIds = ids.filter((candidate) => keySchema.safeParse(candidate).success);
       const rows = await context.database
         .select({ id })
         .from(table)
-        .where(and(buildScopeCondition(context.user), isAnyOf(table.id, validIds)));
+        .where(and(buildScopeCondition(context.user), isAnyOf(keyColumn, validIds)));
       return definition.recordType.loadRecords(
         context,
         rows.map((row) => row.id),

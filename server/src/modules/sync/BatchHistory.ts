@@ -9,10 +9,17 @@ import { BusinessRuleError } from './errors.js';
 
 type HistoryRow = typeof recordHistory.$inferInsert;
 
-/** A record that a transaction touched. It gets a history entry, and the response includes it. */
-export interface RecordChange extends Pick<HistoryRow, 'rowstamp' | 'status' | 'memo'> {
-  recordType: RecordType;
+interface RowIdentity {
+  /** The UUID of the row. */
   id: string;
+  /** The record's `id` in the API, if that is a natural key such as `assetnum`. */
+  naturalKey?: string;
+}
+
+/** A record that a transaction touched. It gets a history entry, and the response includes it. */
+export interface RecordChange
+  extends RowIdentity, Pick<HistoryRow, 'rowstamp' | 'status' | 'memo'> {
+  recordType: RecordType;
 }
 
 function buildChangeKey(change: Pick<HistoryRow, 'recordType' | 'recordId' | 'rowstamp'>): string {
@@ -52,7 +59,7 @@ export class BatchHistory {
   /** Rejects with `conflict` unless this device made every change to `row` since `seenRowstamp`. */
   assertRowstamp(
     { name: recordType }: RecordType,
-    row: { id: string; rowstamp: number },
+    row: RowIdentity & { rowstamp: number },
     seenRowstamp: string | null,
   ): void {
     const expectedRowstamp = seenRowstamp ?? String(INITIAL_ROWSTAMP);
@@ -60,7 +67,7 @@ export class BatchHistory {
       if (!this.ownChangeKeys.has(buildChangeKey({ recordType, recordId: row.id, rowstamp }))) {
         throw new BusinessRuleError('conflict', 'Changed by another user', {
           type: recordType,
-          id: row.id,
+          id: row.naturalKey ?? row.id,
         });
       }
     }
@@ -68,11 +75,13 @@ export class BatchHistory {
 
   addEntry(
     transaction: Pick<HistoryRow, 'localId' | 'kind' | 'at'>,
-    { recordType, id, ...details }: RecordChange,
+    { recordType, id, rowstamp, status, memo }: RecordChange,
   ): void {
     const row: HistoryRow = {
       ...transaction,
-      ...details,
+      rowstamp,
+      status,
+      memo,
       recordType: recordType.name,
       recordId: id,
       userId: this.context.user.id,

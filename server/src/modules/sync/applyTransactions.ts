@@ -49,7 +49,10 @@ async function applyTransaction(
   const occurredAt = context.clampTime(createdAt);
   const changes = await handler.apply(context, { localId, payload, occurredAt });
   for (const change of changes) context.history.addEntry({ localId, kind, at: occurredAt }, change);
-  return changes.map(({ recordType, id }) => ({ type: recordType.name, id }));
+  return changes.map(({ recordType, id, naturalKey }) => ({
+    type: recordType.name,
+    id: naturalKey ?? id,
+  }));
 }
 
 /**
