@@ -1,6 +1,18 @@
+CREATE TYPE "public"."audit_outcome" AS ENUM('found', 'moved', 'missing');--> statement-breakpoint
 CREATE TYPE "public"."safety_item_type" AS ENUM('hazard', 'precaution', 'lockout');--> statement-breakpoint
 CREATE TYPE "public"."work_order_status" AS ENUM('WAPPR', 'APPR', 'WMATL', 'INPRG', 'COMP', 'CLOSE', 'CAN');--> statement-breakpoint
 CREATE TYPE "public"."work_type" AS ENUM('CM', 'PM', 'EM', 'PDM', 'INSP');--> statement-breakpoint
+CREATE TABLE "asset_moves" (
+	"asset_id" uuid NOT NULL,
+	"local_id" uuid NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "asset_moves_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"from_location" text COLLATE "C",
+	"from_description" text,
+	"to_location" text COLLATE "C" NOT NULL,
+	"to_description" text NOT NULL,
+	CONSTRAINT "asset_moves_asset_id_local_id_pk" PRIMARY KEY("asset_id","local_id")
+);
+--> statement-breakpoint
 CREATE TABLE "assets" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"record_version" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -11,10 +23,54 @@ CREATE TABLE "assets" (
 	"lat" double precision,
 	"lon" double precision,
 	"rowstamp" integer DEFAULT 1 NOT NULL,
+	"changed_by" text COLLATE "C",
+	"changed_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"assetnum" text COLLATE "C" NOT NULL,
 	"location" text COLLATE "C",
 	"parent_assetnum" text COLLATE "C",
+	"manufacturer" text,
+	"model" text,
+	"serial_number" text,
+	"classification" text COLLATE "C",
+	"attributes" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"missing_since" timestamp (3) with time zone,
 	CONSTRAINT "assets_site_assetnum" UNIQUE("site_id","assetnum")
+);
+--> statement-breakpoint
+CREATE TABLE "audit_results" (
+	"audit_id" uuid NOT NULL,
+	"assetnum" text COLLATE "C" NOT NULL,
+	"description" text NOT NULL,
+	"outcome" "audit_outcome" NOT NULL,
+	CONSTRAINT "audit_results_audit_id_assetnum_pk" PRIMARY KEY("audit_id","assetnum")
+);
+--> statement-breakpoint
+CREATE TABLE "audits" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"record_version" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" text COLLATE "C" NOT NULL,
+	"location" text COLLATE "C" NOT NULL,
+	"location_description" text NOT NULL,
+	"audited_by" text COLLATE "C" NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"finished_at" timestamp (3) with time zone NOT NULL,
+	"found_count" integer NOT NULL,
+	"moved_count" integer NOT NULL,
+	"missing_count" integer NOT NULL,
+	"unknown_tags" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"note" text,
+	"lat" double precision,
+	"lon" double precision
+);
+--> statement-breakpoint
+CREATE TABLE "classifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"record_version" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" text COLLATE "C" NOT NULL,
+	"classification" text COLLATE "C" NOT NULL,
+	"description" text NOT NULL,
+	"attributes" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "classifications_site_classification" UNIQUE("site_id","classification")
 );
 --> statement-breakpoint
 CREATE TABLE "locations" (
@@ -27,8 +83,12 @@ CREATE TABLE "locations" (
 	"lat" double precision,
 	"lon" double precision,
 	"rowstamp" integer DEFAULT 1 NOT NULL,
+	"changed_by" text COLLATE "C",
+	"changed_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"location" text COLLATE "C" NOT NULL,
 	"parent_location" text COLLATE "C",
+	"last_audited_at" timestamp (3) with time zone,
+	"audit_due_date" date DEFAULT '1970-01-01' NOT NULL,
 	CONSTRAINT "locations_site_location" UNIQUE("site_id","location")
 );
 --> statement-breakpoint
@@ -186,9 +246,16 @@ CREATE TABLE "workflow_transitions" (
 	CONSTRAINT "workflow_transitions_from_status_to_status_pk" PRIMARY KEY("from_status","to_status")
 );
 --> statement-breakpoint
+ALTER TABLE "asset_moves" ADD CONSTRAINT "asset_moves_asset_id_assets_id_fk" FOREIGN KEY ("asset_id") REFERENCES "public"."assets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assets" ADD CONSTRAINT "assets_site_id_sites_site_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("site_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assets" ADD CONSTRAINT "assets_location_fk" FOREIGN KEY ("site_id","location") REFERENCES "public"."locations"("site_id","location") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assets" ADD CONSTRAINT "assets_parent_fk" FOREIGN KEY ("site_id","parent_assetnum") REFERENCES "public"."assets"("site_id","assetnum") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assets" ADD CONSTRAINT "assets_classification_fk" FOREIGN KEY ("site_id","classification") REFERENCES "public"."classifications"("site_id","classification") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_results" ADD CONSTRAINT "audit_results_audit_id_audits_id_fk" FOREIGN KEY ("audit_id") REFERENCES "public"."audits"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audits" ADD CONSTRAINT "audits_site_id_sites_site_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("site_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audits" ADD CONSTRAINT "audits_audited_by_users_username_fk" FOREIGN KEY ("audited_by") REFERENCES "public"."users"("username") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audits" ADD CONSTRAINT "audits_location_fk" FOREIGN KEY ("site_id","location") REFERENCES "public"."locations"("site_id","location") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "classifications" ADD CONSTRAINT "classifications_site_id_sites_site_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("site_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "locations" ADD CONSTRAINT "locations_site_id_sites_site_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("site_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "locations" ADD CONSTRAINT "locations_parent_fk" FOREIGN KEY ("site_id","parent_location") REFERENCES "public"."locations"("site_id","location") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "start_center_portlets" ADD CONSTRAINT "start_center_portlets_group_id_security_groups_group_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."security_groups"("group_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -209,9 +276,16 @@ ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_parent_wo_id_work_orders_i
 ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_asset_fk" FOREIGN KEY ("site_id","assetnum") REFERENCES "public"."assets"("site_id","assetnum") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_location_fk" FOREIGN KEY ("site_id","location") REFERENCES "public"."locations"("site_id","location") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_assignee_fk" FOREIGN KEY ("site_id","assigned_to") REFERENCES "public"."users"("site_id","username") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "assets_location" ON "assets" USING btree ("site_id","location");--> statement-breakpoint
-CREATE INDEX "assets_parent" ON "assets" USING btree ("site_id","parent_assetnum");--> statement-breakpoint
-CREATE INDEX "locations_parent" ON "locations" USING btree ("site_id","parent_location");--> statement-breakpoint
+CREATE INDEX "assets_location" ON "assets" USING btree ("site_id","location","assetnum");--> statement-breakpoint
+CREATE INDEX "assets_parent" ON "assets" USING btree ("site_id","parent_assetnum","assetnum");--> statement-breakpoint
+CREATE INDEX "assets_status" ON "assets" USING btree ("site_id","status","assetnum");--> statement-breakpoint
+CREATE INDEX "assets_missing" ON "assets" USING btree ("site_id","assetnum") WHERE "assets"."missing_since" is not null;--> statement-breakpoint
+CREATE INDEX "assets_search" ON "assets" USING gin (lower(coalesce("assetnum" collate "und-x-icu", '') || ' ' || coalesce("description" collate "und-x-icu", '') || ' ' || coalesce("barcode" collate "und-x-icu", '') || ' ' || coalesce("serial_number" collate "und-x-icu", '') || ' ' || coalesce("location" collate "und-x-icu", '')) gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "audits_by_newest" ON "audits" USING btree ("site_id","finished_at","id");--> statement-breakpoint
+CREATE INDEX "audits_location" ON "audits" USING btree ("site_id","location","finished_at");--> statement-breakpoint
+CREATE INDEX "locations_parent" ON "locations" USING btree ("site_id","parent_location","location");--> statement-breakpoint
+CREATE INDEX "locations_by_audit_due" ON "locations" USING btree ("site_id","audit_due_date","location");--> statement-breakpoint
+CREATE INDEX "locations_search" ON "locations" USING gin (lower(coalesce("location" collate "und-x-icu", '') || ' ' || coalesce("description" collate "und-x-icu", '') || ' ' || coalesce("barcode" collate "und-x-icu", '')) gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "record_history_record" ON "record_history" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "labor_entries_work_order" ON "labor_entries" USING btree ("wo_id");--> statement-breakpoint
