@@ -1,4 +1,5 @@
 CREATE TYPE "public"."audit_outcome" AS ENUM('found', 'moved', 'missing');--> statement-breakpoint
+CREATE TYPE "public"."movement_type" AS ENUM('opening', 'issue', 'return', 'transfer', 'adjustment', 'offset');--> statement-breakpoint
 CREATE TYPE "public"."safety_item_type" AS ENUM('hazard', 'precaution', 'lockout');--> statement-breakpoint
 CREATE TYPE "public"."work_order_status" AS ENUM('WAPPR', 'APPR', 'WMATL', 'INPRG', 'COMP', 'CLOSE', 'CAN');--> statement-breakpoint
 CREATE TYPE "public"."work_type" AS ENUM('CM', 'PM', 'EM', 'PDM', 'INSP');--> statement-breakpoint
@@ -90,6 +91,101 @@ CREATE TABLE "locations" (
 	"last_audited_at" timestamp (3) with time zone,
 	"audit_due_date" date DEFAULT '1970-01-01' NOT NULL,
 	CONSTRAINT "locations_site_location" UNIQUE("site_id","location")
+);
+--> statement-breakpoint
+CREATE TABLE "inventory_balances" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"record_version" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" text COLLATE "C" NOT NULL,
+	"itemnum" text COLLATE "C" NOT NULL,
+	"storeroom" text COLLATE "C" NOT NULL,
+	"bin" text COLLATE "C" NOT NULL,
+	"balance_key" text COLLATE "C" GENERATED ALWAYS AS (storeroom || '|' || bin || '|' || itemnum) STORED NOT NULL,
+	"shelf_key" text COLLATE "C" GENERATED ALWAYS AS (regexp_replace(regexp_replace(bin, '([0-9]+)', '00000\1', 'g'), '0*([0-9]{6,})', '\1', 'g')) STORED NOT NULL,
+	"current_bal" numeric(14, 2) DEFAULT 0 NOT NULL,
+	"count_local_id" uuid,
+	"physical_count" numeric(14, 2),
+	"counted_at" timestamp (3) with time zone,
+	"counted_by" text COLLATE "C",
+	"variance" numeric(14, 2),
+	"is_reconciled" boolean DEFAULT false NOT NULL,
+	"count_status" text GENERATED ALWAYS AS (case when is_reconciled then 'reconciled' when variance = 0 then 'matches' when abs(variance) > 0.1 * abs(physical_count - variance) then 'flagged' when variance <> 0 then 'differs' end) STORED,
+	"reconciled_count_at" timestamp (3) with time zone,
+	"search_text" text DEFAULT '' NOT NULL,
+	CONSTRAINT "inventory_balances_bin" UNIQUE("site_id","itemnum","storeroom","bin"),
+	CONSTRAINT "inventory_balances_key" UNIQUE("site_id","balance_key"),
+	CONSTRAINT "inventory_balances_bin_format" CHECK ("inventory_balances"."bin" ~ '^[^|]+$')
+);
+--> statement-breakpoint
+CREATE TABLE "inventory_counts" (
+	"local_id" uuid PRIMARY KEY NOT NULL,
+	"site_id" text COLLATE "C" NOT NULL,
+	"itemnum" text COLLATE "C" NOT NULL,
+	"storeroom" text COLLATE "C" NOT NULL,
+	"bin" text COLLATE "C" NOT NULL,
+	"qty" numeric(14, 2) NOT NULL,
+	"counted_at" timestamp (3) with time zone NOT NULL,
+	"counted_by" text COLLATE "C" NOT NULL,
+	CONSTRAINT "inventory_counts_qty_range" CHECK ("inventory_counts"."qty" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "inventory_movements" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"record_version" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" text COLLATE "C" NOT NULL,
+	"itemnum" text COLLATE "C" NOT NULL,
+	"storeroom" text COLLATE "C" NOT NULL,
+	"bin" text COLLATE "C" NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "inventory_movements_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"local_id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"line_index" smallint DEFAULT 0 NOT NULL,
+	"movement_key" text COLLATE "C" GENERATED ALWAYS AS (local_id::text || ':' || line_index::text) STORED NOT NULL,
+	"type" "movement_type" NOT NULL,
+	"qty" numeric(14, 2) NOT NULL,
+	"occurred_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"entered_by" text COLLATE "C",
+	"wo_id" uuid,
+	"issue_local_id" uuid,
+	CONSTRAINT "inventory_movements_key" UNIQUE("site_id","movement_key"),
+	CONSTRAINT "inventory_movements_type_rules" CHECK (case "inventory_movements"."type"
+        when 'issue' then "inventory_movements"."qty" < 0 and "inventory_movements"."wo_id" is not null
+        when 'return' then "inventory_movements"."qty" > 0 and "inventory_movements"."wo_id" is not null and "inventory_movements"."issue_local_id" is not null
+        else "inventory_movements"."wo_id" is null end)
+);
+--> statement-breakpoint
+CREATE TABLE "items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"record_version" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" text COLLATE "C" NOT NULL,
+	"itemnum" text COLLATE "C" NOT NULL,
+	"description" text NOT NULL,
+	"barcode" text COLLATE "C",
+	"issue_unit" text DEFAULT 'each' NOT NULL,
+	"unit_cost" numeric(14, 2),
+	"reorder_point" numeric(14, 2),
+	"total_bal" numeric(14, 2) DEFAULT 0 NOT NULL,
+	"stock_status" text GENERATED ALWAYS AS (case when total_bal <= 0 then 'out' when total_bal <= reorder_point then 'low' else 'inStock' end) STORED NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (lower(itemnum collate "und-x-icu" || ' ' || description || ' ' || coalesce(barcode, ''))) STORED NOT NULL,
+	CONSTRAINT "items_site_itemnum" UNIQUE("site_id","itemnum")
+);
+--> statement-breakpoint
+CREATE TABLE "planned_materials" (
+	"wo_id" uuid NOT NULL,
+	"site_id" text COLLATE "C" NOT NULL,
+	"itemnum" text COLLATE "C" NOT NULL,
+	"qty" numeric(14, 2) NOT NULL,
+	CONSTRAINT "planned_materials_wo_id_itemnum_pk" PRIMARY KEY("wo_id","itemnum"),
+	CONSTRAINT "planned_materials_qty_range" CHECK ("planned_materials"."qty" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "storerooms" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"record_version" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" text COLLATE "C" NOT NULL,
+	"storeroom" text COLLATE "C" NOT NULL,
+	"description" text NOT NULL,
+	CONSTRAINT "storerooms_site_storeroom" UNIQUE("site_id","storeroom"),
+	CONSTRAINT "storerooms_code_format" CHECK ("storerooms"."storeroom" ~ '^[^|]+$')
 );
 --> statement-breakpoint
 CREATE TABLE "start_center_portlets" (
@@ -258,6 +354,22 @@ ALTER TABLE "audits" ADD CONSTRAINT "audits_location_fk" FOREIGN KEY ("site_id",
 ALTER TABLE "classifications" ADD CONSTRAINT "classifications_site_id_sites_site_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("site_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "locations" ADD CONSTRAINT "locations_site_id_sites_site_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("site_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "locations" ADD CONSTRAINT "locations_parent_fk" FOREIGN KEY ("site_id","parent_location") REFERENCES "public"."locations"("site_id","location") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inventory_balances" ADD CONSTRAINT "inventory_balances_site_id_sites_site_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("site_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inventory_balances" ADD CONSTRAINT "inventory_balances_counted_by_users_username_fk" FOREIGN KEY ("counted_by") REFERENCES "public"."users"("username") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inventory_balances" ADD CONSTRAINT "inventory_balances_item_fk" FOREIGN KEY ("site_id","itemnum") REFERENCES "public"."items"("site_id","itemnum") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inventory_balances" ADD CONSTRAINT "inventory_balances_storeroom_fk" FOREIGN KEY ("site_id","storeroom") REFERENCES "public"."storerooms"("site_id","storeroom") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inventory_counts" ADD CONSTRAINT "inventory_counts_site_id_sites_site_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("site_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inventory_counts" ADD CONSTRAINT "inventory_counts_counted_by_users_username_fk" FOREIGN KEY ("counted_by") REFERENCES "public"."users"("username") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inventory_counts" ADD CONSTRAINT "inventory_counts_balance_fk" FOREIGN KEY ("site_id","itemnum","storeroom","bin") REFERENCES "public"."inventory_balances"("site_id","itemnum","storeroom","bin") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inventory_movements" ADD CONSTRAINT "inventory_movements_site_id_sites_site_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("site_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inventory_movements" ADD CONSTRAINT "inventory_movements_entered_by_users_username_fk" FOREIGN KEY ("entered_by") REFERENCES "public"."users"("username") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inventory_movements" ADD CONSTRAINT "inventory_movements_wo_id_work_orders_id_fk" FOREIGN KEY ("wo_id") REFERENCES "public"."work_orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inventory_movements" ADD CONSTRAINT "inventory_movements_balance_fk" FOREIGN KEY ("site_id","itemnum","storeroom","bin") REFERENCES "public"."inventory_balances"("site_id","itemnum","storeroom","bin") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_site_id_sites_site_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("site_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "planned_materials" ADD CONSTRAINT "planned_materials_wo_id_work_orders_id_fk" FOREIGN KEY ("wo_id") REFERENCES "public"."work_orders"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "planned_materials" ADD CONSTRAINT "planned_materials_site_id_sites_site_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("site_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "planned_materials" ADD CONSTRAINT "planned_materials_item_fk" FOREIGN KEY ("site_id","itemnum") REFERENCES "public"."items"("site_id","itemnum") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "storerooms" ADD CONSTRAINT "storerooms_site_id_sites_site_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("site_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "start_center_portlets" ADD CONSTRAINT "start_center_portlets_group_id_security_groups_group_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."security_groups"("group_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_grants" ADD CONSTRAINT "group_grants_group_id_security_groups_group_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."security_groups"("group_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -286,6 +398,16 @@ CREATE INDEX "audits_location" ON "audits" USING btree ("site_id","location","fi
 CREATE INDEX "locations_parent" ON "locations" USING btree ("site_id","parent_location","location");--> statement-breakpoint
 CREATE INDEX "locations_by_audit_due" ON "locations" USING btree ("site_id","audit_due_date","location");--> statement-breakpoint
 CREATE INDEX "locations_search" ON "locations" USING gin (lower(coalesce("location" collate "und-x-icu", '') || ' ' || coalesce("description" collate "und-x-icu", '') || ' ' || coalesce("barcode" collate "und-x-icu", '')) gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "inventory_balances_by_shelf" ON "inventory_balances" USING btree ("site_id","storeroom","shelf_key","balance_key");--> statement-breakpoint
+CREATE INDEX "inventory_balances_count_status" ON "inventory_balances" USING btree ("site_id","count_status");--> statement-breakpoint
+CREATE INDEX "inventory_balances_search" ON "inventory_balances" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "inventory_movements_by_item" ON "inventory_movements" USING btree ("site_id","itemnum","occurred_at","movement_key");--> statement-breakpoint
+CREATE INDEX "inventory_movements_by_time" ON "inventory_movements" USING btree ("site_id","occurred_at","movement_key");--> statement-breakpoint
+CREATE INDEX "inventory_movements_work_order" ON "inventory_movements" USING btree ("wo_id");--> statement-breakpoint
+CREATE INDEX "inventory_movements_issue" ON "inventory_movements" USING btree ("issue_local_id");--> statement-breakpoint
+CREATE INDEX "items_by_stock_status" ON "items" USING btree ("site_id","stock_status","itemnum");--> statement-breakpoint
+CREATE INDEX "items_search" ON "items" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "planned_materials_item" ON "planned_materials" USING btree ("site_id","itemnum");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "record_history_record" ON "record_history" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "labor_entries_work_order" ON "labor_entries" USING btree ("wo_id");--> statement-breakpoint
