@@ -1,5 +1,6 @@
 CREATE TYPE "public"."audit_outcome" AS ENUM('found', 'moved', 'missing');--> statement-breakpoint
 CREATE TYPE "public"."movement_type" AS ENUM('opening', 'issue', 'return', 'transfer', 'adjustment', 'offset');--> statement-breakpoint
+CREATE TYPE "public"."failure_code_type" AS ENUM('problem', 'cause', 'remedy');--> statement-breakpoint
 CREATE TYPE "public"."safety_item_type" AS ENUM('hazard', 'precaution', 'lockout');--> statement-breakpoint
 CREATE TYPE "public"."work_order_status" AS ENUM('WAPPR', 'APPR', 'WMATL', 'INPRG', 'COMP', 'CLOSE', 'CAN');--> statement-breakpoint
 CREATE TYPE "public"."work_type" AS ENUM('CM', 'PM', 'EM', 'PDM', 'INSP');--> statement-breakpoint
@@ -274,6 +275,20 @@ CREATE TABLE "sync_batches" (
 	CONSTRAINT "sync_batches_user_id_batch_id_pk" PRIMARY KEY("user_id","batch_id")
 );
 --> statement-breakpoint
+CREATE TABLE "failure_codes" (
+	"type" "failure_code_type" NOT NULL,
+	"code" text COLLATE "C" NOT NULL,
+	"description" text NOT NULL,
+	CONSTRAINT "failure_codes_type_code_pk" PRIMARY KEY("type","code")
+);
+--> statement-breakpoint
+CREATE TABLE "failure_reports" (
+	"wo_id" uuid PRIMARY KEY NOT NULL,
+	"problem_code" text COLLATE "C",
+	"cause_code" text COLLATE "C",
+	"remedy_code" text COLLATE "C"
+);
+--> statement-breakpoint
 CREATE TABLE "labor_entries" (
 	"local_id" uuid PRIMARY KEY NOT NULL,
 	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "labor_entries_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -314,6 +329,7 @@ CREATE TABLE "work_orders" (
 	"location" text COLLATE "C",
 	"parent_wo_id" uuid,
 	"assigned_to" text COLLATE "C",
+	"reported_by" text COLLATE "C",
 	"reported_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"due_date" date,
 	"due_time" text,
@@ -379,6 +395,7 @@ ALTER TABLE "users" ADD CONSTRAINT "users_site_id_sites_site_id_fk" FOREIGN KEY 
 ALTER TABLE "applied_transactions" ADD CONSTRAINT "applied_transactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "record_history" ADD CONSTRAINT "record_history_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_batches" ADD CONSTRAINT "sync_batches_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "failure_reports" ADD CONSTRAINT "failure_reports_wo_id_work_orders_id_fk" FOREIGN KEY ("wo_id") REFERENCES "public"."work_orders"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "labor_entries" ADD CONSTRAINT "labor_entries_wo_id_work_orders_id_fk" FOREIGN KEY ("wo_id") REFERENCES "public"."work_orders"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "labor_entries" ADD CONSTRAINT "labor_entries_labor_code_users_username_fk" FOREIGN KEY ("labor_code") REFERENCES "public"."users"("username") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "safety_items" ADD CONSTRAINT "safety_items_wo_id_work_orders_id_fk" FOREIGN KEY ("wo_id") REFERENCES "public"."work_orders"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -415,6 +432,8 @@ CREATE INDEX "work_orders_by_priority" ON "work_orders" USING btree ("site_id","
 CREATE INDEX "work_orders_by_due" ON "work_orders" USING btree ("site_id",coalesce("due_date", 'infinity'::date),"priority","wonum");--> statement-breakpoint
 CREATE INDEX "work_orders_by_newest" ON "work_orders" USING btree ("site_id","reported_at","wonum");--> statement-breakpoint
 CREATE INDEX "work_orders_assignee" ON "work_orders" USING btree ("site_id","assigned_to","status");--> statement-breakpoint
+CREATE INDEX "work_orders_reporter" ON "work_orders" USING btree ("site_id","reported_by","status") WHERE "work_orders"."reported_by" is not null;--> statement-breakpoint
+CREATE INDEX "work_orders_serial_number" ON "work_orders" USING btree ("site_id",(substring(upper("wonum") from '^WO-([0-9]+)$')::numeric));--> statement-breakpoint
 CREATE INDEX "work_orders_status" ON "work_orders" USING btree ("site_id","status");--> statement-breakpoint
 CREATE INDEX "work_orders_asset" ON "work_orders" USING btree ("site_id","assetnum");--> statement-breakpoint
 CREATE INDEX "work_orders_location" ON "work_orders" USING btree ("site_id","location");--> statement-breakpoint

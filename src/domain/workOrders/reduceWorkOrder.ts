@@ -2,26 +2,35 @@ import { mapValues, without } from 'es-toolkit';
 
 import type { SyncRecord, WorkOrder } from '../../api/types';
 import { insertChronologically } from '../records/insertChronologically';
+import type { RecordReference } from '../records/recordKeys';
 import type { ReducerContext, TransactionKind } from '../transactions/types';
 
 type HistoryEntry = WorkOrder['history'][number];
 
 interface WorkOrderEvent extends Partial<Pick<HistoryEntry, 'status' | 'memo'>> {
   kind: TransactionKind;
-  woId: string;
+}
+
+export const REFERENCE_DATA: RecordReference = { type: 'reference', id: 'reference' };
+
+export function buildHistoryEntry(
+  { localId, createdAt, author }: ReducerContext,
+  { kind, status = null, memo = null }: WorkOrderEvent,
+): HistoryEntry {
+  return { localId, kind, at: createdAt, userName: author.user.displayName, status, memo };
 }
 
 /** Returns the work order with `getChanges` applied and the event added to its history. */
 export function reduceWorkOrder(
-  { localId, createdAt, author, getRecord }: ReducerContext,
-  { kind, woId, status = null, memo = null }: WorkOrderEvent,
-  getChanges: (workOrder: WorkOrder) => Partial<WorkOrder>,
+  context: ReducerContext,
+  event: WorkOrderEvent & { woId: string },
+  getChanges?: (workOrder: WorkOrder) => Partial<WorkOrder>,
 ): SyncRecord[] {
-  const workOrder = getRecord('workOrder', woId);
+  const workOrder = context.getRecord('workOrder', event.woId);
   if (!workOrder) return [];
-  const entry = { localId, kind, at: createdAt, userName: author.user.displayName, status, memo };
-  const history = insertChronologically<'at', HistoryEntry>(workOrder.history, entry, 'at');
-  return [{ type: 'workOrder', data: { ...workOrder, ...getChanges(workOrder), history } }];
+  const entry = buildHistoryEntry(context, event);
+  const history = insertChronologically(workOrder.history, entry, 'at');
+  return [{ type: 'workOrder', data: { ...workOrder, ...getChanges?.(workOrder), history } }];
 }
 
 /** A work order with labor or materials cannot be cancelled. */

@@ -1,6 +1,19 @@
-import { insertChronologically } from '../records/insertChronologically';
+import type { WorkOrderStatus } from '../../api/types';
 import type { TransactionReducer } from '../transactions/types';
-import { reduceWorkOrder, removeCancelTransitions } from './reduceWorkOrder';
+import { createWorkOrderReducer } from './createReducer';
+import { laborReducers } from './laborReducers';
+import { reduceWorkOrder } from './reduceWorkOrder';
+
+const updateReducer: TransactionReducer<'workOrder.update'> = {
+  getReferences: ({ woId }) => [{ type: 'workOrder', id: woId }],
+  getOverwrittenFields: ({ changedFields }) => changedFields,
+  reduce: ({ woId, changedFields }, context) =>
+    reduceWorkOrder(context, { kind: 'workOrder.update', woId }, () => ({
+      ...changedFields,
+      changedByName: context.author.user.displayName,
+      changedAt: context.createdAt,
+    })),
+};
 
 const changeStatusReducer: TransactionReducer<'workOrder.changeStatus'> = {
   getReferences: ({ woId }) => [{ type: 'workOrder', id: woId }],
@@ -19,26 +32,40 @@ const changeStatusReducer: TransactionReducer<'workOrder.changeStatus'> = {
   },
 };
 
-const createLaborReducer: TransactionReducer<'labor.create'> = {
-  getReferences: ({ woId }) => [
-    { type: 'workOrder', id: woId },
-    { type: 'reference', id: 'reference' },
-  ],
-  reduce({ woId, hours, startAt, ...payload }, context) {
-    const { localId, author, getRecord } = context;
-    const laborCode = payload.laborCode ?? author.user.username;
-    const people = [author.user, ...(getRecord('reference', 'reference')?.people ?? [])];
-    const laborName =
-      people.find(({ username }) => username === laborCode)?.displayName ?? laborCode;
-    const entry = { localId, laborCode, laborName, hours, startAt };
-    return reduceWorkOrder(context, { kind: 'labor.create', woId }, (workOrder) => ({
-      labor: insertChronologically(workOrder.labor, entry, 'startAt'),
-      transitions: removeCancelTransitions(workOrder),
-    }));
-  },
+const reportFailureReducer: TransactionReducer<'workOrder.reportFailure'> = {
+  getReferences: ({ woId }) => [{ type: 'workOrder', id: woId }],
+  reduce: ({ woId, ...failureReport }, context) =>
+    reduceWorkOrder(context, { kind: 'workOrder.reportFailure', woId }, () => ({ failureReport })),
 };
 
+const createNoteReducer: TransactionReducer<'note.create'> = {
+  getReferences: ({ woId }) => [{ type: 'workOrder', id: woId }],
+  reduce: ({ woId, text }, context) =>
+    reduceWorkOrder(context, { kind: 'note.create', woId, memo: text }),
+};
+
+type TaskKind = 'task.complete' | 'task.reopen';
+
+function createTaskReducer(kind: TaskKind, status: WorkOrderStatus): TransactionReducer<TaskKind> {
+  return {
+    getReferences: ({ woId }) => [{ type: 'workOrder', id: woId }],
+    reduce({ woId, taskId }, context) {
+      const tasks = context.getRecord('workOrder', woId)?.tasks ?? [];
+      const memo = tasks.find((task) => task.taskId === taskId)?.description;
+      return reduceWorkOrder(context, { kind, woId, memo }, () => ({
+        tasks: tasks.map((task) => (task.taskId === taskId ? { ...task, status } : task)),
+      }));
+    },
+  };
+}
+
 export const workOrderReducers = {
+  'workOrder.create': createWorkOrderReducer,
+  'workOrder.update': updateReducer,
   'workOrder.changeStatus': changeStatusReducer,
-  'labor.create': createLaborReducer,
+  'workOrder.reportFailure': reportFailureReducer,
+  'task.complete': createTaskReducer('task.complete', 'COMP'),
+  'task.reopen': createTaskReducer('task.reopen', 'APPR'),
+  'note.create': createNoteReducer,
+  ...laborReducers,
 };

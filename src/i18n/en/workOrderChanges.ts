@@ -1,5 +1,16 @@
 export const workOrderChanges = {
+  create: 'Create “{{description}}”',
+  createFollowUp: 'Raise follow-up “{{description}}”',
+  update: 'Edit the details',
+  setPosition: 'Set the position',
   changeStatus: 'Set status to {{status}}',
+  reportFailure: 'Report the failure',
+  completeTask: 'Tick off “{{task}}”',
+  reopenTask: 'Reopen “{{task}}”',
+  createNote: 'Add a note',
   createLabor: 'Log {{hours, number}} h of labor',
+  updateLabor: 'Correct labor to {{hours, number}} h',
+  deleteLabor: 'Delete a labor entry',
   unknownWorkOrder: 'Work order',
+  unknownTask: 'Task',
 } as const;

@@ -32,10 +32,16 @@ export const workOrderStatus = pgEnum('work_order_status', [
 ]);
 export const workType = pgEnum('work_type', ['CM', 'PM', 'EM', 'PDM', 'INSP']);
 export const safetyItemType = pgEnum('safety_item_type', ['hazard', 'precaution', 'lockout']);
+export const failureCodeType = pgEnum('failure_code_type', ['problem', 'cause', 'remedy']);
 
 /** Returns `dueDate` with `null` as the latest date, because a row comparison cannot order nulls. */
 export function buildDueDateKey(dueDate: AnyPgColumn): SQL {
   return sql`coalesce(${dueDate}, 'infinity'::date)`;
+}
+
+/** Returns the number in a `wonum` such as WO-1042, or `null` for any other format. */
+export function buildSerialNumber(wonum: AnyPgColumn): SQL {
+  return sql`(substring(upper(${wonum}) from '^WO-([0-9]+)$')::numeric)`;
 }
 
 export const workOrders = pgTable(
@@ -53,6 +59,8 @@ export const workOrders = pgTable(
     location: code(),
     parentWoId: uuid().references((): AnyPgColumn => workOrders.id),
     assignedTo: code(),
+    /** The username of the creator; `null` for an import. */
+    reportedBy: code(),
     reportedAt: instant()
       .notNull()
       .default(sql`now()`),
@@ -103,6 +111,10 @@ export const workOrders = pgTable(
       index('work_orders_by_due').on(table.siteId, dueDateKey, table.priority, table.wonum),
       index('work_orders_by_newest').on(table.siteId, table.reportedAt, table.wonum),
       index('work_orders_assignee').on(table.siteId, table.assignedTo, table.status),
+      index('work_orders_reporter')
+        .on(table.siteId, table.reportedBy, table.status)
+        .where(sql`${table.reportedBy} is not null`),
+      index('work_orders_serial_number').on(table.siteId, buildSerialNumber(table.wonum)),
       index('work_orders_status').on(table.siteId, table.status),
       index('work_orders_asset').on(table.siteId, table.assetnum),
       index('work_orders_location').on(table.siteId, table.location),
@@ -160,6 +172,19 @@ export const laborEntries = pgTable(
     index('labor_entries_work_order').on(table.woId),
   ],
 );
+
+export const failureCodes = pgTable(
+  'failure_codes',
+  { type: failureCodeType().notNull(), code: code().notNull(), description: text().notNull() },
+  (table) => [primaryKey({ columns: [table.type, table.code] })],
+);
+
+export const failureReports = pgTable('failure_reports', {
+  woId: workOrderReference().primaryKey(),
+  problemCode: code(),
+  causeCode: code(),
+  remedyCode: code(),
+});
 
 export const workflowTransitions = pgTable(
   'workflow_transitions',

@@ -10,6 +10,7 @@ import type { RecordType } from '../records/recordType.js';
 import type { ServerModule } from '../serverModule.js';
 import { transitionsSchema } from '../workOrders/schemas.js';
 import { loadDefaultTransitions } from '../workOrders/workflow.js';
+import { failureCodeSchema, loadFailureCodes } from './failureCodes.js';
 import { loadPeople, personSchema } from './people.js';
 
 const REFERENCE_ID = 'reference';
@@ -20,6 +21,7 @@ const referenceSchema = z
     recordVersion: z.string(),
     defaultTransitions: transitionsSchema,
     people: z.array(personSchema),
+    failureCodes: z.array(failureCodeSchema),
   })
   .openapi('Reference');
 type Reference = z.infer<typeof referenceSchema>;
@@ -28,6 +30,7 @@ async function loadReference(context: UserContext): Promise<Reference> {
   const lists = {
     defaultTransitions: await loadDefaultTransitions(context),
     people: await loadPeople(context),
+    failureCodes: await loadFailureCodes(context),
   };
   return { id: REFERENCE_ID, recordVersion: hashJson(lists), ...lists };
 }

@@ -5,6 +5,7 @@ import type { Database } from '../../database/client.js';
 import { isAnyOf } from '../../database/queries.js';
 import { users } from '../../database/schema/security.js';
 import {
+  failureReports,
   laborEntries,
   safetyItems,
   workOrders,
@@ -75,8 +76,12 @@ async function loadWorkOrders(context: UserContext, ids: string[]): Promise<Work
       recordVersion: selectRecordVersion(workOrders, user),
       changedByName: selectDisplayName(workOrders.changedBy),
       canCancel: sql<boolean>`not (${hasActuals})`,
+      problemCode: failureReports.problemCode,
+      causeCode: failureReports.causeCode,
+      remedyCode: failureReports.remedyCode,
     })
     .from(workOrders)
+    .leftJoin(failureReports, eq(failureReports.woId, workOrders.id))
     .where(and(eq(workOrders.siteId, user.siteId), isAnyOf(workOrders.id, ids)));
   const tasks = await loadTasks(database, ids);
   const safetyPlans = await loadSafetyItems(database, ids);
@@ -85,8 +90,9 @@ async function loadWorkOrders(context: UserContext, ids: string[]): Promise<Work
   const transitions = await loadDefaultTransitions(context);
   const transitionsWithoutCancel = mapValues(transitions, (statuses) => without(statuses, 'CAN'));
 
-  return rows.map(({ canCancel, ...row }) => ({
+  return rows.map(({ canCancel, problemCode, causeCode, remedyCode, ...row }) => ({
     ...row,
+    failureReport: { problemCode, causeCode, remedyCode },
     tasks: tasks.get(row.id) ?? [],
     safetyItems: safetyPlans.get(row.id) ?? [],
     labor: labor.get(row.id) ?? [],

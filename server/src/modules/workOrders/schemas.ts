@@ -16,8 +16,8 @@ import { createHistoryEntrySchema } from '../records/history.js';
 export const statusSchema = z.enum(workOrderStatus.enumValues).openapi('WorkOrderStatus');
 export type WorkOrderStatus = z.infer<typeof statusSchema>;
 
-const workTypeSchema = z.enum(workType.enumValues).openapi('WorkType');
-const prioritySchema = z.int().min(1).max(5);
+export const workTypeSchema = z.enum(workType.enumValues).openapi('WorkType');
+export const prioritySchema = z.int().min(1).max(5);
 
 const statusListSchema = z.array(statusSchema);
 
@@ -81,6 +81,14 @@ const laborEntrySchema = z
   })
   .openapi('LaborEntry');
 
+const failureReportSchema = z
+  .object({
+    problemCode: z.string().nullable(),
+    causeCode: z.string().nullable(),
+    remedyCode: z.string().nullable(),
+  })
+  .openapi('FailureReport');
+
 export const workOrderSchema = z
   .object({
     ...workOrderSummarySchema.shape,
@@ -89,6 +97,7 @@ export const workOrderSchema = z
     startedAt: instantSchema.nullable(),
     changedByName: z.string().nullable(),
     changedAt: instantSchema,
+    failureReport: failureReportSchema,
     tasks: z.array(taskSchema),
     safetyItems: z.array(safetyItemSchema),
     labor: z.array(laborEntrySchema),

@@ -10,7 +10,7 @@ import { assertAcceptsActuals, workOrderLock } from './workOrderLock.js';
 
 const HOURS_RANGE_MESSAGE = 'Must be more than 0 and at most 24.';
 
-const hoursSchema = z
+export const hoursSchema = z
   .number()
   .positive(HOURS_RANGE_MESSAGE)
   .max(24, HOURS_RANGE_MESSAGE)

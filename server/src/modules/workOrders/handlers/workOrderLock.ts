@@ -23,3 +23,13 @@ export function assertAcceptsActuals(workOrder: WorkOrderRow, occurredAt: string
     );
   }
 }
+
+/** Throws if `workOrder` is closed or cancelled. */
+export function assertEditable({ wonum, status }: WorkOrderRow): void {
+  if (status === 'CLOSE' || status === 'CAN') {
+    throw new BusinessRuleError(
+      'invalidStatus',
+      `${wonum} is ${STATUS_LABELS[status].toLowerCase()}, so it cannot be changed.`,
+    );
+  }
+}
