@@ -14,6 +14,7 @@ module.exports = {
   preset: 'jest-expo',
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   testMatch: ['**/*.test.{ts,tsx}'],
+  setupFiles: ['<rootDir>/dev/testing/jestSetup.ts'],
   testTimeout: 30_000,
   moduleNameMapper: {
     '^lucide-react-native/icons/(.*)$':

@@ -20,7 +20,7 @@ const lightColors = {
   muted: '#526672',
   accent: '#BC4508',
   onAccent: '#FFFFFF',
-  accentTint: '#FCE9DC',
+  accentTint: '#FDEEE3',
   success: '#17663A',
   successTint: '#DFF3E5',
   warning: '#855200',

@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
@@ -15,7 +15,7 @@ function SignedOutScreen(): ReactElement {
   return serverUrl === null ? <ServerSetupScreen /> : <SignInScreen serverUrl={serverUrl} />;
 }
 
-export function RootNavigator(): ReactElement {
+export function RootNavigator({ initialState }: { initialState?: InitialState }): ReactElement {
   const { colors, isDark } = useTheme();
   const userServices = useStore(useServices().auth.store, (state) => state.userServices);
   if (!userServices) return <SignedOutScreen />;
@@ -27,7 +27,11 @@ export function RootNavigator(): ReactElement {
   };
   return (
     <UserServicesContext value={userServices}>
-      <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+      <NavigationContainer
+        initialState={initialState}
+        theme={navigationTheme}
+        documentTitle={{ enabled: false }}
+      >
         <OverlayProvider>
           <SignedInNavigator />
           <SessionExpiredSheet />

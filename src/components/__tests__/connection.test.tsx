@@ -1,0 +1,71 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { FakeServer } from '../../../dev/fakeServer/FakeServer';
+import { buildLaborChange, buildWorkOrder } from '../../../dev/fakeServer/fixtures/workOrders';
+import { pressButton, pressControl, renderApp } from '../../../dev/testing/renderApp';
+import {
+  createOfflineDevice,
+  createPreparedDevice,
+  createSignedInDevice,
+} from '../../../dev/testing/signedInDevice';
+
+const workOrder = buildWorkOrder();
+let server: FakeServer;
+
+beforeEach(() => {
+  server = new FakeServer();
+  server.records.putRecords('workOrder', workOrder);
+});
+
+async function renderReconnectedApp() {
+  const device = await createOfflineDevice(server);
+  await device.user.sync.saveChanges([
+    buildLaborChange(workOrder, 1),
+    buildLaborChange(workOrder, 2),
+  ]);
+  await renderApp(device);
+  act(() => device.user.connection.dispatchEvent('workOfflineEnded'));
+}
+
+it('does not offer Work offline before offline data is ready', async () => {
+  await renderApp(await createSignedInDevice(server));
+
+  await pressButton('Connection: Online');
+
+  expect(screen.getByText('Not prepared')).toBeVisible();
+  expect(screen.queryByRole('switch')).toBeNull();
+});
+
+it('switches to Offline when the user chooses Work offline', async () => {
+  await renderApp(await createPreparedDevice(server));
+  await pressButton('Connection: Online');
+
+  await pressControl('switch', 'Work offline');
+
+  expect(await screen.findByRole('button', { name: 'Connection: Offline' })).toBeVisible();
+});
+
+it('offers Sync without sending when the connection returns', async () => {
+  await renderReconnectedApp();
+
+  expect(await screen.findByText('Connection is back. 2 changes waiting.')).toBeVisible();
+  expect(server.countRequests('POST /sync')).toBe(0);
+});
+
+it('counts the changes in the indicator while they are sent', async () => {
+  await renderReconnectedApp();
+  server.injectFault({ fault: 'holdResponse', request: 'POST /sync' });
+
+  await pressButton('Sync');
+
+  expect(await screen.findByRole('button', { name: 'Connection: Syncing 2' })).toBeVisible();
+});
+
+it('points to a change that the server rejected', async () => {
+  await renderReconnectedApp();
+  server.batches.findRuleViolation = () => ({ code: 'invalidStatus', message: 'Closed.' });
+
+  await pressButton('Sync');
+
+  expect(await screen.findByRole('button', { name: 'Review' })).toBeVisible();
+});

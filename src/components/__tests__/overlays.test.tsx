@@ -1,0 +1,89 @@
+import { render, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import Modal from 'react-native-modal';
+
+import { fillField, pressButton } from '../../../dev/testing/renderApp';
+import { useConfirm, useToast } from '../../hooks/useOverlays';
+import { createI18n } from '../../i18n/createI18n';
+import { Button } from '../Button';
+import { TextField } from '../forms/TextField';
+import { OverlayProvider } from '../overlays/OverlayProvider';
+import { Sheet } from '../overlays/Sheet';
+
+const i18n = createI18n();
+
+function NoteField() {
+  const [note, setNote] = useState('');
+  return <TextField label="Note" value={note} onChangeText={setNote} />;
+}
+
+function OverlayExample({ onUndo }: { onUndo: () => void }) {
+  const confirm = useConfirm();
+  const showToast = useToast();
+
+  function askTwice() {
+    void confirm({ title: 'Move here?', confirmLabel: 'Move' });
+    void confirm({ title: 'Keep the reading?', confirmLabel: 'Keep' });
+  }
+
+  return (
+    <Sheet isOpen title="Add a note">
+      <NoteField />
+      <Button label="Ask" onPress={askTwice} />
+      <Button
+        label="Assign"
+        onPress={() =>
+          showToast({ message: 'Assigned', action: { label: 'Undo', onPress: onUndo } })
+        }
+      />
+    </Sheet>
+  );
+}
+
+function renderOverlays(onUndo = jest.fn()) {
+  render(
+    <I18nextProvider i18n={i18n}>
+      <OverlayProvider>
+        <OverlayExample onUndo={onUndo} />
+      </OverlayProvider>
+    </I18nextProvider>,
+  );
+}
+
+it('presents one native modal for a sheet and its confirmations', async () => {
+  renderOverlays();
+
+  await pressButton('Ask');
+
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+});
+
+it('shows confirmations in turn', async () => {
+  renderOverlays();
+  await pressButton('Ask');
+  expect(screen.getByRole('heading')).toHaveTextContent('Move here?');
+
+  await pressButton('Move');
+
+  expect(screen.getByRole('heading')).toHaveTextContent('Keep the reading?');
+});
+
+it('keeps the input of a sheet that confirmations covered', async () => {
+  renderOverlays();
+  await fillField('Note', 'Seal replaced');
+
+  for (const name of ['Ask', 'Move', 'Keep']) await pressButton(name);
+
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Seal replaced');
+});
+
+it('runs the action of a toast', async () => {
+  const onUndo = jest.fn();
+  renderOverlays(onUndo);
+  await pressButton('Assign');
+
+  await pressButton('Undo');
+
+  expect(onUndo).toHaveBeenCalledTimes(1);
+});

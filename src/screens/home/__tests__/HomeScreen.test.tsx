@@ -1,0 +1,74 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { FakeServer } from '../../../../dev/fakeServer/FakeServer';
+import { buildProfile } from '../../../../dev/fakeServer/fixtures/profile';
+import { buildWorkOrder } from '../../../../dev/fakeServer/fixtures/workOrders';
+import { pressButton, renderApp } from '../../../../dev/testing/renderApp';
+import { createSignedInDevice } from '../../../../dev/testing/signedInDevice';
+
+const PORTLET_FIELDS = { id: 'portlet', recordVersion: 'v0', position: 0, title: 'Planned work' };
+
+it('opens the work orders behind a count', async () => {
+  const server = new FakeServer();
+  const link = { list: 'workorders', filter: { status: 'WMATL' } } as const;
+  server.records.putRecords('portlet', {
+    ...PORTLET_FIELDS,
+    type: 'counts',
+    payload: { counts: [{ label: 'Need parts', count: 1, tone: 'warning', link }] },
+  });
+  server.records.putRecords(
+    'workOrder',
+    buildWorkOrder({ wonum: 'WO-1', status: 'WMATL' }),
+    buildWorkOrder({ wonum: 'WO-2' }),
+  );
+  await renderApp(await createSignedInDevice(server));
+
+  await pressButton('Need parts: 1');
+
+  expect(await screen.findByText('WO-1')).toBeOnTheScreen();
+  expect(screen.queryByText('WO-2')).toBeNull();
+});
+
+it.each([
+  [true, 'Target 90%'],
+  [false, 'Off target 90%'],
+])('labels a KPI of 94 with isHigherBetter %s as "%s"', async (isHigherBetter, expectedLabel) => {
+  const server = new FakeServer();
+  server.records.putRecords('portlet', {
+    ...PORTLET_FIELDS,
+    type: 'kpi',
+    payload: { value: 94, unit: 'percent', target: 90, isHigherBetter, trend: [] },
+  });
+
+  await renderApp(await createSignedInDevice(server));
+
+  expect(await screen.findByText(expectedLabel)).toBeVisible();
+});
+
+it('hides a module that is not in securityApps', async () => {
+  const server = new FakeServer();
+  server.profiles = [buildProfile({ securityApps: [], grants: [] })];
+
+  await renderApp(await createSignedInDevice(server));
+
+  expect(await screen.findByText('No modules yet')).toBeVisible();
+  expect(screen.queryByRole('tab', { name: 'Work' })).toBeNull();
+});
+
+it('prepares offline data from the invitation', async () => {
+  await renderApp(await createSignedInDevice(new FakeServer()));
+
+  await pressButton('Download');
+
+  expect(await screen.findByText('Offline data is ready')).toBeVisible();
+});
+
+it('withdraws the invitation while the server is unreachable', async () => {
+  const server = new FakeServer();
+  const device = await createSignedInDevice(server);
+  server.injectFault({ fault: 'unreachable' });
+
+  await renderApp(device);
+
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Download' })).toBeNull());
+});

@@ -1,0 +1,81 @@
+import { screen } from '@testing-library/react-native';
+
+import { FakeServer } from '../../../../dev/fakeServer/FakeServer';
+import { buildWorkOrder } from '../../../../dev/fakeServer/fixtures/workOrders';
+import { pressButton, pressControl, renderApp } from '../../../../dev/testing/renderApp';
+import { createSignedInDevice } from '../../../../dev/testing/signedInDevice';
+import type { WorkOrder } from '../../../api/types';
+
+async function renderDetail(overrides: Partial<WorkOrder> = {}) {
+  const server = new FakeServer();
+  const workOrder = buildWorkOrder(overrides);
+  server.records.putRecords('workOrder', workOrder);
+  await renderApp(await createSignedInDevice(server), {
+    route: { name: 'WorkOrderDetail', params: { woId: workOrder.id } },
+  });
+  await screen.findByRole('tab', { name: 'Main' });
+  return server;
+}
+
+it('starts approved work with one tap', async () => {
+  const server = await renderDetail();
+
+  await pressButton('Start work');
+
+  await screen.findByText('WO-1042: In progress');
+  expect(server.batches.appliedTransactions).toMatchObject([{ payload: { status: 'INPRG' } }]);
+});
+
+it('offers only the transitions that the server lists', async () => {
+  await renderDetail();
+
+  await pressButton('Change status');
+
+  expect(screen.getByRole('button', { name: 'Wait for parts' })).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Cancel work order' })).toBeNull();
+});
+
+it('leaves the status when the user declines to complete', async () => {
+  const server = await renderDetail({ status: 'INPRG' });
+
+  await pressButton('Complete work');
+  await pressButton('Not now');
+
+  expect(server.countRequests('POST /sync')).toBe(0);
+});
+
+it("shows the server's reason for refusing a status", async () => {
+  const server = await renderDetail();
+  server.batches.findRuleViolation = () => ({ code: 'forbidden', message: 'A permit is missing.' });
+
+  await pressButton('Start work');
+
+  expect(await screen.findByText('A permit is missing.')).toBeVisible();
+});
+
+it('has no actions on a closed work order', async () => {
+  await renderDetail({ status: 'CLOSE' });
+
+  expect(screen.queryByRole('button', { name: /Add labor|Change status/ })).toBeNull();
+});
+
+it('opens the safety plan from its summary', async () => {
+  await renderDetail({ safetyItems: [{ type: 'lockout', text: 'Lock breaker MCC-2' }] });
+
+  await pressButton(/Lockout required/);
+
+  expect(screen.getByText('Lock breaker MCC-2')).toBeVisible();
+});
+
+it('counts the completed tasks', async () => {
+  await renderDetail({
+    tasks: [
+      { taskId: 10, description: 'Isolate the pump', status: 'COMP' },
+      { taskId: 20, description: 'Fit the seal', status: 'APPR' },
+    ],
+  });
+
+  await pressControl('tab', 'Tasks 1/2');
+
+  expect(screen.getByText('1 of 2 tasks done')).toBeVisible();
+});
