@@ -1,14 +1,20 @@
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
-jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
-jest.mock('react-native-safe-area-context', () => jest.requireActual('react-native-safe-area-context/jest/mock').default);
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 
 // The real modal animates on timers that outlive a test.
 jest.mock('react-native-modal', () => ({
   __esModule: true,
-  default: ({ isVisible, children }: { isVisible: boolean; children: unknown }) => (isVisible ? children : null),
+  default: ({ isVisible, children }: { isVisible: boolean; children: unknown }) =>
+    isVisible ? children : null,
 }));
 
 // FlashList 2.0.2's own jestSetup refers to an export that the package no longer has.

@@ -40,5 +40,5 @@ export function CountTile({
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, paddingVertical: spacing.md, paddingLeft: 14, paddingRight: spacing.xs },
+  tile: { flexGrow: 1, paddingVertical: spacing.md, paddingLeft: 14, paddingRight: 0 },
 });

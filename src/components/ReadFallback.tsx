@@ -22,8 +22,8 @@ const ERROR_APPEARANCES: Record<ErrorCategory, { icon: LucideIcon; tone: Tone }>
   unreachable: { icon: ServerOff, tone: 'warning' },
   notDownloaded: { icon: CloudDownload, tone: 'info' },
   sessionExpired: { icon: LockKeyhole, tone: 'warning' },
-  notPermitted: { icon: ShieldX, tone: 'neutral' },
-  notFound: { icon: FileQuestionMark, tone: 'neutral' },
+  notPermitted: { icon: ShieldX, tone: 'warning' },
+  notFound: { icon: FileQuestionMark, tone: 'info' },
   unexpected: { icon: TriangleAlert, tone: 'danger' },
 };
 

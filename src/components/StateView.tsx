@@ -21,7 +21,7 @@ interface StateViewProps {
 /** An empty, error or finished state, centered in the available space. */
 export function StateView({
   icon,
-  tone = 'neutral',
+  tone = 'accent',
   title,
   advice,
   action,

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { FakeServer } from '../../../dev/fakeServer/FakeServer';
 import { buildLaborChange, buildWorkOrder } from '../../../dev/fakeServer/fixtures/workOrders';
@@ -24,7 +24,7 @@ async function renderReconnectedApp() {
     buildLaborChange(workOrder, 2),
   ]);
   await renderApp(device);
-  act(() => device.user.connection.dispatchEvent('workOfflineEnded'));
+  device.user.connection.dispatchEvent('workOfflineEnded');
 }
 
 it('does not offer Work offline before offline data is ready', async () => {

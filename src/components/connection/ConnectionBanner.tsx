@@ -47,7 +47,7 @@ export function ConnectionBanner(): ReactElement | null {
 
 const styles = StyleSheet.create({
   banner: { paddingLeft: spacing.lg },
-  message: { flex: 1, paddingVertical: spacing.xs },
+  message: { flex: 1, paddingVertical: spacing.sm },
   action: {
     minHeight: sizes.touchTarget,
     justifyContent: 'center',

@@ -10,6 +10,8 @@ import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { Field, type FieldProps } from './Field';
 
+const MAX_OPTIONS_PER_LINE = 4;
+
 interface SegmentedChoiceProps<Value> extends FieldProps {
   /** `tone` and `icon` apply while the option is selected. */
   options: readonly { value: Value; label: string; tone?: Tone; icon?: LucideIcon }[];
@@ -25,6 +27,8 @@ export function SegmentedChoice<Value>({
 }: SegmentedChoiceProps<Value>): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  // Short labels get equal widths, and long ones wrap to another line.
+  const minWidth = `${84 / Math.min(options.length, MAX_OPTIONS_PER_LINE)}%` as const;
   return (
     <Field {...fieldProps}>
       <View role="radiogroup" aria-label={fieldProps.label} style={styles.group}>
@@ -41,7 +45,7 @@ export function SegmentedChoice<Value>({
               role="radio"
               aria-checked={isSelected}
               onPress={() => onChange(optionValue)}
-              style={[styles.option, isSelected && selectedStyle]}
+              style={[styles.option, { minWidth }, isSelected && selectedStyle]}
             >
               {isSelected && <Icon icon={icon} color={tone} size={18} />}
               <AppText variant="button" color={isSelected ? tone : 'text'}>
@@ -59,14 +63,13 @@ const useStyles = createStyles(({ colors }) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   option: {
     flexGrow: 1,
-    minWidth: 68,
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: 6,
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.fieldBorder,

@@ -1,8 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { View } from 'react-native';
 
-import { useTheme } from '../../hooks/useTheme';
+import { radius } from '../../constants/theme';
+import { createStyles } from '../../hooks/useTheme';
+import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
 import { Touchable } from '../Touchable';
 
@@ -15,7 +18,7 @@ interface SwitchRowProps {
   isDisabled?: boolean;
 }
 
-/** A switch whose whole row is the touch target. */
+/** The whole row is the switch, so that it is one large touch target and one focus stop. */
 export function SwitchRow({
   title,
   subtitle,
@@ -24,15 +27,10 @@ export function SwitchRow({
   onChange,
   isDisabled,
 }: SwitchRowProps): ReactElement {
-  const { colors } = useTheme();
+  const styles = useStyles();
   const indicator = (
-    <View aria-hidden style={styles.indicator}>
-      <Switch
-        value={value}
-        trackColor={{ false: colors.fieldBorder, true: colors.accent }}
-        thumbColor={colors.onHeader}
-        ios_backgroundColor={colors.fieldBorder}
-      />
+    <View style={[styles.track, value && styles.checkedTrack]}>
+      <View style={styles.thumb}>{value && <Icon icon={Check} color="header" size={14} />}</View>
     </View>
   );
   return (
@@ -49,6 +47,15 @@ export function SwitchRow({
   );
 }
 
-const styles = StyleSheet.create({
-  indicator: { pointerEvents: 'none' },
-});
+const useStyles = createStyles(({ colors }) => ({
+  track: { width: 52, padding: 3, borderRadius: radius.pill, backgroundColor: colors.fieldBorder },
+  checkedTrack: { alignItems: 'flex-end', backgroundColor: colors.accent },
+  thumb: {
+    width: 26,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.onHeader,
+  },
+}));

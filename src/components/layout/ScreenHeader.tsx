@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '../../constants/theme';
+import { useWidthClass } from '../../hooks/useWidthClass';
 import { AppText } from '../AppText';
 import { ModeIndicator } from '../connection/ModeIndicator';
 import { IconButton } from '../IconButton';
@@ -15,7 +16,7 @@ import { PaneContext } from './paneContext';
 
 export interface ScreenHeaderProps {
   title: string;
-  /** Shows the Keyway mark before the title. */
+  /** Shows the Keyway mark before the title, unless the navigation rail shows it. */
   hasMark?: boolean;
   /** `IconButton`s of the `header` variant. */
   headerActions?: ReactNode;
@@ -33,6 +34,7 @@ export function ScreenHeader({
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const route = useRoute();
+  const hasRail = useWidthClass() === 'expanded';
   const pane = useContext(PaneContext);
   const isPushed = useNavigationState(
     (state) => state.type === 'stack' && state.routes[0]?.key !== route.key,
@@ -55,7 +57,7 @@ export function ScreenHeader({
           </View>
         )}
         <Row isFlexible style={styles.title}>
-          {hasMark && <Mark size={28} />}
+          {hasMark && !hasRail && <Mark size={28} />}
           <AppText
             role="heading"
             variant={hasLargeTitle ? 'title' : 'heading'}

@@ -18,7 +18,7 @@ export const common = {
     loadMore: 'Load more',
     pageFailed: 'Could not load more.',
     noResults: 'No results for “{{search}}”',
-    noResultsAdvice: 'Check the spelling, or try fewer words or filters.',
+    noResultsAdvice: 'Check the spelling, or try fewer words.',
   },
   readError: {
     unreachable: {

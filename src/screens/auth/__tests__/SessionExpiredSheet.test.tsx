@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { FakeServer } from '../../../../dev/fakeServer/FakeServer';
 import { FAKE_PASSWORD } from '../../../../dev/fakeServer/fixtures/profile';
@@ -19,7 +19,7 @@ it('keeps the open form through a re-login', async () => {
   await renderApp(device, { route: { name: 'LaborForm', params: { woId: workOrder.id } } });
   await fillField('Hours', '1:30');
   server.expireTokens();
-  await act(() => device.user.queryClient.invalidateQueries());
+  await device.user.queryClient.invalidateQueries();
 
   await fillField('Password', FAKE_PASSWORD);
   await pressButton('Sign in');

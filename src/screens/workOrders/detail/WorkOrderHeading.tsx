@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
@@ -10,17 +11,19 @@ import { DueText } from '../../../components/workOrders/DueText';
 import { StatusBadge } from '../../../components/workOrders/StatusBadge';
 import type { WorkOrderProps } from './types';
 
-/** A longer description is set smaller, so that the header leaves room for the content. */
-const MAX_LARGE_TITLE_LENGTH = 28;
+const AVERAGE_TITLE_CHARACTER_WIDTH = 14;
 
 export function WorkOrderHeading({ workOrder }: WorkOrderProps): ReactElement {
   const { t } = useTranslation();
   const { id, description, status, priority } = workOrder;
+  // A longer description is set smaller, so that the header leaves room for the content.
+  const isOneLine =
+    description.length * AVERAGE_TITLE_CHARACTER_WIDTH <= useWindowDimensions().width;
   return (
     <>
       <AppText
         role="heading"
-        variant={description.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+        variant={isOneLine ? 'title' : 'heading'}
         color="onHeader"
         numberOfLines={3}
         maxFontSizeMultiplier={1.3}

@@ -22,7 +22,7 @@ import { useSaveChanges } from '../../../hooks/useSaveChanges';
 import type { ScreenProps } from '../../../navigation/types';
 import { buildLaborFormValues, createLaborSchema, type LaborPeriod } from './laborForm';
 
-const PRESET_HOURS = [0.5, 1, 2, 4, 8];
+const PRESET_HOURS = [0.5, 1, 2, 4];
 
 export function LaborFormScreen({ route }: ScreenProps<'LaborForm'>): ReactElement {
   const { woId, localId } = route.params;

@@ -71,7 +71,7 @@ export function WorkOrderBrowser({
             advice: t('workOrders.list.emptyAdvice'),
             action: onClearFilter && {
               variant: 'outline',
-              label: t('workOrders.list.showAll'),
+              label: t(search ? 'workOrders.list.searchAll' : 'workOrders.list.showAll'),
               onPress: onClearFilter,
             },
           }}
