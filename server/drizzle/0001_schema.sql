@@ -1,5 +1,8 @@
 CREATE TYPE "public"."audit_outcome" AS ENUM('found', 'moved', 'missing');--> statement-breakpoint
 CREATE TYPE "public"."movement_type" AS ENUM('opening', 'issue', 'return', 'transfer', 'adjustment', 'offset');--> statement-breakpoint
+CREATE TYPE "public"."meter_type" AS ENUM('continuous', 'gauge', 'characteristic');--> statement-breakpoint
+CREATE TYPE "public"."question_type" AS ENUM('passFail', 'number', 'text', 'choice', 'photo');--> statement-breakpoint
+CREATE TYPE "public"."stop_status" AS ENUM('pending', 'done', 'skipped');--> statement-breakpoint
 CREATE TYPE "public"."failure_code_type" AS ENUM('problem', 'cause', 'remedy');--> statement-breakpoint
 CREATE TYPE "public"."safety_item_type" AS ENUM('hazard', 'precaution', 'lockout');--> statement-breakpoint
 CREATE TYPE "public"."work_order_status" AS ENUM('WAPPR', 'APPR', 'WMATL', 'INPRG', 'COMP', 'CLOSE', 'CAN');--> statement-breakpoint
@@ -189,6 +192,42 @@ CREATE TABLE "storerooms" (
 	CONSTRAINT "storerooms_code_format" CHECK ("storerooms"."storeroom" ~ '^[^|]+$')
 );
 --> statement-breakpoint
+CREATE TABLE "meter_readings" (
+	"local_id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "meter_readings_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"meter_id" uuid NOT NULL,
+	"value" text NOT NULL,
+	"read_at" timestamp (3) with time zone NOT NULL,
+	"read_by" text COLLATE "C",
+	"is_rollover" boolean DEFAULT false NOT NULL,
+	"is_out_of_range" boolean DEFAULT false NOT NULL,
+	"lat" double precision,
+	"lon" double precision,
+	"inspection_id" uuid,
+	"seq" integer
+);
+--> statement-breakpoint
+CREATE TABLE "meters" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"record_version" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" text COLLATE "C" NOT NULL,
+	"assetnum" text COLLATE "C" NOT NULL,
+	"meter_name" text COLLATE "C" NOT NULL,
+	"meter_key" text COLLATE "C" GENERATED ALWAYS AS (assetnum || ':' || meter_name) STORED NOT NULL,
+	"description" text NOT NULL,
+	"type" "meter_type" NOT NULL,
+	"unit" text,
+	"min" double precision,
+	"max" double precision,
+	"rollover_value" double precision,
+	"domain_values" text[],
+	CONSTRAINT "meters_site_asset_name" UNIQUE("site_id","assetnum","meter_name"),
+	CONSTRAINT "meters_site_key" UNIQUE("site_id","meter_key"),
+	CONSTRAINT "meters_range_order" CHECK ("meters"."min" <= "meters"."max"),
+	CONSTRAINT "meters_rollover_positive" CHECK ("meters"."rollover_value" > 0),
+	CONSTRAINT "meters_domain_values" CHECK ("meters"."type" <> 'characteristic' or coalesce(cardinality("meters"."domain_values"), 0) > 0)
+);
+--> statement-breakpoint
 CREATE TABLE "start_center_portlets" (
 	"group_id" text COLLATE "C" NOT NULL,
 	"source" text COLLATE "C" NOT NULL,
@@ -196,6 +235,74 @@ CREATE TABLE "start_center_portlets" (
 	"title" text NOT NULL,
 	"target" numeric(14, 2),
 	CONSTRAINT "start_center_portlets_group_id_source_pk" PRIMARY KEY("group_id","source")
+);
+--> statement-breakpoint
+CREATE TABLE "inspection_stops" (
+	"inspection_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"assetnum" text COLLATE "C",
+	"location" text COLLATE "C",
+	"description" text NOT NULL,
+	"status" "stop_status" DEFAULT 'pending' NOT NULL,
+	"recorded_at" timestamp (3) with time zone,
+	"skip_reason" text,
+	"answers" json DEFAULT '[]'::json NOT NULL,
+	"lat" double precision,
+	"lon" double precision,
+	CONSTRAINT "inspection_stops_inspection_id_seq_pk" PRIMARY KEY("inspection_id","seq"),
+	CONSTRAINT "inspection_stops_skip_reason" CHECK (("inspection_stops"."status" = 'skipped') = ("inspection_stops"."skip_reason" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "inspections" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"record_version" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" text COLLATE "C" NOT NULL,
+	"route_id" text COLLATE "C" NOT NULL,
+	"route_description" text NOT NULL,
+	"performed_by" text COLLATE "C" NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"finished_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "route_questions" (
+	"site_id" text COLLATE "C" NOT NULL,
+	"route_id" text COLLATE "C" NOT NULL,
+	"seq" integer NOT NULL,
+	"question_id" integer NOT NULL,
+	"type" "question_type" NOT NULL,
+	"text" text NOT NULL,
+	"is_required" boolean DEFAULT true NOT NULL,
+	"unit" text,
+	"min" double precision,
+	"max" double precision,
+	"choices" text[],
+	"failing_choices" text[],
+	CONSTRAINT "route_questions_site_id_route_id_seq_question_id_pk" PRIMARY KEY("site_id","route_id","seq","question_id"),
+	CONSTRAINT "route_questions_range_order" CHECK ("route_questions"."min" <= "route_questions"."max"),
+	CONSTRAINT "route_questions_choices" CHECK ("route_questions"."type" <> 'choice' or coalesce(cardinality("route_questions"."choices"), 0) > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "route_stops" (
+	"site_id" text COLLATE "C" NOT NULL,
+	"route_id" text COLLATE "C" NOT NULL,
+	"seq" integer NOT NULL,
+	"assetnum" text COLLATE "C",
+	"location" text COLLATE "C",
+	"meter_names" text[],
+	CONSTRAINT "route_stops_site_id_route_id_seq_pk" PRIMARY KEY("site_id","route_id","seq"),
+	CONSTRAINT "route_stops_target" CHECK (num_nonnulls("route_stops"."assetnum", "route_stops"."location") > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "routes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"record_version" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" text COLLATE "C" NOT NULL,
+	"route_id" text COLLATE "C" NOT NULL,
+	"description" text NOT NULL,
+	"instructions" text,
+	"interval_days" integer,
+	CONSTRAINT "routes_site_route" UNIQUE("site_id","route_id"),
+	CONSTRAINT "routes_interval_positive" CHECK ("routes"."interval_days" > 0)
 );
 --> statement-breakpoint
 CREATE TABLE "group_grants" (
@@ -386,7 +493,23 @@ ALTER TABLE "planned_materials" ADD CONSTRAINT "planned_materials_wo_id_work_ord
 ALTER TABLE "planned_materials" ADD CONSTRAINT "planned_materials_site_id_sites_site_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("site_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "planned_materials" ADD CONSTRAINT "planned_materials_item_fk" FOREIGN KEY ("site_id","itemnum") REFERENCES "public"."items"("site_id","itemnum") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "storerooms" ADD CONSTRAINT "storerooms_site_id_sites_site_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("site_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meter_readings" ADD CONSTRAINT "meter_readings_meter_id_meters_id_fk" FOREIGN KEY ("meter_id") REFERENCES "public"."meters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meter_readings" ADD CONSTRAINT "meter_readings_read_by_users_username_fk" FOREIGN KEY ("read_by") REFERENCES "public"."users"("username") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meter_readings" ADD CONSTRAINT "meter_readings_stop_fk" FOREIGN KEY ("inspection_id","seq") REFERENCES "public"."inspection_stops"("inspection_id","seq") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meters" ADD CONSTRAINT "meters_site_id_sites_site_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("site_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meters" ADD CONSTRAINT "meters_asset_fk" FOREIGN KEY ("site_id","assetnum") REFERENCES "public"."assets"("site_id","assetnum") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "start_center_portlets" ADD CONSTRAINT "start_center_portlets_group_id_security_groups_group_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."security_groups"("group_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspection_stops" ADD CONSTRAINT "inspection_stops_inspection_id_inspections_id_fk" FOREIGN KEY ("inspection_id") REFERENCES "public"."inspections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspections" ADD CONSTRAINT "inspections_site_id_sites_site_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("site_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspections" ADD CONSTRAINT "inspections_performed_by_users_username_fk" FOREIGN KEY ("performed_by") REFERENCES "public"."users"("username") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspections" ADD CONSTRAINT "inspections_route_fk" FOREIGN KEY ("site_id","route_id") REFERENCES "public"."routes"("site_id","route_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "route_questions" ADD CONSTRAINT "route_questions_site_id_sites_site_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("site_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "route_questions" ADD CONSTRAINT "route_questions_stop_fk" FOREIGN KEY ("site_id","route_id","seq") REFERENCES "public"."route_stops"("site_id","route_id","seq") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "route_stops" ADD CONSTRAINT "route_stops_site_id_sites_site_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("site_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "route_stops" ADD CONSTRAINT "route_stops_route_fk" FOREIGN KEY ("site_id","route_id") REFERENCES "public"."routes"("site_id","route_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "route_stops" ADD CONSTRAINT "route_stops_asset_fk" FOREIGN KEY ("site_id","assetnum") REFERENCES "public"."assets"("site_id","assetnum") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "route_stops" ADD CONSTRAINT "route_stops_location_fk" FOREIGN KEY ("site_id","location") REFERENCES "public"."locations"("site_id","location") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "routes" ADD CONSTRAINT "routes_site_id_sites_site_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("site_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_grants" ADD CONSTRAINT "group_grants_group_id_security_groups_group_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."security_groups"("group_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_groups" ADD CONSTRAINT "user_groups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -425,6 +548,14 @@ CREATE INDEX "inventory_movements_issue" ON "inventory_movements" USING btree ("
 CREATE INDEX "items_by_stock_status" ON "items" USING btree ("site_id","stock_status","itemnum");--> statement-breakpoint
 CREATE INDEX "items_search" ON "items" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "planned_materials_item" ON "planned_materials" USING btree ("site_id","itemnum");--> statement-breakpoint
+CREATE INDEX "meter_readings_by_time" ON "meter_readings" USING btree ("meter_id","read_at","sequence");--> statement-breakpoint
+CREATE INDEX "meter_readings_inspection" ON "meter_readings" USING btree ("inspection_id") WHERE "meter_readings"."inspection_id" is not null;--> statement-breakpoint
+CREATE INDEX "inspections_by_newest" ON "inspections" USING btree ("site_id","started_at","id");--> statement-breakpoint
+CREATE INDEX "inspections_by_route" ON "inspections" USING btree ("site_id","route_id","started_at","id");--> statement-breakpoint
+CREATE INDEX "inspections_finished" ON "inspections" USING btree ("site_id","route_id","finished_at");--> statement-breakpoint
+CREATE INDEX "inspections_open" ON "inspections" USING btree ("site_id","performed_by") WHERE "inspections"."finished_at" is null;--> statement-breakpoint
+CREATE INDEX "route_stops_asset" ON "route_stops" USING btree ("site_id","assetnum");--> statement-breakpoint
+CREATE INDEX "route_stops_location" ON "route_stops" USING btree ("site_id","location");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "record_history_record" ON "record_history" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "labor_entries_work_order" ON "labor_entries" USING btree ("wo_id");--> statement-breakpoint

@@ -1,0 +1,40 @@
+CALL track_record_version('routes');
+CALL track_child_table('route_stops', 'routes',
+  '(parent.site_id, parent.route_id) = (child.site_id, child.route_id)');
+CALL track_child_table('route_questions', 'routes',
+  '(parent.site_id, parent.route_id) = (child.site_id, child.route_id)');
+CALL track_child_table('inspections', 'routes',
+  'child.finished_at IS NOT NULL
+   AND (parent.site_id, parent.route_id) = (child.site_id, child.route_id)');
+--> statement-breakpoint
+CALL track_record_version('inspections');
+CALL track_child_table('inspection_stops', 'inspections', 'parent.id = child.inspection_id');
+CALL track_child_table('meter_readings', 'inspections', 'parent.id = child.inspection_id');
+--> statement-breakpoint
+-- A route's JSON holds the description, barcode and location of the asset or location at each stop.
+CREATE FUNCTION renew_routes_of_site() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  transaction_version uuid := get_transaction_version();
+BEGIN
+  UPDATE routes SET record_version = transaction_version
+  WHERE site_id = NEW.site_id AND record_version <> transaction_version;
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER renew_routes AFTER UPDATE ON locations FOR EACH ROW
+WHEN ((NEW.description, NEW.barcode) IS DISTINCT FROM (OLD.description, OLD.barcode))
+EXECUTE FUNCTION renew_routes_of_site();
+--> statement-breakpoint
+CREATE FUNCTION renew_routes_of_asset() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE routes SET record_version = get_transaction_version()
+  WHERE (site_id, route_id) IN
+    (SELECT site_id, route_id FROM route_stops
+     WHERE site_id = NEW.site_id AND assetnum = NEW.assetnum);
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER renew_routes AFTER UPDATE ON assets FOR EACH ROW
+WHEN ((NEW.description, NEW.barcode, NEW.location)
+  IS DISTINCT FROM (OLD.description, OLD.barcode, OLD.location))
+EXECUTE FUNCTION renew_routes_of_asset();
