@@ -7,6 +7,9 @@ import { datasets, manifestEntries, records } from './schema';
 
 export type DatasetStatus = typeof datasets.$inferSelect;
 
+/** `null` chooses all partitions. A data set that is omitted keeps its current choice. */
+export type PartitionChoices = Partial<Record<DatasetName, string[] | null>>;
+
 interface Manifest {
   etag: string | null;
   entries: (RecordReference & { recordVersion: string })[];
@@ -22,13 +25,18 @@ export function selectDatasets(runner: QueryRunner): Promise<DatasetStatus[]> {
 }
 
 /** Makes `names` the chosen data sets. The others lose their manifests. */
-export async function replaceDatasets(runner: QueryRunner, names: DatasetName[]): Promise<void> {
+export async function replaceDatasets(
+  runner: QueryRunner,
+  names: DatasetName[],
+  partitionChoices: PartitionChoices = {},
+): Promise<void> {
   await runner.delete(datasets).where(notInArray(datasets.name, names));
   for (const name of names) {
+    const partitions = partitionChoices[name];
     await runner
       .insert(datasets)
-      .values({ name })
-      .onConflictDoUpdate({ target: datasets.name, set: { isPaused: false } });
+      .values({ name, partitions })
+      .onConflictDoUpdate({ target: datasets.name, set: { isPaused: false, partitions } });
   }
 }
 

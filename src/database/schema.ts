@@ -41,6 +41,10 @@ export const datasets = sqliteTable('datasets', {
   byteCount: integer('byte_count').notNull().default(0),
   /** `null` until the first download of this data set is complete. */
   completedAt: text('completed_at'),
+  /** The keys of the chosen partitions, such as storerooms; `null` for all of them. */
+  partitions: text({ mode: 'json' }).$type<string[]>(),
+  /** The value of `partitions` at `completedAt`. */
+  completedPartitions: text('completed_partitions', { mode: 'json' }).$type<string[]>(),
   /** The user cancelled the first download, so it does not resume by itself. */
   isPaused: integer('is_paused', { mode: 'boolean' }).notNull().default(false),
 });

@@ -24,6 +24,7 @@ const MANIFEST_TIMEOUT_MS = 5 * 60_000;
 
 interface DownloadPlan {
   name: DatasetName;
+  partitions: string[] | null;
   recordCount: number;
   hasManifestChanged: boolean;
   outdatedReferences: RecordReference[];
@@ -69,12 +70,12 @@ export class DatasetDownloader {
   }
 
   private async planDownload(dataset: DatasetStatus, signal: AbortSignal): Promise<DownloadPlan> {
-    const { name, manifestEtag } = dataset;
+    const { name, partitions, manifestEtag } = dataset;
     const { data, response } = await this.sync.readFromServer((api) =>
       api.fetchResult(
         (client) =>
           client.GET('/offline/{dataset}', {
-            params: { path: { dataset: name } },
+            params: { path: { dataset: name }, query: { partition: partitions ?? undefined } },
             headers: { 'If-None-Match': manifestEtag },
           }),
         { signal, timeoutMs: MANIFEST_TIMEOUT_MS, expectedStatuses: [304] },
@@ -88,7 +89,13 @@ export class DatasetDownloader {
       return selectOutdatedReferences(runner, name);
     });
     const { recordCount } = data ?? dataset;
-    return { name, recordCount, hasManifestChanged: data !== undefined, outdatedReferences };
+    return {
+      name,
+      partitions,
+      recordCount,
+      hasManifestChanged: data !== undefined,
+      outdatedReferences,
+    };
   }
 
   private async fetchOutdatedRecords(
@@ -130,7 +137,10 @@ export class DatasetDownloader {
   private async markComplete({ name, ...plan }: DownloadPlan): Promise<void> {
     const { database, adapters } = this.context;
     await database.runTransaction(async (runner) => {
-      await updateDataset(runner, name, { completedAt: adapters.getCurrentTime().toISOString() });
+      await updateDataset(runner, name, {
+        completedAt: adapters.getCurrentTime().toISOString(),
+        completedPartitions: plan.partitions,
+      });
       if (plan.hasManifestChanged || plan.outdatedReferences.length > 0) {
         await updateDataset(runner, name, {
           byteCount: await measureDatasetByteCount(runner, name),

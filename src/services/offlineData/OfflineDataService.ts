@@ -7,6 +7,7 @@ import {
   pauseIncompleteDatasets,
   replaceDatasets,
   selectDatasets,
+  type PartitionChoices,
 } from '../../database/datasetTable';
 import type { ConnectionMonitor } from '../connection/ConnectionMonitor';
 import type { UserContext } from '../context';
@@ -46,11 +47,13 @@ export class OfflineDataService {
    * Makes `names` and the reference data the chosen data sets, and downloads or resumes them.
    * A failed download is reported through `offlineDataStore`.
    */
-  async prepareDatasets(names: DatasetName[]): Promise<void> {
+  async prepareDatasets(names: DatasetName[], partitionChoices?: PartitionChoices): Promise<void> {
     await this.stopDownload();
     const chosenNames = uniq<DatasetName>(['reference', ...names]);
     await this.mutex.runExclusive(async () => {
-      await this.context.database.runTransaction((runner) => replaceDatasets(runner, chosenNames));
+      await this.context.database.runTransaction((runner) =>
+        replaceDatasets(runner, chosenNames, partitionChoices),
+      );
       await this.load();
     });
     await this.refreshDatasets();

@@ -116,7 +116,7 @@ export class RecordRepository {
 
   /** A local cursor is a row offset. Pending changes never move stored rows, so it stays valid. */
   async loadPage<Row>(source: ListSource<Row>, cursor?: string): Promise<Snapshot<Page<Row>>> {
-    this.assertDownloaded(source.datasets);
+    this.assertDownloaded(source.datasets, source.partition);
     const appliedBatchCount = this.getAppliedBatchCount();
     const offset = Number(cursor ?? 0);
     const data = await this.context.database.runQuery(async (runner) => {
@@ -136,7 +136,7 @@ export class RecordRepository {
   }
 
   async loadAllRows<Row>(source: ListSource<Row>): Promise<Snapshot<Row[]>> {
-    this.assertDownloaded(source.datasets);
+    this.assertDownloaded(source.datasets, source.partition);
     return this.loadMatches(source.query);
   }
 
@@ -152,10 +152,13 @@ export class RecordRepository {
     return mergeRows([{ items, nextCursor: null, previousCursor: null }], query, changedRecords);
   }
 
-  /** Throws `NotDownloadedError` unless one of `names` is completely downloaded. */
-  assertDownloaded(names: DatasetName[]): void {
+  /** Throws `NotDownloadedError` unless one of `names` is downloaded, including `partition`. */
+  assertDownloaded(names: DatasetName[], partition?: string): void {
     const { datasets } = this.context.offlineDataStore.getState();
-    if (!datasets.some(({ name, completedAt }) => completedAt && names.includes(name))) {
+    const isDownloaded = datasets
+      .filter(({ name, completedAt }) => completedAt && names.includes(name))
+      .some(({ completedPartitions: keys }) => !partition || !keys || keys.includes(partition));
+    if (!isDownloaded) {
       throw new NotDownloadedError(`None of the data sets [${names.join(', ')}] is downloaded`);
     }
   }

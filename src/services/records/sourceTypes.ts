@@ -14,6 +14,8 @@ export interface ListSource<Row> {
   query: RecordQuery;
   /** Offline, the list is available if any of these is completely downloaded. */
   datasets: DatasetName[];
+  /** The partition that this download must include, such as a storeroom. */
+  partition?: string;
   fetchPage: (api: ApiClient, page: PageParameters, signal?: AbortSignal) => Promise<Page<Row>>;
 }
 

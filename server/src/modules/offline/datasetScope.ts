@@ -2,23 +2,37 @@ import { and, count, eq, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
 import { isAnyOf } from '../../database/queries.js';
-import { codeSchema, idSchema } from '../../http/schemas.js';
+import { createTextSchema, idSchema } from '../../http/schemas.js';
 import type { GrantRequirement } from '../auth/grants.js';
 import type { SessionUser, UserContext } from '../auth/sessionUser.js';
 import { selectRecordVersion, type RecordData, type RecordType } from '../records/recordType.js';
+
+/** A natural key can join several codes. */
+const naturalKeySchema = createTextSchema(500);
+
+/** A part of a data set that a device can choose to download, such as one storeroom. */
+export interface Partition {
+  key: string;
+  label: string;
+}
 
 interface ScopeDefinition {
   dataset: string;
   /** Required in addition to the grant of `recordType`. */
   grant: GrantRequirement;
   recordType: RecordType;
+  /** Set on one scope of a data set that has partitions. */
+  listPartitions?: (context: UserContext) => Promise<Partition[]>;
 }
 
 /** The records of one type in one data set. A data set is all the scopes that name it. */
 export interface DatasetScope extends ScopeDefinition {
   /** `checksum` changes whenever a record enters the scope, leaves it or changes. */
-  summarizeRecords(context: UserContext): Promise<{ recordCount: number; checksum: string | null }>;
-  listVersions(context: UserContext): Promise<RecordData[]>;
+  summarizeRecords(
+    context: UserContext,
+    partitionKeys?: string[],
+  ): Promise<{ recordCount: number; checksum: string | null }>;
+  listVersions(context: UserContext, partitionKeys?: string[]): Promise<RecordData[]>;
   /** Returns the records among `ids` that are in the scope. */
   loadRecords: RecordType['loadRecords'];
 }
@@ -27,8 +41,8 @@ interface TableScopeDefinition extends ScopeDefinition {
   table: PgTable & { id: PgColumn; siteId: PgColumn; recordVersion: PgColumn };
   /** The column that is the records' `id`, if that is not `table.id`. */
   naturalKey?: PgColumn;
-  /** Narrows the rows of the user's site. */
-  buildCondition?: (user: SessionUser) => SQL | undefined;
+  /** Narrows the rows of the user's site. `partitionKeys` is `undefined` for all partitions. */
+  buildCondition?: (user: SessionUser, partitionKeys?: string[]) => SQL | undefined;
 }
 
 /** Defines a scope whose records are rows of `table`. */
@@ -39,27 +53,27 @@ export function defineTableScope({
   ...definition
 }: TableScopeDefinition): DatasetScope {
   const keyColumn = naturalKey ?? table.id;
-  const keySchema = naturalKey ? codeSchema : idSchema;
+  const keySchema = naturalKey ? naturalKeySchema : idSchema;
   const id = sql<string>`${keyColumn}`;
   const checksum = sql<string | null>`
     sum(uuid_hash_extended(${table.id}, uuid_hash_extended(${table.recordVersion}, 0)))`;
-  const buildScopeCondition = (user: SessionUser): SQL | undefined =>
-    and(eq(table.siteId, user.siteId), buildCondition?.(user));
+  const buildScopeCondition = (user: SessionUser, partitionKeys?: string[]): SQL | undefined =>
+    and(eq(table.siteId, user.siteId), buildCondition?.(user, partitionKeys));
 
   return {
     ...definition,
-    async summarizeRecords({ database, user }) {
+    async summarizeRecords({ database, user }, partitionKeys) {
       const [summary] = await database
         .select({ recordCount: count(), checksum })
         .from(table)
-        .where(buildScopeCondition(user));
+        .where(buildScopeCondition(user, partitionKeys));
       return summary ?? { recordCount: 0, checksum: null };
     },
-    async listVersions({ database, user }) {
+    async listVersions({ database, user }, partitionKeys) {
       return database
         .select({ id, recordVersion: selectRecordVersion(table, user) })
         .from(table)
-        .where(buildScopeCondition(user));
+        .where(buildScopeCondition(user, partitionKeys));
     },
     async loadRecords(context, ids) {
       const validIds = ids.filter((candidate) => keySchema.safeParse(candidate).success);

@@ -2,7 +2,7 @@ import { createRoute, z } from '@hono/zod-openapi';
 import { uniq } from 'es-toolkit';
 
 import { createRouter } from '../../http/router.js';
-import { describeBody, describeResponses } from '../../http/schemas.js';
+import { codeSchema, describeBody, describeResponses } from '../../http/schemas.js';
 import { requireGrant } from '../auth/requireGrant.js';
 import { datasetScopes, recordTypes, syncRecordSchema } from '../registry.js';
 import { getManifest, listDatasets, loadDatasetRecords } from './service.js';
@@ -19,8 +19,21 @@ const recordKeyShape = {
   id: z.string(),
 };
 
+const partitionSchema = z.object({ key: z.string(), label: z.string() }).openapi('Partition');
+
+const manifestQuerySchema = z.object({
+  partition: z
+    .preprocess((keys) => [keys].flat(), z.array(codeSchema))
+    .optional()
+    .describe('The key of a partition to include. Repeatable. Default: all partitions'),
+});
+
 const datasetSummarySchema = z
-  .object({ dataset: datasetNameSchema, recordCount: z.int() })
+  .object({
+    dataset: datasetNameSchema,
+    recordCount: z.int(),
+    partitions: z.array(partitionSchema).optional(),
+  })
   .openapi('DatasetSummary');
 
 const manifestSchema = z
@@ -50,7 +63,7 @@ const manifestRoute = createRoute({
   method: 'get',
   path: '/offline/{dataset}',
   ...requireGrant(null),
-  request: { params: datasetParamsSchema },
+  request: { params: datasetParamsSchema, query: manifestQuerySchema },
   responses: {
     ...describeResponses(manifestSchema, 'The version of every record in scope, under an ETag'),
     304: { description: 'The ETag in If-None-Match is current' },
@@ -75,7 +88,8 @@ export const offlineRouter = createRouter()
   .openapi(manifestRoute, async (context) => {
     const { dataset } = context.req.valid('param');
     const knownEtag = context.req.header('If-None-Match');
-    const { etag, manifest } = await getManifest(context.var, dataset, knownEtag);
+    const { partition } = context.req.valid('query');
+    const { etag, manifest } = await getManifest(context.var, dataset, knownEtag, partition);
     context.header('ETag', etag);
     if (!manifest) return context.body(null, 304);
     return context.json({ recordCount: manifest.length, manifest }, 200);

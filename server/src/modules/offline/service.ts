@@ -7,7 +7,7 @@ import { FORBIDDEN_MESSAGE, hasGrant } from '../auth/grants.js';
 import type { SessionUser, UserContext } from '../auth/sessionUser.js';
 import { loadSyncRecords, readSnapshot, type SyncRecord } from '../records/recordType.js';
 import { datasetScopes } from '../registry.js';
-import type { DatasetScope } from './datasetScope.js';
+import type { DatasetScope, Partition } from './datasetScope.js';
 
 type ManifestEntry = RecordKey & { recordVersion: string };
 
@@ -26,10 +26,11 @@ function getDatasetScopes(user: SessionUser, dataset: string): DatasetScope[] {
 async function summarizeDataset(
   context: UserContext,
   dataset: string,
+  partitionKeys?: string[],
 ): Promise<{ recordCount: number; etag: string }> {
   const summaries = [];
   for (const scope of getDatasetScopes(context.user, dataset)) {
-    summaries.push(await scope.summarizeRecords(context));
+    summaries.push(await scope.summarizeRecords(context, partitionKeys));
   }
   return {
     recordCount: sumBy(summaries, (summary) => summary.recordCount),
@@ -39,11 +40,14 @@ async function summarizeDataset(
 
 export async function listDatasets(
   context: UserContext,
-): Promise<{ dataset: string; recordCount: number }[]> {
+): Promise<{ dataset: string; recordCount: number; partitions?: Partition[] }[]> {
   const items = [];
   for (const dataset of uniq(listPermittedScopes(context.user).map((scope) => scope.dataset))) {
     const { recordCount } = await summarizeDataset(context, dataset);
-    items.push({ dataset, recordCount });
+    const scope = getDatasetScopes(context.user, dataset).find(
+      ({ listPartitions }) => listPartitions,
+    );
+    items.push({ dataset, recordCount, partitions: await scope?.listPartitions?.(context) });
   }
   return items;
 }
@@ -53,14 +57,15 @@ export function getManifest(
   context: UserContext,
   dataset: string,
   knownEtag: string | undefined,
+  partitionKeys?: string[],
 ): Promise<{ etag: string; manifest: ManifestEntry[] | null }> {
   return readSnapshot(context, async (snapshot) => {
-    const { etag } = await summarizeDataset(snapshot, dataset);
+    const { etag } = await summarizeDataset(snapshot, dataset, partitionKeys);
     if (etag === knownEtag) return { etag, manifest: null };
 
     const manifest: ManifestEntry[] = [];
     for (const scope of getDatasetScopes(snapshot.user, dataset)) {
-      for (const { id, recordVersion } of await scope.listVersions(snapshot)) {
+      for (const { id, recordVersion } of await scope.listVersions(snapshot, partitionKeys)) {
         manifest.push({ type: scope.recordType.name, id, recordVersion });
       }
     }

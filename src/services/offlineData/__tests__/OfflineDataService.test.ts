@@ -159,3 +159,33 @@ it('keeps unsent work when the data is removed and downloaded again', async () =
 
   expect(getQueueStates(device)).toEqual(['queued']);
 });
+
+describe('a data set with chosen partitions', () => {
+  async function createPartitionedDevice() {
+    const device = await createSignedInDevice(server);
+    await device.user.offlineData.prepareDatasets(['workorders'], { workorders: ['NORTH'] });
+    return device;
+  }
+
+  it('requests the manifest of those partitions on every refresh', async () => {
+    const device = await createPartitionedDevice();
+    const manifestRoute = jest.fn(server.routes['GET /offline/{dataset}']);
+    server.routes['GET /offline/{dataset}'] = manifestRoute;
+
+    await device.user.offlineData.prepareDatasets(['workorders']);
+
+    expect(manifestRoute).toHaveBeenCalledWith(
+      expect.objectContaining({ path: { dataset: 'workorders' }, query: { partition: 'NORTH' } }),
+    );
+  });
+
+  it('reports an added partition as not downloaded until its download completes', async () => {
+    const { user } = await createPartitionedDevice();
+    server.injectFault({ fault: 'serverError', request: 'GET /offline/workorders' });
+
+    await user.offlineData.prepareDatasets(['workorders'], { workorders: ['NORTH', 'SOUTH'] });
+
+    expect(() => user.records.assertDownloaded(['workorders'], 'NORTH')).not.toThrow();
+    expect(() => user.records.assertDownloaded(['workorders'], 'SOUTH')).toThrow('is downloaded');
+  });
+});

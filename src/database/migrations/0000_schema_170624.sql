@@ -4,6 +4,8 @@ CREATE TABLE `datasets` (
 	`record_count` integer DEFAULT 0 NOT NULL,
 	`byte_count` integer DEFAULT 0 NOT NULL,
 	`completed_at` text,
+	`partitions` text,
+	`completed_partitions` text,
 	`is_paused` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
