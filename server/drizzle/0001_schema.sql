@@ -1,4 +1,5 @@
 CREATE TYPE "public"."audit_outcome" AS ENUM('found', 'moved', 'missing');--> statement-breakpoint
+CREATE TYPE "public"."attachment_category" AS ENUM('photo', 'signature', 'document');--> statement-breakpoint
 CREATE TYPE "public"."movement_type" AS ENUM('opening', 'issue', 'return', 'transfer', 'adjustment', 'offset');--> statement-breakpoint
 CREATE TYPE "public"."meter_type" AS ENUM('continuous', 'gauge', 'characteristic');--> statement-breakpoint
 CREATE TYPE "public"."question_type" AS ENUM('passFail', 'number', 'text', 'choice', 'photo');--> statement-breakpoint
@@ -95,6 +96,27 @@ CREATE TABLE "locations" (
 	"last_audited_at" timestamp (3) with time zone,
 	"audit_due_date" date DEFAULT '1970-01-01' NOT NULL,
 	CONSTRAINT "locations_site_location" UNIQUE("site_id","location")
+);
+--> statement-breakpoint
+CREATE TABLE "attachments" (
+	"remote_id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"local_id" uuid NOT NULL,
+	"site_id" text COLLATE "C" NOT NULL,
+	"wo_id" uuid,
+	"assetnum" text COLLATE "C",
+	"location" text COLLATE "C",
+	"category" "attachment_category" NOT NULL,
+	"file_name" text NOT NULL,
+	"mime" text NOT NULL,
+	"byte_count" integer NOT NULL,
+	"content_hash" text COLLATE "C" NOT NULL,
+	"signer_name" text,
+	"lat" double precision,
+	"lon" double precision,
+	"created_by" text COLLATE "C",
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "attachments_localId_unique" UNIQUE("local_id"),
+	CONSTRAINT "attachments_one_owner" CHECK (num_nonnulls("attachments"."wo_id", "attachments"."assetnum", "attachments"."location") = 1)
 );
 --> statement-breakpoint
 CREATE TABLE "inventory_balances" (
@@ -477,6 +499,11 @@ ALTER TABLE "audits" ADD CONSTRAINT "audits_location_fk" FOREIGN KEY ("site_id",
 ALTER TABLE "classifications" ADD CONSTRAINT "classifications_site_id_sites_site_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("site_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "locations" ADD CONSTRAINT "locations_site_id_sites_site_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("site_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "locations" ADD CONSTRAINT "locations_parent_fk" FOREIGN KEY ("site_id","parent_location") REFERENCES "public"."locations"("site_id","location") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_site_id_sites_site_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("site_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_wo_id_work_orders_id_fk" FOREIGN KEY ("wo_id") REFERENCES "public"."work_orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_created_by_users_username_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("username") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_asset_fk" FOREIGN KEY ("site_id","assetnum") REFERENCES "public"."assets"("site_id","assetnum") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_location_fk" FOREIGN KEY ("site_id","location") REFERENCES "public"."locations"("site_id","location") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inventory_balances" ADD CONSTRAINT "inventory_balances_site_id_sites_site_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("site_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inventory_balances" ADD CONSTRAINT "inventory_balances_counted_by_users_username_fk" FOREIGN KEY ("counted_by") REFERENCES "public"."users"("username") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inventory_balances" ADD CONSTRAINT "inventory_balances_item_fk" FOREIGN KEY ("site_id","itemnum") REFERENCES "public"."items"("site_id","itemnum") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -538,6 +565,9 @@ CREATE INDEX "audits_location" ON "audits" USING btree ("site_id","location","fi
 CREATE INDEX "locations_parent" ON "locations" USING btree ("site_id","parent_location","location");--> statement-breakpoint
 CREATE INDEX "locations_by_audit_due" ON "locations" USING btree ("site_id","audit_due_date","location");--> statement-breakpoint
 CREATE INDEX "locations_search" ON "locations" USING gin (lower(coalesce("location" collate "und-x-icu", '') || ' ' || coalesce("description" collate "und-x-icu", '') || ' ' || coalesce("barcode" collate "und-x-icu", '')) gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "attachments_work_order" ON "attachments" USING btree ("wo_id");--> statement-breakpoint
+CREATE INDEX "attachments_asset" ON "attachments" USING btree ("site_id","assetnum");--> statement-breakpoint
+CREATE INDEX "attachments_location" ON "attachments" USING btree ("site_id","location");--> statement-breakpoint
 CREATE INDEX "inventory_balances_by_shelf" ON "inventory_balances" USING btree ("site_id","storeroom","shelf_key","balance_key");--> statement-breakpoint
 CREATE INDEX "inventory_balances_count_status" ON "inventory_balances" USING btree ("site_id","count_status");--> statement-breakpoint
 CREATE INDEX "inventory_balances_search" ON "inventory_balances" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint

@@ -40,6 +40,7 @@ function buildWorkOrder(
     tasks: [],
     safetyItems: [],
     labor: [],
+    attachments: [],
     history: [buildHistoryEntry(context, { kind: 'workOrder.create', status })],
     transitions: getRecord('reference', 'reference')?.defaultTransitions ?? NO_TRANSITIONS,
   };

@@ -1,1 +1,31 @@
-export const scan = {} as const;
+export const scan = {
+  aim: 'Point at a bar code or QR code',
+  lookingUp: 'Looking up {{code}}',
+  typeCode: 'Or type the code',
+  typeCodeOnly: 'Type the code',
+  codePlaceholder: 'As printed on the label',
+  codeRequired: 'Enter a code.',
+  submitCode: 'Look up code',
+  camera: {
+    torch: 'Light',
+    denied: { title: 'Camera access needed', action: 'Allow camera' },
+    blocked: { title: 'Camera is turned off', action: 'Open Settings' },
+    unavailable: { title: 'No camera available', action: 'Try again' },
+    scanAdvice: 'You can still type the code or use a hardware scanner.',
+  },
+  types: {
+    workOrder: 'Work order',
+    asset: 'Asset',
+    location: 'Location',
+    item: 'Item',
+    bin: 'Bin',
+  },
+  chooser: { title: 'Which one?', subtitle: '{{count}} matches for “{{code}}”' },
+  noMatch: {
+    title: 'No match',
+    searched: 'Searched: {{types}}',
+    advice: 'Nothing at your site has this code. Check the label, or search by name.',
+    offlineAdvice: 'Nothing on this device has this code. Try again once you are back online.',
+  },
+  scanAgain: 'Scan again',
+} as const;

@@ -11,6 +11,7 @@ import {
   workOrders,
   workOrderTasks,
 } from '../../database/schema/workOrders.js';
+import { loadAttachments } from '../attachments/loadAttachments.js';
 import { selectDisplayName } from '../auth/displayName.js';
 import type { UserContext } from '../auth/sessionUser.js';
 import { loadHistory } from '../records/history.js';
@@ -86,6 +87,7 @@ async function loadWorkOrders(context: UserContext, ids: string[]): Promise<Work
   const tasks = await loadTasks(database, ids);
   const safetyPlans = await loadSafetyItems(database, ids);
   const labor = await loadLabor(database, ids);
+  const attachments = await loadAttachments(context, 'workorder', ids);
   const history = await loadHistory<WorkOrderStatus>(database, workOrderRecordType.name, ids);
   const transitions = await loadDefaultTransitions(context);
   const transitionsWithoutCancel = mapValues(transitions, (statuses) => without(statuses, 'CAN'));
@@ -96,6 +98,7 @@ async function loadWorkOrders(context: UserContext, ids: string[]): Promise<Work
     tasks: tasks.get(row.id) ?? [],
     safetyItems: safetyPlans.get(row.id) ?? [],
     labor: labor.get(row.id) ?? [],
+    attachments: attachments.get(row.id) ?? [],
     history: history.get(row.id) ?? [],
     transitions: canCancel ? transitions : transitionsWithoutCancel,
   }));

@@ -11,6 +11,7 @@ import {
   idSchema,
   instantSchema,
 } from '../../http/schemas.js';
+import { attachmentSchema } from '../attachments/schemas.js';
 import { createHistoryEntrySchema } from '../records/history.js';
 
 export const statusSchema = z.enum(workOrderStatus.enumValues).openapi('WorkOrderStatus');
@@ -101,6 +102,7 @@ export const workOrderSchema = z
     tasks: z.array(taskSchema),
     safetyItems: z.array(safetyItemSchema),
     labor: z.array(laborEntrySchema),
+    attachments: z.array(attachmentSchema),
     transitions: transitionsSchema,
     history: z.array(createHistoryEntrySchema(statusSchema).openapi('HistoryEntry')),
   })

@@ -1,0 +1,70 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { radius } from '../../constants/theme';
+import { useAdapters } from '../../hooks/useAdapters';
+import { createStyles } from '../../hooks/useTheme';
+import { CameraProblem } from '../camera/CameraProblem';
+import { TorchButton } from '../camera/TorchButton';
+import { useCamera } from '../camera/useCamera';
+import { Column } from '../layout/Flex';
+import { ManualCodeField } from './ManualCodeField';
+import { ScanReticle, ScanStatus } from './ScanOverlay';
+import { useScanHandler, type ScanListener } from './useScanHandler';
+
+interface ScannerPanelProps {
+  onScan: ScanListener;
+  /** What to aim at, such as "Scan each asset's label". */
+  hint?: string;
+  /** Takes the height of the parent, as on the Scan tab. */
+  isFlexible?: boolean;
+}
+
+/** The one scanner: camera, hardware scanner and manual entry. It scans for as long as it is mounted. */
+export function ScannerPanel({ onScan, hint, isFlexible }: ScannerPanelProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { ScannerView, HardwareScannerInput } = useAdapters();
+  const isFocused = useIsFocused();
+  const camera = useCamera();
+  const { submitCode, submitFrame, activeCode } = useScanHandler(onScan);
+  const isBusy = activeCode !== null;
+
+  return (
+    <Column isFlexible={isFlexible}>
+      <View style={[styles.viewport, isFlexible ? styles.flexible : styles.fixed]}>
+        {isFocused && <HardwareScannerInput onScan={submitCode} />}
+        <CameraProblem camera={camera} advice={t('scan.camera.scanAdvice')} />
+        {camera.isActive && (
+          <>
+            <ScannerView
+              isTorchOn={camera.isTorchOn}
+              onScan={submitFrame}
+              onError={camera.reportError}
+            />
+            <ScanReticle />
+            <TorchButton camera={camera} />
+          </>
+        )}
+        {(camera.isActive || isBusy) && (
+          <ScanStatus
+            text={isBusy ? t('scan.lookingUp', { code: activeCode }) : (hint ?? t('scan.aim'))}
+            isBusy={isBusy}
+          />
+        )}
+      </View>
+      <ManualCodeField
+        label={camera.problem ? t('scan.typeCodeOnly') : t('scan.typeCode')}
+        onSubmit={submitCode}
+      />
+    </Column>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  viewport: { overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.header },
+  flexible: { flex: 1 },
+  fixed: { minHeight: 264 },
+}));

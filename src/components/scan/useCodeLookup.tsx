@@ -1,0 +1,68 @@
+import { useState, type ReactElement } from 'react';
+
+import type { CodeMatch, MatchType } from '../../domain/scan/codeMatches';
+import { useHaptics } from '../../hooks/useHaptics';
+import { useUserServices } from '../../hooks/useServices';
+import { lookupCode } from '../../services/scan/lookupCode';
+import { LookupSheet, type LookupOutcome } from './LookupSheet';
+
+/** How the user left the sheet: with a match, with another scan, or with neither. */
+interface Answer<Type extends MatchType> {
+  match?: CodeMatch<Type>;
+  nextCode?: string;
+}
+
+interface Prompt<Type extends MatchType> {
+  code: string;
+  outcome: LookupOutcome<Type>;
+  resolve: (answer: Answer<Type>) => void;
+}
+
+interface CodeLookup {
+  /** A scanner's `onScan`. Resolves to whether `onMatch` was called. */
+  handleCode: (code: string) => Promise<boolean>;
+  /** Render it on the screen. It is the chooser, or says why nothing was found. */
+  sheet: ReactElement | null;
+}
+
+/** Resolves scanned codes to one record of `types`, in either mode. */
+export function useCodeLookup<Type extends MatchType>(
+  types: readonly Type[],
+  onMatch: (match: CodeMatch<Type>) => unknown,
+): CodeLookup {
+  const services = useUserServices();
+  const playFeedback = useHaptics();
+  const [prompt, setPrompt] = useState<Prompt<Type> | null>(null);
+
+  async function resolveCode(code: string): Promise<Answer<Type>> {
+    const outcome = await lookupCode(services, code, types).catch((error: unknown) => ({ error }));
+    const matches = 'matches' in outcome ? outcome.matches : [];
+    if (matches.length === 1) return { match: matches[0] };
+    if (matches.length === 0) playFeedback('error');
+    return new Promise((resolve) => setPrompt({ code, outcome, resolve }));
+  }
+
+  async function handleCode(code: string): Promise<boolean> {
+    const { match, nextCode } = await resolveCode(code);
+    if (nextCode) return handleCode(nextCode);
+    if (match) await onMatch(match);
+    return match !== undefined;
+  }
+
+  function answerPrompt(answer: Answer<Type>): void {
+    setPrompt(null);
+    prompt?.resolve(answer);
+  }
+
+  const sheet = prompt && (
+    <LookupSheet
+      code={prompt.code}
+      types={types}
+      outcome={prompt.outcome}
+      onSelect={(match) => answerPrompt({ match })}
+      onScan={(nextCode) => answerPrompt({ nextCode })}
+      onClose={() => answerPrompt({})}
+    />
+  );
+  return { handleCode, sheet };
+}

@@ -1,0 +1,75 @@
+import { uniqBy } from 'es-toolkit';
+
+import type { SyncRecord } from '../../api/types';
+import { selectCodeCandidates } from '../../database/selectCodeCandidates';
+import { getOfflineReadiness } from '../../domain/connection/offlineReadiness';
+import { createRecordMap } from '../../domain/records/recordKeys';
+import {
+  findCodeMatch,
+  getMatchKey,
+  type CodeMatch,
+  type MatchType,
+} from '../../domain/scan/codeMatches';
+import type { UserServices } from '../createUserServices';
+
+/** The server refuses a longer code. A QR code can hold a whole web address or contact. */
+const MAX_CODE_LENGTH = 250;
+
+export interface LookupResult<Type extends MatchType> {
+  matches: CodeMatch<Type>[];
+  /** Only the records on the device were searched. */
+  isLocal: boolean;
+}
+
+function findMatches(records: Iterable<SyncRecord>, code: string): CodeMatch[] {
+  return [...records].flatMap((record) => findCodeMatch(record, code) ?? []);
+}
+
+async function loadMatches(
+  { database, queueStore }: UserServices,
+  code: string,
+): Promise<CodeMatch[]> {
+  const candidates = await database.runQuery((runner) => selectCodeCandidates(runner, code));
+  const records = new Map([
+    ...createRecordMap(candidates),
+    ...queueStore.getState().pendingRecords,
+  ]);
+  return findMatches(records.values(), code);
+}
+
+/** Returns `null` if the downloaded data has to answer. */
+async function fetchMatches(
+  { sync, connectionStore, offlineDataStore, queueStore, adapters }: UserServices,
+  code: string,
+  types: readonly MatchType[],
+): Promise<CodeMatch[] | null> {
+  if (connectionStore.getState().mode === 'offline') return null;
+  try {
+    const query = { code, types: types.join(',') };
+    const { matches } = await sync.readFromServer((api) =>
+      api.fetchData((client) => client.GET('/lookup', { params: { query } })),
+    );
+    return [...findMatches(queueStore.getState().pendingRecords.values(), code), ...matches];
+  } catch (error) {
+    const readiness = getOfflineReadiness(offlineDataStore.getState(), adapters.getCurrentTime());
+    if (readiness === 'ready') return null;
+    throw error;
+  }
+}
+
+/** Finds what has `code` as its number or bar code, in either mode, in the order of `types`. */
+export async function lookupCode<Type extends MatchType>(
+  services: UserServices,
+  code: string,
+  types: readonly Type[],
+): Promise<LookupResult<Type>> {
+  if (code.length > MAX_CODE_LENGTH || types.length === 0) return { matches: [], isLocal: false };
+  const serverMatches = await fetchMatches(services, code, types);
+  const matches = uniqBy(serverMatches ?? (await loadMatches(services, code)), getMatchKey);
+  return {
+    matches: types.flatMap((type) =>
+      matches.filter((match): match is CodeMatch<Type> => match.type === type),
+    ),
+    isLocal: serverMatches === null,
+  };
+}
