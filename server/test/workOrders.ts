@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { workOrderSchema } from '../src/modules/workOrders/schemas.js';
 import { buildTransaction } from './sync.js';
 import { getJson, type TestClient } from './testServer.js';
@@ -34,4 +36,13 @@ export async function getWorkOrder(client: TestClient, workOrder: { id: string }
 export async function getWorkOrderPage(client: TestClient, query: Record<string, string> = {}) {
   const { body } = await getJson(client, `/workorders?${new URLSearchParams(query).toString()}`);
   return { ...body, wonums: body.items.map(({ wonum }: { wonum: string }) => wonum) };
+}
+
+export function buildCreateTransaction(payload: object = {}) {
+  return buildTransaction('workOrder.create', {
+    woId: randomUUID(),
+    description: 'Tighten guard',
+    priority: 2,
+    ...payload,
+  });
 }
