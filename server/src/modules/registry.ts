@@ -28,7 +28,7 @@ const featureModules: ServerModule[] = [
   reportsModule,
 ];
 
-const portletSources = featureModules.flatMap((module) => module.portletSources ?? []);
+export const portletSources = featureModules.flatMap((module) => module.portletSources ?? []);
 const modules = [...featureModules, createPortletsModule(portletSources)];
 
 export const moduleRouters = modules.flatMap((module) => module.router ?? []);

@@ -1,0 +1,20 @@
+/** Returns `rows` as aligned columns below `header`. */
+export function formatTable(header: string[], rows: string[][]): string {
+  const allRows = [header, ...rows];
+  const widths = header.map((_name, index) =>
+    allRows.reduce((width, row) => Math.max(width, row[index]?.length ?? 0), 0),
+  );
+  return allRows
+    .map((row) => row.map((cell, index) => cell.padEnd(widths[index] ?? 0)).join('  '))
+    .map((line) => line.trimEnd())
+    .join('\n');
+}
+
+export function formatNumber(value: number): string {
+  return value.toLocaleString('en-US');
+}
+
+/** Returns `count` with `noun`, as in "1 row" or "4,249 rows". */
+export function formatCount(count: number, noun: string): string {
+  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
+}

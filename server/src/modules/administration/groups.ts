@@ -1,0 +1,135 @@
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { z } from 'zod';
+
+import type { Database } from '../../database/client.js';
+import { insertRows, isAnyOf } from '../../database/queries.js';
+import { startCenterPortlets } from '../../database/schema/portlets.js';
+import { groupGrants, securityGroups, userGroups } from '../../database/schema/security.js';
+import { GRANTS, type Grant } from '../auth/grants.js';
+import { InputError, parseInput } from './errors.js';
+import { identifierSchema, nameSchema } from './schemas.js';
+
+export type Group = typeof securityGroups.$inferSelect & { grants: Grant[]; memberCount: number };
+
+const settingsSchema = z.object({
+  name: nameSchema,
+  approvalLimit: z
+    .string()
+    .regex(/^(none|\d{1,12}(\.\d\d?)?)$/, 'Use an amount such as 5000 or 2500.50, or "none".')
+    .transform((limit) => (limit === 'none' ? null : Number(limit)))
+    .optional(),
+});
+export type GroupSettings = z.input<typeof settingsSchema>;
+
+const grantSchema = z.enum(GRANTS, {
+  error: ({ input }) => `Unknown grant "${String(input)}". The command "grants" lists them.`,
+});
+
+export function listGroups(database: Database): Promise<Group[]> {
+  const grantsQuery = database
+    .select({ grant: groupGrants.grant })
+    .from(groupGrants)
+    .where(eq(groupGrants.groupId, securityGroups.groupId))
+    .orderBy(groupGrants.grant);
+  return database
+    .select({
+      ...getTableColumns(securityGroups),
+      grants: sql<Grant[]>`array${grantsQuery}`,
+      memberCount: database.$count(userGroups, eq(userGroups.groupId, securityGroups.groupId)),
+    })
+    .from(securityGroups)
+    .orderBy(securityGroups.groupId);
+}
+
+export async function getGroup(database: Database, groupId: string): Promise<Group> {
+  const groups = await listGroups(database);
+  const group = groups.find((group) => group.groupId === groupId.toLowerCase());
+  if (group) return group;
+  const groupIds = groups.map((group) => group.groupId).join(', ');
+  throw new InputError(`Unknown group "${groupId}". The groups are ${groupIds}.`);
+}
+
+/** Adds `grants` to the group. Its members have them from their next request. */
+export async function addGrants(
+  database: Database,
+  groupId: string,
+  grants: string[],
+): Promise<void> {
+  const group = await getGroup(database, groupId);
+  for (const grant of grants) {
+    await database
+      .insert(groupGrants)
+      .values({ groupId: group.groupId, grant: parseInput(grantSchema, grant) })
+      .onConflictDoNothing();
+  }
+}
+
+export async function removeGrants(
+  database: Database,
+  groupId: string,
+  grants: string[],
+): Promise<void> {
+  const group = await getGroup(database, groupId);
+  const validGrants = grants.map((grant) => parseInput(grantSchema, grant));
+  await database
+    .delete(groupGrants)
+    .where(and(eq(groupGrants.groupId, group.groupId), isAnyOf(groupGrants.grant, validGrants)));
+}
+
+export async function createGroup(
+  database: Database,
+  groupId: string,
+  settings: GroupSettings,
+): Promise<void> {
+  const schema = settingsSchema.extend({ groupId: identifierSchema.toLowerCase() });
+  const [group] = await database
+    .insert(securityGroups)
+    .values(parseInput(schema, { ...settings, groupId }))
+    .onConflictDoNothing()
+    .returning();
+  if (!group) {
+    throw new InputError(`Group "${groupId}" already exists. Change it with "groups update".`);
+  }
+}
+
+/** Gives the new group `groupId` the grants and the start center of `sourceGroupId`. */
+export async function copyGroup(
+  database: Database,
+  sourceGroupId: string,
+  groupId: string,
+): Promise<void> {
+  const source = await getGroup(database, sourceGroupId);
+  const target = await getGroup(database, groupId);
+  await addGrants(database, groupId, source.grants);
+  const portlets = await database
+    .select()
+    .from(startCenterPortlets)
+    .where(eq(startCenterPortlets.groupId, source.groupId));
+  await insertRows(
+    database,
+    startCenterPortlets,
+    portlets.map((portlet) => ({ ...portlet, groupId: target.groupId })),
+  );
+}
+
+export async function updateGroup(
+  database: Database,
+  groupId: string,
+  settings: Partial<GroupSettings>,
+): Promise<void> {
+  const group = await getGroup(database, groupId);
+  await database
+    .update(securityGroups)
+    .set(parseInput(settingsSchema.partial(), settings))
+    .where(eq(securityGroups.groupId, group.groupId));
+}
+
+export async function deleteGroup(database: Database, groupId: string): Promise<void> {
+  const group = await getGroup(database, groupId);
+  if (group.memberCount > 0) {
+    throw new InputError(
+      `Group "${groupId}" has members. Move them with "users update <username> --groups" first.`,
+    );
+  }
+  await database.delete(securityGroups).where(eq(securityGroups.groupId, group.groupId));
+}

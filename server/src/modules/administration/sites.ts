@@ -1,0 +1,82 @@
+import { eq } from 'drizzle-orm';
+import { z } from 'zod';
+
+import type { Database } from '../../database/client.js';
+import { sites } from '../../database/schema/security.js';
+import { InputError, parseInput } from './errors.js';
+import { identifierSchema, nameSchema } from './schemas.js';
+
+export type Site = typeof sites.$inferSelect;
+
+const timeZoneSchema = z.string().transform((timeZone, context) => {
+  try {
+    // Intl also accepts abbreviations, and takes "BST" for Bangladesh.
+    if (/\/|^UTC$/i.test(timeZone)) {
+      return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+    }
+  } catch (error) {
+    if (!(error instanceof RangeError)) throw error;
+  }
+  context.addIssue(`"${timeZone}" is not an IANA time zone, such as America/Chicago.`);
+  return z.NEVER;
+});
+
+const settingsSchema = z.object({
+  name: nameSchema,
+  timeZone: timeZoneSchema,
+  currency: z
+    .string()
+    .toUpperCase()
+    .refine((currency) => Intl.supportedValuesOf('currency').includes(currency), {
+      error: ({ input }) => `"${String(input)}" is not an ISO 4217 code, such as USD.`,
+    }),
+  allowsNegativeBalances: z.boolean().optional(),
+});
+export type SiteSettings = z.input<typeof settingsSchema>;
+
+export function listSites(database: Database): Promise<Site[]> {
+  return database.select().from(sites).orderBy(sites.siteId);
+}
+
+function findSite(allSites: Site[], siteId: string): Site | undefined {
+  return allSites.find((site) => site.siteId.toLowerCase() === siteId.toLowerCase());
+}
+
+/** Returns the site whose ID is `siteId` in any letter case. */
+export async function getSite(database: Database, siteId: string): Promise<Site> {
+  const allSites = await listSites(database);
+  const site = findSite(allSites, siteId);
+  if (site) return site;
+  const advice =
+    allSites.length > 0
+      ? `The sites are ${allSites.map((site) => site.siteId).join(', ')}.`
+      : 'Create one with "sites create".';
+  throw new InputError(`Unknown site "${siteId}". ${advice}`);
+}
+
+export async function createSite(
+  database: Database,
+  siteId: string,
+  settings: SiteSettings,
+): Promise<void> {
+  const site = parseInput(settingsSchema.extend({ siteId: identifierSchema }), {
+    ...settings,
+    siteId,
+  });
+  if (findSite(await listSites(database), siteId)) {
+    throw new InputError(`Site "${siteId}" already exists. Change it with "sites update".`);
+  }
+  await database.insert(sites).values(site);
+}
+
+export async function updateSite(
+  database: Database,
+  siteId: string,
+  settings: Partial<SiteSettings>,
+): Promise<void> {
+  const site = await getSite(database, siteId);
+  await database
+    .update(sites)
+    .set(parseInput(settingsSchema.partial(), settings))
+    .where(eq(sites.siteId, site.siteId));
+}

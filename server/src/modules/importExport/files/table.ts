@@ -1,0 +1,20 @@
+/** A CSV cell is text. An XLSX cell may be typed; its `Date` holds the wall time as UTC. */
+export type Cell = string | number | boolean | Date;
+
+export interface TableRow {
+  /** The line on which a CSV row starts, or the number of an XLSX row. */
+  line: number;
+  /** `null` for a blank cell. */
+  cells: (Cell | null)[];
+}
+
+export type OutputRow = (string | number | null)[];
+
+/** Removes what saving a file adds to a text: surrounding space and the kind of line end. */
+export function normalizeText(text: string): string {
+  return text
+    .replace(/\r\n?/g, '\n')
+    .replace(/[\u200B\uFEFF]/g, '')
+    .trim()
+    .normalize();
+}

@@ -1,0 +1,36 @@
+import readXlsxFile from 'read-excel-file/node';
+import writeXlsxFile from 'write-excel-file/node';
+
+import { InputError } from '../../administration/errors.js';
+import { normalizeText, type OutputRow, type TableRow } from './table.js';
+
+const COLUMN_WIDTH = 22;
+
+/** Reads the sheet whose name or number is `sheetName`, or else the only sheet that has data. */
+export async function parseXlsx(bytes: Buffer, sheetName?: string): Promise<TableRow[]> {
+  const sheets = await readXlsxFile(bytes).catch(() => {
+    throw new InputError('The file is not a readable workbook. Save it as .xlsx, unencrypted.');
+  });
+  const [match, ...otherMatches] = sheets.filter(({ sheet, data }, index) =>
+    sheetName === undefined
+      ? data.length > 0
+      : [sheet.toLowerCase(), String(index + 1)].includes(sheetName.toLowerCase()),
+  );
+  if (!match || otherMatches.length > 0) {
+    const names = sheets.map(({ sheet }) => `"${sheet}"`).join(', ');
+    throw new InputError(`Choose a sheet with --sheet. The workbook has ${names}.`);
+  }
+  return match.data.map((cells, index) => ({
+    line: index + 1,
+    cells: cells.map((cell) => (typeof cell === 'string' ? normalizeText(cell) || null : cell)),
+  }));
+}
+
+/** Returns a workbook with one sheet. Text cells are typed as text, so none runs as a formula. */
+export function formatXlsx([header = [], ...rows]: OutputRow[]): Promise<Buffer> {
+  const headerCells = header.map((name) => ({ value: String(name), fontWeight: 'bold' as const }));
+  return writeXlsxFile([headerCells, ...rows], {
+    stickyRowsCount: 1,
+    columns: header.map(() => ({ width: COLUMN_WIDTH })),
+  }).toBuffer();
+}

@@ -1,0 +1,57 @@
+import type { ImportContext, SiteContext } from './context.js';
+import type { Value, ValueType } from './values/valueType.js';
+
+/** A record by field name. It refers to other records by code, as a file does. */
+export type Row = Record<string, unknown>;
+
+export interface Field {
+  type: ValueType;
+  /** Headers besides the field's name, best first: Maximo's attribute names and usual labels. */
+  labels?: string[];
+  /** Part of the key by which a row finds its stored record. */
+  isKey?: boolean;
+  /** A new record needs a value. */
+  isRequired?: boolean;
+  /** The value of a new record whose row gives none. A blank cell never clears such a field. */
+  defaultValue?: Value | ((row: Row) => Value);
+  /** Holds the key of another record of this type, which may be in the same file. */
+  isParent?: boolean;
+  /** Without a column of its own, reads this part of another field's column. */
+  sharedColumn?: { fieldName: string; type: ValueType };
+}
+
+export interface Change<TypeRow = Row> {
+  line: number;
+  /** The stored record with the file's values applied. */
+  row: TypeRow;
+  /** `undefined` for a new record. */
+  storedRow: TypeRow | undefined;
+  changedFields: string[];
+}
+
+/** One kind of record that the importer reads and the exporter writes. */
+export interface ImportType<TypeRow = Row> {
+  name: string;
+  description: string;
+  /** Whether the records apply to every site. */
+  isShared?: boolean;
+  fields: Record<string, Field>;
+  loadRows(context: SiteContext): Promise<TypeRow[]>;
+  /** Returns `change.row` with the values that follow from the type's rules. */
+  adjustRow?(context: ImportContext, change: Omit<Change<TypeRow>, 'changedFields'>): TypeRow;
+  /** Adds a problem to `context.report` for each change that breaks a rule. */
+  checkChanges?(context: ImportContext, changes: Change<TypeRow>[]): Promise<void> | void;
+  /** Receives parents before their children. */
+  saveChanges(context: ImportContext, changes: Change<TypeRow>[]): Promise<void>;
+  /** A type with this method accepts a `delete` column. */
+  deleteRows?(context: ImportContext, storedRows: TypeRow[]): Promise<void>;
+}
+
+export function getKeyFieldNames({ fields }: Pick<ImportType, 'fields'>): string[] {
+  return Object.keys(fields).filter((name) => fields[name]?.isKey);
+}
+
+/** Whether a new record is refused without a value for `field`. */
+export function isValueRequired(field: Field): boolean {
+  return Boolean(field.isKey ?? field.isRequired) && field.defaultValue === undefined;
+}

@@ -1,0 +1,117 @@
+import { isNotNil } from 'es-toolkit';
+
+import { InputError } from '../administration/errors.js';
+import type { ImportContext } from './context.js';
+import { parseFieldArguments, type NamedField } from './fieldOptions.js';
+import type { Cell } from './files/table.js';
+import { describeHeader } from './HeaderMatcher.js';
+import { isValueRequired, type Row } from './importType.js';
+import type { Source } from './readSource.js';
+import { normalizeCode } from './values/text.js';
+import { getCellText, InvalidValue, type ValueType } from './values/valueType.js';
+
+const MAX_QUOTED_LENGTH = 60;
+/** How people and database tools write "no value". */
+const BLANK_MARKER_PATTERN = /^(null|none|nan|#?n\/a|\\N|[-–—]+)$/i;
+
+export interface ParsedRow {
+  line: number;
+  /** `null` for a blank cell. A field without a cell has no entry. */
+  values: Row;
+  isValid: boolean;
+}
+
+function quoteCell(cell: Cell): string {
+  const text = getCellText(cell);
+  return JSON.stringify(
+    text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text,
+  );
+}
+
+/** Returns the values of `--default`. */
+export async function parseDefaults(context: ImportContext, fields: NamedField[]): Promise<Row> {
+  const usage = '--default field=value';
+  const defaults: Row = {};
+  for (const { field, text } of parseFieldArguments(fields, { usage }, context.options.default)) {
+    const parseCell = await field.type.createParser(context, [text]);
+    const value = text ? parseCell(text) : new InvalidValue('is empty.');
+    if (value instanceof InvalidValue) {
+      throw new InputError(`--default ${field.name}: ${quoteCell(text)} ${value.reason}`);
+    }
+    defaults[field.name] = value;
+  }
+  return defaults;
+}
+
+/** Returns a function that applies `--translate` to a cell of `field`, and reads blank markers. */
+function createTranslator(
+  { options }: ImportContext,
+  fields: NamedField[],
+  field: NamedField,
+): (cell: Cell) => Cell | null {
+  const syntax = { usage: '--translate field:cell=value', separator: ':' };
+  const translations = new Map(
+    parseFieldArguments(fields, syntax, options.translate)
+      .filter((argument) => argument.field === field)
+      .map(({ text }) => text.split(/=(.*)/s))
+      .map(([cellText, value]) => [normalizeCode(cellText), value?.trim()]),
+  );
+  return (cell) => {
+    const text = getCellText(cell);
+    const translation = translations.get(normalizeCode(text));
+    if (translation !== undefined) return translation || null;
+    return !field.type.isFreeText && !field.isKey && BLANK_MARKER_PATTERN.test(text) ? null : cell;
+  };
+}
+
+function findColumnIndex(
+  { columnsByField }: Source,
+  fieldName: string | undefined,
+): number | undefined {
+  return [...columnsByField].find(([{ name }]) => name === fieldName)?.[1].index;
+}
+
+/** Throws if no column and no default gives a part of the key. */
+export function assertKeyColumns(source: Source, fields: NamedField[], defaults: Row): void {
+  for (const field of fields) {
+    const hasValues = source.columnsByField.has(field) || field.name in defaults;
+    if (field.isKey && isValueRequired(field) && !hasValues) {
+      throw new InputError(
+        `No column holds ${field.name}. Add one, or name it with --map ${field.name}=<column>. ${describeHeader(source.header)}`,
+      );
+    }
+  }
+}
+
+/** Parses the cells column by column, and reports each invalid one. */
+export async function parseRows(
+  context: ImportContext,
+  fields: NamedField[],
+  source: Source,
+): Promise<ParsedRow[]> {
+  const rows = source.rows.map(({ line }): ParsedRow => ({ line, values: {}, isValid: true }));
+  for (const field of fields) {
+    const ownIndex = findColumnIndex(source, field.name);
+    const columnIndex = ownIndex ?? findColumnIndex(source, field.sharedColumn?.fieldName);
+    const type: ValueType | undefined =
+      ownIndex === undefined ? field.sharedColumn?.type : field.type;
+    if (columnIndex === undefined || !type) continue;
+
+    const translateCell = createTranslator(context, fields, field);
+    const cells = source.rows
+      .map((row) => row.cells[columnIndex])
+      .map((cell) => (isNotNil(cell) ? translateCell(cell) : cell));
+    const parseCell = await type.createParser(context, cells.filter(isNotNil));
+    for (const [rowIndex, row] of rows.entries()) {
+      const cell = cells[rowIndex];
+      const value = isNotNil(cell) ? parseCell(cell) : cell;
+      if (value instanceof InvalidValue) {
+        context.report.addProblem(row.line, field.name, `${quoteCell(cell ?? '')} ${value.reason}`);
+        row.isValid = false;
+      } else if (value !== undefined) {
+        row.values[field.name] = value;
+      }
+    }
+  }
+  return rows;
+}

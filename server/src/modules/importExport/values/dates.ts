@@ -1,0 +1,111 @@
+import { TZDate, tzOffset } from '@date-fns/tz';
+
+import { DATE_ORDERS, type DateOrder, type ImportContext } from '../context.js';
+import type { Cell } from '../files/table.js';
+import { readDate, splitDateTime } from './dateText.js';
+import { createNotationParser } from './notation.js';
+import { getCellText, InvalidValue, type Value, type ValueType } from './valueType.js';
+
+const MILLISECONDS_PER_MINUTE = 60_000;
+
+/** A date and time as a cell writes it. */
+interface DateTime {
+  /** The wall time, counted as if it were UTC. */
+  wallTimeMs: number;
+  /** `undefined` for the site's time zone. */
+  offsetMinutes?: number;
+}
+
+/** A workbook stores a time as a fraction of a day, which is exact only to about a second. */
+function getDateCellText(cell: Cell): string {
+  return getCellText(cell instanceof Date ? new Date(Math.round(+cell / 1000) * 1000) : cell);
+}
+
+function getCandidateOrders(dateTexts: string[]): readonly DateOrder[] {
+  // Only with hyphens is a two-digit year commonly written first.
+  const canStartWithYear = dateTexts.some((text) => /^\d\d-\d\d-\d\d$/.test(text));
+  return canStartWithYear ? DATE_ORDERS : ['dmy', 'mdy'];
+}
+
+function getOffsetMs(timeZone: string, instantMs: number): number {
+  return Math.round(tzOffset(timeZone, new Date(instantMs))) * MILLISECONDS_PER_MINUTE;
+}
+
+function getInstantMs({ wallTimeMs, offsetMinutes }: DateTime, timeZone: string): number {
+  if (offsetMinutes !== undefined) return wallTimeMs - offsetMinutes * MILLISECONDS_PER_MINUTE;
+  // The offset depends on the instant, so a first estimate finds the side of a clock change.
+  const estimateMs = wallTimeMs - getOffsetMs(timeZone, wallTimeMs);
+  return wallTimeMs - getOffsetMs(timeZone, estimateMs);
+}
+
+/** Returns the site's wall time as `yyyy-MM-ddTHH:mm`. Midnight means a date, which never shifts. */
+function formatSiteTime(dateTime: DateTime, timeZone: string): string {
+  const wallTime = new Date(dateTime.wallTimeMs).toISOString().slice(0, 16);
+  if (dateTime.offsetMinutes === undefined || wallTime.endsWith('T00:00')) return wallTime;
+  const instantMs = getInstantMs(dateTime, timeZone);
+  return new Date(instantMs + getOffsetMs(timeZone, instantMs)).toISOString().slice(0, 16);
+}
+
+function createDateTimeParser(
+  { options, getSite }: ImportContext,
+  cells: Cell[],
+  convert: (dateTime: DateTime, timeZone: string) => string,
+): (cell: Cell) => string | InvalidValue {
+  const dateTexts = cells.map((cell) => splitDateTime(getDateCellText(cell)).dateText);
+  const parseDate = createNotationParser(
+    {
+      candidates: options.dateOrder ? [options.dateOrder] : getCandidateOrders(dateTexts),
+      optionName: '--date-order',
+      expectation: `a date${options.dateOrder ? ` in the order ${options.dateOrder}` : ''}. Write it as 2026-03-31 or 2026-03-31 14:30`,
+      readText: readDate,
+    },
+    dateTexts,
+  );
+  return (cell) => {
+    const { dateText, time } = splitDateTime(getDateCellText(cell));
+    const date = parseDate(dateText);
+    if (date instanceof InvalidValue) return date;
+    const wallTimeMs = Date.parse(date) + (time?.milliseconds ?? 0);
+    return convert({ wallTimeMs, offsetMinutes: time?.offsetMinutes }, getSite().timeZone);
+  };
+}
+
+export const dateType: ValueType = {
+  description: 'date',
+  createParser: (context, cells) =>
+    createDateTimeParser(context, cells, (dateTime, timeZone) =>
+      formatSiteTime(dateTime, timeZone).slice(0, 10),
+    ),
+};
+
+/** The time of day in a column of `dateType`, which reports the column's invalid cells. */
+export const timeOfDateType: ValueType = {
+  description: 'date and time',
+  createParser(context, cells) {
+    const parseSiteTime = createDateTimeParser(context, cells, formatSiteTime);
+    return (cell) => {
+      const siteTime = parseSiteTime(cell);
+      if (siteTime instanceof InvalidValue || siteTime.endsWith('T00:00')) return undefined;
+      return siteTime.slice(11);
+    };
+  },
+};
+
+export const instantType: ValueType = {
+  description: 'date and time',
+  createParser: (context, cells) =>
+    createDateTimeParser(context, cells, (dateTime, timeZone) =>
+      new Date(getInstantMs(dateTime, timeZone)).toISOString(),
+    ),
+  formatValue: (instant: string, { getSite }) =>
+    new TZDate(instant, getSite().timeZone).toISOString().replace('.000', ''),
+};
+
+function parseTime(cell: Cell): Value | InvalidValue {
+  const { dateText, time } = splitDateTime(getDateCellText(cell));
+  const isTime = cell instanceof Date || (time && !dateText && time.offsetMinutes === undefined);
+  if (!isTime) return new InvalidValue('is not a time of day. Write it as 14:30 or 2:30 PM.');
+  return new Date(time?.milliseconds ?? 0).toISOString().slice(11, 16);
+}
+
+export const timeType: ValueType = { description: 'time of day', createParser: () => parseTime };

@@ -1,0 +1,121 @@
+import { isString, round } from 'es-toolkit';
+
+import { DECIMAL_SEPARATORS, type DecimalSeparator, type ImportContext } from '../context.js';
+import type { Cell } from '../files/table.js';
+import { createNotationParser } from './notation.js';
+import { getCellText, InvalidValue, type CellParser, type ValueType } from './valueType.js';
+
+const MAX_MAGNITUDE = 999_999_999;
+/** The error that binary fractions leave in a spreadsheet's sums. */
+const ROUNDING_TOLERANCE = 1e-6;
+/** Day 0 of a workbook. A cell formatted as a duration is read as a date after it. */
+const WORKBOOK_EPOCH_MS = Date.UTC(1899, 11, 30);
+const MILLISECONDS_PER_HOUR = 3_600_000;
+
+/** Digits are grouped in threes, or in India in twos before the last three. */
+const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
+  point: /^([+-]?)(\d*|[1-9]\d{0,2}(?:[, ']\d{2,3})*[, ']\d{3})(?:\.(\d*))?(e[+-]?\d+)?$/i,
+  comma: /^([+-]?)(\d*|[1-9]\d{0,2}(?:[. ']\d{3})+)(?:,(\d*))?(e[+-]?\d+)?$/i,
+};
+
+interface NumberRules {
+  min?: number;
+  max?: number;
+  /** The most decimals that a value may have. */
+  decimalCount?: number;
+  /** Matches a unit beside the number that says nothing new, such as "$". */
+  unitPattern?: RegExp;
+  /** Whether no value reaches 1,000, so that the separator in "41.878" cannot group digits. */
+  isBelowThousand?: boolean;
+}
+
+function readNumber(text: string, separator: DecimalSeparator): number | undefined {
+  const signedText = text
+    .normalize('NFKC')
+    .trim()
+    .replace(/’/g, "'")
+    .replace(/^[−–-]\s*/, '-')
+    .replace(/^\(\s*(.+?)\s*\)$|^(.+)-$/, '-$1$2');
+  const [, sign, whole, fraction = '', exponent = ''] =
+    NUMBER_PATTERNS[separator].exec(signedText) ?? [];
+  if (!whole && !fraction) return undefined;
+  return Number(`${sign}${whole?.replace(/\D/g, '')}.${fraction}${exponent}`);
+}
+
+function checkNumber(
+  value: number,
+  { min = 0, max = MAX_MAGNITUDE, decimalCount }: NumberRules,
+): number | InvalidValue {
+  if (value < min) return new InvalidValue(`is less than ${min}.`);
+  if (value > max) return new InvalidValue(`is more than ${max}.`);
+  if (decimalCount === undefined) return value;
+  const roundedValue = round(value, decimalCount);
+  if (Math.abs(value - roundedValue) < ROUNDING_TOLERANCE) return roundedValue;
+  return new InvalidValue(
+    decimalCount === 0
+      ? 'is not a whole number.'
+      : `has more than ${decimalCount} decimals. Round it.`,
+  );
+}
+
+function createNumberParser(
+  { options }: ImportContext,
+  cells: Cell[],
+  rules: NumberRules,
+): CellParser<number> {
+  const parseText = createNotationParser(
+    {
+      candidates: options.decimal ? [options.decimal] : DECIMAL_SEPARATORS,
+      optionName: '--decimal',
+      expectation: `a number such as ${options.decimal === 'comma' ? '1234,5' : '1234.5'}`,
+      readText(text, separator) {
+        const value = readNumber(text.replace(rules.unitPattern ?? '', ''), separator);
+        return rules.isBelowThousand && Math.abs(value ?? 0) >= 1000 ? undefined : value;
+      },
+    },
+    cells.filter(isString),
+  );
+  return (cell) => {
+    const value = typeof cell === 'number' ? cell : parseText(getCellText(cell));
+    return value instanceof InvalidValue ? value : checkNumber(value, rules);
+  };
+}
+
+export function createNumberType(description: string, rules: NumberRules): ValueType {
+  return {
+    description,
+    createParser: (context, cells) => createNumberParser(context, cells, rules),
+  };
+}
+
+export const wholeNumberType = createNumberType('whole number', { decimalCount: 0 });
+
+export const quantityType = createNumberType('number', { decimalCount: 2 });
+
+export function createDegreesType(max: number): ValueType {
+  return createNumberType(`degrees, -${max} to ${max}`, {
+    min: -max,
+    max,
+    unitPattern: /°$/,
+    isBelowThousand: true,
+  });
+}
+
+function readDuration(cell: Cell): number | undefined {
+  if (cell instanceof Date) return (cell.getTime() - WORKBOOK_EPOCH_MS) / MILLISECONDS_PER_HOUR;
+  const [, hours, minutes, seconds = 0] = /^(\d+):([0-5]\d)(?::([0-5]\d))?$/.exec(`${cell}`) ?? [];
+  return hours ? Number(hours) + Number(minutes) / 60 + Number(seconds) / 3600 : undefined;
+}
+
+export const hoursType: ValueType = {
+  description: 'hours, as 1.5 or 1:30',
+  createParser(context, cells) {
+    const rules = { max: 99_999, unitPattern: /(h|hrs?|hours?)$/i };
+    const parseNumber = createNumberParser(context, cells, rules);
+    return (cell) => {
+      const duration = readDuration(cell);
+      const hours = duration === undefined ? parseNumber(cell) : checkNumber(duration, rules);
+      return typeof hours === 'number' ? round(hours, 2) : hours;
+    };
+  },
+};

@@ -1,0 +1,35 @@
+import type { ImportContext, SiteContext } from '../context.js';
+import type { Cell } from '../files/table.js';
+
+export type Value = string | number | boolean | string[] | null;
+
+/** Why a cell was refused. `reason` continues a sentence that starts with the cell's text. */
+export class InvalidValue {
+  constructor(readonly reason: string) {}
+}
+
+/** Returns `undefined` if the cell says nothing about the field. */
+export type CellParser<Result = Value> = (cell: Cell) => Result | InvalidValue | undefined;
+
+export interface ValueType {
+  /** The accepted values, as the `fields` command shows them. */
+  description: string;
+  /** Whether a cell such as "N/A" is the value itself, and not a way to write a blank. */
+  isFreeText?: boolean;
+  /** `cells` is the whole column, whose other values may settle how an ambiguous one is read. */
+  createParser(context: ImportContext, cells: Cell[]): CellParser | Promise<CellParser>;
+  /** Needed unless the stored value is the exported cell. */
+  formatValue?(value: unknown, context: SiteContext): string;
+}
+
+export function getCellText(cell: Cell): string {
+  return cell instanceof Date ? cell.toISOString().replace(/(T00:00:00)?(\.000)?Z/, '') : `${cell}`;
+}
+
+/** Returns the form in which headers and choices are compared: lowercase letters and digits. */
+export function normalizeLabel(label: string): string {
+  return label
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');
+}
