@@ -2,13 +2,14 @@ import { existsSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 
 import concurrently, { type Command, type ConcurrentlyCommandInput } from 'concurrently';
+import { invariant } from 'es-toolkit';
 import getPort from 'get-port';
 
 import accounts from '../server/dev/accounts.json';
 import { waitForServer } from './waitForServer';
 
-// Expo then needs no internet access, and opens no browser or debugger window.
-const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1', BROWSER: 'none' };
+// Expo then needs no internet access, opens no window, and writes no second tsconfig.json.
+const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1', EXPO_NO_TYPESCRIPT_SETUP: '1', BROWSER: 'none' };
 
 const runningCommands: Command[] = [];
 let hasExited = false;
@@ -23,6 +24,16 @@ function startCommand(command: ConcurrentlyCommandInput): void {
       hasExited = true;
       runningCommands.forEach((runningCommand) => runningCommand.kill());
     });
+}
+
+/** Requests the bundle once, so that the printed address opens without a long blank page. */
+async function waitForPreviewBundle(previewUrl: string): Promise<boolean> {
+  if (!(await waitForServer(previewUrl, () => hasExited))) return false;
+  console.log('Building the browser preview. The first build takes about a minute.');
+  const html = await (await fetch(previewUrl)).text();
+  const bundlePath = /<script src="([^"]+)"/.exec(html)?.[1];
+  invariant(bundlePath, `The page at ${previewUrl} has no script element`);
+  return waitForServer(`${previewUrl}${bundlePath}`, () => hasExited);
 }
 
 function getLanAddress(): string {
@@ -79,9 +90,8 @@ async function startDevelopment(): Promise<void> {
     command: `expo start dev/preview --web --port ${previewPort}`,
     env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_SERVER_URL: serverUrl },
   });
-  if (!(await waitForServer(`http://localhost:${previewPort}`, () => hasExited))) return;
-
+  if (await waitForPreviewBundle(`http://localhost:${previewPort}`)) {
   printSummary(serverPort, metroPort, previewPort);
-}
+}}
 
 void startDevelopment();
