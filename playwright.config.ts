@@ -1,10 +1,12 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
-  // Each test runs a browser, a server and PostgreSQL queries, which together fill a core.
-  workers: '75%',
+  // A test's browser and server fill one core. One core is left for PostgreSQL.
+  workers: Math.max(2, availableParallelism() - 1),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -9,7 +9,12 @@ import accounts from '../server/dev/accounts.json';
 import { waitForServer } from './waitForServer';
 
 // Expo then needs no internet access, opens no window, and writes no second tsconfig.json.
-const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1', EXPO_NO_TYPESCRIPT_SETUP: '1', BROWSER: 'none' };
+const EXPO_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+  EXPO_NO_TYPESCRIPT_SETUP: '1',
+  BROWSER: 'none',
+};
 
 const runningCommands: Command[] = [];
 let hasExited = false;
@@ -91,7 +96,8 @@ async function startDevelopment(): Promise<void> {
     env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_SERVER_URL: serverUrl },
   });
   if (await waitForPreviewBundle(`http://localhost:${previewPort}`)) {
-  printSummary(serverPort, metroPort, previewPort);
-}}
+    printSummary(serverPort, metroPort, previewPort);
+  }
+}
 
 void startDevelopment();
