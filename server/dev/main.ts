@@ -9,8 +9,12 @@ import { exitWithError, prepareDatabase } from './prepareDatabase.js';
 try {
   const config = loadDevConfig();
   const logger = pino({ level: config.logLevel });
-  await prepareDatabase(config.databaseUrl);
-  const app = createDevApp({ database: openDatabase(config.databaseUrl, logger), logger });
+  await prepareDatabase(config.databaseUrl, config.mediaDirectory);
+  const app = createDevApp({
+    database: openDatabase(config.databaseUrl, logger),
+    logger,
+    mediaDirectory: config.mediaDirectory,
+  });
 
   const server = serve({ fetch: app.fetch, port: config.port }, ({ port }) => {
     console.log(`Keyway development server listening on http://localhost:${port}`);

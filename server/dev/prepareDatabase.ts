@@ -7,7 +7,7 @@ import { sites } from '../src/database/schema/security.js';
 import { createDatabase } from './databases.js';
 
 /** Creates the database if it is missing, migrates it, and seeds it if it is empty. */
-export async function prepareDatabase(databaseUrl: string): Promise<void> {
+export async function prepareDatabase(databaseUrl: string, mediaDirectory: string): Promise<void> {
   await createDatabase(databaseUrl);
   await migrateDatabase(databaseUrl);
   const database = openDatabase(databaseUrl, pino());
@@ -15,7 +15,7 @@ export async function prepareDatabase(databaseUrl: string): Promise<void> {
     if ((await database.$count(sites)) > 0) return;
     // Imported on demand, because most starts find the database seeded.
     const { seedDemoData } = await import('./demo/seedDemoData.js');
-    await seedDemoData(database);
+    await seedDemoData(database, mediaDirectory);
   } finally {
     await database.$client.end();
   }

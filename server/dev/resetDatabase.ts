@@ -2,9 +2,9 @@ import { dropDatabase, getDatabaseName, loadDevConfig } from './databases.js';
 import { exitWithError, prepareDatabase } from './prepareDatabase.js';
 
 try {
-  const { databaseUrl } = loadDevConfig();
+  const { databaseUrl, mediaDirectory } = loadDevConfig();
   await dropDatabase(databaseUrl);
-  await prepareDatabase(databaseUrl);
+  await prepareDatabase(databaseUrl, mediaDirectory);
   console.log(`Recreated the database "${getDatabaseName(databaseUrl)}" with demo data.`);
 } catch (error) {
   exitWithError(error);

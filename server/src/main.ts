@@ -10,7 +10,11 @@ const config = loadConfig();
 const logger = pino({ level: config.logLevel });
 
 await migrateDatabase(config.databaseUrl);
-const app = createApp({ database: openDatabase(config.databaseUrl, logger), logger });
+const app = createApp({
+  database: openDatabase(config.databaseUrl, logger),
+  logger,
+  mediaDirectory: config.mediaDirectory,
+});
 
 serve({ fetch: app.fetch, port: config.port }, ({ port }) => {
   logger.info({ port }, 'Listening');

@@ -1,5 +1,8 @@
 // Importing this module gives the test file its own database and an app that uses it.
 import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 
 import { pino } from 'pino';
 import { afterAll, inject } from 'vitest';
@@ -24,11 +27,13 @@ await createDatabase(databaseUrl, templateName);
 
 export const logger = pino({ level: process.env.TEST_LOG_LEVEL ?? 'silent' });
 export const database = openDatabase(databaseUrl, logger);
-export const app = createApp({ database, logger });
+export const mediaDirectory = await mkdtemp(join(tmpdir(), 'keyway-media-'));
+export const app = createApp({ database, logger, mediaDirectory });
 
 afterAll(async () => {
   await database.$client.end();
   await dropDatabase(databaseUrl);
+  await rm(mediaDirectory, { recursive: true });
 });
 
 async function sendRequest(client: TestClient | null, path: string, init: RequestInit) {
@@ -54,4 +59,10 @@ export function getJson(
 export function postJson(client: TestClient | null, path: string, body?: unknown) {
   const headers = { 'Content-Type': 'application/json' };
   return sendRequest(client, path, { method: 'POST', headers, body: JSON.stringify(body) });
+}
+
+export function postForm(client: TestClient, path: string, fields: Record<string, string | File>) {
+  const body = new FormData();
+  for (const [name, value] of Object.entries(fields)) body.set(name, value);
+  return sendRequest(client, path, { method: 'POST', body });
 }

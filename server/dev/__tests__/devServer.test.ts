@@ -4,15 +4,15 @@ import { once } from 'node:events';
 import { serve } from '@hono/node-server';
 import { afterAll, afterEach, describe, expect, it } from 'vitest';
 
-import { database, getJson, logger, postJson } from '../../test/testServer.js';
+import { database, getJson, logger, mediaDirectory, postJson } from '../../test/testServer.js';
 import { buildLaborTransaction, getWorkOrder, getWorkOrderPage } from '../../test/workOrders.js';
 import { seedDemoData } from '../demo/seedDemoData.js';
 import { createDevApp } from '../devApp.js';
 import accounts from '../accounts.json' with { type: 'json' };
 
-await seedDemoData(database);
+await seedDemoData(database, mediaDirectory);
 const server = serve({
-  fetch: createDevApp({ database, logger }).fetch,
+  fetch: createDevApp({ database, logger, mediaDirectory }).fetch,
   hostname: '127.0.0.1',
   port: 0,
 });

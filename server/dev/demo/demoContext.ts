@@ -16,6 +16,7 @@ export const OTHER_SITE = { ...MAIN_SITE, siteId: 'HILLCREST', name: 'Hillcrest 
 
 export interface DemoContext {
   database: Database;
+  mediaDirectory: string;
   /** Each seeder has its own sequence, so changing one leaves the data of the others. */
   random: Random;
 }

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 
 import type { Database } from '../../src/database/client.js';
 import { seedAssets } from './assets/seedAssets.js';
+import { seedAttachments } from './attachments/seedAttachments.js';
 import type { DemoContext } from './demoContext.js';
 import { seedPeople } from './people/seedPeople.js';
 import { Random } from './random.js';
@@ -27,13 +28,18 @@ const SEEDERS: ((context: DemoContext) => Promise<void>)[] = [
   seedRoutes,
   seedPurchasing,
   seedAssignments,
+  seedAttachments,
 ];
 
 /** Fills an empty database with the same records every time, dated relative to today. */
-export async function seedDemoData(database: Database): Promise<void> {
+export async function seedDemoData(database: Database, mediaDirectory: string): Promise<void> {
   await database.transaction(async (transaction) => {
     for (const seed of SEEDERS) {
-      await seed({ database: transaction, random: new Random(`${DEMO_SEED}/${seed.name}`) });
+      await seed({
+        database: transaction,
+        mediaDirectory,
+        random: new Random(`${DEMO_SEED}/${seed.name}`),
+      });
       await transaction.execute(sql`analyze`);
     }
   });

@@ -4,7 +4,7 @@ import { range } from 'es-toolkit';
 import { expect, it, vi } from 'vitest';
 
 import { createUser, createWorkOrder } from '../../test/factories.js';
-import { app, database, getJson, logger, postJson } from '../../test/testServer.js';
+import { app, database, getJson, logger, mediaDirectory, postJson } from '../../test/testServer.js';
 import { createApp } from '../app.js';
 import { openDatabase } from '../database/client.js';
 
@@ -21,7 +21,9 @@ it('fails /health when the database is unavailable', async () => {
   const closedDatabase = openDatabase(database.$client.options.connectionString!, logger);
   await closedDatabase.$client.end();
 
-  const response = await createApp({ database: closedDatabase, logger }).request('/health');
+  const response = await createApp({ database: closedDatabase, logger, mediaDirectory }).request(
+    '/health',
+  );
 
   expect(response.status).toBe(503);
 });

@@ -9,6 +9,7 @@ import { describeValidationError } from './schemas.js';
 export interface AppDependencies {
   database: Database;
   logger: Logger;
+  mediaDirectory: string;
 }
 
 export interface AppEnvironment {

@@ -5,9 +5,8 @@ import { attachments } from '../../database/schema/attachments.js';
 import { selectDisplayName } from '../auth/displayName.js';
 import type { UserContext } from '../auth/sessionUser.js';
 import { groupByParent } from '../records/recordType.js';
+import { OWNERS } from './owners.js';
 import type { Attachment, OwnerType } from './schemas.js';
-
-const OWNER_FIELDS = { workorder: 'woId', asset: 'assetnum', location: 'location' } as const;
 
 /**
  * Returns the attachments of each owner, oldest first. An owner ID is a work order's `id`, an
@@ -18,7 +17,7 @@ export async function loadAttachments(
   ownerType: OwnerType,
   ownerIds: string[],
 ): Promise<Map<string, Attachment[]>> {
-  const ownerColumn = attachments[OWNER_FIELDS[ownerType]];
+  const ownerColumn = attachments[OWNERS[ownerType].field];
   const rows = await database
     .select({
       parentId: sql<string>`${ownerColumn}`,

@@ -1,0 +1,52 @@
+import { and, eq } from 'drizzle-orm';
+
+import type { Database } from '../../database/client.js';
+import { assets, locations } from '../../database/schema/assets.js';
+import { workOrders } from '../../database/schema/workOrders.js';
+import { ApiError } from '../../http/errors.js';
+import { idSchema } from '../../http/schemas.js';
+import { FORBIDDEN_MESSAGE, hasGrant } from '../auth/grants.js';
+import type { SessionUser } from '../auth/sessionUser.js';
+import type { OwnerType, Upload } from './schemas.js';
+
+const ASSET_GRANTS = { read: 'assets.read', attach: 'assets.photograph' } as const;
+
+/** For each owner type: its field in `attachments`, the column that it refers to, and its grants. */
+export const OWNERS = {
+  workorder: {
+    field: 'woId',
+    table: workOrders,
+    keyColumn: workOrders.id,
+    grants: { read: 'workorders.read', attach: 'workorders.update' },
+  },
+  asset: { field: 'assetnum', table: assets, keyColumn: assets.assetnum, grants: ASSET_GRANTS },
+  location: {
+    field: 'location',
+    table: locations,
+    keyColumn: locations.location,
+    grants: ASSET_GRANTS,
+  },
+} as const;
+
+export function assertOwnerGrant(
+  user: SessionUser,
+  ownerType: OwnerType,
+  action: 'read' | 'attach',
+): void {
+  if (!hasGrant(user, OWNERS[ownerType].grants[action])) {
+    throw new ApiError(403, 'forbidden', FORBIDDEN_MESSAGE);
+  }
+}
+
+export async function assertOwnerExists(
+  database: Database,
+  siteId: string,
+  { ownerType, ownerId }: Upload,
+): Promise<void> {
+  const { table, keyColumn } = OWNERS[ownerType];
+  const isWellFormed = ownerType !== 'workorder' || idSchema.safeParse(ownerId).success;
+  const condition = and(eq(table.siteId, siteId), eq(keyColumn, ownerId));
+  if (!isWellFormed || (await database.$count(table, condition)) === 0) {
+    throw new ApiError(404, 'notFound', 'The record that this file belongs to was not found.');
+  }
+}
