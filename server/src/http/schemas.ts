@@ -70,3 +70,7 @@ export const dateSchema = z.iso.date().refine((date) => !date.startsWith('0000')
 export const instantSchema = z.iso.datetime({ offset: true });
 
 export const booleanParamSchema = z.stringbool().openapi({ type: 'boolean' });
+
+export const latitudeSchema = z.number().min(-90).max(90);
+
+export const longitudeSchema = z.number().min(-180).max(180);

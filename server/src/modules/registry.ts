@@ -4,6 +4,8 @@ import { referenceModule } from './reference/module.js';
 import type { ServerModule } from './serverModule.js';
 import { workOrdersModule } from './workOrders/module.js';
 import { assetsModule } from './assets/module.js';
+import { auditsModule } from './audits/module.js';
+import { mapModule } from './map/module.js';
 import { inventoryModule } from './inventory/module.js';
 import { metersModule } from './meters/module.js';
 import { routesModule } from './routes/module.js';
@@ -18,6 +20,8 @@ const featureModules: ServerModule[] = [
   referenceModule,
   workOrdersModule,
   assetsModule,
+  auditsModule,
+  mapModule,
   inventoryModule,
   metersModule,
   routesModule,

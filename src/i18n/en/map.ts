@@ -1,1 +1,32 @@
-export const map = {} as const;
+export const map = {
+  title: 'Map',
+  layers: { workOrder: 'Open work', asset: 'Assets', location: 'Locations' },
+  cluster: 'Group of {{count, number}}',
+  myPosition: 'Show my position',
+  showAll: 'Show the whole site',
+  open: 'Open',
+  directions: 'Directions',
+  directionsTo: 'Directions to {{label}}',
+  noMapsApp: 'No maps app is installed on this device.',
+  empty: {
+    title: 'Nothing on the map yet',
+    advice: 'Records appear here once they have a GPS position.',
+  },
+  noLayers: { title: 'Nothing to show', advice: 'Turn on another layer above.' },
+  noPermission: { title: 'Location is off', message: 'Tap to allow it and see where you are.' },
+  noKey: {
+    title: 'The map is not set up on this device',
+    message: 'Ask your administrator for a map key. The nearest records are listed instead.',
+  },
+  loadFailed: { title: 'Could not load this area', message: 'Tap to try again.' },
+  position: {
+    title: 'GPS position',
+    none: 'No position has been recorded.',
+    useMine: 'Use my position',
+    confirmTitle: 'Set the position of {{label}}?',
+    confirmMessage: 'It becomes the spot where you are standing.',
+    accuracy: 'Accurate to about {{meters, number}} m.',
+    confirm: 'Set position',
+    saved: 'Position saved',
+  },
+} as const;

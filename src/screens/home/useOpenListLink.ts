@@ -1,4 +1,5 @@
 import type { Schemas } from '../../api/types';
+import { parseAssetFilter, parseLocationFilter } from '../../domain/assets/listQuery';
 import { parseWorkOrderFilter } from '../../domain/workOrders/listQuery';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 
@@ -7,6 +8,10 @@ export function useOpenListLink(): (link: Schemas['ListLink'], title: string) =>
   const navigation = useAppNavigation();
   return ({ list, filter }, title) => {
     const openers: Record<typeof list, () => void> = {
+      assets: () =>
+        navigation.navigate('FilteredAssets', { title, filter: parseAssetFilter(filter) }),
+      locations: () =>
+        navigation.navigate('FilteredLocations', { title, filter: parseLocationFilter(filter) }),
       workorders: () =>
         navigation.navigate('FilteredWorkOrders', { title, filter: parseWorkOrderFilter(filter) }),
     };

@@ -15,7 +15,11 @@ import {
   type AssetSummary,
   type AuditOutcome,
 } from './schemas.js';
-import { selectDetailFields, selectLocationDescription, selectSummaryFields } from './sharedFields.js';
+import {
+  selectDetailFields,
+  selectLocationDescription,
+  selectSummaryFields,
+} from './sharedFields.js';
 
 const sortOrder: SortOrder = { keys: [assets.assetnum], direction: 'asc' };
 
@@ -50,10 +54,20 @@ export function listAssets(
   return fetchPage(database, { table: assets, fields: summaryFields, where, sortOrder }, query);
 }
 
-async function loadMoves(database: Database, assetIds: string[]): Promise<Map<string, Asset['moves']>> {
+async function loadMoves(
+  database: Database,
+  assetIds: string[],
+): Promise<Map<string, Asset['moves']>> {
   const { assetId, localId, fromLocation, fromDescription, toLocation, toDescription } = assetMoves;
   const rows = await database
-    .select({ parentId: assetId, localId, fromLocation, fromDescription, toLocation, toDescription })
+    .select({
+      parentId: assetId,
+      localId,
+      fromLocation,
+      fromDescription,
+      toLocation,
+      toDescription,
+    })
     .from(assetMoves)
     .where(isAnyOf(assetId, assetIds))
     .orderBy(assetMoves.sequence);

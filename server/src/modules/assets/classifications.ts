@@ -10,7 +10,12 @@ import { fetchPage, type Page, type SortOrder } from '../../http/paging.js';
 import type { SessionUser, UserContext } from '../auth/sessionUser.js';
 import { selectRecordVersion, type RecordType } from '../records/recordType.js';
 import { BusinessRuleError } from '../sync/errors.js';
-import { classificationSchema, type Attribute, type Classification, type SearchQuery } from './schemas.js';
+import {
+  classificationSchema,
+  type Attribute,
+  type Classification,
+  type SearchQuery,
+} from './schemas.js';
 
 const DECIMAL_PATTERN = /^-?\d+(\.\d+)?$/;
 
@@ -43,7 +48,9 @@ export const classificationRecordType: RecordType<Classification> = {
     database
       .select(selectFields(user))
       .from(classifications)
-      .where(and(eq(classifications.siteId, user.siteId), isAnyOf(classifications.classification, ids))),
+      .where(
+        and(eq(classifications.siteId, user.siteId), isAnyOf(classifications.classification, ids)),
+      ),
 };
 
 function findViolation(
@@ -51,7 +58,8 @@ function findViolation(
   definition: AttributeDefinition | undefined,
 ): string | null {
   if (!definition) return `${name} is not an attribute of this classification.`;
-  if (definition.type === 'number' && !DECIMAL_PATTERN.test(value)) return `${name} must be a number.`;
+  if (definition.type === 'number' && !DECIMAL_PATTERN.test(value))
+    return `${name} must be a number.`;
   if (definition.type === 'list' && !definition.domainValues.includes(value)) {
     return `${name} must be one of: ${definition.domainValues.join(', ')}.`;
   }

@@ -15,7 +15,11 @@ import {
   type LocationQuery,
   type LocationSummary,
 } from './schemas.js';
-import { selectDetailFields, selectLocationDescription, selectSummaryFields } from './sharedFields.js';
+import {
+  selectDetailFields,
+  selectLocationDescription,
+  selectSummaryFields,
+} from './sharedFields.js';
 
 const SORT_ORDERS: Record<NonNullable<LocationQuery['sort']>, SortOrder> = {
   location: { keys: [locations.location], direction: 'asc' },

@@ -18,7 +18,11 @@ const ASSETS_DATASET = { dataset: 'assets', grant: 'assets.read' } as const;
 const WORK_DATASET = { dataset: 'workorders', grant: 'workorders.read' } as const;
 
 const allAssets = { recordType: assetRecordType, table: assets, naturalKey: assets.assetnum };
-const allLocations = { recordType: locationRecordType, table: locations, naturalKey: locations.location };
+const allLocations = {
+  recordType: locationRecordType,
+  table: locations,
+  naturalKey: locations.location,
+};
 const allClassifications = {
   recordType: classificationRecordType,
   table: classifications,

@@ -82,7 +82,8 @@ async function insertAudit(
     })
     .onConflictDoNothing()
     .returning({ id: audits.id });
-  if (inserted.length === 0) throw new BusinessRuleError('duplicate', 'This audit was already finished.');
+  if (inserted.length === 0)
+    throw new BusinessRuleError('duplicate', 'This audit was already finished.');
 }
 
 /** Setting `recordVersion` keeps the rowstamp, so that an audit conflicts with nobody's edit. */
@@ -116,7 +117,12 @@ export const finishAuditHandler = defineHandler({
     await insertRows(
       context.database,
       auditResults,
-      findings.map(({ asset, outcome }) => ({ auditId, assetnum: asset.assetnum, description: asset.description, outcome })),
+      findings.map(({ asset, outcome }) => ({
+        auditId,
+        assetnum: asset.assetnum,
+        description: asset.description,
+        outcome,
+      })),
     );
     const changes: RecordChange[] = [
       { recordType: auditRecordType, id: auditId },
@@ -125,7 +131,9 @@ export const finishAuditHandler = defineHandler({
     // An audit that syncs after a newer one is kept, but no longer describes the present.
     if (lastAuditedAt && lastAuditedAt > finishedAt) return changes;
 
-    const dueDate = addDays(finishedAt, AUDIT_INTERVAL_DAYS, { in: tz(context.user.site.timeZone) });
+    const dueDate = addDays(finishedAt, AUDIT_INTERVAL_DAYS, {
+      in: tz(context.user.site.timeZone),
+    });
     await context.rows.update(locationLock, location, {
       lastAuditedAt: finishedAt,
       auditDueDate: format(dueDate, 'yyyy-MM-dd'),

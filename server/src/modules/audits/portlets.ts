@@ -9,7 +9,10 @@ import type { ListLink, PortletCount } from '../portlets/schemas.js';
 
 type LinkedCount = Promise<Pick<PortletCount, 'count' | 'link'>>;
 
-async function countAssets({ database, user }: UserContext, filter: ListLink['filter']): LinkedCount {
+async function countAssets(
+  { database, user }: UserContext,
+  filter: ListLink['filter'],
+): LinkedCount {
   const condition = buildAssetCondition(user, assetQuerySchema.parse(filter));
   return { count: await database.$count(assets, condition), link: { list: 'assets', filter } };
 }
@@ -17,7 +20,10 @@ async function countAssets({ database, user }: UserContext, filter: ListLink['fi
 async function countDueLocations({ database, user }: UserContext): LinkedCount {
   const filter = { hasAssets: 'true', auditDueBy: getSiteDate(user.site), sort: 'auditDue' };
   const condition = buildLocationCondition(user, locationQuerySchema.parse(filter));
-  return { count: await database.$count(locations, condition), link: { list: 'locations', filter } };
+  return {
+    count: await database.$count(locations, condition),
+    link: { list: 'locations', filter },
+  };
 }
 
 async function computeAuditCounts(context: UserContext): Promise<PortletContent> {

@@ -24,7 +24,10 @@ const summaryFields = {
   missingCount: audits.missingCount,
 };
 
-export function listAudits({ database, user }: UserContext, query: AuditQuery): Promise<Page<AuditSummary>> {
+export function listAudits(
+  { database, user }: UserContext,
+  query: AuditQuery,
+): Promise<Page<AuditSummary>> {
   const where = and(
     eq(audits.siteId, user.siteId),
     query.location ? eq(audits.location, query.location) : undefined,

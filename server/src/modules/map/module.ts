@@ -4,7 +4,12 @@ import { createRouter } from '../../http/router.js';
 import { describeResponses } from '../../http/schemas.js';
 import { requireGrant } from '../auth/requireGrant.js';
 import type { ServerModule } from '../serverModule.js';
-import { mapCellSchema, mapRecordSchema, nearestQuerySchema, viewportQuerySchema } from './schemas.js';
+import {
+  mapCellSchema,
+  mapRecordSchema,
+  nearestQuerySchema,
+  viewportQuerySchema,
+} from './schemas.js';
 import { listMapCells, listNearestRecords } from './service.js';
 
 const cellsRoute = createRoute({

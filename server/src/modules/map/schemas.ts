@@ -33,7 +33,11 @@ export const mapCellSchema = z
 export type MapCell = z.infer<typeof mapCellSchema>;
 
 function createDegreesSchema(limit: number): z.ZodType<number> {
-  return z.coerce.number().min(-limit).max(limit).openapi({ type: 'number', param: { required: true } });
+  return z.coerce
+    .number()
+    .min(-limit)
+    .max(limit)
+    .openapi({ type: 'number', param: { required: true } });
 }
 
 const latitudeParamSchema = createDegreesSchema(90);

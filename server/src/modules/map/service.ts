@@ -6,7 +6,14 @@ import { assets, locations } from '../../database/schema/assets.js';
 import { workOrders } from '../../database/schema/workOrders.js';
 import { hasGrant, type Grant } from '../auth/grants.js';
 import type { SessionUser, UserContext } from '../auth/sessionUser.js';
-import type { MapBounds, MapCell, MapLayer, MapRecord, NearestQuery, ViewportQuery } from './schemas.js';
+import type {
+  MapBounds,
+  MapCell,
+  MapLayer,
+  MapRecord,
+  NearestQuery,
+  ViewportQuery,
+} from './schemas.js';
 
 const MIN_CELLS_PER_SIDE = 16;
 const MIN_SPAN_DEGREES = 0.00001;
@@ -29,7 +36,12 @@ const LAYER_SOURCES: Record<MapLayer, LayerSource> = {
     condition: inArray(workOrders.status, ['WAPPR', 'APPR', 'WMATL', 'INPRG']),
   },
   asset: { grant: 'assets.read', table: assets, id: assets.assetnum, code: assets.assetnum },
-  location: { grant: 'assets.read', table: locations, id: locations.location, code: locations.location },
+  location: {
+    grant: 'assets.read',
+    table: locations,
+    id: locations.location,
+    code: locations.location,
+  },
 };
 
 function buildViewportCondition(
@@ -56,13 +68,20 @@ async function readPermittedLayers<Item>(
   layers: MapLayer[],
   readLayer: (layer: MapLayer, source: LayerSource) => Promise<Item[]>,
 ): Promise<Item[]> {
-  const permittedLayers = uniq(layers).filter((layer) => hasGrant(user, LAYER_SOURCES[layer].grant));
-  const items = await Promise.all(permittedLayers.map((layer) => readLayer(layer, LAYER_SOURCES[layer])));
+  const permittedLayers = uniq(layers).filter((layer) =>
+    hasGrant(user, LAYER_SOURCES[layer].grant),
+  );
+  const items = await Promise.all(
+    permittedLayers.map((layer) => readLayer(layer, LAYER_SOURCES[layer])),
+  );
   return items.flat();
 }
 
 /** Groups the records of the viewport by a grid, so the result is small however many there are. */
-export function listMapCells({ database, user }: UserContext, query: ViewportQuery): Promise<MapCell[]> {
+export function listMapCells(
+  { database, user }: UserContext,
+  query: ViewportQuery,
+): Promise<MapCell[]> {
   const cellDegrees = getCellDegrees(query);
   return readPermittedLayers(user, query.layers, async (layer, source) => {
     const { table } = source;
@@ -83,7 +102,10 @@ export function listMapCells({ database, user }: UserContext, query: ViewportQue
       })
       .from(table)
       .where(buildViewportCondition(user, source, query))
-      .groupBy(sql`floor(${table.lat} / ${cellDegrees})`, sql`floor(${table.lon} / ${cellDegrees})`);
+      .groupBy(
+        sql`floor(${table.lat} / ${cellDegrees})`,
+        sql`floor(${table.lon} / ${cellDegrees})`,
+      );
     return rows.map(({ names, ...cell }) => {
       const record = { layer, ...names, lat: cell.bounds.south, lon: cell.bounds.west };
       return { layer, ...cell, record: cell.count === 1 ? record : null };
@@ -92,7 +114,10 @@ export function listMapCells({ database, user }: UserContext, query: ViewportQue
 }
 
 /** Returns, for each layer, the records of the viewport that are nearest in degrees to a point. */
-export function listNearestRecords({ database, user }: UserContext, query: NearestQuery): Promise<MapRecord[]> {
+export function listNearestRecords(
+  { database, user }: UserContext,
+  query: NearestQuery,
+): Promise<MapRecord[]> {
   return readPermittedLayers(user, query.layers, async (layer, source) => {
     const { table } = source;
     const rows = await database

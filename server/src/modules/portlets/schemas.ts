@@ -4,7 +4,10 @@ import { dateSchema } from '../../http/schemas.js';
 import { workOrderSummarySchema } from '../workOrders/schemas.js';
 
 const listLinkSchema = z
-  .object({ list: z.enum(['workorders']), filter: z.record(z.string(), z.string()) })
+  .object({
+    list: z.enum(['workorders', 'assets', 'locations']),
+    filter: z.record(z.string(), z.string()),
+  })
   .openapi('ListLink', { description: 'GET /{list}?{filter} returns exactly the linked records' });
 export type ListLink = z.infer<typeof listLinkSchema>;
 

@@ -1,6 +1,11 @@
 import { z } from '@hono/zod-openapi';
 
-import { codeSchema, createTextSchema, latitudeSchema, longitudeSchema } from '../../../http/schemas.js';
+import {
+  codeSchema,
+  createTextSchema,
+  latitudeSchema,
+  longitudeSchema,
+} from '../../../http/schemas.js';
 import { BusinessRuleError } from '../../sync/errors.js';
 import { operatingStatusSchema } from '../schemas.js';
 

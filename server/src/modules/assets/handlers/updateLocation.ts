@@ -17,7 +17,10 @@ async function assertNoCycle(
   let ancestor = parentLocation;
   while (ancestor) {
     if (visited.has(ancestor)) {
-      throw new BusinessRuleError('invalidParent', 'A location cannot be inside itself or one of its sublocations.');
+      throw new BusinessRuleError(
+        'invalidParent',
+        'A location cannot be inside itself or one of its sublocations.',
+      );
     }
     visited.add(ancestor);
     ancestor = (await context.rows.get(locationLock, ancestor)).parentLocation;

@@ -1,0 +1,54 @@
+import Cog from 'lucide-react-native/icons/cog';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OperatingStatusBadge } from '../../../components/assets/OperatingStatusBadge';
+import { OutcomeBadge } from '../../../components/assets/OutcomeBadge';
+import { RecordCard } from '../../../components/assets/RecordCard';
+import type { ListSelection } from '../../../components/layout/ListDetailLayout';
+import { PagedList } from '../../../components/lists/PagedList';
+import { NotSyncedBadge } from '../../../components/NotSyncedBadge';
+import type { AssetFilter } from '../../../domain/assets/listQuery';
+import { usePagedList } from '../../../hooks/usePagedList';
+import { joinDetails } from '../../../i18n/createFormatter';
+import { createAssetListSource } from '../../../services/assets/sources';
+
+interface AssetListProps extends ListSelection {
+  /** Must be memoized. */
+  filter: AssetFilter;
+  search: string;
+}
+
+export function AssetList({ filter, search, selectedId, onOpen }: AssetListProps): ReactElement {
+  const { t } = useTranslation();
+  const list = usePagedList(
+    useMemo(() => createAssetListSource({ ...filter, search }), [filter, search]),
+  );
+  return (
+    <PagedList
+      accessibilityLabel={t('assets.title')}
+      list={list}
+      filter={{ ...filter, search }}
+      renderRow={({ assetnum, description, locationDescription, status, missingSince }) => (
+        <RecordCard
+          icon={Cog}
+          title={description}
+          subtitle={joinDetails(assetnum, locationDescription)}
+          isSelected={assetnum === selectedId}
+          onPress={() => onOpen(assetnum)}
+        >
+          {status !== 'OPERATING' && <OperatingStatusBadge status={status} />}
+          {missingSince !== null && <OutcomeBadge outcome="missing" />}
+          <NotSyncedBadge type="asset" id={assetnum} />
+        </RecordCard>
+      )}
+      emptyState={{
+        icon: Cog,
+        title: t('assets.list.noAssets'),
+        advice: t(
+          filter.location ? 'assets.detail.emptyLocationAdvice' : 'assets.list.noAssetsAdvice',
+        ),
+      }}
+    />
+  );
+}
