@@ -191,3 +191,9 @@
     visibility: hidden;
   }
 }
+
+/* A covered screen keeps its layout, as on a phone. Otherwise its list loses the scroll position. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

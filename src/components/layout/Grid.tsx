@@ -1,7 +1,7 @@
 import { chunk, range } from 'es-toolkit';
 import { Children, type ReactElement, type ReactNode } from 'react';
 
-import { spacing } from '../../constants/theme';
+import type { spacing } from '../../constants/theme';
 import { Column, Row } from './Flex';
 
 interface GridProps {

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { PAGE_SIZE } from '../../constants/config';
 import { spacing } from '../../constants/theme';
 import type { PagedListResult } from '../../hooks/usePagedList';
 import { Column } from '../layout/Flex';
@@ -14,6 +13,7 @@ import { useRefreshControl } from '../layout/useRefreshControl';
 import { ReadFallback } from '../ReadFallback';
 import { StateView } from '../StateView';
 import { PageLoader } from './PageLoader';
+import { MIN_ANCHORED_ITEM_COUNT, useAnchoredItems } from './useAnchoredItems';
 
 /** A page loads when its end of the list is within this many viewport heights. */
 const LOAD_THRESHOLD = 2;
@@ -46,7 +46,8 @@ export function PagedList<Item extends { id: string }>({
   const insets = useSafeAreaInsets();
   const paneColumnCount = useColumnCount();
   const refreshControl = useRefreshControl(list.refresh);
-  const { data: items, next, previous } = list;
+  const items = useAnchoredItems(list, columnCount ?? paneColumnCount);
+  const { next, previous } = list;
 
   if (!items || (items.length === 0 && !next.hasMore)) {
     const noResults = filter?.search && {
@@ -80,8 +81,7 @@ export function PagedList<Item extends { id: string }>({
         onEndReachedThreshold={LOAD_THRESHOLD}
         onStartReached={() => previous.hasMore && !previous.hasFailed && previous.loadPage()}
         onStartReachedThreshold={LOAD_THRESHOLD}
-        // Holds the position while pages come and go. On the first page it would hide new top rows.
-        maintainVisibleContentPosition={{ disabled: items.length < 2 * PAGE_SIZE }}
+        maintainVisibleContentPosition={{ disabled: items.length < MIN_ANCHORED_ITEM_COUNT }}
         ListHeaderComponent={header ? <Column style={styles.cell}>{header}</Column> : null}
         ListFooterComponent={
           <View style={[styles.cell, { paddingBottom: insets.bottom + spacing.xxl }]}>

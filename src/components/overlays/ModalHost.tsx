@@ -9,7 +9,7 @@ import { spacing, TRANSITION_MS } from '../../constants/theme';
 import { useOverlayState } from '../../hooks/useOverlays';
 import { useTheme } from '../../hooks/useTheme';
 import { useWidthClass } from '../../hooks/useWidthClass';
-import { Toast } from './Toast';
+import { Toast, useToastLifecycle } from './Toast';
 
 /**
  * The app's only native modal, because presenting two at once freezes iOS. Every open sheet is
@@ -26,6 +26,7 @@ export function ModalHost(): ReactElement {
   const isOpen = layers.length > 0;
   const mountedLayers = exitingLayer ? [exitingLayer] : layers;
   const dismissTopLayer = (): void => layers.at(-1)?.onDismiss?.();
+  useToastLifecycle();
 
   return (
     <>

@@ -18,10 +18,8 @@ const DURATION_WITH_ACTION_MS = 8000;
 /** Clears the action bar, and the tab bar with its raised button. */
 const BOTTOM_OFFSET = 100;
 
-/** Shows the latest request of `useToast`. Touches pass through, except on its action. */
-export function Toast({ position }: { position: 'top' | 'bottom' }): ReactElement | null {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
+/** Announces each toast and hides it after its duration, even if it changes position meanwhile. */
+export function useToastLifecycle(): void {
   const toast = useOverlayState((state) => state.toast);
   const hideToast = useOverlayState((state) => state.hideToast);
   useAnnouncement(toast?.message);
@@ -31,6 +29,14 @@ export function Toast({ position }: { position: 'top' | 'bottom' }): ReactElemen
     const timer = setTimeout(hideToast, toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast, hideToast]);
+}
+
+/** Shows the latest request of `useToast`. Touches pass through, except on its action. */
+export function Toast({ position }: { position: 'top' | 'bottom' }): ReactElement | null {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const toast = useOverlayState((state) => state.toast);
+  const hideToast = useOverlayState((state) => state.hideToast);
 
   if (!toast) return null;
   const { message, tone, action } = toast;

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 
 import { AppText } from '../../components/AppText';
-import { Column } from '../../components/layout/Flex';
+import { Column, Row } from '../../components/layout/Flex';
 import { Mark } from '../../components/Mark';
 import { MARK } from '../../constants/mark';
 import { radius, sizes, spacing } from '../../constants/theme';
@@ -15,6 +15,7 @@ import { useWidthClass } from '../../hooks/useWidthClass';
 
 /** Keeps the next field and the button visible under the focused field. */
 const KEYBOARD_OFFSET = 180;
+const FULL_HERO_MIN_HEIGHT = 700;
 const MARK_SIZE = 80;
 const OUTLINE_SIZES = [150, 330, 510, 690];
 
@@ -28,19 +29,31 @@ function BrandHero(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const appName = (
+    <AppText variant="figure" color="onHeader">
+      {t('common.appName')}
+    </AppText>
+  );
+
+  if (useWindowDimensions().height < FULL_HERO_MIN_HEIGHT) {
+    return (
+      <Row gap="md" justify="center">
+        <Mark size={MARK_SIZE / 2} />
+        {appName}
+      </Row>
+    );
+  }
   return (
     <Column gap="xs" align="center">
       <View aria-hidden style={styles.mark}>
         {OUTLINE_SIZES.map((size, index) => (
           <Svg key={size} width={size} height={size} viewBox={MARK.viewBox} style={styles.outline}>
-            <Path d={MARK.nutPath} fill={colors.onHeader} fillOpacity={0.045 - index * 0.01} />
+            <Path d={MARK.nutPath} fill={colors.headerControl} fillOpacity={0.5 / (index + 1)} />
           </Svg>
         ))}
         <Mark size={MARK_SIZE} />
       </View>
-      <AppText variant="figure" color="onHeader">
-        {t('common.appName')}
-      </AppText>
+      {appName}
       <AppText color="onHeaderMuted" align="center">
         {t('auth.tagline')}
       </AppText>
@@ -82,7 +95,7 @@ export function AuthLayout({ title, subtitle, children }: AuthLayoutProps): Reac
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isDark }) => ({
   content: { flexGrow: 1, justifyContent: 'center', overflow: 'hidden' },
   hero: { justifyContent: 'center', padding: spacing.xl, pointerEvents: 'none' },
   compactHero: { flexGrow: 1 },
@@ -98,7 +111,7 @@ const useStyles = createStyles(({ colors }) => ({
     padding: spacing.xl,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
-    backgroundColor: colors.background,
+    backgroundColor: isDark ? colors.surface : colors.background,
   },
   card: {
     width: sizes.dialogMaxWidth,

@@ -1,0 +1,124 @@
+import type { Locator } from '@playwright/test';
+
+import { getButton, openTab } from './steps/navigation';
+import { getWorkOrderList } from './steps/workOrders';
+import { expect, test } from './support/test';
+
+/**
+ * Scrolls down (`direction` 1) or up (-1) until `rowCount` rows have been in view, or for 35 s.
+ * Returns their numbers in that order.
+ */
+function collectWonums(list: Locator, rowCount: number, direction: 1 | -1): Promise<string[]> {
+  return list.evaluate(
+    async (element, { rowCount, direction }) => {
+      const wonums = new Set<string>();
+      const viewport = element.getBoundingClientRect();
+      const deadline = Date.now() + 35_000;
+      for (;;) {
+        const visibleRows = [...element.querySelectorAll<HTMLElement>('[role=button]')]
+          .map((row) => ({
+            wonum: /^WO-\d+/.exec(row.innerText)?.[0],
+            box: row.getBoundingClientRect(),
+          }))
+          .filter(({ box }) => box.bottom > viewport.top && box.top < viewport.bottom)
+          .sort((first, second) => (first.box.top - second.box.top) * direction);
+        for (const { wonum } of visibleRows) if (wonum) wonums.add(wonum);
+        if (wonums.size >= rowCount || Date.now() > deadline) return [...wonums];
+
+        // Each step keeps the leading row in view, so only a jump of the list can skip a row.
+        const edge = direction === 1 ? 'top' : 'bottom';
+        const distance = Math.abs((visibleRows.at(-1)?.box ?? viewport)[edge] - viewport[edge]);
+        element.scrollBy(0, Math.max(1, distance) * direction);
+        await new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve)));
+      }
+    },
+    { rowCount, direction },
+  );
+}
+
+test('acceptance check 1: a fresh install reaches the portlets and permitted modules', async ({
+  page,
+  signIn,
+}) => {
+  await signIn('technician');
+
+  await expect(getButton(page, /^Due today: \d+$/)).toBeVisible();
+  await expect(page.getByText('Planned work on time')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Up next' })).toBeVisible();
+  await expect(getButton(page, 'Work orders')).toBeVisible();
+});
+
+test('acceptance check 1: the menu omits a module that the user may not use', async ({
+  page,
+  signIn,
+}) => {
+  await signIn('clerk');
+
+  await expect(page.getByRole('heading', { name: /^Good \w+, Chris$/ })).toBeVisible();
+  await expect(getButton(page, 'Work orders')).toBeHidden();
+});
+
+test('acceptance check 2: 300 assigned work orders load in pages of 50', async ({
+  page,
+  signIn,
+}) => {
+  const pageSizes: Promise<number>[] = [];
+  page.on('response', (response) => {
+    if (new URL(response.url()).pathname !== '/workorders') return;
+    pageSizes.push(response.json().then(({ items }) => items.length));
+  });
+  await signIn('technician');
+  await openTab(page, 'Work');
+
+  const wonums = await collectWonums(getWorkOrderList(page), 300, 1);
+
+  expect(wonums).toHaveLength(300);
+  expect(await Promise.all(pageSizes)).toEqual([50, 50, 50, 50, 50, 50]);
+});
+
+test('scrolling back through dropped pages shows the same rows', async ({ page, signIn }) => {
+  await signIn('supervisor');
+  await openTab(page, 'Work');
+  await getButton(page, 'Status: Open').click();
+  await page.getByRole('radio', { name: 'Any status' }).click();
+  await page.getByPlaceholder(/^Search \d,\d{3} work orders$/).waitFor();
+
+  const downwardWonums = await collectWonums(getWorkOrderList(page), 620, 1);
+  const upwardWonums = await collectWonums(getWorkOrderList(page), downwardWonums.length, -1);
+
+  expect(upwardWonums.reverse()).toEqual(downwardWonums);
+});
+
+test('the list keeps its position after Back from a work order', async ({ page, signIn }) => {
+  await signIn('technician');
+  await openTab(page, 'Work');
+  const list = getWorkOrderList(page);
+  const row = list.getByText((await collectWonums(list, 70, 1)).at(-2)!);
+
+  await row.click();
+  await page.getByRole('tab', { name: 'Main' }).waitFor();
+  await getButton(page, 'Back').click();
+
+  await expect(row).toBeInViewport();
+});
+
+test('acceptance check 3: without offline data, a cut network brings no offer to go offline', async ({
+  page,
+  signIn,
+  cutNetwork,
+}) => {
+  await signIn('technician');
+  await openTab(page, 'Work');
+  const firstRow = getWorkOrderList(page).getByRole('button').first();
+  await firstRow.waitFor();
+
+  await cutNetwork();
+  await firstRow.click();
+
+  await expect(
+    page.getByRole('heading', { name: 'Server unreachable; offline data not prepared' }),
+  ).toBeVisible();
+  await getButton(page, 'Connection: Online').click();
+  await expect(page.getByText('Not prepared', { exact: true })).toBeVisible();
+  await expect(page.getByText(/(work|go) offline/i)).toHaveCount(0);
+});
