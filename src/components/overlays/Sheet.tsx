@@ -22,6 +22,8 @@ interface SheetProps {
   subtitle?: string;
   /** Buttons, which stay visible below the scrolling content and above the keyboard. */
   footer?: ReactNode;
+  /** Takes the full height and does not scroll, for children that hold a list of their own. */
+  isFullHeight?: boolean;
   /**
    * Keep the state of a text input in a component among these children, as `FormTextField` does.
    * State from outside the sheet arrives one render later, which moves the cursor.
@@ -37,6 +39,7 @@ export function Sheet({
   overline,
   subtitle,
   footer,
+  isFullHeight,
   children,
 }: SheetProps): ReactElement | null {
   const { t } = useTranslation();
@@ -52,6 +55,7 @@ export function Sheet({
         style={[
           styles.sheet,
           isCompact ? { paddingBottom: insets.bottom + spacing.lg } : styles.dialog,
+          isFullHeight && styles.fullHeight,
         ]}
       >
         <Row style={styles.header}>
@@ -72,14 +76,18 @@ export function Sheet({
           </Column>
           {onClose && <IconButton icon={X} label={t('common.close')} onPress={onClose} />}
         </Row>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          style={styles.scrollView}
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
+        {isFullHeight ? (
+          children
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            style={styles.scrollView}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        )}
         {footer && (
           <Column gap="sm" style={styles.footer}>
             {footer}
@@ -104,6 +112,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingBottom: spacing.xl,
     borderRadius: radius.sheet,
   },
+  fullHeight: { flexGrow: 1, paddingBottom: 0, overflow: 'hidden' },
   header: {
     minHeight: 80,
     paddingTop: 20,
