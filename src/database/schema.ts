@@ -1,7 +1,8 @@
 import { sql } from 'drizzle-orm';
-import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { DatasetName, SyncRecord, Transaction } from '../api/types';
+import type { Upload } from '../domain/attachments/types';
 import type { RecordType } from '../domain/records/recordKeys';
 import type { TransactionError, TransactionKind } from '../domain/transactions/types';
 
@@ -87,4 +88,32 @@ export const logEntries = sqliteTable('log_entries', {
 export const storedValues = sqliteTable('stored_values', {
   key: text().primaryKey(),
   value: text({ mode: 'json' }).notNull(),
+});
+
+/** The photos and signatures made on this device. `getLocalPath` names each one's file. */
+export const uploads = sqliteTable('uploads', {
+  localId: text('local_id').primaryKey(),
+  ownerType: text('owner_type').$type<Upload['ownerType']>().notNull(),
+  ownerId: text('owner_id').notNull(),
+  ownerLabel: text('owner_label').notNull(),
+  category: text().$type<Upload['category']>().notNull(),
+  fileName: text('file_name').notNull(),
+  mime: text().notNull(),
+  byteCount: integer('byte_count').notNull(),
+  signerName: text('signer_name'),
+  lat: real(),
+  lon: real(),
+  createdByName: text('created_by_name'),
+  createdAt: text('created_at').notNull(),
+  uploadState: text('upload_state').$type<Upload['uploadState']>().notNull(),
+  failureCount: integer('failure_count').notNull(),
+  error: text(),
+  uploadedAt: text('uploaded_at'),
+});
+
+/** The server's attachments that have a file on this device. */
+export const downloadedFiles = sqliteTable('downloaded_files', {
+  localId: text('local_id').primaryKey(),
+  fileName: text('file_name').notNull(),
+  byteCount: integer('byte_count').notNull(),
 });

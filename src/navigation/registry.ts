@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
+import { ScanScreen } from '../screens/scan/ScanScreen';
 import { workOrderRoutes, type WorkOrderParamList } from './routes/workOrderRoutes';
 import type { RouteScreens, TabName } from './types';
 import { assetRoutes, type AssetParamList } from './routes/assetRoutes';
@@ -10,7 +11,6 @@ import { inspectionRoutes, type InspectionParamList } from './routes/inspectionR
 import { purchasingRoutes, type PurchasingParamList } from './routes/purchasingRoutes';
 import { assignmentRoutes, type AssignmentParamList } from './routes/assignmentRoutes';
 import { attachmentRoutes, type AttachmentParamList } from './routes/attachmentRoutes';
-import { scanRoutes, type ScanParamList } from './routes/scanRoutes';
 import { reportRoutes, type ReportParamList } from './routes/reportRoutes';
 
 export type ModuleParamList = AssetParamList &
@@ -19,7 +19,6 @@ export type ModuleParamList = AssetParamList &
   PurchasingParamList &
   AssignmentParamList &
   AttachmentParamList &
-  ScanParamList &
   ReportParamList &
   WorkOrderParamList;
 
@@ -31,7 +30,6 @@ export const ROUTE_SCREENS: RouteScreens<ModuleParamList> = {
   ...purchasingRoutes,
   ...assignmentRoutes,
   ...attachmentRoutes,
-  ...scanRoutes,
   ...reportRoutes,
   ...workOrderRoutes,
 };
@@ -39,5 +37,6 @@ export const ROUTE_SCREENS: RouteScreens<ModuleParamList> = {
 /** A tab is shown if it has a screen. `Main` takes its screen from the user's main module. */
 export const TAB_SCREENS: Partial<Record<TabName, ComponentType>> = {
   Home: HomeScreen,
+  Scan: ScanScreen,
   More: MoreScreen,
 };

@@ -5,6 +5,10 @@ import { createConnectionStore } from '../stores/connectionStore';
 import { createOfflineDataStore } from '../stores/offlineDataStore';
 import { createQueueStore } from '../stores/queueStore';
 import { createSessionStore } from '../stores/sessionStore';
+import { DownloadedFiles } from './attachments/DownloadedFiles';
+import { OfflineDocuments } from './attachments/OfflineDocuments';
+import { Uploader } from './attachments/Uploader';
+import { UploadQueue } from './attachments/UploadQueue';
 import { ConnectionMonitor } from './connection/ConnectionMonitor';
 import { startAutomaticRefresh } from './connection/startAutomaticRefresh';
 import type { AppContext, UserContext } from './context';
@@ -26,6 +30,10 @@ export interface UserServices extends UserContext {
   recordStorage: RecordStorage;
   records: RecordRepository;
   offlineData: OfflineDataService;
+  uploads: UploadQueue;
+  uploader: Uploader;
+  downloadedFiles: DownloadedFiles;
+  offlineDocuments: OfflineDocuments;
   /** Stops all timers and calls, and closes the database. */
   close(): Promise<void>;
 }
@@ -58,25 +66,49 @@ export async function createUserServices(
   const recordStorage = new RecordStorage(context, queue);
   const records = new RecordRepository(context, sync, recordStorage);
   const offlineData = new OfflineDataService(context, sync, recordStorage, connection);
+  const uploads = new UploadQueue(context);
+  const uploader = new Uploader(context, uploads, queue, api);
+  const downloadedFiles = new DownloadedFiles(context, api);
+  const offlineDocuments = new OfflineDocuments(context, downloadedFiles);
 
   await context.storedValues.load();
   await context.log.load();
   await queue.load();
   await offlineData.load();
+  await uploads.load();
+  await downloadedFiles.load();
 
   const stopFunctions = [
     connection.start(),
     records.start(),
     startAutomaticRefresh(context, sync, offlineData),
+    uploader.start(),
+    offlineDocuments.start(),
   ];
 
   async function close(): Promise<void> {
     for (const stop of stopFunctions) stop();
     await offlineData.stopDownload();
     await sync.waitForSends();
+    await uploader.waitForAttempt();
+    await offlineDocuments.waitForTasks();
     context.queryClient.clear();
     await database.close();
   }
 
-  return { ...context, api, connection, queue, sync, recordStorage, records, offlineData, close };
+  return {
+    ...context,
+    api,
+    connection,
+    queue,
+    sync,
+    recordStorage,
+    records,
+    offlineData,
+    uploads,
+    uploader,
+    downloadedFiles,
+    offlineDocuments,
+    close,
+  };
 }

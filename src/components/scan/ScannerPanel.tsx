@@ -33,8 +33,8 @@ export function ScannerPanel({ onScan, hint, isFlexible }: ScannerPanelProps): R
   const isBusy = activeCode !== null;
 
   return (
-    <Column isFlexible={isFlexible}>
-      <View style={[styles.viewport, isFlexible ? styles.flexible : styles.fixed]}>
+    <Column style={isFlexible && styles.flexible}>
+      <View style={styles.viewport}>
         {isFocused && <HardwareScannerInput onScan={submitCode} />}
         <CameraProblem camera={camera} advice={t('scan.camera.scanAdvice')} />
         {camera.isActive && (
@@ -64,7 +64,12 @@ export function ScannerPanel({ onScan, hint, isFlexible }: ScannerPanelProps): R
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  viewport: { overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.header },
-  flexible: { flex: 1 },
-  fixed: { minHeight: 264 },
+  viewport: {
+    flexGrow: 1,
+    minHeight: 264,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: colors.header,
+  },
+  flexible: { flexGrow: 1 },
 }));

@@ -17,6 +17,7 @@ import { useConnectionStatus } from '../../hooks/useConnectionStatus';
 import { useConfirm } from '../../hooks/useOverlays';
 import { useProfile } from '../../hooks/useProfile';
 import { useServices } from '../../hooks/useServices';
+import { useUnsentUploadCount } from '../../hooks/useUploads';
 import { joinDetails } from '../../i18n/createFormatter';
 import { useModules, useOpenModule } from '../useModules';
 
@@ -28,10 +29,11 @@ export function MoreScreen(): ReactElement {
   const { appearance, serverUrl, serverVersion } = useStore(settings.store);
   const { user, site } = useProfile();
   const { queuedCount } = useConnectionStatus();
+  const uploadCount = useUnsentUploadCount();
   const { modules } = useModules();
   const openModule = useOpenModule();
   const confirm = useConfirm();
-  const message = t('more.unsentWork', { count: queuedCount });
+  const message = t('more.unsentWork', { count: queuedCount + uploadCount });
 
   async function signOut(): Promise<void> {
     const isConfirmed = await confirm({

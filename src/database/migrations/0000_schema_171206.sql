@@ -9,6 +9,12 @@ CREATE TABLE `datasets` (
 	`is_paused` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `downloaded_files` (
+	`local_id` text PRIMARY KEY NOT NULL,
+	`file_name` text NOT NULL,
+	`byte_count` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `log_entries` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`at` text NOT NULL,
@@ -50,4 +56,24 @@ CREATE INDEX `work_orders_by_priority` ON `records` (`type`,data ->> 'priority',
 CREATE TABLE `stored_values` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `uploads` (
+	`local_id` text PRIMARY KEY NOT NULL,
+	`owner_type` text NOT NULL,
+	`owner_id` text NOT NULL,
+	`owner_label` text NOT NULL,
+	`category` text NOT NULL,
+	`file_name` text NOT NULL,
+	`mime` text NOT NULL,
+	`byte_count` integer NOT NULL,
+	`signer_name` text,
+	`lat` real,
+	`lon` real,
+	`created_by_name` text,
+	`created_at` text NOT NULL,
+	`upload_state` text NOT NULL,
+	`failure_count` integer NOT NULL,
+	`error` text,
+	`uploaded_at` text
 );

@@ -1,0 +1,60 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import type { Upload } from '../../domain/attachments/types';
+import { useConfirm, useToast } from '../../hooks/useOverlays';
+import { useUserServices } from '../../hooks/useServices';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Column, Row } from '../layout/Flex';
+import { ImageRow } from './ImageRow';
+
+export function FailedUploadCard({ upload }: { upload: Upload }): ReactElement {
+  const { t } = useTranslation();
+  const { uploads } = useUserServices();
+  const confirm = useConfirm();
+  const showToast = useToast();
+
+  async function deleteUpload(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('attachments.uploads.deleteTitle'),
+      message: t('attachments.uploads.deleteMessage'),
+      confirmLabel: t('attachments.uploads.deleteConfirm'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await uploads
+      .deleteUpload(upload)
+      .catch(() => showToast({ tone: 'warning', message: t('attachments.uploads.deleteFailed') }));
+  }
+
+  return (
+    <Card tone="danger" gap="none" style={styles.card}>
+      <ImageRow item={upload} ownerLabel={upload.ownerLabel} />
+      <Column>
+        <AppText color="danger">{upload.error}</AppText>
+        <Row>
+          <Button
+            variant="outline"
+            label={t('attachments.uploads.delete')}
+            onPress={() => void deleteUpload()}
+          />
+          <Button
+            isFlexible
+            icon={RotateCw}
+            label={t('attachments.uploads.retry')}
+            onPress={() => uploads.retryUpload(upload.localId)}
+          />
+        </Row>
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: spacing.xs },
+});

@@ -1,0 +1,63 @@
+import { orderBy, unionBy } from 'es-toolkit';
+
+import type { Transaction } from '../../api/types';
+import { findDependents, getCreatedIds } from '../transactions/dependents';
+import type { Attachment, AttachmentItem, AttachmentOwner, Upload } from './types';
+
+/** At 3 bytes a character, this stays under the 255 bytes that a file system allows. */
+const MAX_FILE_NAME_LENGTH = 80;
+
+export function isUpload(item: AttachmentItem): item is Upload {
+  return 'uploadState' in item;
+}
+
+export function isUnsent({ uploadState }: Upload): boolean {
+  return uploadState !== 'done';
+}
+
+export function isImage({ mime }: AttachmentItem): boolean {
+  return mime.startsWith('image/');
+}
+
+/** Returns the server's `attachments` of `owner` and this device's uploads for it, newest first. */
+export function mergeAttachments(
+  owner: AttachmentOwner,
+  attachments: Attachment[],
+  uploads: Upload[],
+): AttachmentItem[] {
+  const ownUploads = uploads.filter(
+    ({ ownerType, ownerId }) => ownerType === owner.ownerType && ownerId === owner.ownerId,
+  );
+  const items = unionBy<AttachmentItem, string>(ownUploads, attachments, ({ localId }) => localId);
+  return orderBy(items, ['createdAt'], ['desc']);
+}
+
+/** Returns the uploads whose owner exists on the server only once `transactions` are applied. */
+export function findUploadsWaitingFor(uploads: Upload[], transactions: Transaction[]): Upload[] {
+  if (uploads.length === 0) return [];
+  const createdIds = new Set(transactions.flatMap(getCreatedIds));
+  return uploads.filter(({ ownerId }) => createdIds.has(ownerId));
+}
+
+/** Returns the uploads that would lose their owner if the change `localId` were discarded. */
+export function findDependentUploads(
+  uploads: Upload[],
+  transactions: Transaction[],
+  localId: string,
+): Upload[] {
+  return findUploadsWaitingFor(uploads, [
+    ...transactions.filter((transaction) => transaction.localId === localId),
+    ...findDependents(transactions, localId),
+  ]);
+}
+
+/** Returns a path relative to the document directory, because iOS moves that directory on update. */
+export function getLocalPath(
+  userId: string,
+  { localId, fileName }: Pick<Attachment, 'localId' | 'fileName'>,
+): string {
+  const safeName = fileName
+    .replace(/[^\w.\u00A1-\uD7FF-]+|\.{2,}/g, '-')
+    .slice(-MAX_FILE_NAME_LENGTH);
+  return `attachments/${userId}/${localId}/${safeName}`;
+}

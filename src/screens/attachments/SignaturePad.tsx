@@ -1,0 +1,142 @@
+import { clamp } from 'es-toolkit';
+import { useRef, useState, type ReactElement, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import Svg, { Path, Rect } from 'react-native-svg';
+
+import { AppText } from '../../components/AppText';
+import { lightTheme, radius, spacing } from '../../constants/theme';
+import {
+  buildStrokePath,
+  getSignatureViewBox,
+  type Point,
+  type Stroke,
+} from '../../domain/attachments/signature';
+import { createStyles } from '../../hooks/useTheme';
+
+/** A signature is dark on white in both themes, as it is in a printed report. */
+const PAPER_COLORS = lightTheme.colors;
+const EXPORT_SIZE = { width: 480, height: 240 };
+
+interface SignaturePadProps {
+  strokes: Stroke[];
+  onStroke: (stroke: Stroke) => void;
+  isInvalid: boolean;
+  /** Receives the drawing to capture, which is cropped to `strokes`. */
+  exportRef: Ref<Svg>;
+}
+
+function Ink({ strokes }: { strokes: Stroke[] }): ReactElement {
+  return (
+    <Path
+      d={strokes.map(buildStrokePath).join('')}
+      fill="none"
+      stroke={PAPER_COLORS.text}
+      strokeWidth={3}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
+  );
+}
+
+function CroppedDrawing({
+  strokes,
+  exportRef,
+}: Pick<SignaturePadProps, 'strokes' | 'exportRef'>): ReactElement {
+  const box = getSignatureViewBox(strokes, EXPORT_SIZE.width / EXPORT_SIZE.height);
+  return (
+    <Svg ref={exportRef} {...EXPORT_SIZE} viewBox={`${box.x} ${box.y} ${box.width} ${box.height}`}>
+      <Rect {...box} fill={PAPER_COLORS.surface} />
+      <Ink strokes={strokes} />
+    </Svg>
+  );
+}
+
+export function SignaturePad({
+  strokes,
+  onStroke,
+  isInvalid,
+  exportRef,
+}: SignaturePadProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [size, setSize] = useState({ width: Infinity, height: Infinity });
+  const [activeStroke, setActiveStroke] = useState<Stroke>([]);
+  // Several touch events can arrive between two renders.
+  const touch = useRef<{ origin: Point; stroke: Stroke }>({ origin: { x: 0, y: 0 }, stroke: [] });
+
+  function startStroke(event: GestureResponderEvent): void {
+    // On Android `locationX` refers to whichever view is under the finger, so moves use `pageX`.
+    const { pageX, pageY, locationX, locationY } = event.nativeEvent;
+    touch.current = { origin: { x: pageX - locationX, y: pageY - locationY }, stroke: [] };
+    extendStroke(event);
+  }
+
+  function extendStroke({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
+    const { origin, stroke } = touch.current;
+    const point = {
+      x: clamp(pageX - origin.x, 0, size.width),
+      y: clamp(pageY - origin.y, 0, size.height),
+    };
+    touch.current.stroke = [...stroke, point];
+    setActiveStroke(touch.current.stroke);
+  }
+
+  function finishStroke(): void {
+    onStroke(touch.current.stroke);
+    setActiveStroke([]);
+  }
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('attachments.signature.pad')}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      onStartShouldSetResponder={() => true}
+      onResponderTerminationRequest={() => false}
+      onResponderGrant={startStroke}
+      onResponderMove={extendStroke}
+      onResponderRelease={finishStroke}
+      onResponderTerminate={finishStroke}
+      style={[styles.pad, isInvalid && styles.invalid]}
+    >
+      {/* Android captures only a view that it has drawn, so this one is covered instead of hidden. */}
+      <View style={styles.export}>
+        {strokes.length > 0 && <CroppedDrawing strokes={strokes} exportRef={exportRef} />}
+      </View>
+      <View style={[StyleSheet.absoluteFill, styles.paper]}>
+        <View style={styles.baseline}>
+          <AppText variant="caption" align="center" selectable={false} style={styles.prompt}>
+            {t('attachments.signature.prompt')}
+          </AppText>
+        </View>
+        <Svg width="100%" height="100%">
+          <Ink strokes={[...strokes, activeStroke]} />
+        </Svg>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  pad: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+  },
+  invalid: { borderColor: colors.danger },
+  export: { position: 'absolute', pointerEvents: 'none' },
+  paper: { backgroundColor: PAPER_COLORS.surface, pointerEvents: 'none' },
+  baseline: {
+    position: 'absolute',
+    top: '66%',
+    left: spacing.xl,
+    right: spacing.xl,
+    borderTopWidth: 1,
+    borderTopColor: PAPER_COLORS.fieldBorder,
+  },
+  prompt: { paddingTop: spacing.sm, color: PAPER_COLORS.muted },
+}));
