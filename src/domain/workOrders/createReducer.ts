@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 
 import type { WorkOrder } from '../../api/types';
 import type { PayloadOf, ReducerContext, TransactionReducer } from '../transactions/types';
-import { getInheritedFields } from './inheritedFields';
+import { getAssetReferences, getInheritedFields } from './inheritedFields';
 import { buildHistoryEntry, reduceWorkOrder, REFERENCE_DATA } from './reduceWorkOrder';
 
 const NO_TRANSITIONS = { WAPPR: [], APPR: [], WMATL: [], INPRG: [], COMP: [], CLOSE: [], CAN: [] };
@@ -47,9 +47,10 @@ function buildWorkOrder(
 }
 
 export const createWorkOrderReducer: TransactionReducer<'workOrder.create'> = {
-  getReferences: ({ woId, parentWoId }) => [
+  getReferences: ({ woId, parentWoId, ...payload }) => [
     { type: 'workOrder', id: woId },
     ...compact([parentWoId]).map((id) => ({ type: 'workOrder', id }) as const),
+    ...getAssetReferences(payload),
     REFERENCE_DATA,
   ],
   getCreatedId: ({ woId }) => woId,

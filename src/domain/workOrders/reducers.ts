@@ -1,15 +1,20 @@
 import type { WorkOrderStatus } from '../../api/types';
 import type { TransactionReducer } from '../transactions/types';
 import { createWorkOrderReducer } from './createReducer';
+import { getAssetFields, getAssetReferences } from './inheritedFields';
 import { laborReducers } from './laborReducers';
 import { reduceWorkOrder } from './reduceWorkOrder';
 
 const updateReducer: TransactionReducer<'workOrder.update'> = {
-  getReferences: ({ woId }) => [{ type: 'workOrder', id: woId }],
+  getReferences: ({ woId, changedFields }) => [
+    { type: 'workOrder', id: woId },
+    ...getAssetReferences(changedFields),
+  ],
   getOverwrittenFields: ({ changedFields }) => changedFields,
   reduce: ({ woId, changedFields }, context) =>
-    reduceWorkOrder(context, { kind: 'workOrder.update', woId }, () => ({
+    reduceWorkOrder(context, { kind: 'workOrder.update', woId }, (workOrder) => ({
       ...changedFields,
+      ...getAssetFields({ ...workOrder, ...changedFields }, workOrder, context.getRecord),
       changedByName: context.author.user.displayName,
       changedAt: context.createdAt,
     })),

@@ -1,3 +1,5 @@
+import { sumBy, without } from 'es-toolkit';
+
 import type { WorkOrder, WorkOrderStatus } from '../../api/types';
 
 export const OPEN_STATUSES: WorkOrderStatus[] = ['WAPPR', 'APPR', 'WMATL', 'INPRG'];
@@ -23,4 +25,28 @@ export function canReportActuals(status: WorkOrderStatus): boolean {
 
 export function getTaskProgress({ tasks }: WorkOrder): { doneCount: number; count: number } {
   return { doneCount: tasks.filter(({ status }) => status === 'COMP').length, count: tasks.length };
+}
+
+/** A closed or cancelled work order is read-only. */
+export function isFinalStatus(status: WorkOrderStatus): status is 'CLOSE' | 'CAN' {
+  return status === 'CLOSE' || status === 'CAN';
+}
+
+export function hasLockout({ safetyItems }: WorkOrder): boolean {
+  return safetyItems.some(({ type }) => type === 'lockout');
+}
+
+export function getLoggedHours({ labor }: WorkOrder): number {
+  return sumBy(labor, ({ hours }) => hours);
+}
+
+/** Returns the statuses that the server lists besides the usual next one. */
+export function getOtherStatuses(workOrder: WorkOrder): WorkOrderStatus[] {
+  const nextStatus = getNextStatus(workOrder);
+  return workOrder.transitions[workOrder.status].filter((status) => status !== nextStatus);
+}
+
+/** Returns the statuses that the status form offers. Starting and completing have their own steps. */
+export function getMemoStatuses({ status, transitions }: WorkOrder): WorkOrderStatus[] {
+  return without(transitions[status], 'INPRG', 'COMP');
 }

@@ -8,6 +8,7 @@ import { Grid } from '../../components/layout/Grid';
 import { useColumnCount } from '../../components/layout/paneContext';
 import { Screen } from '../../components/layout/Screen';
 import { ReadFallback } from '../../components/ReadFallback';
+import { WorkingNow } from '../../components/workOrders/WorkingNow';
 import { useConnectionStatus } from '../../hooks/useConnectionStatus';
 import { usePortlets } from '../../hooks/usePortlets';
 import { useSyncAction } from '../../hooks/useSyncAction';
@@ -53,6 +54,7 @@ export function HomeScreen(): ReactElement {
             (portlet) =>
               portlet.type === 'counts' && <CountsPortlet key={portlet.id} portlet={portlet} />,
           )}
+          <WorkingNow />
           <OfflineInvitation />
           <ModuleMenu />
           {portlets.map(

@@ -8,28 +8,55 @@ import Wrench from 'lucide-react-native/icons/wrench';
 
 import type { workOrderReducers } from '../../domain/workOrders/reducers';
 import type { ChangePresentation, ChangePresentations } from '../sync/presentationTypes';
+import { describeEditedField, describeStatusField } from './describeField';
 import type { WorkOrderTabKey } from './detail/types';
 
 type WorkOrderKind = keyof typeof workOrderReducers;
+type EditorName = 'EditWorkOrder' | 'StatusForm' | 'FailureForm' | 'NoteForm' | 'LaborForm';
 
 function createTabOpener(tab: WorkOrderTabKey): ChangePresentation<WorkOrderKind>['openRecord'] {
   return (navigation, { woId }) => navigation.navigate('WorkOrderDetail', { woId, tab });
 }
 
+function createEditorOpener(name: EditorName): ChangePresentation<WorkOrderKind>['openEditor'] {
+  return (navigation, { woId }, localId) => navigation.navigate(name, { woId, localId });
+}
+
+const TASK_PRESENTATION = { icon: ListChecks, openRecord: createTabOpener('tasks') };
+const LABOR_PRESENTATION = { icon: Clock, openRecord: createTabOpener('labor') };
+
 export const workOrderPresentations: ChangePresentations<WorkOrderKind> = {
-  'workOrder.create': { icon: ClipboardPlus, openRecord: createTabOpener('main') },
-  'workOrder.update': { icon: Pencil, openRecord: createTabOpener('main') },
-  'workOrder.changeStatus': { icon: Timer, openRecord: createTabOpener('main') },
-  'workOrder.reportFailure': { icon: Wrench, openRecord: createTabOpener('main') },
-  'task.complete': { icon: ListChecks, openRecord: createTabOpener('tasks') },
-  'task.reopen': { icon: ListChecks, openRecord: createTabOpener('tasks') },
-  'note.create': { icon: MessageSquare, openRecord: createTabOpener('main') },
-  'labor.create': {
-    icon: Clock,
-    openRecord: createTabOpener('labor'),
-    openEditor: (navigation, { woId }, localId) =>
-      navigation.navigate('LaborForm', { woId, localId }),
+  'workOrder.create': {
+    icon: ClipboardPlus,
+    openRecord: createTabOpener('main'),
+    openEditor: (navigation, _payload, localId) =>
+      navigation.navigate('WorkOrderForm', { localId }),
   },
-  'labor.update': { icon: Clock, openRecord: createTabOpener('labor') },
-  'labor.delete': { icon: Clock, openRecord: createTabOpener('labor') },
+  'workOrder.update': {
+    icon: Pencil,
+    openRecord: createTabOpener('main'),
+    openEditor: createEditorOpener('EditWorkOrder'),
+    describeField: describeEditedField,
+  },
+  'workOrder.changeStatus': {
+    icon: Timer,
+    openRecord: createTabOpener('main'),
+    openEditor: createEditorOpener('StatusForm'),
+    describeField: describeStatusField,
+  },
+  'workOrder.reportFailure': {
+    icon: Wrench,
+    openRecord: createTabOpener('main'),
+    openEditor: createEditorOpener('FailureForm'),
+  },
+  'task.complete': TASK_PRESENTATION,
+  'task.reopen': TASK_PRESENTATION,
+  'note.create': {
+    icon: MessageSquare,
+    openRecord: createTabOpener('main'),
+    openEditor: createEditorOpener('NoteForm'),
+  },
+  'labor.create': { ...LABOR_PRESENTATION, openEditor: createEditorOpener('LaborForm') },
+  'labor.update': { ...LABOR_PRESENTATION, openEditor: createEditorOpener('LaborForm') },
+  'labor.delete': LABOR_PRESENTATION,
 };

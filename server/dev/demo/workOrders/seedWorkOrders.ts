@@ -3,6 +3,7 @@ import { difference, range, sortBy, zipWith } from 'es-toolkit';
 import { insertRows } from '../../../src/database/queries.js';
 import { recordHistory } from '../../../src/database/schema/sync.js';
 import {
+  failureReports,
   laborEntries,
   safetyItems,
   workOrders,
@@ -10,6 +11,7 @@ import {
 } from '../../../src/database/schema/workOrders.js';
 import type { DemoContext } from '../demoContext.js';
 import { buildRows } from './buildRows.js';
+import { buildFailureReports, buildNotes } from './findings.js';
 import { scheduleFixedJobs } from './fixedJobs.js';
 import { scheduleGeneratedJobs } from './generatedJobs.js';
 
@@ -27,11 +29,9 @@ export async function seedWorkOrders({ database, random }: DemoContext): Promise
     ...zipWith(unusedWonums, generatedJobs, (wonum, job) => buildRows(random, wonum, job)),
   ];
 
-  await insertRows(
-    database,
-    workOrders,
-    rows.map(({ workOrder }) => workOrder),
-  );
+  const workOrderRows = rows.map(({ workOrder }) => workOrder);
+  await insertRows(database, workOrders, workOrderRows);
+  await insertRows(database, failureReports, buildFailureReports(workOrderRows));
   await insertRows(
     database,
     workOrderTasks,
@@ -47,9 +47,8 @@ export async function seedWorkOrders({ database, random }: DemoContext): Promise
     laborEntries,
     rows.flatMap(({ labor }) => labor),
   );
-  await insertRows(
-    database,
-    recordHistory,
-    rows.flatMap(({ history }) => history),
-  );
+  await insertRows(database, recordHistory, [
+    ...rows.flatMap(({ history }) => history),
+    ...buildNotes(),
+  ]);
 }

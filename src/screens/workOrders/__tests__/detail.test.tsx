@@ -1,20 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { FakeServer } from '../../../../dev/fakeServer/FakeServer';
-import { buildWorkOrder } from '../../../../dev/fakeServer/fixtures/workOrders';
-import { pressButton, pressControl, renderApp } from '../../../../dev/testing/renderApp';
+import { pressButton, pressControl } from '../../../../dev/testing/renderApp';
+import { renderWorkOrder } from '../../../../dev/testing/renderWorkOrder';
 import { createSignedInDevice } from '../../../../dev/testing/signedInDevice';
 import type { WorkOrder } from '../../../api/types';
 
 async function renderDetail(overrides: Partial<WorkOrder> = {}) {
-  const server = new FakeServer();
-  const workOrder = buildWorkOrder(overrides);
-  server.records.putRecords('workOrder', workOrder);
-  await renderApp(await createSignedInDevice(server), {
-    route: { name: 'WorkOrderDetail', params: { woId: workOrder.id } },
-  });
-  await screen.findByRole('tab', { name: 'Main' });
-  return server;
+  return (await renderWorkOrder(overrides, createSignedInDevice)).server;
 }
 
 it('starts approved work with one tap', async () => {
@@ -35,11 +27,12 @@ it('offers only the transitions that the server lists', async () => {
   expect(screen.queryByRole('button', { name: 'Cancel work order' })).toBeNull();
 });
 
-it('leaves the status when the user declines to complete', async () => {
+it('leaves the status when the user goes back from Complete work', async () => {
   const server = await renderDetail({ status: 'INPRG' });
 
   await pressButton('Complete work');
-  await pressButton('Not now');
+  await screen.findByRole('button', { name: 'Complete' });
+  await pressButton('Back');
 
   expect(server.countRequests('POST /sync')).toBe(0);
 });

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { FakeServer } from '../../../../dev/fakeServer/FakeServer';
 import { buildLaborChange, buildWorkOrder } from '../../../../dev/fakeServer/fixtures/workOrders';
@@ -96,6 +97,16 @@ it('stays on an edited form when the user keeps editing', async () => {
   await pressButton('Keep editing');
 
   expect(screen.getByLabelText('Hours')).toHaveDisplayValue('2');
+});
+
+it('asks before hardware Back leaves an edited form', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await enterHours(await createSignedInDevice(server), '2');
+
+  const [, handleBackPress] = addListener.mock.lastCall!;
+  handleBackPress({ type: 'hardwareBackPress', timeStamp: 0 });
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 it('leaves an edited form when the user discards it', async () => {

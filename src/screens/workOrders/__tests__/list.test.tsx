@@ -54,6 +54,42 @@ it('filters by status', async () => {
   expect(screen.queryByText('WO-1')).toBeNull();
 });
 
+it('remembers a filter after a restart', async () => {
+  const device = await createSignedInDevice(
+    createServerWith(
+      buildWorkOrder({ wonum: 'WO-1' }),
+      buildWorkOrder({ wonum: 'WO-2', priority: 1 }),
+    ),
+  );
+  await renderApp(device, { route });
+  await pressButton('Priority: Any priority');
+  await pressControl('radio', 'P1 Emergency');
+  screen.unmount();
+
+  await device.restartApp();
+  await renderApp(device, { route });
+
+  expect(await screen.findByText('WO-2')).toBeOnTheScreen();
+  expect(screen.queryByText('WO-1')).toBeNull();
+});
+
+it.each([
+  ['Due: Any date', 'Overdue'],
+  ['Work type: Any type', 'Preventive'],
+])('filters offline from "%s" to "%s"', async (chipName, optionName) => {
+  const server = createServerWith(
+    buildWorkOrder({ wonum: 'WO-1', dueDate: '2099-01-01' }),
+    buildWorkOrder({ wonum: 'WO-2', dueDate: '2020-01-01', workType: 'PM' }),
+  );
+  await renderApp(await createOfflineDevice(server), { route });
+
+  await pressButton(chipName);
+  await pressControl('radio', optionName);
+
+  await screen.findByPlaceholderText('Search 1 work order');
+  expect(screen.getByText('WO-2')).toBeOnTheScreen();
+});
+
 it('names a search that has no results', async () => {
   await renderApp(await createSignedInDevice(createServerWith(buildWorkOrder())), { route });
 

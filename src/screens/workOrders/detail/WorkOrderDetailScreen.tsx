@@ -6,16 +6,16 @@ import type { WorkOrder } from '../../../api/types';
 import { Screen } from '../../../components/layout/Screen';
 import { ReadFallback } from '../../../components/ReadFallback';
 import { TopTabs } from '../../../components/TopTabs';
-import { canReportActuals, getTaskProgress } from '../../../domain/workOrders/statusRules';
-import { useHasGrant } from '../../../hooks/useProfile';
+import { getTaskProgress } from '../../../domain/workOrders/statusRules';
 import { useRecord } from '../../../hooks/useRecord';
 import type { RootParamList, ScreenProps } from '../../../navigation/types';
-import { LaborTab } from './LaborTab';
-import { MainTab } from './MainTab';
+import { LaborTab } from '../labor/LaborTab';
+import { MainTab } from '../main/MainTab';
+import { WorkOrderActions } from '../status/WorkOrderActions';
+import { MapTab } from './MapTab';
 import { SafetyTab } from './SafetyTab';
 import { TasksTab } from './TasksTab';
 import type { WorkOrderTabKey, WorkOrderTabProps } from './types';
-import { WorkOrderActions } from './WorkOrderActions';
 import { WorkOrderHeading } from './WorkOrderHeading';
 
 const TABS: Record<WorkOrderTabKey, ComponentType<WorkOrderTabProps>> = {
@@ -23,6 +23,7 @@ const TABS: Record<WorkOrderTabKey, ComponentType<WorkOrderTabProps>> = {
   tasks: TasksTab,
   safety: SafetyTab,
   labor: LaborTab,
+  map: MapTab,
 };
 
 const TAB_KEYS = Object.keys(TABS) as WorkOrderTabKey[];
@@ -42,7 +43,6 @@ export function WorkOrderDetail({
 }: RootParamList['WorkOrderDetail']): ReactElement {
   const { t } = useTranslation();
   const read = useRecord('workOrder', woId);
-  const canUpdate = useHasGrant('workorders.update');
   const [selectedKey, setSelectedKey] = useState(tab);
   const workOrder = read.data;
 
@@ -56,15 +56,14 @@ export function WorkOrderDetail({
 
   const SelectedTab = TABS[selectedKey];
   const tabs = TAB_KEYS.map((key) => ({ key, label: getTabLabel(key, workOrder, t) }));
-  const canLogLabor = canUpdate && canReportActuals(workOrder.status);
-  const hasActions = canLogLabor || workOrder.transitions[workOrder.status].length > 0;
+  const hasActions = workOrder.transitions[workOrder.status].length > 0;
   return (
     <Screen
       title={workOrder.wonum}
       headerContent={<WorkOrderHeading workOrder={workOrder} />}
       tabs={<TopTabs tabs={tabs} selectedKey={selectedKey} onSelect={setSelectedKey} />}
       contentKey={selectedKey}
-      actionBar={hasActions && <WorkOrderActions workOrder={workOrder} canLogLabor={canLogLabor} />}
+      actionBar={hasActions && <WorkOrderActions workOrder={workOrder} />}
       onRefresh={read.refresh}
     >
       <SelectedTab workOrder={workOrder} onSelectTab={setSelectedKey} />

@@ -1,6 +1,6 @@
 import type { WorkOrder } from '../../../api/types';
 
-export type WorkOrderTabKey = 'main' | 'tasks' | 'safety' | 'labor';
+export type WorkOrderTabKey = 'main' | 'tasks' | 'safety' | 'labor' | 'map';
 
 export interface WorkOrderProps {
   workOrder: WorkOrder;

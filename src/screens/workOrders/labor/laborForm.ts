@@ -1,10 +1,10 @@
 import { tz, TZDate } from '@date-fns/tz';
-import { addMinutes, format, parseISO, subMinutes } from 'date-fns';
+import { addMinutes, format, min, parseISO, subMinutes } from 'date-fns';
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
-import type { Schemas } from '../../../api/types';
 import { parseHours } from '../../../domain/parseNumber';
+import type { LaborPeriod } from '../../../domain/workOrders/laborTimers';
 
 const MAX_HOURS = 24;
 
@@ -15,8 +15,6 @@ interface LaborFormValues {
   endTime: string;
 }
 
-export type LaborPeriod = Pick<Schemas['LaborEntry'], 'hours' | 'startAt'>;
-
 const convertToMinutes = (hours: number): number => Math.round(hours * 60);
 
 /** Returns the values that show `period`, or those of a new entry that ends at `now`. */
@@ -25,8 +23,9 @@ export function buildLaborFormValues(
   timeZone: string,
   now: Date,
 ): LaborFormValues {
+  // Rounding to minutes can move the end past `now`, which the form would refuse.
   const endAt = new TZDate(
-    period ? addMinutes(period.startAt, convertToMinutes(period.hours)) : now,
+    period ? min([addMinutes(period.startAt, convertToMinutes(period.hours)), now]) : now,
     timeZone,
   );
   return {
@@ -36,6 +35,26 @@ export function buildLaborFormValues(
   };
 }
 
+function createHoursSchema(t: TFunction, maxHours = MAX_HOURS): z.ZodType<number, string> {
+  const rangeMessage = t('workOrders.labor.hoursOutOfRange', { maxHours });
+  const rangeSchema = z
+    .number(t('workOrders.labor.hoursInvalid'))
+    .positive(rangeMessage)
+    .max(maxHours, rangeMessage);
+  return z.string().transform(parseHours).pipe(rangeSchema);
+}
+
+/** Parses an empty field as `null`. */
+export function createOptionalHoursSchema(
+  t: TFunction,
+  maxHours?: number,
+): z.ZodType<number | null, string> {
+  return z
+    .string()
+    .transform((text) => text.trim() || null)
+    .pipe(createHoursSchema(t, maxHours).nullable());
+}
+
 export function createLaborSchema(
   t: TFunction,
   timeZone: string,
@@ -43,15 +62,10 @@ export function createLaborSchema(
 ): z.ZodType<LaborPeriod, LaborFormValues> {
   const getEndTimestamp = ({ endDate, endTime }: Omit<LaborFormValues, 'hours'>): number =>
     parseISO(`${endDate}T${endTime}`, { in: tz(timeZone) }).getTime();
-  const rangeMessage = t('workOrders.labor.hoursOutOfRange');
-  const hoursSchema = z
-    .number(t('workOrders.labor.hoursInvalid'))
-    .positive(rangeMessage)
-    .max(MAX_HOURS, rangeMessage);
 
   return z
     .object({
-      hours: z.string().transform(parseHours).pipe(hoursSchema),
+      hours: createHoursSchema(t),
       endDate: z.string(),
       endTime: z.string(),
     })

@@ -4,6 +4,7 @@ import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Layers from 'lucide-react-native/icons/layers';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,15 +14,12 @@ import type { SheetOption } from '../../../components/overlays/OptionSheet';
 import { STATUS_APPEARANCES } from '../../../components/workOrders/StatusBadge';
 import type { WorkOrderSort } from '../../../domain/workOrders/listQuery';
 import { ALL_STATUSES } from '../../../domain/workOrders/statusRules';
-import type { ListSettings } from './listSettings';
-
-interface FilterChipsProps {
-  settings: ListSettings;
-  onChange: (changes: Partial<ListSettings>) => void;
-}
+import { ExtraFilterChips, type FilterChipsProps } from './ExtraFilterChips';
+import { countExtraFilters, NO_EXTRA_FILTERS, type ListSettings } from './listSettings';
 
 export function FilterChips({ settings, onChange }: FilterChipsProps): ReactElement {
   const { t } = useTranslation();
+  const extraFilterCount = countExtraFilters(settings);
   const statusOptions: SheetOption<ListSettings['status']>[] = [
     {
       value: 'open',
@@ -45,6 +43,13 @@ export function FilterChips({ settings, onChange }: FilterChipsProps): ReactElem
 
   return (
     <ChipRow>
+      {extraFilterCount > 0 && (
+        <Chip
+          icon={X}
+          label={t('workOrders.list.clearFilters', { count: extraFilterCount })}
+          onPress={() => onChange(NO_EXTRA_FILTERS)}
+        />
+      )}
       <Chip
         label={t('workOrders.list.mine')}
         isSelected={settings.isMine}
@@ -64,6 +69,7 @@ export function FilterChips({ settings, onChange }: FilterChipsProps): ReactElem
         value={settings.sort}
         onChange={(sort) => onChange({ sort })}
       />
+      <ExtraFilterChips settings={settings} onChange={onChange} />
     </ChipRow>
   );
 }

@@ -1,9 +1,10 @@
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SearchField } from '../../../components/forms/SearchField';
+import { IconButton } from '../../../components/IconButton';
 import { ListDetailLayout, type ListSelection } from '../../../components/layout/ListDetailLayout';
 import { Screen } from '../../../components/layout/Screen';
 import { ListToolbar } from '../../../components/lists/ListToolbar';
@@ -11,8 +12,10 @@ import { PagedList } from '../../../components/lists/PagedList';
 import { WorkOrderCard } from '../../../components/workOrders/WorkOrderCard';
 import type { WorkOrderFilter } from '../../../domain/workOrders/listQuery';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useHasGrant } from '../../../hooks/useProfile';
 import { useWorkOrderList } from '../../../hooks/useWorkOrderList';
 import { WorkOrderDetail } from '../detail/WorkOrderDetailScreen';
+import { WorkOrderSearchField } from './WorkOrderSearchField';
 
 interface WorkOrderBrowserProps {
   title: string;
@@ -37,21 +40,21 @@ export function WorkOrderBrowser({
   const list = useWorkOrderList(filterWithSearch);
   const findWonum = (woId: string): string | undefined =>
     list.data?.find(({ id }) => id === woId)?.wonum;
+  const { assetnum, location, parentWoId } = filter;
+  const createButton = useHasGrant('workorders.create') && (
+    <IconButton
+      variant="header"
+      icon={Plus}
+      label={t('workOrders.form.newTitle')}
+      onPress={() => navigation.navigate('WorkOrderForm', { assetnum, location, parentWoId })}
+    />
+  );
 
   function renderList({ selectedId, onOpen }: ListSelection): ReactElement {
-    const searchLabel = t('workOrders.list.search');
     return (
-      <Screen title={title} layout="fill">
+      <Screen title={title} layout="fill" headerActions={createButton}>
         <ListToolbar>
-          <SearchField
-            accessibilityLabel={searchLabel}
-            placeholder={
-              list.totalCount
-                ? t('workOrders.list.searchCount', { count: list.totalCount })
-                : searchLabel
-            }
-            onSearch={setSearch}
-          />
+          <WorkOrderSearchField totalCount={list.totalCount} onSearch={setSearch} onOpen={onOpen} />
           {filterChips}
         </ListToolbar>
         <PagedList

@@ -2,12 +2,13 @@ import { z } from '@hono/zod-openapi';
 import { pick } from 'es-toolkit';
 
 import { codeSchema, idSchema } from '../../../http/schemas.js';
+import { assetLock, locationLock } from '../../assets/handlers/locks.js';
 import { hasGrant } from '../../auth/grants.js';
 import { BusinessRuleError } from '../../sync/errors.js';
 import { defineHandler, type BatchContext } from '../../sync/handler.js';
 import { insertNumberedWorkOrder } from '../numbering.js';
 import { workOrderRecordType } from '../record.js';
-import { editableFieldsSchema, loadAsset, loadLocation } from './editableFields.js';
+import { editableFieldsSchema, getAssetLocks } from './editableFields.js';
 import { workOrderLock, type WorkOrderRow } from './workOrderLock.js';
 
 const payloadSchema = editableFieldsSchema.extend({
@@ -25,9 +26,9 @@ async function resolveInheritedFields(
   const { parentWoId } = payload;
   const parent = parentWoId ? await context.rows.get(workOrderLock, parentWoId) : undefined;
   const assetnum = payload.assetnum ?? parent?.assetnum ?? null;
-  const assetRow = await loadAsset(context, assetnum);
+  const assetRow = assetnum ? await context.rows.get(assetLock, assetnum) : undefined;
   const location = payload.location ?? (parent ?? assetRow)?.location ?? null;
-  const locationRow = await loadLocation(context, location);
+  const locationRow = location ? await context.rows.get(locationLock, location) : undefined;
 
   const isAtParent = parent?.assetnum === assetnum && parent.location === location;
   const position = isAtParent
@@ -40,7 +41,10 @@ export const createWorkOrderHandler = defineHandler({
   kind: 'workOrder.create',
   grant: 'workorders.create',
   payloadSchema,
-  getLocks: ({ parentWoId }) => (parentWoId ? [{ lock: workOrderLock, key: parentWoId }] : []),
+  getLocks: ({ parentWoId, ...fields }) => [
+    ...(parentWoId ? [{ lock: workOrderLock, key: parentWoId }] : []),
+    ...getAssetLocks(fields),
+  ],
   async apply(context, { payload, occurredAt }) {
     const { woId, parentWoId, description, isSelfApproved } = payload;
     const { siteId, username } = context.user;

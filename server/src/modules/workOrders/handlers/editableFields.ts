@@ -1,10 +1,9 @@
 import { z } from '@hono/zod-openapi';
-import { and, eq } from 'drizzle-orm';
+import { compact } from 'es-toolkit';
 
-import { assets, locations } from '../../../database/schema/assets.js';
 import { codeSchema, createTextSchema, dateSchema } from '../../../http/schemas.js';
-import type { UserContext } from '../../auth/sessionUser.js';
-import { BusinessRuleError } from '../../sync/errors.js';
+import { assetLock, locationLock } from '../../assets/handlers/locks.js';
+import type { LockRequest } from '../../sync/LockedRows.js';
 import { prioritySchema, workTypeSchema } from '../schemas.js';
 
 /** The fields that both `workOrder.create` and `workOrder.update` set. */
@@ -19,30 +18,14 @@ export const editableFieldsSchema = z.object({
   estimatedHours: z.number().min(0).max(10_000).nullish(),
 });
 
-/** Returns `undefined` without an `assetnum`, and rejects one that the site does not have. */
-export async function loadAsset(
-  { database, user }: UserContext,
-  assetnum: string | null | undefined,
-): Promise<typeof assets.$inferSelect | undefined> {
-  if (!assetnum) return undefined;
-  const [row] = await database
-    .select()
-    .from(assets)
-    .where(and(eq(assets.siteId, user.siteId), eq(assets.assetnum, assetnum)));
-  if (!row) throw new BusinessRuleError('notFound', `Asset ${assetnum} was not found.`);
-  return row;
+interface AssetKeys {
+  assetnum?: string | null;
+  location?: string | null;
 }
 
-/** Returns `undefined` without a `location`, and rejects one that the site does not have. */
-export async function loadLocation(
-  { database, user }: UserContext,
-  location: string | null | undefined,
-): Promise<typeof locations.$inferSelect | undefined> {
-  if (!location) return undefined;
-  const [row] = await database
-    .select()
-    .from(locations)
-    .where(and(eq(locations.siteId, user.siteId), eq(locations.location, location)));
-  if (!row) throw new BusinessRuleError('notFound', `Location ${location} was not found.`);
-  return row;
+export function getAssetLocks({ assetnum, location }: AssetKeys): LockRequest[] {
+  return compact([
+    assetnum ? { lock: assetLock, key: assetnum } : null,
+    location ? { lock: locationLock, key: location } : null,
+  ]);
 }

@@ -1,16 +1,16 @@
 import { z } from '@hono/zod-openapi';
 
-import { idSchema } from '../../../http/schemas.js';
+import { idSchema, latitudeSchema, longitudeSchema } from '../../../http/schemas.js';
 import { defineHandler, rowstampSchema } from '../../sync/handler.js';
 import { workOrderRecordType } from '../record.js';
-import { editableFieldsSchema, loadAsset, loadLocation } from './editableFields.js';
+import { editableFieldsSchema, getAssetLocks } from './editableFields.js';
 import { assertEditable, workOrderLock } from './workOrderLock.js';
 
 const changedFieldsSchema = editableFieldsSchema
   .extend({
     dueTime: z.iso.time({ precision: -1 }).nullable(),
-    lat: z.number().min(-90).max(90).nullable(),
-    lon: z.number().min(-180).max(180).nullable(),
+    lat: latitudeSchema.nullable(),
+    lon: longitudeSchema.nullable(),
   })
   .partial()
   .refine(({ lat, lon }) => typeof lat === typeof lon, 'lat and lon must be set together.');
@@ -23,13 +23,16 @@ export const updateWorkOrderHandler = defineHandler({
     rowstamp: rowstampSchema,
     changedFields: changedFieldsSchema,
   }),
-  getLocks: ({ woId }) => [{ lock: workOrderLock, key: woId }],
+  getLocks: ({ woId, changedFields }) => [
+    { lock: workOrderLock, key: woId },
+    ...getAssetLocks(changedFields),
+  ],
   async apply(context, { payload: { woId, rowstamp, changedFields }, occurredAt }) {
     const workOrder = await context.rows.get(workOrderLock, woId);
     context.history.assertRowstamp(workOrderRecordType, workOrder, rowstamp);
     assertEditable(workOrder);
-    await loadAsset(context, changedFields.assetnum);
-    await loadLocation(context, changedFields.location);
+    // Rejects an asset or a location that the site does not have.
+    for (const { lock, key } of getAssetLocks(changedFields)) await context.rows.get(lock, key);
 
     const updated = await context.rows.update(workOrderLock, woId, {
       ...changedFields,

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { NoticeCard } from '../../../components/NoticeCard';
 import { joinDetails } from '../../../i18n/createFormatter';
-import type { WorkOrderProps } from './types';
+import type { WorkOrderProps } from '../detail/types';
 
 export function SafetySummary({
   workOrder,

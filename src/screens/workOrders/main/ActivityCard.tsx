@@ -1,56 +1,47 @@
-import type { TFunction } from 'i18next';
-import type { LucideIcon } from 'lucide-react-native';
-import Clock from 'lucide-react-native/icons/clock';
 import Flag from 'lucide-react-native/icons/flag';
-import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Schemas } from '../../../api/types';
 import { Button } from '../../../components/Button';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
-import { STATUS_APPEARANCES } from '../../../components/workOrders/StatusBadge';
-import type { Tone } from '../../../constants/theme';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { joinDetails } from '../../../i18n/createFormatter';
-import type { WorkOrderProps } from './types';
+import type { WorkOrderProps } from '../detail/types';
+import { describeActivity } from './describeActivity';
 
 const COLLAPSED_ENTRY_COUNT = 5;
 
-function describeEntry(
-  { kind, status }: Schemas['HistoryEntry'],
-  t: TFunction,
-): { title: string; icon: LucideIcon; tone?: Tone } {
-  if (status)
-    return { ...STATUS_APPEARANCES[status], title: t(`workOrders.activity.status.${status}`) };
-  if (kind === 'labor.create') return { icon: Clock, title: t('workOrders.activity.laborLogged') };
-  return { icon: Pencil, title: t('workOrders.activity.updated') };
-}
-
-/** The work order's history, newest first. */
+/** The work order's history, newest first. The text of its notes is in `NotesCard`. */
 export function ActivityCard({ workOrder: { history, reportedAt } }: WorkOrderProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter();
   const [isExpanded, setIsExpanded] = useState(false);
   const entries = history.slice(isExpanded ? 0 : -COLLAPSED_ENTRY_COUNT).reverse();
+  const isTruncated = entries.length < history.length;
+  const isImported = !history.some(({ kind, status }) => kind === 'workOrder.create' && status);
 
   return (
     <ListCard title={t('workOrders.activity.title')}>
       {entries.map((entry) => (
         <ListRow
           key={entry.localId}
-          {...describeEntry(entry, t)}
-          subtitle={joinDetails(entry.userName, formatDateTime(entry.at), entry.memo)}
+          {...describeActivity(entry, t)}
+          subtitle={joinDetails(
+            entry.userName,
+            formatDateTime(entry.at),
+            entry.kind !== 'note.create' && entry.memo,
+          )}
         />
       ))}
-      {entries.length < history.length ? (
+      {isTruncated && (
         <Button
           variant="text"
           label={t('workOrders.activity.showAll', { count: history.length })}
           onPress={() => setIsExpanded(true)}
         />
-      ) : (
+      )}
+      {!isTruncated && isImported && (
         <ListRow
           icon={Flag}
           title={t('workOrders.activity.reported')}

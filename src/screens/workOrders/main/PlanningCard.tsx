@@ -5,7 +5,7 @@ import { DetailRow } from '../../../components/DetailRow';
 import { ListCard } from '../../../components/ListCard';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { joinDetails } from '../../../i18n/createFormatter';
-import type { WorkOrderProps } from './types';
+import type { WorkOrderProps } from '../detail/types';
 
 export function PlanningCard({ workOrder }: WorkOrderProps): ReactElement {
   const { t } = useTranslation();

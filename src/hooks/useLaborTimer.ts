@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ValuesByKey } from '../database/storedValueTable';
+import {
+  formatElapsedTime,
+  getElapsedMs,
+  type LaborTimer,
+  type LaborTimers,
+} from '../domain/workOrders/laborTimers';
+import { useCurrentTime } from './useCurrentTime';
+import { useToast } from './useOverlays';
+import { useUserServices } from './useServices';
+import { useStoredValue } from './useStoredValue';
+
+const STORAGE_KEY = 'workOrders.laborTimers';
+
+/** `startTimer`, `pauseTimer` or `removeTimer`. */
+type TimerUpdate = (timers: LaborTimers, woId: string, now: Date) => LaborTimers;
+
+interface LaborTimerControls {
+  timer: LaborTimer | undefined;
+  updateTimer: (update: TimerUpdate) => void;
+  /** Returns the `storedValues` that commit `update` together with queued changes. */
+  buildStoredValues: (update: TimerUpdate) => ValuesByKey;
+}
+
+export function useLaborTimers(): LaborTimers {
+  return useStoredValue<LaborTimers>(STORAGE_KEY)[0] ?? {};
+}
+
+export function useLaborTimer(woId: string): LaborTimerControls {
+  const { t } = useTranslation();
+  const { storedValues, adapters } = useUserServices();
+  const showToast = useToast();
+  const applyUpdate = (update: TimerUpdate): LaborTimers =>
+    update(storedValues.getValue(STORAGE_KEY) ?? {}, woId, adapters.getCurrentTime());
+
+  return {
+    timer: useLaborTimers()[woId],
+    updateTimer(update) {
+      storedValues
+        .setValue(STORAGE_KEY, applyUpdate(update))
+        .catch(() => showToast({ message: t('saving.storageFailed') }));
+    },
+    buildStoredValues: (update) => ({ [STORAGE_KEY]: applyUpdate(update) }),
+  };
+}
+
+/** The time of `timer` as "1:24:08". It renders the caller every second. */
+export function useElapsedTime(timer: LaborTimer | undefined): string {
+  const now = useCurrentTime(1000);
+  return formatElapsedTime(timer ? getElapsedMs(timer, now) : 0);
+}

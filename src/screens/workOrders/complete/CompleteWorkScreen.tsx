@@ -1,0 +1,117 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import type { Schemas } from '../../../api/types';
+import { Card } from '../../../components/Card';
+import { FormScreen } from '../../../components/forms/FormScreen';
+import { buildCompletionChanges } from '../../../domain/workOrders/completion';
+import {
+  buildLaborPeriod,
+  getTimerHours,
+  removeTimer,
+} from '../../../domain/workOrders/laborTimers';
+import { getLoggedHours } from '../../../domain/workOrders/statusRules';
+import { useAdapters } from '../../../hooks/useAdapters';
+import { useLaborTimer } from '../../../hooks/useLaborTimer';
+import { useSaveChanges } from '../../../hooks/useSaveChanges';
+import type { ScreenProps } from '../../../navigation/types';
+import { FormHeading } from '../forms/FormHeading';
+import { NoteField } from '../forms/NoteField';
+import { WorkOrderLoader, type WorkOrderFormProps } from '../forms/WorkOrderLoader';
+import { HoursField } from '../labor/HoursField';
+import { createOptionalHoursSchema } from '../labor/laborForm';
+import { FailureFields } from './FailureFields';
+import { OpenTasksCard } from './OpenTasksCard';
+
+function CompletionForm({ workOrder, title }: WorkOrderFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { getCurrentTime } = useAdapters();
+  const { saveChanges, errorMessage } = useSaveChanges();
+  const { timer, buildStoredValues } = useLaborTimer(workOrder.id);
+  const [openedWorkOrder] = useState(workOrder);
+  const openTasks = openedWorkOrder.tasks.filter(({ status }) => status !== 'COMP');
+  const schema = z.object({
+    hours: createOptionalHoursSchema(t),
+    doneTaskIds: z.array(z.number()),
+    failureReport: z.custom<Schemas['FailureReport']>(),
+    note: z.string().trim(),
+  });
+  const form = useForm({
+    defaultValues: {
+      hours: timer ? String(getTimerHours(timer, getCurrentTime())) : '',
+      doneTaskIds: [],
+      failureReport: openedWorkOrder.failureReport,
+      note: '',
+    },
+    resolver: zodResolver(schema),
+  });
+
+  function saveCompletion({ hours, ...report }: z.output<typeof schema>): Promise<boolean> {
+    const labor = hours === null ? null : buildLaborPeriod(hours, timer, getCurrentTime());
+    return saveChanges(buildCompletionChanges(openedWorkOrder, { ...report, labor }), {
+      successMessage: t('workOrders.statusChange.saved', {
+        wonum: workOrder.wonum,
+        status: t('workOrderStatus.COMP'),
+      }),
+      storedValues: buildStoredValues(removeTimer),
+    });
+  }
+
+  function getHoursHint(): string {
+    if (timer) return t('workOrders.timer.hoursHint');
+    const hours = getLoggedHours(openedWorkOrder);
+    return hours > 0
+      ? t('workOrders.completion.alreadyLogged', { hours })
+      : t('workOrders.completion.nothingLogged');
+  }
+
+  return (
+    <FormScreen
+      title={title}
+      form={form}
+      submitLabel={t('workOrders.completion.submit')}
+      onSubmit={saveCompletion}
+      errorMessage={errorMessage}
+    >
+      <FormHeading woId={workOrder.id} />
+      <Card>
+        <HoursField control={form.control} name="hours" hint={getHoursHint()} />
+      </Card>
+      {openTasks.length > 0 && (
+        <Controller
+          control={form.control}
+          name="doneTaskIds"
+          render={({ field }) => (
+            <OpenTasksCard tasks={openTasks} doneTaskIds={field.value} onChange={field.onChange} />
+          )}
+        />
+      )}
+      <Card title={t('workOrders.completion.findings')} gap="md">
+        <Controller
+          control={form.control}
+          name="failureReport"
+          render={({ field }) => <FailureFields report={field.value} onChange={field.onChange} />}
+        />
+        <NoteField
+          control={form.control}
+          name="note"
+          placeholder={t('workOrders.note.placeholder')}
+        />
+      </Card>
+    </FormScreen>
+  );
+}
+
+export function CompleteWorkScreen({ route }: ScreenProps<'CompleteWork'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <WorkOrderLoader
+      {...route.params}
+      title={t('workOrders.statusAction.COMP')}
+      Form={CompletionForm}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import type { WorkOrderTabProps } from '../detail/types';
+import { ActionTiles } from './ActionTiles';
+import { ActivityCard } from './ActivityCard';
+import { FailureCard } from './FailureCard';
+import { FollowUpsCard } from './FollowUpsCard';
+import { NotesCard } from './NotesCard';
+import { PlanningCard } from './PlanningCard';
+import { RelatedRecordsCard } from './RelatedRecordsCard';
+import { SafetySummary } from './SafetySummary';
+
+/** The header may truncate a longer description, so the Details card repeats it. */
+const MAX_HEADER_DESCRIPTION_LENGTH = 60;
+
+export function MainTab({ workOrder, onSelectTab }: WorkOrderTabProps): ReactElement {
+  const { t } = useTranslation();
+  const { description, longDescription, failureReport } = workOrder;
+  const isDescriptionLong = description.length > MAX_HEADER_DESCRIPTION_LENGTH;
+
+  return (
+    <>
+      <SafetySummary workOrder={workOrder} onPress={() => onSelectTab('safety')} />
+      <RelatedRecordsCard workOrder={workOrder} />
+      {(isDescriptionLong || Boolean(longDescription)) && (
+        <Card title={t('workOrders.main.details')}>
+          {isDescriptionLong && (
+            <AppText variant="label" selectable>
+              {description}
+            </AppText>
+          )}
+          {longDescription ? <AppText selectable>{longDescription}</AppText> : null}
+        </Card>
+      )}
+      <ActionTiles workOrder={workOrder} />
+      <NotesCard workOrder={workOrder} />
+      {Object.values(failureReport).some(Boolean) && <FailureCard workOrder={workOrder} />}
+      <FollowUpsCard workOrder={workOrder} />
+      <PlanningCard workOrder={workOrder} />
+      <ActivityCard workOrder={workOrder} />
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import { uniq } from 'es-toolkit';
+import { useState, type ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { WorkOrderStatus } from '../../../api/types';
+import { Card } from '../../../components/Card';
+import { FormScreen } from '../../../components/forms/FormScreen';
+import { PickerField } from '../../../components/forms/PickerField';
+import { getMemoStatuses } from '../../../domain/workOrders/statusRules';
+import { useQueuedTransaction } from '../../../hooks/useQueuedTransaction';
+import { useWorkOrderBefore } from '../../../hooks/useWorkOrderBefore';
+import type { ScreenProps } from '../../../navigation/types';
+import { FormHeading } from '../forms/FormHeading';
+import { NoteField } from '../forms/NoteField';
+import { WorkOrderLoader, type WorkOrderFormProps } from '../forms/WorkOrderLoader';
+import { useChangeStatus } from './useChangeStatus';
+
+interface StatusFormValues {
+  status: WorkOrderStatus;
+  memo: string;
+}
+
+function StatusForm({ workOrder, localId, title }: WorkOrderFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { changeStatus, errorMessage } = useChangeStatus(workOrder);
+  const editedPayload = useQueuedTransaction('workOrder.changeStatus', localId)?.payload;
+  const original = useWorkOrderBefore(workOrder, localId);
+  const [statuses] = useState(() =>
+    editedPayload
+      ? uniq([editedPayload.status, ...original.transitions[original.status]])
+      : getMemoStatuses(original),
+  );
+  const form = useForm<StatusFormValues>({
+    defaultValues: { status: statuses[0], memo: editedPayload?.memo ?? '' },
+  });
+  const { field: statusField } = useController({ control: form.control, name: 'status' });
+
+  function saveStatus({ status, memo }: StatusFormValues): Promise<boolean> {
+    const { rowstamp } = editedPayload ?? original;
+    return changeStatus(
+      { rowstamp, status, memo: memo.trim() || null },
+      { editedLocalId: localId },
+    );
+  }
+
+  return (
+    <FormScreen
+      title={title}
+      form={form}
+      submitLabel={t('workOrders.statusChange.save')}
+      onSubmit={saveStatus}
+      errorMessage={errorMessage}
+    >
+      <FormHeading woId={workOrder.id} />
+      <Card gap="lg">
+        <PickerField
+          label={t('workOrders.statusChange.newStatus')}
+          options={statuses.map((value) => ({ value, label: t(`workOrderStatus.${value}`) }))}
+          value={statusField.value}
+          onChange={statusField.onChange}
+        />
+        <NoteField
+          control={form.control}
+          name="memo"
+          placeholder={t('workOrders.statusChange.memoPlaceholder')}
+        />
+      </Card>
+    </FormScreen>
+  );
+}
+
+export function StatusFormScreen({ route }: ScreenProps<'StatusForm'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <WorkOrderLoader
+      {...route.params}
+      title={t('workOrders.statusChange.title')}
+      Form={StatusForm}
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import { delay } from 'es-toolkit';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { WorkOrderStatus } from '../../../api/types';
+import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { Sheet } from '../../../components/overlays/Sheet';
+import {
+  getNextStatus,
+  getOtherStatuses,
+  hasLockout,
+} from '../../../domain/workOrders/statusRules';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useDisclosure } from '../../../hooks/useDisclosure';
+import { joinDetails } from '../../../i18n/createFormatter';
+import { SafetyTab } from '../detail/SafetyTab';
+import type { WorkOrderProps } from '../detail/types';
+import { useWorkOrderPermissions } from '../detail/useWorkOrderPermissions';
+import { TimerButton } from '../labor/TimerButton';
+import { StatusSheet } from './StatusSheet';
+import { useChangeStatus } from './useChangeStatus';
+
+const DOUBLE_TAP_INTERVAL_MS = 500;
+
+/** The next status as the primary button, with the timer before it and the other statuses after it. */
+export function WorkOrderActions({ workOrder }: WorkOrderProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { canReport } = useWorkOrderPermissions(workOrder);
+  const { changeStatus } = useChangeStatus(workOrder);
+  const statusSheet = useDisclosure();
+  const safetySheet = useDisclosure();
+  const [isChanging, setIsChanging] = useState(false);
+  const { id: woId, rowstamp } = workOrder;
+  const nextStatus = getNextStatus(workOrder);
+
+  async function saveStatus(status: WorkOrderStatus): Promise<void> {
+    safetySheet.close();
+    setIsChanging(true);
+    const isSaved = await changeStatus({ rowstamp, status }, { isOneTapAction: true });
+    // The primary button now sets the following status. Staying disabled ignores a double tap.
+    if (isSaved) await delay(DOUBLE_TAP_INTERVAL_MS);
+    setIsChanging(false);
+  }
+
+  function requestStatus(status: WorkOrderStatus): void {
+    if (status === 'COMP') navigation.navigate('CompleteWork', { woId });
+    else if (status === 'INPRG' && hasLockout(workOrder)) safetySheet.open();
+    else void saveStatus(status);
+  }
+
+  function renderSheetButton(): ReactElement {
+    const action = { label: t('workOrders.statusChange.title'), onPress: statusSheet.open };
+    if (!nextStatus) return <Button isFlexible {...action} />;
+    return <IconButton variant="outline" icon={Ellipsis} {...action} />;
+  }
+
+  return (
+    <>
+      {canReport && workOrder.status === 'INPRG' && <TimerButton woId={woId} />}
+      {nextStatus && (
+        <Button
+          isFlexible
+          label={t(`workOrders.statusAction.${nextStatus}`)}
+          isDisabled={isChanging}
+          onPress={() => requestStatus(nextStatus)}
+        />
+      )}
+      {getOtherStatuses(workOrder).length > 0 && renderSheetButton()}
+      <StatusSheet
+        workOrder={workOrder}
+        isOpen={statusSheet.isOpen}
+        onClose={statusSheet.close}
+        onSelect={requestStatus}
+      />
+      <Sheet
+        isOpen={safetySheet.isOpen}
+        onClose={safetySheet.close}
+        title={t('workOrders.safety.beforeStart')}
+        subtitle={joinDetails(workOrder.wonum, t('workOrders.main.lockoutRequired'))}
+        footer={
+          <Button label={t('workOrders.safety.confirmStart')} onPress={() => saveStatus('INPRG')} />
+        }
+      >
+        <SafetyTab workOrder={workOrder} />
+      </Sheet>
+    </>
+  );
+}
