@@ -1,1 +1,1 @@
-export const METER_SEARCH_FIELDS = {} as const;
+export const METER_SEARCH_FIELDS = { meter: [] } as const;

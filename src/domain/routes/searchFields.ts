@@ -1,1 +1,1 @@
-export const ROUTE_SEARCH_FIELDS = {} as const;
+export const ROUTE_SEARCH_FIELDS = { route: ['routeId', 'description'], inspection: [] } as const;

@@ -1,13 +1,19 @@
 import { z } from '@hono/zod-openapi';
 
 import { questionType, stopStatus } from '../../database/schema/routes.js';
-import { codeSchema, idSchema, instantSchema } from '../../http/schemas.js';
+import {
+  codeSchema,
+  idSchema,
+  instantSchema,
+  latitudeSchema,
+  longitudeSchema,
+} from '../../http/schemas.js';
 
 export const seqSchema = z.int32();
 
 export const positionStampShape = {
-  lat: z.number().min(-90).max(90).nullish(),
-  lon: z.number().min(-180).max(180).nullish(),
+  lat: latitudeSchema.nullish(),
+  lon: longitudeSchema.nullish(),
 };
 
 /** `routeId` lets a device find the route from the payload alone. */

@@ -1,0 +1,72 @@
+import { z } from '@hono/zod-openapi';
+import { isNil } from 'es-toolkit';
+
+import { meterReadings, meters } from '../../database/schema/meters.js';
+import { codeSchema, createTextSchema, idSchema, instantSchema } from '../../http/schemas.js';
+import { getOwnInspection, inspectionLock } from '../routes/handlers/inspectionLock.js';
+import { inspectionRecordType } from '../routes/inspectionRecord.js';
+import { positionStampShape, seqSchema } from '../routes/schemas.js';
+import { defineHandler } from '../sync/handler.js';
+import type { RowLock } from '../sync/LockedRows.js';
+import { isOutsideLimits } from './measurements.js';
+import { assertValidReading } from './readingRules.js';
+import { meterRecordType } from './record.js';
+
+const meterLock: RowLock<typeof meters> = {
+  table: meters,
+  key: meters.meterKey,
+  describeMissingRow: () => 'This meter was not found.',
+};
+
+const payloadSchema = z
+  .object({
+    assetnum: codeSchema,
+    meterName: codeSchema,
+    value: createTextSchema(200),
+    readAt: instantSchema,
+    isRollover: z.boolean().optional().describe('The meter returned to 0 since its last reading'),
+    ...positionStampShape,
+    inspectionId: idSchema.nullish().describe('With seq, the stop at which the meter was read'),
+    seq: seqSchema.nullish(),
+  })
+  .refine(
+    ({ inspectionId, seq }) => isNil(inspectionId) === isNil(seq),
+    'inspectionId and seq must be given together.',
+  );
+
+function getMeterKey({ assetnum, meterName }: z.infer<typeof payloadSchema>): string {
+  return `${assetnum}:${meterName}`;
+}
+
+export const createReadingHandler = defineHandler({
+  kind: 'meterReading.create',
+  grant: 'assets.recordReading',
+  payloadSchema,
+  getLocks: (payload) => [
+    { lock: meterLock, key: getMeterKey(payload) },
+    ...(payload.inspectionId ? [{ lock: inspectionLock, key: payload.inspectionId }] : []),
+  ],
+  async apply(context, { localId, payload }) {
+    const { value, isRollover = false, lat, lon, inspectionId, seq } = payload;
+    const meter = await context.rows.get(meterLock, getMeterKey(payload));
+    const inspection = inspectionId ? await getOwnInspection(context, inspectionId) : null;
+    const reading = { value, isRollover, readAt: context.clampTime(payload.readAt) };
+    await assertValidReading(context.database, meter, reading);
+
+    await context.insertRow(meterReadings, {
+      ...reading,
+      localId,
+      meterId: meter.id,
+      readBy: context.user.username,
+      isOutOfRange: meter.type === 'gauge' && isOutsideLimits(Number(value), meter),
+      lat,
+      lon,
+      inspectionId,
+      seq,
+    });
+    return [
+      { recordType: meterRecordType, id: meter.id, naturalKey: meter.meterKey },
+      ...(inspection ? [{ recordType: inspectionRecordType, id: inspection.id }] : []),
+    ];
+  },
+});

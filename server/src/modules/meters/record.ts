@@ -1,0 +1,77 @@
+import { and, desc, eq } from 'drizzle-orm';
+
+import type { Database } from '../../database/client.js';
+import { isAnyOf } from '../../database/queries.js';
+import { meterReadings, meters } from '../../database/schema/meters.js';
+import { users } from '../../database/schema/security.js';
+import type { UserContext } from '../auth/sessionUser.js';
+import { groupByParent, selectRecordVersion, type RecordType } from '../records/recordType.js';
+import { meterSchema, type Meter } from './schemas.js';
+
+const RECENT_READING_COUNT = 30;
+
+async function loadRecentReadings(
+  database: Database,
+  meterIds: string[],
+): Promise<Map<string, Meter['readings']>> {
+  const recent = database
+    .select()
+    .from(meterReadings)
+    .where(eq(meterReadings.meterId, meters.id))
+    .orderBy(desc(meterReadings.readAt), desc(meterReadings.sequence))
+    .limit(RECENT_READING_COUNT)
+    .as('recent');
+  const rows = await database
+    .select({
+      parentId: meters.id,
+      localId: recent.localId,
+      value: recent.value,
+      readAt: recent.readAt,
+      readByName: users.displayName,
+      isRollover: recent.isRollover,
+      isOutOfRange: recent.isOutOfRange,
+      lat: recent.lat,
+      lon: recent.lon,
+    })
+    .from(meters)
+    .crossJoinLateral(recent)
+    .leftJoin(users, eq(users.username, recent.readBy))
+    .where(isAnyOf(meters.id, meterIds))
+    .orderBy(recent.readAt, recent.sequence);
+  return groupByParent(rows);
+}
+
+async function loadMeters({ database, user }: UserContext, ids: string[]): Promise<Meter[]> {
+  const rows = await database
+    .select({
+      rowId: meters.id,
+      id: meters.meterKey,
+      recordVersion: selectRecordVersion(meters, user),
+      assetnum: meters.assetnum,
+      meterName: meters.meterName,
+      description: meters.description,
+      type: meters.type,
+      unit: meters.unit,
+      min: meters.min,
+      max: meters.max,
+      rolloverValue: meters.rolloverValue,
+      domainValues: meters.domainValues,
+    })
+    .from(meters)
+    .where(and(eq(meters.siteId, user.siteId), isAnyOf(meters.meterKey, ids)));
+  const readingsByRowId = await loadRecentReadings(
+    database,
+    rows.map(({ rowId }) => rowId),
+  );
+  return rows.map(({ rowId, ...meter }) => {
+    const readings = readingsByRowId.get(rowId) ?? [];
+    return { ...meter, lastReading: readings.at(-1)?.value ?? null, readings };
+  });
+}
+
+export const meterRecordType: RecordType<Meter> = {
+  name: 'meter',
+  schema: meterSchema,
+  grant: ['assets.read', 'workorders.read', 'routes.read'],
+  loadRecords: loadMeters,
+};

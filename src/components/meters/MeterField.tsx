@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatMeasurement } from '../../domain/meters/measurements';
+import { canBeRollover } from '../../domain/meters/readingRules';
+import type { Meter, ReadingInput } from '../../domain/meters/types';
+import { Card } from '../Card';
+import { SegmentedChoice } from '../forms/SegmentedChoice';
+import { SwitchRow } from '../forms/SwitchRow';
+import type { TextFieldProps } from '../forms/TextField';
+import { MeasurementField } from './MeasurementField';
+
+interface MeterFieldProps extends Pick<
+  TextFieldProps,
+  'error' | 'ref' | 'autoFocus' | 'onBlur' | 'onSubmitEditing'
+> {
+  meter: Meter;
+  value: ReadingInput;
+  onChange: (input: ReadingInput) => void;
+}
+
+/** The card in which a reading is entered, for any type of meter. */
+export function MeterField({
+  meter,
+  value: input,
+  onChange,
+  error,
+  ...inputProps
+}: MeterFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { description, type, unit, lastReading, rolloverValue, domainValues } = meter;
+  const hint =
+    lastReading === null
+      ? t('meters.noReadings')
+      : t('meters.last', { value: formatMeasurement(lastReading, unit) });
+  const fieldProps = { label: description, hint, error, value: input.text };
+  const setText = (text: string): void => onChange({ ...input, text });
+
+  if (type === 'characteristic') {
+    const options = (domainValues ?? []).map((value) => ({ value, label: value }));
+    return (
+      <Card>
+        <SegmentedChoice {...fieldProps} options={options} onChange={setText} />
+      </Card>
+    );
+  }
+
+  // A value is below the last reading while it is being typed, so the offer waits for the error.
+  const isRolloverOffered =
+    (input.isRollover || Boolean(error)) && canBeRollover(meter, input.text);
+  return (
+    <Card>
+      <MeasurementField
+        {...fieldProps}
+        {...inputProps}
+        unit={unit}
+        limits={type === 'gauge' ? meter : undefined}
+        onChangeText={setText}
+      />
+      {isRolloverOffered && (
+        <SwitchRow
+          title={t('meters.rollover')}
+          subtitle={t('meters.rolloverHint', {
+            limit: formatMeasurement(rolloverValue ?? '', unit),
+          })}
+          value={input.isRollover}
+          onChange={(isRollover) => onChange({ ...input, isRollover })}
+        />
+      )}
+    </Card>
+  );
+}

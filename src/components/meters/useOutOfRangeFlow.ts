@@ -1,0 +1,78 @@
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+
+import { formatMeasurement } from '../../domain/meters/measurements';
+import { isOutOfRange } from '../../domain/meters/readingRules';
+import type { Meter } from '../../domain/meters/types';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useHaptics } from '../../hooks/useHaptics';
+import { useConfirm, useToast } from '../../hooks/useOverlays';
+import { useHasGrant } from '../../hooks/useProfile';
+import { describeNormalRange } from './meterText';
+import type { WorkRequest } from './WorkOrderOffer';
+
+interface NewReading {
+  meter: Meter;
+  value: string;
+}
+
+interface OutOfRangeFlow {
+  /** Resolves to whether `readings` may be saved. It asks only if one is out of range. */
+  confirmReadings: (readings: NewReading[]) => Promise<boolean>;
+  /** After the save, offers a work order for the first of `readings` that is out of range. */
+  offerWorkOrder: (readings: NewReading[]) => void;
+}
+
+export function buildOutOfRangeRequest(
+  { assetnum, description }: { assetnum?: string; description: string },
+  t: TFunction,
+): WorkRequest {
+  return { assetnum, description: t('meters.range.workDescription', { meter: description }) };
+}
+
+function filterOutOfRange(readings: NewReading[]): NewReading[] {
+  return readings.filter(({ meter, value }) => isOutOfRange(meter, value));
+}
+
+export function useOutOfRangeFlow(): OutOfRangeFlow {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const playFeedback = useHaptics();
+  const canCreateWorkOrder = useHasGrant('workorders.create');
+
+  async function confirmReadings(readings: NewReading[]): Promise<boolean> {
+    const lines = filterOutOfRange(readings).map(({ meter, value }) =>
+      t('meters.range.confirmLine', {
+        meter: meter.description,
+        value: formatMeasurement(value, meter.unit),
+        range: describeNormalRange(meter, t),
+      }),
+    );
+    if (lines.length === 0) return true;
+    playFeedback('warning');
+    return confirm({
+      title: t('meters.range.confirmTitle'),
+      message: [...lines, t('meters.range.confirmAdvice')].join('\n'),
+      confirmLabel: t('meters.range.confirm'),
+      cancelLabel: t('meters.range.cancel'),
+    });
+  }
+
+  function offerWorkOrder(readings: NewReading[]): void {
+    const [reading] = filterOutOfRange(readings);
+    if (!reading || !canCreateWorkOrder) return;
+    const request = buildOutOfRangeRequest(reading.meter, t);
+    showToast({
+      tone: 'warning',
+      message: t('meters.range.saved'),
+      action: {
+        label: t('meters.createWorkOrder'),
+        onPress: () => navigation.navigate('WorkOrderForm', request),
+      },
+    });
+  }
+
+  return { confirmReadings, offerWorkOrder };
+}

@@ -1,0 +1,112 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildGauge, buildMeter } from '../../../../dev/fakeServer/fixtures/meters';
+import { createInspectorServer } from '../../../../dev/fakeServer/fixtures/routes';
+import { fillField, pressButton, pressControl, renderApp } from '../../../../dev/testing/renderApp';
+import { createOfflineDevice, createSignedInDevice } from '../../../../dev/testing/signedInDevice';
+import type { Meter } from '../../../domain/meters/types';
+
+async function openReadingForm(meter: Meter, createDevice = createSignedInDevice) {
+  const server = createInspectorServer();
+  server.records.putRecords('meter', meter);
+  const params = { assetnum: meter.assetnum, meterName: meter.meterName };
+  await renderApp(await createDevice(server), { route: { name: 'MeterDetail', params } });
+  await pressButton('Enter reading');
+  return { getServerReading: () => server.records.getRecord('meter', meter.id)?.readings.at(-1) };
+}
+
+async function saveReading(label: string, text: string) {
+  await fillField(label, text);
+  await pressButton('Save reading');
+}
+
+it('refuses a continuous value below the last reading', async () => {
+  await openReadingForm(buildMeter());
+
+  await saveReading('Run hours', '450');
+
+  expect(await screen.findByText('Must be 500 h or more.')).toBeOnTheScreen();
+});
+
+it('stamps a reading with the position', async () => {
+  const { getServerReading } = await openReadingForm(buildMeter());
+
+  await saveReading('Run hours', '510');
+
+  await screen.findByText('Reading saved');
+  expect(getServerReading()).toMatchObject({ value: '510', lat: expect.any(Number) });
+});
+
+it('saves at once, without coordinates, when GPS never answers', async () => {
+  const { getServerReading } = await openReadingForm(buildMeter(), async (server) => {
+    const device = await createSignedInDevice(server);
+    jest.spyOn(device.adapters.location, 'getLastKnownPosition').mockResolvedValue(null);
+    jest
+      .spyOn(device.adapters.location, 'getCurrentPosition')
+      .mockReturnValue(new Promise(() => {}));
+    return device;
+  });
+
+  await saveReading('Run hours', '510');
+
+  await screen.findByText('Reading saved');
+  expect(getServerReading()).toMatchObject({ value: '510', lat: null, lon: null });
+});
+
+it('saves a lower value once the user declares a rollover', async () => {
+  const { getServerReading } = await openReadingForm(buildMeter({ rolloverValue: 999 }));
+  await saveReading('Run hours', '12');
+
+  await pressControl('switch', 'The meter rolled over');
+  await pressButton('Save reading');
+
+  await screen.findByText('Reading saved');
+  expect(getServerReading()).toMatchObject({ value: '12', isRollover: true });
+});
+
+it('saves the chosen value of a characteristic meter', async () => {
+  const meter = buildMeter({
+    type: 'characteristic',
+    domainValues: ['Clear', 'Dark'],
+    readings: [],
+  });
+  const { getServerReading } = await openReadingForm(meter);
+
+  await pressControl('radio', 'Dark');
+  await pressButton('Save reading');
+
+  await screen.findByText('Reading saved');
+  expect(getServerReading()?.value).toBe('Dark');
+});
+
+it('saves nothing when the user declines an out-of-range reading', async () => {
+  const { getServerReading } = await openReadingForm(buildGauge());
+  await saveReading('Discharge pressure', '95');
+
+  await pressButton('Check again');
+
+  await screen.findByRole('button', { name: 'Save reading', disabled: false });
+  expect(getServerReading()).toBeUndefined();
+});
+
+it('marks a confirmed out-of-range reading and offers a work order', async () => {
+  const { getServerReading } = await openReadingForm(buildGauge());
+  await saveReading('Discharge pressure', '95');
+
+  await pressButton('Save anyway');
+
+  await screen.findByText('Saved as out of range');
+  expect(screen.getAllByRole('button', { name: 'Create work order' })).not.toHaveLength(0);
+  expect(getServerReading()?.isOutOfRange).toBe(true);
+});
+
+it('corrects a queued reading downward, against the reading before it', async () => {
+  await openReadingForm(buildMeter(), (server) => createOfflineDevice(server));
+  await saveReading('Run hours', '5100');
+
+  await pressButton(/5100 h/);
+  await screen.findByText('Edit reading');
+  await saveReading('Run hours', '510');
+
+  expect(await screen.findByRole('button', { name: /510 h/ })).toBeOnTheScreen();
+});

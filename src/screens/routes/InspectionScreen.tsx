@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '../../components/layout/Screen';
+import { ReadFallback } from '../../components/ReadFallback';
+import { useHasGrant, useProfile } from '../../hooks/useProfile';
+import { useRecord } from '../../hooks/useRecord';
+import type { ScreenProps } from '../../navigation/types';
+import { InspectionResults } from './results/InspectionResults';
+import { InspectionRunner } from './run/InspectionRunner';
+
+export function InspectionScreen({ route: { params } }: ScreenProps<'Inspection'>): ReactElement {
+  const { t } = useTranslation();
+  const { username } = useProfile().user;
+  const inspectionRead = useRecord('inspection', params.inspectionId);
+  const inspection = inspectionRead.data;
+  const canContinue =
+    useHasGrant('routes.perform') && inspection?.performedBy === username && !inspection.finishedAt;
+  const routeRead = useRecord('route', canContinue ? inspection.routeId : null);
+
+  if (inspection && !canContinue) {
+    return <InspectionResults inspection={inspection} onRefresh={inspectionRead.refresh} />;
+  }
+  if (inspection && routeRead.data) {
+    return <InspectionRunner key={inspection.id} inspection={inspection} route={routeRead.data} />;
+  }
+  return (
+    <Screen title={inspection?.routeDescription ?? t('routes.route')}>
+      <ReadFallback read={inspection ? routeRead : inspectionRead} />
+    </Screen>
+  );
+}

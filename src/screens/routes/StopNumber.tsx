@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { radius } from '../../constants/theme';
+import { createStyles } from '../../hooks/useTheme';
+
+/** The position of a stop, in the place of a row's icon tile. */
+export function StopNumber({ position }: { position: number }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.tile}>
+      <AppText variant="button" color="neutral" maxFontSizeMultiplier={1.2}>
+        {position}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  tile: {
+    minWidth: 40,
+    minHeight: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.tile,
+    backgroundColor: colors.neutralTint,
+  },
+}));
