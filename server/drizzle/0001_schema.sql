@@ -2,6 +2,8 @@ CREATE TYPE "public"."audit_outcome" AS ENUM('found', 'moved', 'missing');--> st
 CREATE TYPE "public"."attachment_category" AS ENUM('photo', 'signature', 'document');--> statement-breakpoint
 CREATE TYPE "public"."movement_type" AS ENUM('opening', 'issue', 'return', 'transfer', 'adjustment', 'offset');--> statement-breakpoint
 CREATE TYPE "public"."meter_type" AS ENUM('continuous', 'gauge', 'characteristic');--> statement-breakpoint
+CREATE TYPE "public"."purchase_order_status" AS ENUM('WAPPR', 'APPR', 'CLOSE', 'CAN');--> statement-breakpoint
+CREATE TYPE "public"."requisition_status" AS ENUM('draft', 'WAPPR', 'APPR', 'CAN');--> statement-breakpoint
 CREATE TYPE "public"."question_type" AS ENUM('passFail', 'number', 'text', 'choice', 'photo');--> statement-breakpoint
 CREATE TYPE "public"."stop_status" AS ENUM('pending', 'done', 'skipped');--> statement-breakpoint
 CREATE TYPE "public"."failure_code_type" AS ENUM('problem', 'cause', 'remedy');--> statement-breakpoint
@@ -96,6 +98,26 @@ CREATE TABLE "locations" (
 	"last_audited_at" timestamp (3) with time zone,
 	"audit_due_date" date DEFAULT '1970-01-01' NOT NULL,
 	CONSTRAINT "locations_site_location" UNIQUE("site_id","location")
+);
+--> statement-breakpoint
+CREATE TABLE "absences" (
+	"site_id" text COLLATE "C" NOT NULL,
+	"username" text COLLATE "C" NOT NULL,
+	"date" date NOT NULL,
+	"hours" numeric(14, 2),
+	"reason" text,
+	CONSTRAINT "absences_site_id_username_date_pk" PRIMARY KEY("site_id","username","date"),
+	CONSTRAINT "absences_hours_range" CHECK ("absences"."hours" > 0 and "absences"."hours" <= 24)
+);
+--> statement-breakpoint
+CREATE TABLE "shifts" (
+	"site_id" text COLLATE "C" NOT NULL,
+	"username" text COLLATE "C" NOT NULL,
+	"weekday" smallint NOT NULL,
+	"hours" numeric(14, 2) NOT NULL,
+	CONSTRAINT "shifts_site_id_username_weekday_pk" PRIMARY KEY("site_id","username","weekday"),
+	CONSTRAINT "shifts_weekday_range" CHECK ("shifts"."weekday" between 1 and 7),
+	CONSTRAINT "shifts_hours_range" CHECK ("shifts"."hours" between 0 and 24)
 );
 --> statement-breakpoint
 CREATE TABLE "attachments" (
@@ -257,6 +279,68 @@ CREATE TABLE "start_center_portlets" (
 	"title" text NOT NULL,
 	"target" numeric(14, 2),
 	CONSTRAINT "start_center_portlets_group_id_source_pk" PRIMARY KEY("group_id","source")
+);
+--> statement-breakpoint
+CREATE TABLE "purchase_order_lines" (
+	"po_id" uuid NOT NULL,
+	"line_num" integer NOT NULL,
+	"site_id" text COLLATE "C" NOT NULL,
+	"itemnum" text COLLATE "C" NOT NULL,
+	"qty" numeric(14, 2) NOT NULL,
+	"unit_cost" numeric(14, 2) NOT NULL,
+	CONSTRAINT "purchase_order_lines_po_id_line_num_pk" PRIMARY KEY("po_id","line_num"),
+	CONSTRAINT "purchase_order_lines_qty_range" CHECK ("purchase_order_lines"."qty" > 0),
+	CONSTRAINT "purchase_order_lines_unit_cost_range" CHECK ("purchase_order_lines"."unit_cost" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "purchase_orders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"record_version" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" text COLLATE "C" NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"total" numeric(14, 2) DEFAULT 0 NOT NULL,
+	"rowstamp" integer DEFAULT 1 NOT NULL,
+	"changed_by" text COLLATE "C",
+	"changed_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"ponum" text COLLATE "C" NOT NULL,
+	"vendor" text NOT NULL,
+	"status" "purchase_order_status" DEFAULT 'WAPPR' NOT NULL,
+	"order_date" date DEFAULT now() NOT NULL,
+	"required_date" date,
+	"search_text" text GENERATED ALWAYS AS (lower(ponum collate "und-x-icu" || ' ' || description || ' ' || vendor)) STORED NOT NULL,
+	CONSTRAINT "purchase_orders_site_ponum" UNIQUE("site_id","ponum")
+);
+--> statement-breakpoint
+CREATE TABLE "requisition_lines" (
+	"pr_id" uuid NOT NULL,
+	"line_num" integer NOT NULL,
+	"site_id" text COLLATE "C" NOT NULL,
+	"itemnum" text COLLATE "C" NOT NULL,
+	"qty" numeric(14, 2) NOT NULL,
+	"description" text NOT NULL,
+	"issue_unit" text NOT NULL,
+	"unit_cost" numeric(14, 2),
+	"required_date" date NOT NULL,
+	CONSTRAINT "requisition_lines_pr_id_line_num_pk" PRIMARY KEY("pr_id","line_num"),
+	CONSTRAINT "requisition_lines_qty_range" CHECK ("requisition_lines"."qty" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "requisitions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"record_version" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" text COLLATE "C" NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"total" numeric(14, 2) DEFAULT 0 NOT NULL,
+	"rowstamp" integer DEFAULT 1 NOT NULL,
+	"changed_by" text COLLATE "C",
+	"changed_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"serial_number" integer GENERATED ALWAYS AS IDENTITY (sequence name "requisitions_serial_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1001 CACHE 1),
+	"prnum" text COLLATE "C" GENERATED ALWAYS AS ('PR-' || serial_number::text) STORED NOT NULL,
+	"status" "requisition_status" NOT NULL,
+	"wo_id" uuid,
+	"requested_by" text COLLATE "C" NOT NULL,
+	"requested_at" timestamp (3) with time zone NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (lower('PR-' || serial_number::text || ' ' || description collate "und-x-icu")) STORED NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "inspection_stops" (
@@ -499,6 +583,10 @@ ALTER TABLE "audits" ADD CONSTRAINT "audits_location_fk" FOREIGN KEY ("site_id",
 ALTER TABLE "classifications" ADD CONSTRAINT "classifications_site_id_sites_site_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("site_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "locations" ADD CONSTRAINT "locations_site_id_sites_site_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("site_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "locations" ADD CONSTRAINT "locations_parent_fk" FOREIGN KEY ("site_id","parent_location") REFERENCES "public"."locations"("site_id","location") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "absences" ADD CONSTRAINT "absences_site_id_sites_site_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("site_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "absences" ADD CONSTRAINT "absences_username_users_username_fk" FOREIGN KEY ("username") REFERENCES "public"."users"("username") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_site_id_sites_site_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("site_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_username_users_username_fk" FOREIGN KEY ("username") REFERENCES "public"."users"("username") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_site_id_sites_site_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("site_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_wo_id_work_orders_id_fk" FOREIGN KEY ("wo_id") REFERENCES "public"."work_orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_created_by_users_username_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("username") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -526,6 +614,16 @@ ALTER TABLE "meter_readings" ADD CONSTRAINT "meter_readings_stop_fk" FOREIGN KEY
 ALTER TABLE "meters" ADD CONSTRAINT "meters_site_id_sites_site_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("site_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meters" ADD CONSTRAINT "meters_asset_fk" FOREIGN KEY ("site_id","assetnum") REFERENCES "public"."assets"("site_id","assetnum") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "start_center_portlets" ADD CONSTRAINT "start_center_portlets_group_id_security_groups_group_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."security_groups"("group_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchase_order_lines" ADD CONSTRAINT "purchase_order_lines_po_id_purchase_orders_id_fk" FOREIGN KEY ("po_id") REFERENCES "public"."purchase_orders"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchase_order_lines" ADD CONSTRAINT "purchase_order_lines_site_id_sites_site_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("site_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchase_order_lines" ADD CONSTRAINT "purchase_order_lines_item_fk" FOREIGN KEY ("site_id","itemnum") REFERENCES "public"."items"("site_id","itemnum") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchase_orders" ADD CONSTRAINT "purchase_orders_site_id_sites_site_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("site_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requisition_lines" ADD CONSTRAINT "requisition_lines_pr_id_requisitions_id_fk" FOREIGN KEY ("pr_id") REFERENCES "public"."requisitions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requisition_lines" ADD CONSTRAINT "requisition_lines_site_id_sites_site_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("site_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requisition_lines" ADD CONSTRAINT "requisition_lines_item_fk" FOREIGN KEY ("site_id","itemnum") REFERENCES "public"."items"("site_id","itemnum") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requisitions" ADD CONSTRAINT "requisitions_site_id_sites_site_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("site_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requisitions" ADD CONSTRAINT "requisitions_wo_id_work_orders_id_fk" FOREIGN KEY ("wo_id") REFERENCES "public"."work_orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requisitions" ADD CONSTRAINT "requisitions_requested_by_users_username_fk" FOREIGN KEY ("requested_by") REFERENCES "public"."users"("username") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inspection_stops" ADD CONSTRAINT "inspection_stops_inspection_id_inspections_id_fk" FOREIGN KEY ("inspection_id") REFERENCES "public"."inspections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inspections" ADD CONSTRAINT "inspections_site_id_sites_site_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("site_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inspections" ADD CONSTRAINT "inspections_performed_by_users_username_fk" FOREIGN KEY ("performed_by") REFERENCES "public"."users"("username") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -580,6 +678,16 @@ CREATE INDEX "items_search" ON "items" USING gin ("search_text" gin_trgm_ops);--
 CREATE INDEX "planned_materials_item" ON "planned_materials" USING btree ("site_id","itemnum");--> statement-breakpoint
 CREATE INDEX "meter_readings_by_time" ON "meter_readings" USING btree ("meter_id","read_at","sequence");--> statement-breakpoint
 CREATE INDEX "meter_readings_inspection" ON "meter_readings" USING btree ("inspection_id") WHERE "meter_readings"."inspection_id" is not null;--> statement-breakpoint
+CREATE INDEX "purchase_order_lines_item" ON "purchase_order_lines" USING btree ("site_id","itemnum");--> statement-breakpoint
+CREATE INDEX "purchase_orders_by_newest" ON "purchase_orders" USING btree ("site_id","order_date","ponum");--> statement-breakpoint
+CREATE INDEX "purchase_orders_by_status" ON "purchase_orders" USING btree ("site_id","status","order_date","ponum");--> statement-breakpoint
+CREATE INDEX "purchase_orders_search" ON "purchase_orders" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "requisition_lines_item" ON "requisition_lines" USING btree ("site_id","itemnum");--> statement-breakpoint
+CREATE INDEX "requisitions_by_newest" ON "requisitions" USING btree ("site_id","requested_at","id");--> statement-breakpoint
+CREATE INDEX "requisitions_by_status" ON "requisitions" USING btree ("site_id","status","requested_at","id");--> statement-breakpoint
+CREATE INDEX "requisitions_requester" ON "requisitions" USING btree ("requested_by");--> statement-breakpoint
+CREATE INDEX "requisitions_work_order" ON "requisitions" USING btree ("wo_id");--> statement-breakpoint
+CREATE INDEX "requisitions_search" ON "requisitions" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "inspections_by_newest" ON "inspections" USING btree ("site_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "inspections_by_route" ON "inspections" USING btree ("site_id","route_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "inspections_finished" ON "inspections" USING btree ("site_id","route_id","finished_at");--> statement-breakpoint
