@@ -5,7 +5,7 @@ import { getSearchTerms } from '../domain/records/searchText';
 import { records } from './schema';
 
 /** Inlines `field`, because an expression with a bound parameter does not match an index. */
-function buildFieldSql(field: string): SQL {
+export function buildFieldSql(field: string): SQL {
   return sql`${records.data} ->> ${field}`.inlineParams();
 }
 
@@ -25,6 +25,8 @@ function buildConditionSql(condition: Condition): SQL {
       return sql`${field} >= ${encodeValue(condition.value)}`;
     case 'atMost':
       return sql`${field} <= ${encodeValue(condition.value)}`;
+    case 'nullOrBelow':
+      return sql`(${field} is null or ${field} < ${encodeValue(condition.value)})`;
     case 'isNull':
       return sql`${field} is null`;
     case 'isNotNull':

@@ -11,7 +11,7 @@ export function buildIn<Field extends string>(
 /** Returns no condition for a filter that is not set. */
 export function buildComparison<Field extends string>(
   field: Field,
-  operator: 'equals' | 'atLeast' | 'atMost',
+  operator: 'equals' | 'atLeast' | 'atMost' | 'nullOrBelow',
   value: string | number | boolean | undefined,
 ): Condition<Field> | undefined {
   return value === undefined ? undefined : { field, operator, value };

@@ -6,7 +6,7 @@ type FieldValue = string | number | boolean;
 
 export type Condition<Field extends string = string> =
   | { field: Field; operator: 'in'; values: readonly FieldValue[] }
-  | { field: Field; operator: 'equals' | 'atLeast' | 'atMost'; value: FieldValue }
+  | { field: Field; operator: 'equals' | 'atLeast' | 'atMost' | 'nullOrBelow'; value: FieldValue }
   | { field: Field; operator: 'isNull' | 'isNotNull' };
 
 export interface SortKey<Field extends string = string> {
@@ -44,7 +44,7 @@ function getFieldValue(row: object, field: string): FieldValue | null {
 
 function matchesCondition(row: object, condition: Condition): boolean {
   const value = getFieldValue(row, condition.field);
-  if (value === null) return condition.operator === 'isNull';
+  if (value === null) return ['isNull', 'nullOrBelow'].includes(condition.operator);
   switch (condition.operator) {
     case 'in':
       return condition.values.includes(value);
@@ -54,6 +54,8 @@ function matchesCondition(row: object, condition: Condition): boolean {
       return value >= condition.value;
     case 'atMost':
       return value <= condition.value;
+    case 'nullOrBelow':
+      return value < condition.value;
     case 'isNull':
       return false;
     case 'isNotNull':

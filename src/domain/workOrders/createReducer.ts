@@ -40,6 +40,8 @@ function buildWorkOrder(
     tasks: [],
     safetyItems: [],
     labor: [],
+    materials: [],
+    plannedMaterials: [],
     attachments: [],
     history: [buildHistoryEntry(context, { kind: 'workOrder.create', status })],
     transitions: getRecord('reference', 'reference')?.defaultTransitions ?? NO_TRANSITIONS,

@@ -22,7 +22,7 @@ import type { UserContext } from '../context';
 import { NotDownloadedError } from '../errors';
 import type { SyncService } from '../sync/SyncService';
 import { invalidateReads } from './queryCache';
-import { RECORD_FETCHERS } from './recordFetchers';
+import { READ_GRANTS, RECORD_FETCHERS } from './recordFetchers';
 import type { RecordStorage } from './RecordStorage';
 import type { ListSource } from './sourceTypes';
 
@@ -44,13 +44,15 @@ export class RecordRepository {
 
   /** Fetches the copies that a newly queued change refers to, if no screen has stored them. */
   start(): Unsubscribe {
-    const { queueStore, connectionStore } = this.context;
+    const { queueStore, connectionStore, sessionStore } = this.context;
     return queueStore.subscribe(({ transactions, serverCopies, pendingRecords }, previous) => {
       if (!connectionStore.getState().isReachable) return;
       const references = transactions.slice(previous.transactions.length).flatMap(getReferences);
       for (const reference of uniqBy(references, getReferenceKey)) {
         const key = getReferenceKey(reference);
         if (serverCopies.has(key) || pendingRecords.has(key)) continue;
+        const grant = READ_GRANTS[reference.type];
+        if (grant && !sessionStore.getState().profile.grants.includes(grant)) continue;
         // Without the copy the change still syncs; it is only not shown before that.
         this.fetchRecord(reference.type, reference.id).catch(noop);
       }

@@ -14,6 +14,7 @@ import {
 import { loadAttachments } from '../attachments/loadAttachments.js';
 import { selectDisplayName } from '../auth/displayName.js';
 import type { UserContext } from '../auth/sessionUser.js';
+import { hasMaterials, loadMaterials, loadPlannedMaterials } from '../inventory/materials.js';
 import { loadHistory } from '../records/history.js';
 import { groupByParent, selectRecordVersion, type RecordType } from '../records/recordType.js';
 import { summaryFields } from './list.js';
@@ -23,8 +24,8 @@ import { loadDefaultTransitions } from './workflow.js';
 type ChildrenByWoId<Key extends keyof WorkOrder> = Promise<Map<string, WorkOrder[Key]>>;
 
 /** Whether costs were reported against the work order, which then cannot be cancelled. */
-export const hasActuals = sql<boolean>`
-  exists (select from ${laborEntries} where ${eq(laborEntries.woId, workOrders.id)})`;
+export const hasActuals = sql<boolean>`(${hasMaterials} or
+  exists (select from ${laborEntries} where ${eq(laborEntries.woId, workOrders.id)}))`;
 
 async function loadTasks(database: Database, woIds: string[]): ChildrenByWoId<'tasks'> {
   const rows = await database
@@ -87,6 +88,8 @@ async function loadWorkOrders(context: UserContext, ids: string[]): Promise<Work
   const tasks = await loadTasks(database, ids);
   const safetyPlans = await loadSafetyItems(database, ids);
   const labor = await loadLabor(database, ids);
+  const materials = await loadMaterials(database, ids);
+  const plannedMaterials = await loadPlannedMaterials(database, ids);
   const attachments = await loadAttachments(context, 'workorder', ids);
   const history = await loadHistory<WorkOrderStatus>(database, workOrderRecordType.name, ids);
   const transitions = await loadDefaultTransitions(context);
@@ -98,6 +101,8 @@ async function loadWorkOrders(context: UserContext, ids: string[]): Promise<Work
     tasks: tasks.get(row.id) ?? [],
     safetyItems: safetyPlans.get(row.id) ?? [],
     labor: labor.get(row.id) ?? [],
+    materials: materials.get(row.id) ?? [],
+    plannedMaterials: plannedMaterials.get(row.id) ?? [],
     attachments: attachments.get(row.id) ?? [],
     history: history.get(row.id) ?? [],
     transitions: canCancel ? transitions : transitionsWithoutCancel,

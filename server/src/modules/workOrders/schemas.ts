@@ -12,6 +12,7 @@ import {
   instantSchema,
 } from '../../http/schemas.js';
 import { attachmentSchema } from '../attachments/schemas.js';
+import { materialSchema, plannedMaterialSchema } from '../inventory/schemas.js';
 import { createHistoryEntrySchema } from '../records/history.js';
 
 export const statusSchema = z.enum(workOrderStatus.enumValues).openapi('WorkOrderStatus');
@@ -102,6 +103,8 @@ export const workOrderSchema = z
     tasks: z.array(taskSchema),
     safetyItems: z.array(safetyItemSchema),
     labor: z.array(laborEntrySchema),
+    materials: z.array(materialSchema),
+    plannedMaterials: z.array(plannedMaterialSchema),
     attachments: z.array(attachmentSchema),
     transitions: transitionsSchema,
     history: z.array(createHistoryEntrySchema(statusSchema).openapi('HistoryEntry')),

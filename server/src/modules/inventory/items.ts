@@ -1,0 +1,67 @@
+import { and, eq, type SQL } from 'drizzle-orm';
+
+import { buildSearchCondition, isAnyOf } from '../../database/queries.js';
+import { inventoryBalances as balances, items } from '../../database/schema/inventory.js';
+import { fetchPage, type Page } from '../../http/paging.js';
+import type { SessionUser, UserContext } from '../auth/sessionUser.js';
+import { groupByParent, selectRecordVersion, type RecordType } from '../records/recordType.js';
+import { binStockFields, SHELF_ORDER } from './balances.js';
+import { itemSchema, type Item, type ItemQuery, type ItemSummary } from './schemas.js';
+
+const summaryFields = {
+  id: items.itemnum,
+  itemnum: items.itemnum,
+  description: items.description,
+  issueUnit: items.issueUnit,
+  barcode: items.barcode,
+  unitCost: items.unitCost,
+  reorderPoint: items.reorderPoint,
+  totalBal: items.totalBal,
+  stockStatus: items.stockStatus,
+};
+
+export function buildItemCondition(user: SessionUser, query: ItemQuery): SQL | undefined {
+  return and(
+    eq(items.siteId, user.siteId),
+    query.stockStatus && eq(items.stockStatus, query.stockStatus),
+    buildSearchCondition(items.searchText, query.search),
+  );
+}
+
+export function listItems(
+  { database, user }: UserContext,
+  query: ItemQuery,
+): Promise<Page<ItemSummary>> {
+  return fetchPage(
+    database,
+    {
+      table: items,
+      fields: summaryFields,
+      where: buildItemCondition(user, query),
+      sortOrder: { keys: [items.itemnum], direction: 'asc' },
+    },
+    query,
+  );
+}
+
+async function loadItems({ database, user }: UserContext, itemnums: string[]): Promise<Item[]> {
+  const rows = await database
+    .select({ ...summaryFields, recordVersion: selectRecordVersion(items, user) })
+    .from(items)
+    .where(and(eq(items.siteId, user.siteId), isAnyOf(items.itemnum, itemnums)));
+  const balancesByItemnum = groupByParent(
+    await database
+      .select({ parentId: balances.itemnum, ...binStockFields })
+      .from(balances)
+      .where(and(eq(balances.siteId, user.siteId), isAnyOf(balances.itemnum, itemnums)))
+      .orderBy(...SHELF_ORDER),
+  );
+  return rows.map((row) => ({ ...row, balances: balancesByItemnum.get(row.itemnum) ?? [] }));
+}
+
+export const itemRecordType: RecordType<Item> = {
+  name: 'item',
+  schema: itemSchema,
+  grant: 'inventory.read',
+  loadRecords: loadItems,
+};

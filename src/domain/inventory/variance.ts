@@ -1,0 +1,35 @@
+import { round } from 'es-toolkit';
+
+import type { BinStock, CountStatus } from './types';
+
+export const VARIANCE_THRESHOLD_PERCENT = 10;
+
+/** The statuses of a count that reconciling would change the balance for. */
+export const OPEN_COUNT_STATUSES: CountStatus[] = ['differs', 'flagged'];
+
+export interface Variance {
+  qty: number;
+  /** The size of `qty`, rounded up to one decimal. `null` against a balance of 0. */
+  percent: number | null;
+  status: Exclude<CountStatus, 'reconciled'>;
+}
+
+/** Returns `countedQty - currentBal`, flagged when it exceeds `VARIANCE_THRESHOLD_PERCENT`. */
+export function calculateVariance(countedQty: number, currentBal: number): Variance {
+  const qty = round(countedQty - currentBal, 2);
+  if (qty === 0) return { qty: 0, percent: 0, status: 'matches' };
+  if (currentBal === 0) return { qty, percent: null, status: 'flagged' };
+  // Whole hundredths divide exactly at the threshold, where 0.07 / 0.7 does not.
+  const perMille = (1000 * Math.round(qty * 100)) / Math.round(currentBal * 100);
+  const percent = Math.ceil(Math.abs(perMille)) / 10;
+  return { qty, percent, status: percent > VARIANCE_THRESHOLD_PERCENT ? 'flagged' : 'differs' };
+}
+
+/** Returns the balance that was on record at the time of a count. */
+export function getBalanceAtCount(physicalCount: number, variance: number): number {
+  return round(physicalCount - variance, 2);
+}
+
+export function hasOpenCount({ countStatus }: BinStock): boolean {
+  return countStatus !== null && OPEN_COUNT_STATUSES.includes(countStatus);
+}

@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { FormScreen } from '../../../components/forms/FormScreen';
+import { Screen } from '../../../components/layout/Screen';
+import { ReadFallback } from '../../../components/ReadFallback';
+import type { Item } from '../../../domain/inventory/types';
+import { ItemHeading } from '../ItemHeading';
+import type { MovementInput } from './movementSchemas';
+import type { MovementForm } from './useMovementForm';
+
+interface MovementFormScreenProps {
+  movement: MovementForm;
+  title: string;
+  wonum?: string | null;
+  submitLabel: string;
+  onSubmit: (input: MovementInput, item: Item) => Promise<boolean>;
+  children: (item: Item) => ReactNode;
+}
+
+/** The frame of a form about one given item. It shows the fields once that item has loaded. */
+export function MovementFormScreen({
+  movement,
+  title,
+  wonum,
+  submitLabel,
+  onSubmit,
+  children,
+}: MovementFormScreenProps): ReactElement {
+  const item = movement.itemRead.data;
+  if (!item) {
+    return (
+      <Screen title={title}>
+        <ReadFallback read={movement.itemRead} />
+      </Screen>
+    );
+  }
+  return (
+    <FormScreen
+      title={title}
+      form={movement.form}
+      submitLabel={submitLabel}
+      onSubmit={(input) => onSubmit(input, item)}
+      errorMessage={movement.saveError}
+    >
+      <ItemHeading item={item} wonum={wonum} />
+      {children(item)}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,82 @@
+import { pick } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '../../../components/Card';
+import { findBin, getDestination } from '../../../domain/inventory/bins';
+import { buildMovementId } from '../../../domain/inventory/keys';
+import type { BinAddress, Item } from '../../../domain/inventory/types';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useRecordBeforeChange } from '../../../hooks/useRecordBeforeChange';
+import type { ScreenProps } from '../../../navigation/types';
+import { BinField } from './BinField';
+import { MovementFormScreen } from './MovementFormScreen';
+import { createReturnSchema, type MovementInput } from './movementSchemas';
+import { QuantityCard } from './QuantityCard';
+import { ScanField } from './ScanField';
+import { useMovementForm } from './useMovementForm';
+
+export function ReturnFormScreen({ route }: ScreenProps<'ReturnForm'>): ReactElement {
+  const { issueLocalId, localId } = route.params;
+  const { t } = useTranslation();
+  const { formatQuantity } = useFormatter();
+  const issue = useRecordBeforeChange('movement', buildMovementId(issueLocalId), localId).data;
+  const movement = useMovementForm(route.params, createReturnSchema(t, issue?.returnableQty));
+  const destination = findBin(movement.itemRead.data, getDestination(movement.values));
+
+  function applyScannedBin(address: BinAddress): string | undefined {
+    if (!findBin(movement.itemRead.data, address)) return t('inventory.form.notInBin', address);
+    movement.setDestination(address);
+    return undefined;
+  }
+
+  function saveReturn(input: MovementInput, { issueUnit }: Item): Promise<boolean> {
+    const payload = {
+      issueLocalId,
+      ...pick(input, ['itemnum', 'qty', 'toStoreroom', 'toBin', 'woId']),
+    };
+    const quantity = formatQuantity(input.qty, issueUnit);
+    return movement.saveChange(
+      { kind: 'inventory.return', payload },
+      t('inventory.return.saved', { quantity }),
+    );
+  }
+
+  return (
+    <MovementFormScreen
+      movement={movement}
+      title={t('inventory.return.title')}
+      wonum={issue?.wonum}
+      submitLabel={t('inventory.return.save')}
+      onSubmit={saveReturn}
+    >
+      {(item) => (
+        <>
+          <ScanField
+            label={t('inventory.return.scan')}
+            types={['bin']}
+            onMatch={({ storeroom, code }) => applyScannedBin({ storeroom, bin: code })}
+          />
+          <Card>
+            <BinField
+              label={t('inventory.form.toBin')}
+              item={item}
+              value={destination}
+              onChange={movement.setDestination}
+            />
+          </Card>
+          <QuantityCard
+            movement={movement}
+            destination={destination}
+            hint={
+              issue &&
+              t('inventory.form.returnLimit', {
+                quantity: formatQuantity(issue.returnableQty, item.issueUnit),
+              })
+            }
+          />
+        </>
+      )}
+    </MovementFormScreen>
+  );
+}

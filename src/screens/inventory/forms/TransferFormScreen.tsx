@@ -1,0 +1,84 @@
+import { pick } from 'es-toolkit';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '../../../components/Card';
+import { findBin, getDestination, resolveTypedBin } from '../../../domain/inventory/bins';
+import type { BinAddress, Item } from '../../../domain/inventory/types';
+import { useFormatter } from '../../../hooks/useFormatter';
+import type { ScreenProps } from '../../../navigation/types';
+import { BinField } from './BinField';
+import { DestinationFields } from './DestinationFields';
+import { MovementFormScreen } from './MovementFormScreen';
+import { createTransferSchema, type MovementInput } from './movementSchemas';
+import { QuantityCard } from './QuantityCard';
+import { ScanField } from './ScanField';
+import { useMovementForm } from './useMovementForm';
+
+export function TransferFormScreen({ route }: ScreenProps<'TransferForm'>): ReactElement {
+  const { t } = useTranslation();
+  const { formatQuantity } = useFormatter();
+  const movement = useMovementForm(route.params, createTransferSchema(t));
+  const [isSourceChosen, setIsSourceChosen] = useState(route.params.fromBin !== undefined);
+  const { itemRead, values, source } = movement;
+  const destination = resolveTypedBin(itemRead.data, getDestination(values));
+  const destinationStock = findBin(itemRead.data, destination) ?? { ...destination, currentBal: 0 };
+
+  function chooseSource(address: BinAddress): void {
+    movement.setSource(address);
+    setIsSourceChosen(true);
+  }
+
+  /** The first scan of a bin that stocks the item is the source. Any other is the destination. */
+  function applyScannedBin(address: BinAddress): undefined {
+    if (!isSourceChosen && findBin(itemRead.data, address)) chooseSource(address);
+    else movement.setDestination(address);
+  }
+
+  function saveTransfer(input: MovementInput, { issueUnit }: Item): Promise<boolean> {
+    const payload = {
+      ...pick(input, ['itemnum', 'qty', 'fromStoreroom', 'fromBin', 'toStoreroom']),
+      toBin: destination.bin,
+    };
+    const quantity = formatQuantity(input.qty, issueUnit);
+    return movement.saveChange(
+      { kind: 'inventory.transfer', payload },
+      t('inventory.transfer.saved', { quantity }),
+    );
+  }
+
+  return (
+    <MovementFormScreen
+      movement={movement}
+      title={t('inventory.transfer.title')}
+      submitLabel={t('inventory.transfer.save')}
+      onSubmit={saveTransfer}
+    >
+      {(item) => (
+        <>
+          <ScanField
+            label={t('inventory.transfer.scan')}
+            types={['bin']}
+            onMatch={({ storeroom, code }) => applyScannedBin({ storeroom, bin: code })}
+          />
+          <Card gap="md">
+            <BinField
+              label={t('inventory.form.fromBin')}
+              item={item}
+              value={source}
+              onChange={chooseSource}
+            />
+            <DestinationFields movement={movement} item={item} />
+          </Card>
+          <QuantityCard
+            movement={movement}
+            source={source}
+            destination={
+              destination.bin && destinationStock !== source ? destinationStock : undefined
+            }
+          />
+        </>
+      )}
+    </MovementFormScreen>
+  );
+}

@@ -1,0 +1,117 @@
+import PackageMinus from 'lucide-react-native/icons/package-minus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { CountTile } from '../../../components/CountTile';
+import { DetailRow } from '../../../components/DetailRow';
+import { StockBadge } from '../../../components/inventory/StockBadge';
+import { Row } from '../../../components/layout/Flex';
+import { Grid } from '../../../components/layout/Grid';
+import { Screen } from '../../../components/layout/Screen';
+import { ListCard } from '../../../components/ListCard';
+import { NotSyncedBadge } from '../../../components/NotSyncedBadge';
+import { ReadFallback } from '../../../components/ReadFallback';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useMovementList } from '../../../hooks/useInventoryLists';
+import { useHasGrant, useProfile } from '../../../hooks/useProfile';
+import { useRecord } from '../../../hooks/useRecord';
+import type { RootParamList, ScreenProps } from '../../../navigation/types';
+import { ItemActions } from './ItemActions';
+import { ItemBins } from './ItemBins';
+import { RecentMovements } from './RecentMovements';
+import { StockScanner } from './StockScanner';
+
+export function ItemDetail({ itemnum, source }: RootParamList['ItemDetail']): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatNumber, formatQuantity } = useFormatter();
+  const { currency } = useProfile().site;
+  const canIssue = useHasGrant('inventory.issue');
+  const read = useRecord('item', itemnum);
+  const movementList = useMovementList({ itemnum });
+  const item = read.data;
+
+  if (!item) {
+    return (
+      <Screen title={itemnum}>
+        <ReadFallback read={read} />
+      </Screen>
+    );
+  }
+
+  const { barcode, unitCost, reorderPoint, issueUnit } = item;
+  const formParams = { itemnum, fromStoreroom: source?.storeroom, fromBin: source?.bin };
+  const heading = (
+    <>
+      <AppText
+        role="heading"
+        variant="title"
+        color="onHeader"
+        numberOfLines={3}
+        maxFontSizeMultiplier={1.3}
+      >
+        {item.description}
+      </AppText>
+      <Row canWrap>
+        <StockBadge status={item.stockStatus} />
+        <NotSyncedBadge type="item" id={itemnum} />
+      </Row>
+    </>
+  );
+  const issueButton = (
+    <Button
+      icon={PackageMinus}
+      label={t('inventory.item.issue')}
+      isFlexible
+      onPress={() => navigation.navigate('IssueForm', formParams)}
+    />
+  );
+
+  return (
+    <Screen
+      title={itemnum}
+      headerContent={heading}
+      actionBar={canIssue && item.balances.length > 0 && issueButton}
+      onRefresh={() => Promise.all([read.refresh(), movementList.refresh()])}
+    >
+      <Grid columnCount={2}>
+        <CountTile
+          value={formatNumber(item.totalBal)}
+          label={t('inventory.item.onHand', { unit: issueUnit })}
+        />
+        <CountTile
+          value={
+            reorderPoint === null ? t('inventory.item.noReorderPoint') : formatNumber(reorderPoint)
+          }
+          label={t('inventory.item.reorderPoint')}
+          color="muted"
+        />
+      </Grid>
+      <ItemBins item={item} />
+      <ItemActions item={item} formParams={formParams} />
+      <RecentMovements itemnum={itemnum} list={movementList} />
+      <ListCard title={t('inventory.item.details')}>
+        <DetailRow label={t('inventory.item.issueUnit')} value={issueUnit} />
+        {unitCost !== null && (
+          <DetailRow
+            label={t('inventory.item.unitCost')}
+            value={formatQuantity(unitCost, currency)}
+          />
+        )}
+        {barcode !== null && <DetailRow label={t('inventory.item.barcode')} value={barcode} />}
+      </ListCard>
+    </Screen>
+  );
+}
+
+export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>): ReactElement {
+  return (
+    <>
+      <ItemDetail key={route.params.itemnum} {...route.params} />
+      <StockScanner />
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import History from 'lucide-react-native/icons/history';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../../components/AppText';
+import { Screen } from '../../../components/layout/Screen';
+import { ListToolbar } from '../../../components/lists/ListToolbar';
+import { PagedList } from '../../../components/lists/PagedList';
+import type { Movement } from '../../../domain/inventory/types';
+import { useConnectionStatus } from '../../../hooks/useConnectionStatus';
+import { useMovementList } from '../../../hooks/useInventoryLists';
+import { useRecord } from '../../../hooks/useRecord';
+import type { ScreenProps } from '../../../navigation/types';
+import { ItemHeading } from '../ItemHeading';
+import { RowCard } from '../RowCard';
+import { useMovementRow } from './useMovementRow';
+
+export function ItemMovementsScreen({
+  route,
+  navigation,
+}: ScreenProps<'ItemMovements'>): ReactElement {
+  const { itemnum, returnable } = route.params;
+  const { t } = useTranslation();
+  const buildRowProps = useMovementRow();
+  const item = useRecord('item', itemnum).data;
+  const list = useMovementList({ itemnum, returnable });
+  const isOffline = useConnectionStatus().mode === 'offline';
+  const title = t(returnable ? 'inventory.movements.returnTitle' : 'inventory.movements.title');
+
+  function openReturnForm({ localId: issueLocalId, woId, storeroom, bin }: Movement): void {
+    if (!woId) return;
+    navigation.replace('ReturnForm', {
+      issueLocalId,
+      itemnum,
+      woId,
+      toStoreroom: storeroom,
+      toBin: bin,
+    });
+  }
+
+  return (
+    <Screen title={title} layout="fill">
+      <ListToolbar>
+        {item && <ItemHeading item={item} />}
+        {returnable && <AppText color="muted">{t('inventory.movements.returnAdvice')}</AppText>}
+        {isOffline && (
+          <AppText variant="caption" color="muted">
+            {t('inventory.movements.offlineNote')}
+          </AppText>
+        )}
+      </ListToolbar>
+      <PagedList
+        accessibilityLabel={title}
+        list={list}
+        renderRow={(movement) => (
+          <RowCard
+            {...buildRowProps(movement)}
+            onPress={returnable ? () => openReturnForm(movement) : undefined}
+          />
+        )}
+        emptyState={{
+          icon: returnable ? Undo2 : History,
+          title: t(`inventory.movements.${returnable ? 'noReturnsTitle' : 'emptyTitle'}`),
+          advice: t(`inventory.movements.${returnable ? 'noReturnsAdvice' : 'emptyAdvice'}`),
+        }}
+      />
+    </Screen>
+  );
+}
