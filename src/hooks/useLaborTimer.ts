@@ -13,6 +13,9 @@ import { useUserServices } from './useServices';
 import { useStoredValue } from './useStoredValue';
 
 const STORAGE_KEY = 'workOrders.laborTimers';
+/** Under a second, so that two displays of one timer change together. */
+const RUNNING_RENDER_INTERVAL_MS = 250;
+const IDLE_RENDER_INTERVAL_MS = 60_000;
 
 /** `startTimer`, `pauseTimer` or `removeTimer`. */
 type TimerUpdate = (timers: LaborTimers, woId: string, now: Date) => LaborTimers;
@@ -46,8 +49,10 @@ export function useLaborTimer(woId: string): LaborTimerControls {
   };
 }
 
-/** The time of `timer` as "1:24:08". It renders the caller every second. */
+/** The time of `timer` as "1:24:08". It renders the caller repeatedly, so keep that component small. */
 export function useElapsedTime(timer: LaborTimer | undefined): string {
-  const now = useCurrentTime(1000);
+  const now = useCurrentTime(
+    timer?.resumedAt ? RUNNING_RENDER_INTERVAL_MS : IDLE_RENDER_INTERVAL_MS,
+  );
   return formatElapsedTime(timer ? getElapsedMs(timer, now) : 0);
 }

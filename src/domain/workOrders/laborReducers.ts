@@ -40,7 +40,7 @@ const deleteLaborReducer: TransactionReducer<'labor.delete'> = {
     const transitions = context.getRecord('reference', 'reference')?.defaultTransitions;
     return reduceWorkOrder(context, { kind: 'labor.delete', woId }, (workOrder) => {
       const labor = omitLaborEntry(workOrder, laborLocalId);
-      const canCancel = labor.length === 0;
+      const canCancel = labor.length === 0 && workOrder.materials.length === 0;
       return canCancel && transitions ? { labor, transitions } : { labor };
     });
   },

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import type { Schemas } from '../../../api/types';
+import { SignatureField } from '../../../components/attachments/SignatureField';
 import { Card } from '../../../components/Card';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { buildCompletionChanges } from '../../../domain/workOrders/completion';
@@ -18,6 +19,7 @@ import { useAdapters } from '../../../hooks/useAdapters';
 import { useLaborTimer } from '../../../hooks/useLaborTimer';
 import { useSaveChanges } from '../../../hooks/useSaveChanges';
 import type { ScreenProps } from '../../../navigation/types';
+import { getAttachmentOwner } from '../detail/getAttachmentOwner';
 import { FormHeading } from '../forms/FormHeading';
 import { NoteField } from '../forms/NoteField';
 import { WorkOrderLoader, type WorkOrderFormProps } from '../forms/WorkOrderLoader';
@@ -101,6 +103,7 @@ function CompletionForm({ workOrder, title }: WorkOrderFormProps): ReactElement 
           placeholder={t('workOrders.note.placeholder')}
         />
       </Card>
+      <SignatureField owner={getAttachmentOwner(workOrder)} attachments={workOrder.attachments} />
     </FormScreen>
   );
 }

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { useState, type ComponentType, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { WorkOrder } from '../../../api/types';
@@ -9,22 +9,10 @@ import { TopTabs } from '../../../components/TopTabs';
 import { getTaskProgress } from '../../../domain/workOrders/statusRules';
 import { useRecord } from '../../../hooks/useRecord';
 import type { RootParamList, ScreenProps } from '../../../navigation/types';
-import { LaborTab } from '../labor/LaborTab';
-import { MainTab } from '../main/MainTab';
 import { WorkOrderActions } from '../status/WorkOrderActions';
-import { MapTab } from './MapTab';
-import { SafetyTab } from './SafetyTab';
-import { TasksTab } from './TasksTab';
-import type { WorkOrderTabKey, WorkOrderTabProps } from './types';
+import { TABS } from './tabs';
+import type { WorkOrderTabKey } from './types';
 import { WorkOrderHeading } from './WorkOrderHeading';
-
-const TABS: Record<WorkOrderTabKey, ComponentType<WorkOrderTabProps>> = {
-  main: MainTab,
-  tasks: TasksTab,
-  safety: SafetyTab,
-  labor: LaborTab,
-  map: MapTab,
-};
 
 const TAB_KEYS = Object.keys(TABS) as WorkOrderTabKey[];
 

@@ -1,6 +1,7 @@
 import type { WorkOrder } from '../../../api/types';
 
-export type WorkOrderTabKey = 'main' | 'tasks' | 'safety' | 'labor' | 'map';
+export type WorkOrderTabKey =
+  'main' | 'tasks' | 'safety' | 'labor' | 'materials' | 'meters' | 'attachments' | 'map';
 
 export interface WorkOrderProps {
   workOrder: WorkOrder;

@@ -13,6 +13,7 @@ import { useSaveChanges } from '../../../hooks/useSaveChanges';
 import { useWorkOrderBefore } from '../../../hooks/useWorkOrderBefore';
 import type { ScreenProps } from '../../../navigation/types';
 import { WorkOrderLoader, type WorkOrderFormProps } from '../forms/WorkOrderLoader';
+import { AssetFields } from './AssetFields';
 import { OptionalFields } from './OptionalFields';
 import { RequiredFields } from './RequiredFields';
 import { useWorkOrderForm, type EditableFields } from './useWorkOrderForm';
@@ -68,6 +69,7 @@ function EditForm({ workOrder, localId }: WorkOrderFormProps): ReactElement {
       errorMessage={errorMessage}
     >
       <RequiredFields form={form} />
+      <AssetFields form={form} />
       <OptionalFields form={form} />
     </FormScreen>
   );

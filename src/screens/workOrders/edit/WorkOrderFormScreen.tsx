@@ -17,6 +17,7 @@ import { useSaveChanges } from '../../../hooks/useSaveChanges';
 import { useUserServices } from '../../../hooks/useServices';
 import { joinDetails } from '../../../i18n/createFormatter';
 import type { ScreenProps } from '../../../navigation/types';
+import { AssetFields } from './AssetFields';
 import { OptionalFields } from './OptionalFields';
 import { RequiredFields } from './RequiredFields';
 import { useWorkOrderForm, type EditableFields } from './useWorkOrderForm';
@@ -71,6 +72,7 @@ export function WorkOrderFormScreen({ route }: ScreenProps<'WorkOrderForm'>): Re
     >
       {parentWoId && <ParentNotice parentWoId={parentWoId} />}
       <RequiredFields form={form} />
+      {!parentWoId && <AssetFields form={form} />}
       {(canSelfApprove || editedPayload?.isSelfApproved) && (
         <ListCard>
           <SwitchRow

@@ -35,7 +35,7 @@ export function MainTab({ workOrder, onSelectTab }: WorkOrderTabProps): ReactEle
           {longDescription ? <AppText selectable>{longDescription}</AppText> : null}
         </Card>
       )}
-      <ActionTiles workOrder={workOrder} />
+      <ActionTiles workOrder={workOrder} onSelectTab={onSelectTab} />
       <NotesCard workOrder={workOrder} />
       {Object.values(failureReport).some(Boolean) && <FailureCard workOrder={workOrder} />}
       <FollowUpsCard workOrder={workOrder} />

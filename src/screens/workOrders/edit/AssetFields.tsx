@@ -1,0 +1,59 @@
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { AssetPicker } from '../../../components/assets/AssetPicker';
+import { LocationPicker } from '../../../components/assets/LocationPicker';
+import { Card } from '../../../components/Card';
+import { SelectField } from '../../../components/forms/SelectField';
+import { useDisclosure } from '../../../hooks/useDisclosure';
+import { useRecord } from '../../../hooks/useRecord';
+import { ClearableField } from './ClearableField';
+import type { WorkOrderForm } from './useWorkOrderForm';
+
+export function AssetFields({ form: { control } }: { form: WorkOrderForm }): ReactElement {
+  const { t } = useTranslation();
+  const { field: assetField } = useController({ control, name: 'assetnum' });
+  const { field: locationField } = useController({ control, name: 'location' });
+  const asset = useRecord('asset', assetField.value).data;
+  const location = useRecord('location', locationField.value).data;
+  const assetPicker = useDisclosure();
+  const locationPicker = useDisclosure();
+  const assetLabel = t('workOrders.form.asset');
+  const locationLabel = t('workOrders.form.location');
+
+  return (
+    <Card gap="lg">
+      <ClearableField label={assetLabel} field={assetField}>
+        <SelectField
+          label={assetLabel}
+          icon={ScanBarcode}
+          valueText={asset?.description ?? assetField.value}
+          onPress={assetPicker.open}
+        />
+      </ClearableField>
+      <ClearableField label={locationLabel} field={locationField}>
+        <SelectField
+          label={locationLabel}
+          icon={ScanBarcode}
+          valueText={location?.description ?? locationField.value}
+          onPress={locationPicker.open}
+        />
+      </ClearableField>
+      <AssetPicker
+        isOpen={assetPicker.isOpen}
+        onClose={assetPicker.close}
+        onSelect={(selected) => {
+          assetField.onChange(selected.assetnum);
+          locationField.onChange(selected.location ?? locationField.value);
+        }}
+      />
+      <LocationPicker
+        isOpen={locationPicker.isOpen}
+        onClose={locationPicker.close}
+        onSelect={(selected) => locationField.onChange(selected.location)}
+      />
+    </Card>
+  );
+}
