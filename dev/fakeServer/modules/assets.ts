@@ -1,3 +1,5 @@
+import { mapValues } from 'es-toolkit';
+
 import {
   buildAssetQuery,
   buildLocationQuery,
@@ -5,8 +7,21 @@ import {
   parseLocationFilter,
 } from '../../../src/domain/assets/listQuery';
 import { buildAuditQuery } from '../../../src/domain/audits/listQuery';
-import { createPageResponse, createRecordResponse } from '../responses';
-import type { FakeModule } from '../types';
+import {
+  mergePendingCells,
+  mergePendingRecords,
+  type MapLayer,
+  type MapQuery,
+} from '../../../src/domain/map/mapRecords';
+import { createJsonResponse, createPageResponse, createRecordResponse } from '../responses';
+import type { FakeModule, FakeRequest } from '../types';
+
+function parseMapQuery({ layers = '', south, north, west, east }: FakeRequest['query']): MapQuery {
+  return {
+    layers: layers.split(',') as MapLayer[],
+    bounds: mapValues({ south, north, west, east }, Number),
+  };
+}
 
 export const assetsModule: FakeModule = {
   routes: {
@@ -26,6 +41,10 @@ export const assetsModule: FakeModule = {
     'GET /classifications/{id}': (request) => createRecordResponse(request, 'classification'),
     'GET /audits': (request) => createPageResponse(request, buildAuditQuery(request.query)),
     'GET /audits/{id}': (request) => createRecordResponse(request, 'audit'),
+    'GET /map/cells': ({ records, query }) =>
+      createJsonResponse({ items: mergePendingCells([], records.byKey, parseMapQuery(query)) }),
+    'GET /map/nearest': ({ records, query }) =>
+      createJsonResponse({ items: mergePendingRecords([], records.byKey, parseMapQuery(query)) }),
   },
   datasets: {
     assets: ({ type }) => ['asset', 'location', 'classification', 'audit'].includes(type),

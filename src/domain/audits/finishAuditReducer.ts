@@ -5,9 +5,9 @@ import { sortBy } from 'es-toolkit';
 import type { Schemas, SyncRecord } from '../../api/types';
 import { addHistoryEntry } from '../assets/addHistoryEntry';
 import type { PayloadOf, ReducerContext, TransactionReducer } from '../transactions/types';
+import { AUDIT_OUTCOMES } from './auditDraft';
 
 const AUDIT_INTERVAL_DAYS = 180;
-const OUTCOMES = ['found', 'moved', 'missing'] as const;
 
 function buildAudit(
   payload: PayloadOf<'audit.finish'>,
@@ -22,7 +22,7 @@ function buildAudit(
     lat = null,
     lon = null,
   } = payload;
-  const results = OUTCOMES.flatMap((outcome) =>
+  const results = AUDIT_OUTCOMES.flatMap((outcome) =>
     payload[outcome].map((assetnum) => ({
       assetnum,
       description: getRecord('asset', assetnum)?.description ?? assetnum,

@@ -37,7 +37,6 @@ export const audits = {
     emptyTitle: 'No assets in this list',
     emptyAdvice: 'Scan every tag that you see here, then finish the audit.',
     markFound: 'Mark as found',
-    markFoundHint: 'For a tag that is missing or unreadable',
     unmark: 'Mark as not found',
     edit: 'Edit details and classification',
     setPosition: 'Set GPS position to here',
@@ -75,7 +74,7 @@ export const audits = {
   },
   summary: {
     title: 'Audit summary',
-    stamp: 'Finished at {{position}}',
+    stamp: 'GPS {{position}}',
     empty: 'No assets with this result',
   },
 } as const;

@@ -2,6 +2,8 @@ export const map = {
   title: 'Map',
   layers: { workOrder: 'Open work', asset: 'Assets', location: 'Locations' },
   cluster: 'Group of {{count, number}}',
+  atThisSpot: 'At this spot',
+  more: '{{count, number}} more. Search the lists to find them.',
   myPosition: 'Show my position',
   showAll: 'Show the whole site',
   open: 'Open',

@@ -2,19 +2,36 @@ import type { AssetFilter, LocationFilter } from '../../domain/assets/listQuery'
 import { AssetDetailScreen } from '../../screens/assets/detail/AssetDetailScreen';
 import { LocationDetailScreen } from '../../screens/assets/detail/LocationDetailScreen';
 import type { DetailTabKey } from '../../screens/assets/detail/TabbedDetail';
+import { AssetFormScreen } from '../../screens/assets/forms/AssetFormScreen';
+import { LocationFormScreen } from '../../screens/assets/forms/LocationFormScreen';
+import { MoveAssetScreen } from '../../screens/assets/forms/MoveAssetScreen';
 import {
   AssetsScreen,
   FilteredAssetsScreen,
   FilteredLocationsScreen,
 } from '../../screens/assets/list/AssetsScreen';
+import { AuditScreen } from '../../screens/audits/AuditScreen';
+import { AuditsScreen } from '../../screens/audits/AuditsScreen';
+import { AuditSummaryScreen } from '../../screens/audits/AuditSummaryScreen';
+import { FinishAuditScreen } from '../../screens/audits/FinishAuditScreen';
+import { MapScreen } from '../../screens/map/MapScreen';
 import type { RouteScreens } from '../types';
 
+/** With `localId`, a form edits that queued change. */
 export type AssetParamList = {
   Assets: undefined;
   FilteredAssets: { title: string; filter: AssetFilter };
   FilteredLocations: { title: string; filter: LocationFilter };
   AssetDetail: { assetnum: string; tab?: DetailTabKey };
   LocationDetail: { location: string; tab?: DetailTabKey };
+  AssetForm: { assetnum: string; localId?: string };
+  MoveAsset: { assetnum: string; localId?: string };
+  LocationForm: { location: string; localId?: string };
+  Audits: undefined;
+  Audit: { location: string };
+  FinishAudit: { location: string; localId?: string };
+  AuditSummary: { auditId: string };
+  Map: undefined;
 };
 
 export const assetRoutes: RouteScreens<AssetParamList> = {
@@ -23,4 +40,12 @@ export const assetRoutes: RouteScreens<AssetParamList> = {
   FilteredLocations: FilteredLocationsScreen,
   AssetDetail: AssetDetailScreen,
   LocationDetail: LocationDetailScreen,
+  AssetForm: AssetFormScreen,
+  MoveAsset: MoveAssetScreen,
+  LocationForm: LocationFormScreen,
+  Audits: AuditsScreen,
+  Audit: AuditScreen,
+  FinishAudit: FinishAuditScreen,
+  AuditSummary: AuditSummaryScreen,
+  Map: MapScreen,
 };

@@ -36,20 +36,28 @@ export const assetPresentations: ChangePresentations<keyof typeof assetReducers>
   'asset.update': {
     icon: Pencil,
     openRecord: (navigation, { assetnum }) => navigation.navigate('AssetDetail', { assetnum }),
+    openEditor: (navigation, { assetnum }, localId) =>
+      navigation.navigate('AssetForm', { assetnum, localId }),
     describeField,
   },
   'asset.move': {
     icon: ArrowRightLeft,
     openRecord: (navigation, { assetnum }) => navigation.navigate('AssetDetail', { assetnum }),
+    openEditor: (navigation, { assetnum }, localId) =>
+      navigation.navigate('MoveAsset', { assetnum, localId }),
     describeField,
   },
   'location.update': {
     icon: Pencil,
     openRecord: (navigation, { location }) => navigation.navigate('LocationDetail', { location }),
+    openEditor: (navigation, { location }, localId) =>
+      navigation.navigate('LocationForm', { location, localId }),
     describeField,
   },
   'audit.finish': {
     icon: ScanSearch,
-    openRecord: (navigation, { location }) => navigation.navigate('LocationDetail', { location }),
+    openRecord: (navigation, { auditId }) => navigation.navigate('AuditSummary', { auditId }),
+    openEditor: (navigation, { location }, localId) =>
+      navigation.navigate('FinishAudit', { location, localId }),
   },
 };

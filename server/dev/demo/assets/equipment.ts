@@ -1,6 +1,6 @@
-import { invariant, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 
-import { DEMO_LOCATIONS, offsetPosition } from './locations.js';
+import { getDemoLocation, offsetPosition } from './locations.js';
 
 export type EquipmentType =
   | 'pump'
@@ -78,8 +78,7 @@ const EQUIPMENT_ROWS: EquipmentRow[] = [
 
 function buildUnits(row: EquipmentRow, rowIndex: number): DemoAsset[] {
   const [equipmentType, prefix, firstNumber, count, name, location] = row;
-  const origin = DEMO_LOCATIONS.find((candidate) => candidate.location === location);
-  invariant(origin, `Unknown demo location "${location}"`);
+  const origin = getDemoLocation(location);
   return range(count).map((index) => ({
     siteId: origin.siteId,
     assetnum: `${prefix}-${firstNumber + index}`,

@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit';
+import { invariant, round } from 'es-toolkit';
 
 import { MAIN_SITE, OTHER_SITE } from '../demoContext.js';
 
@@ -79,3 +79,9 @@ export const DEMO_LOCATIONS = [
   ...buildLocations(MAIN_SITE.siteId, { lat: 41.6889, lon: -91.5483 }, MAIN_SITE_ROWS),
   ...buildLocations(OTHER_SITE.siteId, { lat: 41.6652, lon: -91.4921 }, OTHER_SITE_ROWS),
 ];
+
+export function getDemoLocation(location: string): DemoLocation {
+  const demoLocation = DEMO_LOCATIONS.find((candidate) => candidate.location === location);
+  invariant(demoLocation, `Unknown demo location "${location}"`);
+  return demoLocation;
+}

@@ -23,7 +23,7 @@ import { BusinessRuleError } from '../sync/errors.js';
 import { defineHandler, type BatchContext } from '../sync/handler.js';
 import { auditRecordType } from './record.js';
 
-const AUDIT_INTERVAL_DAYS = 180;
+export const AUDIT_INTERVAL_DAYS = 180;
 
 const assetnumsSchema = z.array(codeSchema);
 

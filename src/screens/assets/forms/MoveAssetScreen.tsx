@@ -1,0 +1,119 @@
+import Info from 'lucide-react-native/icons/info';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../../components/AppText';
+import { LocationPicker } from '../../../components/assets/LocationPicker';
+import { Card } from '../../../components/Card';
+import { FormScreen } from '../../../components/forms/FormScreen';
+import { SelectField } from '../../../components/forms/SelectField';
+import { Column } from '../../../components/layout/Flex';
+import { ListRow } from '../../../components/ListRow';
+import { NoticeCard } from '../../../components/NoticeCard';
+import { SectionLabel } from '../../../components/SectionLabel';
+import { useDisclosure } from '../../../hooks/useDisclosure';
+import { useQueuedTransaction } from '../../../hooks/useQueuedTransaction';
+import { useRead } from '../../../hooks/useRead';
+import { useRecord } from '../../../hooks/useRecord';
+import { useSaveChanges } from '../../../hooks/useSaveChanges';
+import { useUserServices } from '../../../hooks/useServices';
+import type { ScreenProps } from '../../../navigation/types';
+import type { Asset } from '../../../domain/assets/types';
+import { readDescendants } from '../../../services/assets/readTrees';
+import { describeMoveEffects } from '../describeMoveEffects';
+import { FormLoader } from './FormLoader';
+
+function MoveAssetForm({ asset, localId }: { asset: Asset; localId?: string }): ReactElement {
+  const { t } = useTranslation();
+  const services = useUserServices();
+  const { saveChanges, errorMessage } = useSaveChanges();
+  const picker = useDisclosure();
+  const editedPayload = useQueuedTransaction('asset.move', localId)?.payload;
+  const { assetnum, rowstamp } = editedPayload ?? asset;
+  const { data: descendants = [] } = useRead({
+    key: ['descendants', assetnum],
+    readServer: () => readDescendants(services, assetnum, 'server'),
+    readLocal: () => readDescendants(services, assetnum, 'local'),
+  });
+  const form = useForm({ defaultValues: { location: editedPayload?.location ?? '' } });
+  const { field, fieldState } = useController({
+    control: form.control,
+    name: 'location',
+    rules: {
+      required: t('assets.move.required'),
+      // While a queued move is edited, `asset` already shows its destination.
+      validate: (location) =>
+        Boolean(localId) || location !== asset.location || t('assets.move.sameLocation'),
+    },
+  });
+  const destination = useRecord('location', field.value || null).data;
+  const destinationName = destination?.description ?? field.value;
+  const effects = describeMoveEffects(asset, descendants, t);
+
+  function saveMove({ location }: { location: string }): Promise<boolean> {
+    return saveChanges(
+      [{ kind: 'asset.move', payload: { assetnum, rowstamp, location, descendants } }],
+      {
+        successMessage: t('assets.move.saved', { location: destinationName }),
+        editedLocalId: localId,
+      },
+    );
+  }
+
+  return (
+    <FormScreen
+      title={t('assets.move.title')}
+      form={form}
+      submitLabel={t('assets.move.title')}
+      onSubmit={saveMove}
+      errorMessage={errorMessage}
+    >
+      <Column gap="xs">
+        <SectionLabel title={assetnum} />
+        <AppText variant="heading">{asset.description}</AppText>
+      </Column>
+      <Card>
+        {!localId && (
+          <ListRow
+            icon={MapPin}
+            title={asset.locationDescription ?? t('assets.noLocation')}
+            subtitle={t('assets.move.from')}
+          />
+        )}
+        <SelectField
+          label={t('assets.move.to')}
+          valueText={destinationName || null}
+          error={fieldState.error?.message}
+          onPress={picker.open}
+        />
+      </Card>
+      {effects.length > 0 && (
+        <NoticeCard
+          tone="info"
+          icon={Info}
+          title={t('assets.move.consequences')}
+          message={effects.join(' ')}
+        />
+      )}
+      <LocationPicker
+        isOpen={picker.isOpen}
+        onClose={picker.close}
+        onSelect={({ id }) => field.onChange(id)}
+      />
+    </FormScreen>
+  );
+}
+
+export function MoveAssetScreen({ route }: ScreenProps<'MoveAsset'>): ReactElement {
+  const { t } = useTranslation();
+  const { assetnum, localId } = route.params;
+  return (
+    <FormLoader
+      title={t('assets.move.title')}
+      read={useRecord('asset', assetnum)}
+      renderForm={(asset) => <MoveAssetForm asset={asset} localId={localId} />}
+    />
+  );
+}

@@ -1,0 +1,145 @@
+import { useFocusEffect } from '@react-navigation/native';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import Trash from 'lucide-react-native/icons/trash';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { Column, Row } from '../../components/layout/Flex';
+import { Screen } from '../../components/layout/Screen';
+import { ProgressBar } from '../../components/ProgressBar';
+import { HardwareScanner } from '../../components/scan/HardwareScanner';
+import { ScanSheet } from '../../components/scan/ScanSheet';
+import { buildAuditRows, setOutcome } from '../../domain/audits/auditDraft';
+import { useAdapters } from '../../hooks/useAdapters';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { useConfirm } from '../../hooks/useOverlays';
+import type { RootParamList, ScreenProps } from '../../navigation/types';
+import { AuditLoader, type AuditScope } from './AuditLoader';
+import { AuditRowMenu } from './AuditRowMenu';
+import { ExpectedAssets } from './ExpectedAssets';
+import { ScanResultNotice } from './ScanResultNotice';
+import { useAuditDraft } from './useAuditDraft';
+import { useAuditScanner } from './useAuditScanner';
+
+function LoadedAudit({ location, assets, refreshAssets }: AuditScope): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { keepAwake } = useAdapters();
+  const confirm = useConfirm();
+  const camera = useDisclosure();
+  const [menuRowId, setMenuRowId] = useState<string | null>(null);
+  const { draft, updateDraft, discardDraft } = useAuditDraft(location);
+  const rows = useMemo(() => buildAuditRows(assets, draft), [assets, draft]);
+  const { handleCode, lastResult, chooser } = useAuditScanner(location, rows);
+  useFocusEffect(useCallback(() => keepAwake.acquireLock(), [keepAwake]));
+
+  const menuRow = rows.find(({ id }) => id === menuRowId);
+  const doneCount = rows.filter(({ outcome }) => outcome !== 'missing').length;
+  const progressText = t('audits.session.progress', { done: doneCount, total: rows.length });
+  const resultNotice = lastResult && <ScanResultNotice {...lastResult} />;
+
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('audits.session.discardTitle'),
+      message: t('audits.session.discardMessage'),
+      confirmLabel: t('common.unsavedChanges.discard'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await discardDraft();
+  }
+
+  return (
+    <Screen
+      title={location.description}
+      layout="fill"
+      headerActions={
+        draft && (
+          <IconButton
+            variant="header"
+            icon={Trash}
+            label={t('audits.session.discard')}
+            onPress={() => void confirmDiscard()}
+          />
+        )
+      }
+      headerContent={
+        <Row gap="md">
+          <Column isFlexible>
+            <ProgressBar
+              progress={doneCount / rows.length}
+              accessibilityLabel={progressText}
+              color="onHeaderAccent"
+              trackColor="headerControl"
+            />
+          </Column>
+          <AppText variant="caption" color="onHeaderMuted">
+            {progressText}
+          </AppText>
+        </Row>
+      }
+      actionBar={
+        <>
+          <Button
+            variant="outline"
+            label={t('audits.session.finish')}
+            onPress={() => navigation.navigate('FinishAudit', { location: location.id })}
+          />
+          <Button
+            icon={ScanBarcode}
+            label={t('audits.session.scan')}
+            isFlexible
+            onPress={camera.open}
+          />
+        </>
+      }
+    >
+      <ExpectedAssets
+        rows={rows}
+        header={!camera.isOpen && resultNotice}
+        onOpen={setMenuRowId}
+        onScan={camera.open}
+        onRefresh={refreshAssets}
+      />
+      {!camera.isOpen && <HardwareScanner onScan={handleCode} />}
+      <ScanSheet
+        isContinuous
+        isOpen={camera.isOpen}
+        title={progressText}
+        hint={t('audits.session.scanHint')}
+        onScan={handleCode}
+        onClose={camera.close}
+      >
+        {resultNotice}
+      </ScanSheet>
+      {chooser}
+      {menuRow && (
+        <AuditRowMenu
+          row={menuRow}
+          onSetOutcome={(outcome) =>
+            void updateDraft((current) => setOutcome(current, [menuRow.id], outcome))
+          }
+          onClose={() => setMenuRowId(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function Audit({ location }: RootParamList['Audit']): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <AuditLoader
+      location={location}
+      title={t('audits.audit')}
+      renderScreen={(scope) => <LoadedAudit {...scope} />}
+    />
+  );
+}
+
+export function AuditScreen({ route }: ScreenProps<'Audit'>): ReactElement {
+  return <Audit key={route.params.location} {...route.params} />;
+}

@@ -1,0 +1,58 @@
+import { omit } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+
+import type { ValuesByKey } from '../../database/storedValueTable';
+import type { LocationSummary } from '../../domain/assets/types';
+import type { AuditDraft } from '../../domain/audits/auditDraft';
+import { useToast } from '../../hooks/useOverlays';
+import { useUserServices } from '../../hooks/useServices';
+import { useStoredValue } from '../../hooks/useStoredValue';
+
+const STORAGE_KEY = 'auditDrafts';
+
+type DraftsByLocation = Record<string, AuditDraft>;
+
+export interface AuditDraftControls {
+  /** `undefined` until the first update. */
+  draft: AuditDraft | undefined;
+  /** Resolves to whether the result was stored. */
+  updateDraft: (update: (draft: AuditDraft) => AuditDraft) => Promise<boolean>;
+  discardDraft: () => Promise<boolean>;
+  /** Returns the stored values that delete the draft, to commit with the finished audit. */
+  buildDeletion: () => ValuesByKey;
+}
+
+export function useAuditDrafts(): DraftsByLocation {
+  return useStoredValue<DraftsByLocation>(STORAGE_KEY)[0] ?? {};
+}
+
+/** The audit in progress at `location`. Each update is written to SQLite. */
+export function useAuditDraft({ id, description }: LocationSummary): AuditDraftControls {
+  const { t } = useTranslation();
+  const { storedValues, adapters } = useUserServices();
+  const showToast = useToast();
+  const getDrafts = (): DraftsByLocation => storedValues.getValue(STORAGE_KEY) ?? {};
+
+  async function storeDrafts(drafts: DraftsByLocation): Promise<boolean> {
+    try {
+      await storedValues.setValue(STORAGE_KEY, drafts);
+      return true;
+    } catch {
+      showToast({ message: t('saving.storageFailed'), tone: 'warning' });
+      return false;
+    }
+  }
+
+  function createDraft(): AuditDraft {
+    const startedAt = adapters.getCurrentTime().toISOString();
+    return { locationDescription: description, startedAt, found: [], moved: [], unknownTags: [] };
+  }
+
+  return {
+    draft: useAuditDrafts()[id],
+    updateDraft: (update) =>
+      storeDrafts({ ...getDrafts(), [id]: update(getDrafts()[id] ?? createDraft()) }),
+    discardDraft: () => storeDrafts(omit(getDrafts(), [id])),
+    buildDeletion: () => ({ [STORAGE_KEY]: omit(getDrafts(), [id]) }),
+  };
+}
