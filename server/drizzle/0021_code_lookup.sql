@@ -9,3 +9,6 @@ CREATE INDEX assets_by_code ON assets (site_id, normalize_code(assetnum));
 CREATE INDEX assets_by_normalized_barcode ON assets (site_id, normalize_code(barcode));
 CREATE INDEX locations_by_code ON locations (site_id, normalize_code(location));
 CREATE INDEX locations_by_normalized_barcode ON locations (site_id, normalize_code(barcode));
+CREATE INDEX items_by_code ON items (site_id, normalize_code(itemnum));
+CREATE INDEX items_by_normalized_barcode ON items (site_id, normalize_code(barcode));
+CREATE INDEX inventory_balances_by_code ON inventory_balances (site_id, normalize_code(bin));

@@ -2,6 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
 import { assets, locations } from '../../database/schema/assets.js';
+import { inventoryBalances, items, storerooms } from '../../database/schema/inventory.js';
 import { workOrders } from '../../database/schema/workOrders.js';
 import { hasGrant, type GrantRequirement } from '../auth/grants.js';
 import type { UserContext } from '../auth/sessionUser.js';
@@ -29,6 +30,7 @@ const RECORD_TARGETS: RecordTarget[] = [
   },
   { type: 'asset', grant: 'assets.read', table: assets, codeColumn: assets.assetnum },
   { type: 'location', grant: 'assets.read', table: locations, codeColumn: locations.location },
+  { type: 'item', grant: 'inventory.read', table: items, codeColumn: items.itemnum },
 ];
 
 async function findRecords(
@@ -50,6 +52,18 @@ async function findRecords(
   return rows.map((row) => ({ type, ...row }));
 }
 
+async function findBins({ database, user }: UserContext, code: string): Promise<CodeMatch[]> {
+  const { siteId, storeroom, bin } = inventoryBalances;
+  const rows = await database
+    .selectDistinct({ storeroom, code: bin, description: storerooms.description })
+    .from(inventoryBalances)
+    .innerJoin(storerooms, and(eq(storerooms.siteId, siteId), eq(storerooms.storeroom, storeroom)))
+    .where(and(eq(siteId, user.siteId), buildCodeCondition([bin], code)))
+    .orderBy(storeroom, bin)
+    .limit(MAX_MATCH_COUNT_PER_TYPE);
+  return rows.map((row) => ({ type: 'bin', ...row }));
+}
+
 /** Returns what has `code` at the user's site, among the `types` that the user may see. */
 export async function lookupCode(
   context: UserContext,
@@ -60,6 +74,9 @@ export async function lookupCode(
     if (types.includes(target.type) && hasGrant(context.user, target.grant)) {
       matches.push(...(await findRecords(context, target, code)));
     }
+  }
+  if (types.includes('bin') && hasGrant(context.user, 'inventory.read')) {
+    matches.push(...(await findBins(context, code)));
   }
   return matches;
 }
