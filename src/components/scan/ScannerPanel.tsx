@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { radius } from '../../constants/theme';
 import { useAdapters } from '../../hooks/useAdapters';
@@ -13,6 +14,9 @@ import { Column } from '../layout/Flex';
 import { ManualCodeField } from './ManualCodeField';
 import { ScanReticle, ScanStatus } from './ScanOverlay';
 import { useScanHandler, type ScanListener } from './useScanHandler';
+
+/** With a hardware scanner attached, the system can report a keyboard that is only a toolbar. */
+const MIN_KEYBOARD_HEIGHT = 120;
 
 interface ScannerPanelProps {
   onScan: ScanListener;
@@ -31,11 +35,15 @@ export function ScannerPanel({ onScan, hint, isFlexible }: ScannerPanelProps): R
   const camera = useCamera();
   const { submitCode, submitFrame, activeCode } = useScanHandler(onScan);
   const isBusy = activeCode !== null;
+  // A small phone has no room for the picture, the field and the keyboard.
+  const isTyping = useKeyboardState(
+    ({ isVisible, height }) => isVisible && height > MIN_KEYBOARD_HEIGHT,
+  );
 
   return (
     <Column style={isFlexible && styles.flexible}>
-      <View style={styles.viewport}>
-        {isFocused && <HardwareScannerInput onScan={submitCode} />}
+      {isFocused && <HardwareScannerInput onScan={submitCode} />}
+      <View style={[styles.viewport, isTyping && styles.hidden]}>
         <CameraProblem camera={camera} advice={t('scan.camera.scanAdvice')} />
         {camera.isActive && (
           <>
@@ -69,7 +77,10 @@ const useStyles = createStyles(({ colors }) => ({
     minHeight: 264,
     overflow: 'hidden',
     borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.headerControl,
     backgroundColor: colors.header,
   },
+  hidden: { display: 'none' },
   flexible: { flexGrow: 1 },
 }));

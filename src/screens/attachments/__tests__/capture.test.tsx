@@ -92,7 +92,9 @@ describe('signature pad', () => {
 
   async function drawStroke() {
     const pad = await screen.findByLabelText('Signature pad');
-    fireEvent(pad, 'responderGrant', { nativeEvent: { pageX: 30, pageY: 300, locationX: 10, locationY: 100 } });
+    fireEvent(pad, 'responderGrant', {
+      nativeEvent: { pageX: 30, pageY: 300, locationX: 10, locationY: 100 },
+    });
     fireEvent(pad, 'responderMove', { nativeEvent: { pageX: 200, pageY: 340 } });
     fireEvent(pad, 'responderRelease');
   }

@@ -12,7 +12,10 @@ let server: FakeServer;
 
 beforeEach(() => {
   server = new FakeServer();
-  server.records.putRecords('workOrder', buildWorkOrder({ wonum: 'WO-77', description: 'Align fan' }));
+  server.records.putRecords(
+    'workOrder',
+    buildWorkOrder({ wonum: 'WO-77', description: 'Align fan' }),
+  );
 });
 
 async function scanCode(code: string, testId = 'scanner-view') {
@@ -67,7 +70,10 @@ it('takes the next hardware scan while an unknown code is shown', async () => {
 });
 
 it('lets the user choose among several matches', async () => {
-  server.records.putRecords('workOrder', buildWorkOrder({ wonum: 'wo-77', description: 'Imported job' }));
+  server.records.putRecords(
+    'workOrder',
+    buildWorkOrder({ wonum: 'wo-77', description: 'Imported job' }),
+  );
   await renderApp(await createSignedInDevice(server), { route });
   await scanCode('WO-77');
 
@@ -94,7 +100,10 @@ it('does not call a code unknown when the server is unreachable', async () => {
 });
 
 it('takes a typed code when the camera is denied', async () => {
-  await renderApp(await createSignedInDevice(server), { route, viewAdapters: { camera: createCamera('denied') } });
+  await renderApp(await createSignedInDevice(server), {
+    route,
+    viewAdapters: { camera: createCamera('denied') },
+  });
 
   await fillField('Type the code', ' wo-77 ');
   await pressButton('Look up code');
@@ -103,7 +112,10 @@ it('takes a typed code when the camera is denied', async () => {
 });
 
 it('asks for the camera on first use', async () => {
-  await renderApp(await createSignedInDevice(server), { route, viewAdapters: { camera: createCamera('undetermined') } });
+  await renderApp(await createSignedInDevice(server), {
+    route,
+    viewAdapters: { camera: createCamera('undetermined') },
+  });
 
   expect(await screen.findByTestId('scanner-view')).toBeOnTheScreen();
 });

@@ -99,7 +99,9 @@ it('waits for a new sign-in when the session has expired', async () => {
 it('resumes an upload that was in flight when the app was killed', async () => {
   const device = await createOfflineDevice(server);
   await addPhoto(device);
-  await device.user.uploads.updateUpload(getUploads(device)[0]!.localId, { uploadState: 'uploading' });
+  await device.user.uploads.updateUpload(getUploads(device)[0]!.localId, {
+    uploadState: 'uploading',
+  });
 
   await device.restartApp();
 

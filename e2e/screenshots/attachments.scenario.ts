@@ -1,0 +1,67 @@
+import { drawSignature, getPdfPage, takePhoto } from '../steps/attachments';
+import { acceptOfflineInvitation, getButton, openTab } from '../steps/navigation';
+import { openWorkOrder } from '../steps/workOrders';
+import { test } from '../support/screenshotTest';
+
+test('photos and signatures', async ({ page, signIn, capture, setFault }) => {
+  await signIn('technician');
+  await openWorkOrder(page, 'WO-1043');
+  await openTab(page, /^Attachments/);
+  await capture('empty');
+
+  await getButton(page, 'Take photo').click();
+  await page.getByText('GPS on').waitFor();
+  await capture('camera');
+  await getButton(page, 'Shutter').click();
+  await capture('camera-review');
+  await getButton(page, 'Use and take another').click();
+  await takePhoto(page);
+
+  await getButton(page, 'Sign').click();
+  await getButton(page, 'Accept').click();
+  await capture('signature-refused');
+  await drawSignature(page);
+  await capture('signature');
+  await getButton(page, 'Accept').click();
+  await getButton(page, /Signed by.*Uploaded/).waitFor();
+  await page.getByText('Signature saved').waitFor({ state: 'hidden' });
+  await capture('list');
+
+  await getButton(page, /^Photo.*Uploaded/)
+    .first()
+    .click();
+  await capture('viewer');
+  await getButton(page, 'Zoom in').click();
+  await capture('viewer-zoomed');
+  await getButton(page, 'Back').click();
+  await getButton(page, /Signed by/).click();
+  await capture('viewer-signature');
+  await getButton(page, 'Back').click();
+
+  await setFault({ fault: 'serverError', pathPrefix: '/attachments' });
+  await getButton(page, 'Take photo').click();
+  await takePhoto(page);
+  await getButton(page, 'Retry').waitFor({ timeout: 30_000 });
+  await capture('upload-failed');
+});
+
+test('documents', async ({ page, signIn, capture, cutNetwork, restoreNetwork }) => {
+  await signIn('technician');
+  await acceptOfflineInvitation(page);
+  await openWorkOrder(page, 'WO-1042');
+  await openTab(page, /^Attachments/);
+  await getButton(page, /Seal replacement procedure/).click();
+  await getPdfPage(page).waitFor();
+  await capture('document');
+  await getButton(page, 'Back').click();
+
+  await cutNetwork();
+  await getButton(page, 'Connection: Offline').waitFor();
+  await capture('documents');
+  await getButton(page, /Intake piping drawing/).click();
+  await capture('document-not-downloaded');
+
+  await restoreNetwork();
+  await getPdfPage(page).waitFor();
+  await capture('drawing');
+});
