@@ -6,19 +6,20 @@ import { PreviewMenu } from './PreviewMenu';
 import { SystemDialog } from './SystemDialog';
 import { useTabLock } from './useTabLock';
 
-/** The app's theme as CSS custom properties, for the style sheets of the preview. */
-const THEME_PROPERTIES = Object.fromEntries([
-  ...Object.entries(lightTheme.colors).map(([name, lightColor]) => [
-    `--${name}`,
-    `light-dark(${lightColor}, ${darkTheme.colors[name as ColorName]})`,
-  ]),
-  ...Object.entries(fonts).map(([name, family]) => [`--font-${name}`, `${family}, sans-serif`]),
-]);
+/** The app's theme as CSS custom properties. They go on `:root`, since a sheet is outside the shell. */
+const THEME_DECLARATIONS = [
+  ...Object.entries(lightTheme.colors).map(
+    ([name, lightColor]) =>
+      `--${name}: light-dark(${lightColor}, ${darkTheme.colors[name as ColorName]});`,
+  ),
+  ...Object.entries(fonts).map(([name, family]) => `--font-${name}: ${family}, sans-serif;`),
+].join('');
 
 export function PreviewShell({ children }: { children: ReactNode }): ReactElement {
   const { hasLock } = useTabLock();
   return (
-    <div className="preview-shell" style={THEME_PROPERTIES}>
+    <div className="preview-shell">
+      <style>{`:root { ${THEME_DECLARATIONS} }`}</style>
       {hasLock ? (
         <>
           {isMenuVisible && <PreviewMenu />}

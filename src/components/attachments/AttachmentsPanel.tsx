@@ -25,8 +25,16 @@ export interface AttachmentsProps {
   attachments: Attachment[];
 }
 
+interface AttachmentsPanelProps extends AttachmentsProps {
+  isReadOnly?: boolean;
+}
+
 /** The content of a record's Attachments tab. */
-export function AttachmentsPanel({ owner, attachments }: AttachmentsProps): ReactElement {
+export function AttachmentsPanel({
+  owner,
+  attachments,
+  isReadOnly,
+}: AttachmentsPanelProps): ReactElement {
   const { t } = useTranslation();
   const { canCapture, takePhotos, captureSignature } = useCapture(owner);
   const items = mergeAttachments(owner, attachments, useUploads());
@@ -38,11 +46,12 @@ export function AttachmentsPanel({ owner, attachments }: AttachmentsProps): Reac
   const failedUploads = items
     .filter(isUpload)
     .filter(({ uploadState }) => uploadState === 'failed');
+  const canAdd = canCapture && !isReadOnly;
   const canSign = owner.ownerType === 'workorder';
 
   return (
     <>
-      {canCapture && (
+      {canAdd && (
         <Grid columnCount={canSign ? 2 : 1}>
           <ActionTile icon={Camera} label={t('attachments.takePhoto')} onPress={takePhotos} />
           {canSign && (
@@ -54,7 +63,7 @@ export function AttachmentsPanel({ owner, attachments }: AttachmentsProps): Reac
         <StateView
           icon={Paperclip}
           title={t('attachments.empty.title')}
-          advice={t(canCapture ? 'attachments.empty.advice' : 'attachments.empty.readOnlyAdvice')}
+          advice={t(canAdd ? 'attachments.empty.advice' : 'attachments.empty.readOnlyAdvice')}
         />
       )}
       {failedUploads.map((upload) => (

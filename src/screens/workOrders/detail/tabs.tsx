@@ -2,6 +2,7 @@ import type { ComponentType, ReactElement } from 'react';
 
 import { AttachmentsPanel } from '../../../components/attachments/AttachmentsPanel';
 import { MetersPanel } from '../../../components/meters/MetersPanel';
+import { isFinalStatus } from '../../../domain/workOrders/statusRules';
 import { MaterialsTab } from '../../inventory/materials/MaterialsTab';
 import { LaborTab } from '../labor/LaborTab';
 import { MainTab } from '../main/MainTab';
@@ -17,7 +18,11 @@ function MetersTab({ workOrder }: WorkOrderProps): ReactElement {
 
 function AttachmentsTab({ workOrder }: WorkOrderProps): ReactElement {
   return (
-    <AttachmentsPanel owner={getAttachmentOwner(workOrder)} attachments={workOrder.attachments} />
+    <AttachmentsPanel
+      owner={getAttachmentOwner(workOrder)}
+      attachments={workOrder.attachments}
+      isReadOnly={isFinalStatus(workOrder.status)}
+    />
   );
 }
 
