@@ -2,6 +2,7 @@ import { Command, CommanderError } from 'commander';
 
 import { migrateDatabase } from '../database/migrate.js';
 import { SERVER_VERSION } from '../version.js';
+import { addAttachCommand } from './attachCommand.js';
 import type { CliContext } from './context.js';
 import { describeError } from './describeError.js';
 import { addExportCommands } from './exportCommands.js';
@@ -32,6 +33,7 @@ function createProgram(context: CliContext): Command {
   addGroupCommands(program, context);
   addImportCommand(program, context);
   addExportCommands(program, context);
+  addAttachCommand(program, context);
   return program;
 }
 

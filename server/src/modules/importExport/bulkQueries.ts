@@ -1,8 +1,9 @@
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
-import type { PgTable } from 'drizzle-orm/pg-core';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { groupBy, mapValues, omit, pick } from 'es-toolkit';
 
 import type { Database } from '../../database/client.js';
+import type { SiteContext } from './context.js';
 import type { Row } from './importType.js';
 
 function selectInput(key: string): SQL {
@@ -48,4 +49,11 @@ export async function deleteRowsByKey(
   const keys = rows.map((row) => pick(row, keyNames));
   const { input, join } = buildInput(table, keyNames, keys);
   await database.execute(sql`delete from ${table} using ${input} where ${join}`);
+}
+
+export function loadSiteRows<Table extends PgTable & { siteId: PgColumn }>(
+  { database, getSite }: SiteContext,
+  table: Table,
+): Promise<Table['$inferSelect'][]> {
+  return database.select().from<PgTable>(table).where(eq(table.siteId, getSite().siteId));
 }

@@ -24,10 +24,13 @@ async function applyFile(context: ImportContext, type: ImportType): Promise<void
   const defaults = await parseDefaults(context, fields);
   assertKeyColumns(source, fields, defaults);
   const parsedRows = await parseRows(context, fields, source);
-  const plan = planChanges(context, { type, parsedRows, storedRows, defaults });
+  const plan = await planChanges(context, { type, parsedRows, storedRows, defaults });
   const changes = hierarchy
     ? sortByDepth(report, hierarchy, plan.changes, storedRows)
     : plan.changes;
+  for (const change of changes) {
+    type.checkRow?.(change, (...problem) => report.addProblem(change.line, ...problem), context);
+  }
   await type.checkChanges?.(context, changes);
   if (report.hasProblems) return;
 

@@ -29,6 +29,13 @@ export interface Change<TypeRow = Row> {
   changedFields: string[];
 }
 
+export type ProblemCollector = (fieldName: string, message: string) => void;
+
+interface RowAdjuster<TypeRow> {
+  /** Returns `change.row` with the values that follow from the type's rules. */
+  adjustRow(change: Omit<Change<TypeRow>, 'changedFields'>): TypeRow;
+}
+
 /** One kind of record that the importer reads and the exporter writes. */
 export interface ImportType<TypeRow = Row> {
   name: string;
@@ -37,10 +44,11 @@ export interface ImportType<TypeRow = Row> {
   isShared?: boolean;
   fields: Record<string, Field>;
   loadRows(context: SiteContext): Promise<TypeRow[]>;
-  /** Returns `change.row` with the values that follow from the type's rules. */
-  adjustRow?(context: ImportContext, change: Omit<Change<TypeRow>, 'changedFields'>): TypeRow;
-  /** Adds a problem to `context.report` for each change that breaks a rule. */
-  checkChanges?(context: ImportContext, changes: Change<TypeRow>[]): Promise<void> | void;
+  createRowAdjuster?(context: ImportContext): RowAdjuster<TypeRow> | Promise<RowAdjuster<TypeRow>>;
+  /** Checks the rules that need only the changed row. */
+  checkRow?(change: Change<TypeRow>, addProblem: ProblemCollector, context: SiteContext): void;
+  /** Checks the rules that need other records, and adds each problem to `context.report`. */
+  checkChanges?(context: ImportContext, changes: Change<TypeRow>[]): Promise<void>;
   /** Receives parents before their children. */
   saveChanges(context: ImportContext, changes: Change<TypeRow>[]): Promise<void>;
   /** A type with this method accepts a `delete` column. */

@@ -1,20 +1,36 @@
 import type { PortletSource } from '../portlets/portletSource.js';
 import type { ImportType } from './importType.js';
-import { assetsType, locationsType } from './types/assets.js';
-import { createStartCentersType, workflowType } from './types/configuration.js';
+import { assetsType, classificationsType, locationsType } from './types/assets.js';
+import { assetAttributesType, classAttributesType } from './types/attributes.js';
+import { createStartCentersType, failureCodesType, workflowType } from './types/configuration.js';
+import { balancesType, itemsType, storeroomsType } from './types/inventory.js';
+import { metersType } from './types/meters.js';
+import { questionsType, routeStopsType, routesType } from './types/routes.js';
 import { usersType } from './types/users.js';
 import { workOrdersType } from './types/workOrders.js';
-import { safetyPlansType, tasksType } from './types/workPlans.js';
+import { plannedMaterialsType, safetyPlansType, tasksType } from './types/workPlans.js';
 
 /** Returns every type, each after the types that it refers to. */
 export function createImportTypes(portletSources: PortletSource[]): ImportType[] {
   return [
     usersType,
     locationsType,
+    classificationsType,
+    classAttributesType,
     assetsType,
+    assetAttributesType,
+    metersType,
+    storeroomsType,
+    itemsType,
+    balancesType,
     workOrdersType,
     tasksType,
+    plannedMaterialsType,
     safetyPlansType,
+    routesType,
+    routeStopsType,
+    questionsType,
+    failureCodesType,
     workflowType,
     createStartCentersType(portletSources),
   ];

@@ -8,15 +8,13 @@ import { describeHeader } from './HeaderMatcher.js';
 import { isValueRequired, type Row } from './importType.js';
 import type { Source } from './readSource.js';
 import { normalizeCode } from './values/text.js';
-import { getCellText, InvalidValue, type ValueType } from './values/valueType.js';
+import { getCellText, InvalidValue, isBlankMarker, type CellParser } from './values/valueType.js';
 
 const MAX_QUOTED_LENGTH = 60;
-/** How people and database tools write "no value". */
-const BLANK_MARKER_PATTERN = /^(null|none|nan|#?n\/a|\\N|[-–—]+)$/i;
 
 export interface ParsedRow {
   line: number;
-  /** `null` for a blank cell. A field without a cell has no entry. */
+  /** `null` for a blank cell. `undefined` for a field without a cell. */
   values: Row;
   isValid: boolean;
 }
@@ -43,7 +41,7 @@ export async function parseDefaults(context: ImportContext, fields: NamedField[]
   return defaults;
 }
 
-/** Returns a function that applies `--translate` to a cell of `field`, and reads blank markers. */
+/** Returns a function that applies `--translate` to a cell of `field`. */
 function createTranslator(
   { options }: ImportContext,
   fields: NamedField[],
@@ -57,10 +55,8 @@ function createTranslator(
       .map(([cellText, value]) => [normalizeCode(cellText), value?.trim()]),
   );
   return (cell) => {
-    const text = getCellText(cell);
-    const translation = translations.get(normalizeCode(text));
-    if (translation !== undefined) return translation || null;
-    return !field.type.isFreeText && !field.isKey && BLANK_MARKER_PATTERN.test(text) ? null : cell;
+    const translation = translations.get(normalizeCode(getCellText(cell)));
+    return translation === undefined ? cell : translation || null;
   };
 }
 
@@ -83,6 +79,24 @@ export function assertKeyColumns(source: Source, fields: NamedField[], defaults:
   }
 }
 
+function storeValue(
+  { report }: ImportContext,
+  row: ParsedRow,
+  { name, isKey }: NamedField,
+  cell: Cell,
+  value: ReturnType<CellParser>,
+): void {
+  if (!(value instanceof InvalidValue)) {
+    row.values[name] = value;
+  } else if (isBlankMarker(cell) && !isKey) {
+    report.addNotice(`${quoteCell(cell)} is read as a blank ${name}.`, row.line);
+    row.values[name] = null;
+  } else {
+    report.addProblem(row.line, name, `${quoteCell(cell)} ${value.reason}`);
+    row.isValid = false;
+  }
+}
+
 /** Parses the cells column by column, and reports each invalid one. */
 export async function parseRows(
   context: ImportContext,
@@ -93,8 +107,7 @@ export async function parseRows(
   for (const field of fields) {
     const ownIndex = findColumnIndex(source, field.name);
     const columnIndex = ownIndex ?? findColumnIndex(source, field.sharedColumn?.fieldName);
-    const type: ValueType | undefined =
-      ownIndex === undefined ? field.sharedColumn?.type : field.type;
+    const type = ownIndex === undefined ? field.sharedColumn?.type : field.type;
     if (columnIndex === undefined || !type) continue;
 
     const translateCell = createTranslator(context, fields, field);
@@ -104,13 +117,8 @@ export async function parseRows(
     const parseCell = await type.createParser(context, cells.filter(isNotNil));
     for (const [rowIndex, row] of rows.entries()) {
       const cell = cells[rowIndex];
-      const value = isNotNil(cell) ? parseCell(cell) : cell;
-      if (value instanceof InvalidValue) {
-        context.report.addProblem(row.line, field.name, `${quoteCell(cell ?? '')} ${value.reason}`);
-        row.isValid = false;
-      } else if (value !== undefined) {
-        row.values[field.name] = value;
-      }
+      if (cell === null) row.values[field.name] = null;
+      if (isNotNil(cell)) storeValue(context, row, field, cell, parseCell(cell));
     }
   }
   return rows;

@@ -82,7 +82,7 @@ function checkRepeatedRow(
 }
 
 /** Compares the valid rows with the stored records, and counts the outcomes in the report. */
-export function planChanges(context: ImportContext, input: ImportInput): ImportPlan {
+export async function planChanges(context: ImportContext, input: ImportInput): Promise<ImportPlan> {
   const { type, defaults } = input;
   const { counts } = context.report;
   const keyNames = getKeyFieldNames(type);
@@ -93,6 +93,7 @@ export function planChanges(context: ImportContext, input: ImportInput): ImportP
       .join('\0');
   const storedRowsByKey = new Map(input.storedRows.map((row) => [buildKey(row), row]));
   const firstRowsByKey = new Map<string, ParsedRow>();
+  const adjuster = await type.createRowAdjuster?.(context);
   const plan: ImportPlan = { changes: [], deletedRows: [] };
 
   for (const parsedRow of input.parsedRows.filter(({ isValid }) => isValid)) {
@@ -114,7 +115,7 @@ export function planChanges(context: ImportContext, input: ImportInput): ImportP
     if (!mergedRow) continue;
     firstRowsByKey.set(key, parsedRow);
 
-    const row = type.adjustRow?.(context, { line, row: mergedRow, storedRow }) ?? mergedRow;
+    const row = adjuster?.adjustRow({ line, row: mergedRow, storedRow }) ?? mergedRow;
     const changedFields = Object.keys(type.fields).filter(
       (name) => !storedRow || !isSameValue(row[name], storedRow[name]),
     );

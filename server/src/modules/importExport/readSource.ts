@@ -1,14 +1,12 @@
-import { isEqual, maxBy } from 'es-toolkit';
+import { isEqual, maxBy, minBy } from 'es-toolkit';
 
 import { InputError } from '../administration/errors.js';
 import type { ImportOptions } from './context.js';
 import type { NamedField } from './fieldOptions.js';
-import type { TableRow } from './files/table.js';
+import { HEADER_SEARCH_ROW_COUNT, type TableRow } from './files/table.js';
 import { readTableFile } from './files/tableFile.js';
 import { getColumns, HeaderMatcher, type Column } from './HeaderMatcher.js';
 import type { ImportReport } from './ImportReport.js';
-
-const MAX_HEADER_ROW_NUMBER = 20;
 
 export interface Source {
   header: TableRow;
@@ -27,6 +25,31 @@ function reportIgnoredColumns(report: ImportReport, source: Source): void {
   }
 }
 
+function selectDataRows(report: ImportReport, header: TableRow, allRows: TableRow[]): TableRow[] {
+  const columnCount = header.cells.length;
+  const rowsBelow = allRows.filter(({ line }) => line > header.line);
+  // A separator at the end of every row is harmless. In only some rows, it shifted their cells.
+  const shortestRow = minBy(rowsBelow, ({ cells }) => cells.length) ?? header;
+  const maxCellCount = Math.max(columnCount, shortestRow.cells.length);
+
+  for (const { line } of allRows.slice(0, allRows.indexOf(header))) {
+    report.addNotice('Skipped above the header.', line);
+  }
+  return rowsBelow.filter(({ line, cells }) => {
+    if (isEqual(cells, header.cells)) {
+      report.addNotice('Skipped as a repeat of the header.', line);
+      return false;
+    }
+    if (cells.length > maxCellCount || cells.slice(columnCount).some((cell) => cell !== null)) {
+      const message = `The row has ${cells.length} cells and the header ${columnCount}. Put quotes around a value that contains the separator.`;
+      report.addProblem(line, undefined, message);
+      return false;
+    }
+    if (cells.length < columnCount) report.addNotice('The row ends before the last column.', line);
+    return true;
+  });
+}
+
 /** Reads the file, finds its header, and returns the rows below it. */
 export async function readSource(
   fields: NamedField[],
@@ -35,28 +58,13 @@ export async function readSource(
 ): Promise<Source> {
   const matcher = new HeaderMatcher(fields, options);
   const allRows = await readTableFile(options, (cells) => matcher.scoreHeader(cells));
-  const header = maxBy(allRows.slice(0, MAX_HEADER_ROW_NUMBER), ({ cells }) =>
+  const header = maxBy(allRows.slice(0, HEADER_SEARCH_ROW_COUNT), ({ cells }) =>
     matcher.scoreHeader(cells),
   );
   if (!header) throw new InputError('The file is empty.');
 
-  const source: Source = { header, columnsByField: matcher.matchColumns(header), rows: [] };
-  for (const row of allRows) {
-    if (row === header) continue;
-    if (row.line < header.line) {
-      report.addNotice('Skipped above the header.', row.line);
-    } else if (isEqual(row.cells, header.cells)) {
-      report.addNotice('Skipped as a repeat of the header.', row.line);
-    } else if (row.cells.slice(header.cells.length).some((cell) => cell !== null)) {
-      report.addProblem(
-        row.line,
-        undefined,
-        `The row has ${row.cells.length} cells and the header ${header.cells.length}. Put quotes around a value that contains the separator.`,
-      );
-    } else {
-      source.rows.push(row);
-    }
-  }
+  const rows = selectDataRows(report, header, allRows);
+  const source: Source = { header, columnsByField: matcher.matchColumns(header), rows };
   for (const [{ name }, column] of source.columnsByField) {
     report.headersByField.set(name, column.header);
   }

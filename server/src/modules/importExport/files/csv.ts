@@ -4,21 +4,18 @@ import { maxBy } from 'es-toolkit';
 import Papa from 'papaparse';
 
 import { InputError } from '../../administration/errors.js';
-import { normalizeText, type OutputRow, type TableRow } from './table.js';
+import { HEADER_SEARCH_ROW_COUNT, normalizeText } from './table.js';
+import type { HeaderScorer, OutputRow, TableRow } from './table.js';
 
 const DELIMITERS = [',', ';', '\t', '|'] as const;
-const PREVIEW_LINE_COUNT = 30;
 /** Text that a spreadsheet would run as a formula, or that looks like the escaped form of one. */
 const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
-
-/** Rates how much a row looks like the expected header. */
-export type HeaderScorer = (cells: TableRow['cells']) => number;
 
 function decodeUtf8(bytes: Buffer): string {
   // UTF-16 without a byte order mark is valid UTF-8 with NUL bytes.
   if (!isUtf8(bytes) || bytes.includes(0)) {
     throw new InputError(
-      'The file is not UTF-8 text. Save it from your spreadsheet as "CSV UTF-8" or as .xlsx.',
+      'The file is not UTF-8 text, or holds NUL bytes. Save it from your spreadsheet as "CSV UTF-8" or as .xlsx.',
     );
   }
   return new TextDecoder().decode(bytes);
@@ -33,7 +30,7 @@ function parseCell(rawText: string): string | null {
 
 /** Returns the delimiter that yields the best header. Title rows mislead Papa's own guess. */
 function selectDelimiter(text: string, scoreHeader: HeaderScorer): string {
-  const lines = text.split('\n', PREVIEW_LINE_COUNT);
+  const lines = text.split('\n', HEADER_SEARCH_ROW_COUNT);
   return maxBy(DELIMITERS, (delimiter) => {
     const rows = lines.flatMap((line) => Papa.parse<string[]>(line, { delimiter }).data);
     return Math.max(0, ...rows.map((row) => scoreHeader(row.map(parseCell))));

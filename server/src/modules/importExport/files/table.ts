@@ -8,6 +8,12 @@ export interface TableRow {
   cells: (Cell | null)[];
 }
 
+/** Returns about the number of fields that a row names. The best row is the header. */
+export type HeaderScorer = (cells: TableRow['cells']) => number;
+
+/** The header is among this many rows from the top. */
+export const HEADER_SEARCH_ROW_COUNT = 30;
+
 export type OutputRow = (string | number | null)[];
 
 /** Removes what saving a file adds to a text: surrounding space and the kind of line end. */

@@ -3,8 +3,8 @@ import { readFile, stat, writeFile } from 'node:fs/promises';
 import Papa from 'papaparse';
 
 import { InputError } from '../../administration/errors.js';
-import { formatCsv, parseCsv, type HeaderScorer } from './csv.js';
-import type { OutputRow, TableRow } from './table.js';
+import { formatCsv, parseCsv } from './csv.js';
+import type { HeaderScorer, OutputRow, TableRow } from './table.js';
 import { formatXlsx, parseXlsx } from './xlsx.js';
 
 const MAX_FILE_MEGABYTES = 100;
@@ -25,7 +25,9 @@ export async function readTableFile(
     throw new InputError('--sheet applies only to .xlsx files.');
   }
   const bytes = await readFile(path);
-  const rows = isWorkbook(path) ? await parseXlsx(bytes, sheet) : parseCsv(bytes, scoreHeader);
+  const rows = isWorkbook(path)
+    ? await parseXlsx(bytes, scoreHeader, sheet)
+    : parseCsv(bytes, scoreHeader);
   return rows.filter(({ cells }) => cells.some((cell) => cell !== null));
 }
 

@@ -2,18 +2,26 @@ import readXlsxFile from 'read-excel-file/node';
 import writeXlsxFile from 'write-excel-file/node';
 
 import { InputError } from '../../administration/errors.js';
-import { normalizeText, type OutputRow, type TableRow } from './table.js';
+import { HEADER_SEARCH_ROW_COUNT, normalizeText } from './table.js';
+import type { HeaderScorer, OutputRow, TableRow } from './table.js';
 
 const COLUMN_WIDTH = 22;
+const MIN_HEADER_SCORE = 2;
 
-/** Reads the sheet whose name or number is `sheetName`, or else the only sheet that has data. */
-export async function parseXlsx(bytes: Buffer, sheetName?: string): Promise<TableRow[]> {
+/** Reads the sheet whose name or number is `sheetName`, or else the only sheet with a header. */
+export async function parseXlsx(
+  bytes: Buffer,
+  scoreHeader: HeaderScorer,
+  sheetName?: string,
+): Promise<TableRow[]> {
   const sheets = await readXlsxFile(bytes).catch(() => {
     throw new InputError('The file is not a readable workbook. Save it as .xlsx, unencrypted.');
   });
+  const hasHeader = (rows: TableRow['cells'][]): boolean =>
+    rows.slice(0, HEADER_SEARCH_ROW_COUNT).some((cells) => scoreHeader(cells) >= MIN_HEADER_SCORE);
   const [match, ...otherMatches] = sheets.filter(({ sheet, data }, index) =>
     sheetName === undefined
-      ? data.length > 0
+      ? sheets.length === 1 || hasHeader(data)
       : [sheet.toLowerCase(), String(index + 1)].includes(sheetName.toLowerCase()),
   );
   if (!match || otherMatches.length > 0) {

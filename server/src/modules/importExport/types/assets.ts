@@ -1,17 +1,21 @@
-import { assets, locations } from '../../../database/schema/assets.js';
+import { assets, classifications, locations } from '../../../database/schema/assets.js';
 import type { Field } from '../importType.js';
 import { defineTableType } from '../tableType.js';
 import { createEnumType } from '../values/choices.js';
-import { codeType } from '../values/text.js';
+import { barcodeType, createTextType } from '../values/text.js';
 import {
   assetField,
   checkCoordinates,
+  classificationField,
   coordinateFields,
   createDescriptionField,
   createKeyField,
   createParentField,
+  getChangeStamp,
   locationField,
 } from './commonFields.js';
+
+const nameplateType = createTextType(100);
 
 const sharedFields: Record<string, Field> = {
   status: {
@@ -22,7 +26,7 @@ const sharedFields: Record<string, Field> = {
     }),
     defaultValue: 'OPERATING',
   },
-  barcode: { type: codeType, labels: ['ASSETTAG', 'Tag', 'QR code'] },
+  barcode: { type: barcodeType, labels: ['ASSETTAG', 'Tag', 'QR code'] },
   ...coordinateFields,
 };
 
@@ -36,7 +40,18 @@ export const locationsType = defineTableType({
     parentLocation: createParentField(),
     ...sharedFields,
   },
-  checkChanges: checkCoordinates,
+  checkRow: checkCoordinates,
+  getExtraValues: getChangeStamp,
+});
+
+export const classificationsType = defineTableType({
+  name: 'classifications',
+  description: 'The classes of assets',
+  table: classifications,
+  fields: {
+    classification: createKeyField(classificationField),
+    description: createDescriptionField(),
+  },
 });
 
 export const assetsType = defineTableType({
@@ -53,7 +68,15 @@ export const assetsType = defineTableType({
     ),
     location: locationField,
     parentAssetnum: createParentField('Parent asset'),
+    classification: classificationField,
+    manufacturer: { type: nameplateType, labels: ['Make'] },
+    model: { type: nameplateType },
+    serialNumber: { type: nameplateType, labels: ['SERIALNUM', 'Serial'] },
     ...sharedFields,
   },
-  checkChanges: checkCoordinates,
+  checkRow: checkCoordinates,
+  getExtraValues: ({ changedFields }) => ({
+    ...getChangeStamp(),
+    ...(changedFields.includes('location') && { missingSince: null }),
+  }),
 });

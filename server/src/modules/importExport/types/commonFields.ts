@@ -1,9 +1,15 @@
-import type { ImportContext } from '../context.js';
-import type { Change, Field } from '../importType.js';
-import { createDegreesType, wholeNumberType } from '../values/numbers.js';
+import type { Change, Field, ProblemCollector, Row } from '../importType.js';
+import { createListType } from '../values/lists.js';
+import { createDegreesType, measurementType, wholeNumberType } from '../values/numbers.js';
 import { createReferenceType } from '../values/references.js';
 import { codeType, createTextType } from '../values/text.js';
-import { assetReference, locationReference, workOrderReference } from './references.js';
+import {
+  assetReference,
+  classificationReference,
+  itemReference,
+  locationReference,
+  workOrderReference,
+} from './references.js';
 
 /** Returns the key field of the type that `referenceField` refers to, with the same labels. */
 export function createKeyField({ labels = [] }: Pick<Field, 'labels'>): Field {
@@ -11,7 +17,7 @@ export function createKeyField({ labels = [] }: Pick<Field, 'labels'>): Field {
 }
 
 export function createDescriptionField(...labels: string[]): Field {
-  return { type: createTextType(500), isRequired: true, labels: [...labels, 'Name', 'Desc'] };
+  return { type: createTextType(200), isRequired: true, labels: [...labels, 'Name', 'Desc'] };
 }
 
 export function createParentField(...labels: string[]): Field {
@@ -28,9 +34,25 @@ export const locationField: Field = {
   labels: ['Functional location'],
 };
 
+export const classificationField: Field = {
+  type: createReferenceType(classificationReference),
+  labels: ['Class'],
+};
+
 export const workOrderField: Field = {
   type: createReferenceType(workOrderReference),
   labels: ['Work order', 'WO'],
+};
+
+export const workOrderIdColumn = {
+  fieldName: 'wonum',
+  columnName: 'woId',
+  reference: workOrderReference,
+};
+
+export const itemField: Field = {
+  type: createReferenceType(itemReference),
+  labels: ['Item', 'Part', 'SKU'],
 };
 
 export const positionField: Field = {
@@ -43,12 +65,40 @@ export const coordinateFields: Record<string, Field> = {
   lon: { type: createDegreesType(180), labels: ['LONGITUDEX', 'Longitude', 'Lng', 'Long'] },
 };
 
-/** Reports each row that has only one of `lat` and `lon`. */
-export function checkCoordinates({ report }: ImportContext, changes: Change[]): void {
-  for (const { line, row } of changes) {
-    if ((row.lat === null) !== (row.lon === null)) {
-      const message = 'A position needs both lat and lon. Fill in both or neither.';
-      report.addProblem(line, row.lat === null ? 'lat' : 'lon', message);
-    }
+export function checkCoordinates({ row }: Change, addProblem: ProblemCollector): void {
+  if ((row.lat === null) !== (row.lon === null)) {
+    addProblem(
+      row.lat === null ? 'lat' : 'lon',
+      'A position needs both lat and lon. Fill in both or neither.',
+    );
   }
+}
+
+export const unitField: Field = {
+  type: createTextType(40),
+  labels: ['MEASUREUNITID', 'Unit of measure', 'UOM', 'Units'],
+};
+
+export const valueListField: Field = {
+  type: createListType(createTextType(200), 'values'),
+  labels: ['Values', 'Options'],
+};
+
+export const limitFields: Record<string, Field> = {
+  min: { type: measurementType, labels: ['LOWERWARNING', 'Minimum', 'Lower limit'] },
+  max: { type: measurementType, labels: ['UPPERWARNING', 'Maximum', 'Upper limit'] },
+};
+
+export function checkLimits(
+  { min, max }: Record<'min' | 'max', number | null>,
+  addProblem: ProblemCollector,
+): void {
+  if (min !== null && max !== null && min > max) {
+    addProblem('min', `${min} is more than the max, ${max}. Swap or correct them.`);
+  }
+}
+
+/** Returns the columns that show who last changed a record. No user stands for an import. */
+export function getChangeStamp(): Row {
+  return { changedBy: null, changedAt: new Date().toISOString() };
 }

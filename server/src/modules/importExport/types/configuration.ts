@@ -1,5 +1,9 @@
 import { startCenterPortlets } from '../../../database/schema/portlets.js';
-import { workflowTransitions } from '../../../database/schema/workOrders.js';
+import {
+  failureCodes,
+  failureCodeType,
+  workflowTransitions,
+} from '../../../database/schema/workOrders.js';
 import { GRANTS } from '../../auth/grants.js';
 import type { PortletSource } from '../../portlets/portletSource.js';
 import type { ImportType } from '../importType.js';
@@ -8,9 +12,22 @@ import { createEnumType } from '../values/choices.js';
 import { createNumberType } from '../values/numbers.js';
 import { createReferenceType } from '../values/references.js';
 import { createTextType } from '../values/text.js';
-import { positionField } from './commonFields.js';
+import { createDescriptionField, createKeyField, positionField } from './commonFields.js';
 import { groupReference } from './references.js';
-import { statusType } from './workOrders.js';
+import { statusType } from './workOrderFields.js';
+
+export const failureCodesType = defineTableType({
+  name: 'failurecodes',
+  description: 'The problems, causes and remedies of failure reports',
+  isShared: true,
+  table: failureCodes,
+  canDelete: true,
+  fields: {
+    type: { type: createEnumType(failureCodeType.enumValues), isKey: true },
+    code: createKeyField({ labels: ['FAILURECODE'] }),
+    description: createDescriptionField(),
+  },
+});
 
 export const workflowType = defineTableType<typeof workflowTransitions.$inferSelect>({
   name: 'workflow',
@@ -28,13 +45,11 @@ export const workflowType = defineTableType<typeof workflowTransitions.$inferSel
     },
     position: { ...positionField, defaultValue: 0 },
   },
-  checkChanges({ report }, changes) {
-    for (const { line, row } of changes) {
-      if (row.fromStatus === 'CLOSE' || row.fromStatus === 'CAN') {
-        report.addProblem(line, 'fromStatus', `${row.fromStatus} is final. Remove the row.`);
-      } else if (row.fromStatus === row.toStatus) {
-        report.addProblem(line, 'toStatus', `${row.toStatus} is also the fromStatus. Change one.`);
-      }
+  checkRow({ row }, addProblem) {
+    if (row.fromStatus === 'CLOSE' || row.fromStatus === 'CAN') {
+      addProblem('fromStatus', `${row.fromStatus} is final. Remove the row.`);
+    } else if (row.fromStatus === row.toStatus) {
+      addProblem('toStatus', `${row.toStatus} is also the fromStatus. Change one.`);
     }
   },
 });

@@ -1,4 +1,6 @@
-import { assets, locations } from '../../../database/schema/assets.js';
+import { assets, classifications, locations } from '../../../database/schema/assets.js';
+import { items, storerooms } from '../../../database/schema/inventory.js';
+import { routes } from '../../../database/schema/routes.js';
 import { securityGroups, users } from '../../../database/schema/security.js';
 import { workOrders } from '../../../database/schema/workOrders.js';
 import type { Reference } from '../values/references.js';
@@ -8,6 +10,7 @@ export const locationReference: Reference = {
   advice: 'Import locations first.',
   table: locations,
   code: locations.location,
+  name: locations.description,
 };
 
 export const assetReference: Reference = {
@@ -15,6 +18,36 @@ export const assetReference: Reference = {
   advice: 'Import assets first.',
   table: assets,
   code: assets.assetnum,
+};
+
+export const classificationReference: Reference = {
+  noun: 'a classification',
+  advice: 'Import classifications first.',
+  table: classifications,
+  code: classifications.classification,
+  name: classifications.description,
+};
+
+export const storeroomReference: Reference = {
+  noun: 'a storeroom',
+  advice: 'Import storerooms first.',
+  table: storerooms,
+  code: storerooms.storeroom,
+  name: storerooms.description,
+};
+
+export const itemReference: Reference = {
+  noun: 'an item',
+  advice: 'Import items first.',
+  table: items,
+  code: items.itemnum,
+};
+
+export const routeReference: Reference = {
+  noun: 'a route',
+  advice: 'Import routes first.',
+  table: routes,
+  code: routes.routeId,
 };
 
 export const userReference: Reference = {

@@ -15,15 +15,7 @@ import { createTextType } from '../values/text.js';
 import { getCellText, InvalidValue, type ValueType } from '../values/valueType.js';
 import { groupReference } from './references.js';
 
-export const USERNAME_LABELS = [
-  'LOGINID',
-  'USERID',
-  'PERSONID',
-  'LABORCODE',
-  'Login',
-  'User',
-  'Person',
-];
+const USERNAME_LABELS = ['LOGINID', 'USERID', 'PERSONID', 'LABORCODE', 'Login', 'User', 'Person'];
 
 const usernameType: ValueType = {
   description: 'username',
@@ -50,7 +42,9 @@ export const usersType: ImportType<UserAccount> = {
 
   loadRows: ({ database, getSite }) => listUsers(database, getSite().siteId),
 
-  adjustRow: (_context, { row }) => ({ ...row, groups: row.groups.toSorted() }),
+  createRowAdjuster: () => ({
+    adjustRow: ({ row }) => ({ ...row, groups: row.groups.toSorted() }),
+  }),
 
   async checkChanges({ database, report }, changes) {
     const siteIds = new Map(

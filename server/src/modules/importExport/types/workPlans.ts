@@ -1,3 +1,4 @@
+import { plannedMaterials } from '../../../database/schema/inventory.js';
 import {
   safetyItems,
   safetyItemType,
@@ -5,13 +6,18 @@ import {
 } from '../../../database/schema/workOrders.js';
 import { defineTableType } from '../tableType.js';
 import { createEnumType } from '../values/choices.js';
-import { wholeNumberType } from '../values/numbers.js';
-import { createDescriptionField, positionField, workOrderField } from './commonFields.js';
-import { workOrderReference } from './references.js';
-import { statusType } from './workOrders.js';
+import { positiveQuantityType, wholeNumberType } from '../values/numbers.js';
+import { createTextType } from '../values/text.js';
+import {
+  createDescriptionField,
+  itemField,
+  positionField,
+  workOrderField,
+  workOrderIdColumn,
+} from './commonFields.js';
+import { statusType } from './workOrderFields.js';
 
 const wonum = { ...workOrderField, isKey: true };
-const workOrderIdColumn = { fieldName: 'wonum', columnName: 'woId', reference: workOrderReference };
 
 export const tasksType = defineTableType({
   name: 'tasks',
@@ -24,6 +30,19 @@ export const tasksType = defineTableType({
     taskId: { type: wholeNumberType, isKey: true, labels: ['Task', 'Sequence', 'Step'] },
     description: createDescriptionField('Task description', 'Summary'),
     status: { type: statusType, defaultValue: 'APPR' },
+  },
+});
+
+export const plannedMaterialsType = defineTableType({
+  name: 'plannedmaterials',
+  description: 'The parts planned for work orders',
+  table: plannedMaterials,
+  idColumns: [workOrderIdColumn],
+  canDelete: true,
+  fields: {
+    wonum,
+    itemnum: { ...itemField, isKey: true },
+    qty: { type: positiveQuantityType, isRequired: true, labels: ['ITEMQTY', 'Quantity'] },
   },
 });
 
@@ -41,6 +60,6 @@ export const safetyPlansType = defineTableType({
       isRequired: true,
       labels: ['Kind'],
     },
-    text: createDescriptionField('Description'),
+    text: { type: createTextType(1000), isRequired: true, labels: ['Description'] },
   },
 });

@@ -90,7 +90,31 @@ export function createNumberType(description: string, rules: NumberRules): Value
 
 export const wholeNumberType = createNumberType('whole number', { decimalCount: 0 });
 
-export const quantityType = createNumberType('number', { decimalCount: 2 });
+export const quantityType = createNumberType('number, 0 or more', { decimalCount: 2 });
+
+export const positiveQuantityType = createNumberType('number above 0', {
+  min: 0.01,
+  decimalCount: 2,
+});
+
+export const signedQuantityType = createNumberType('number', {
+  min: -MAX_MAGNITUDE,
+  decimalCount: 2,
+});
+
+export const moneyType: ValueType = {
+  description: "amount in the site's currency",
+  createParser(context, cells) {
+    const unitPattern = new RegExp(`\\p{Sc}|${context.getSite().currency}`, 'u');
+    return createNumberParser(context, cells, { decimalCount: 2, unitPattern });
+  },
+};
+
+export const measurementType: ValueType = {
+  ...createNumberType('number', { min: -MAX_MAGNITUDE, decimalCount: 4 }),
+  // 1.234 could be read as 1234, and 1.2340 cannot.
+  formatValue: (value: number) => (/\.\d{3}$/.test(`${value}`) ? value.toFixed(4) : value),
+};
 
 export function createDegreesType(max: number): ValueType {
   return createNumberType(`degrees, -${max} to ${max}`, {
@@ -110,7 +134,7 @@ function readDuration(cell: Cell): number | undefined {
 export const hoursType: ValueType = {
   description: 'hours, as 1.5 or 1:30',
   createParser(context, cells) {
-    const rules = { max: 99_999, unitPattern: /(h|hrs?|hours?)$/i };
+    const rules = { max: 10_000, unitPattern: /(h|hrs?|hours?)$/i };
     const parseNumber = createNumberParser(context, cells, rules);
     return (cell) => {
       const duration = readDuration(cell);

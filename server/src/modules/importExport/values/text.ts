@@ -1,5 +1,5 @@
 import type { Cell } from '../files/table.js';
-import { getCellText, InvalidValue, type ValueType } from './valueType.js';
+import { getCellText, InvalidValue, isBlankMarker, type ValueType } from './valueType.js';
 
 const MAX_CODE_LENGTH = 100;
 
@@ -13,7 +13,6 @@ function parseText(cell: Cell, maxLength: number): string | InvalidValue {
 export function createTextType(maxLength: number): ValueType {
   return {
     description: `text, up to ${maxLength} characters`,
-    isFreeText: true,
     createParser: () => (cell) => parseText(cell, maxLength),
   };
 }
@@ -31,7 +30,17 @@ function parseCode(cell: Cell): string | InvalidValue {
 
 export const codeType: ValueType = { description: 'code', createParser: () => parseCode };
 
+export const barcodeType: ValueType = {
+  description: 'code',
+  createParser: () => (cell) => (isBlankMarker(cell) ? null : parseCode(cell)),
+};
+
 /** Codes match in any letter case and with any kind of space. */
 export function normalizeCode(code: unknown): string {
   return String(code).trim().replace(/\s+/g, ' ').toLowerCase().normalize();
+}
+
+/** Returns the entry of `codes` that matches `text`. */
+export function findSpelling(codes: string[], text: string): string | undefined {
+  return codes.find((code) => normalizeCode(code) === normalizeCode(text));
 }

@@ -14,12 +14,15 @@ export type CellParser<Result = Value> = (cell: Cell) => Result | InvalidValue |
 export interface ValueType {
   /** The accepted values, as the `fields` command shows them. */
   description: string;
-  /** Whether a cell such as "N/A" is the value itself, and not a way to write a blank. */
-  isFreeText?: boolean;
   /** `cells` is the whole column, whose other values may settle how an ambiguous one is read. */
   createParser(context: ImportContext, cells: Cell[]): CellParser | Promise<CellParser>;
   /** Needed unless the stored value is the exported cell. */
-  formatValue?(value: unknown, context: SiteContext): string;
+  formatValue?(value: unknown, context: SiteContext): string | number;
+}
+
+/** Whether `cell` is one of the ways in which people and database tools write "no value". */
+export function isBlankMarker(cell: Cell): boolean {
+  return /^(null|none|nan|#?n\/a|\\N|[-–—]+)$/i.test(getCellText(cell));
 }
 
 export function getCellText(cell: Cell): string {
