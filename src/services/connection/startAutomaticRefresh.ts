@@ -1,5 +1,6 @@
 import { isEqual, noop } from 'es-toolkit';
 
+import { fetchSession } from '../../api/fetchSession';
 import { REFRESH_INTERVAL_MS } from '../../constants/config';
 import type { Unsubscribe } from '../../platform/coreAdapters';
 import type { UserContext } from '../context';
@@ -19,11 +20,7 @@ export function startAutomaticRefresh(
   // Like every read, this first settles a batch whose outcome is unknown. A token that expired
   // offline is also found here.
   async function refreshProfile(): Promise<void> {
-    const profile = await sync.readFromServer((api) =>
-      api.fetchData((client) => client.GET('/auth/session'), {
-        isExpectedBody: (body) => 'user' in body,
-      }),
-    );
+    const profile = await sync.readFromServer(fetchSession);
     if (isEqual(profile, sessionStore.getState().profile)) return;
     sessionStore.setState({ profile });
     await settings.update({ profile });

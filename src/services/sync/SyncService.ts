@@ -1,9 +1,9 @@
 import { Mutex } from 'async-mutex';
-import { mapValues } from 'es-toolkit';
+import { mapValues, takeWhile } from 'es-toolkit';
 
 import type { ApiClient } from '../../api/ApiClient';
 import { ApiError, getErrorMessage } from '../../api/errors';
-import { fetchHealth } from '../../api/fetchHealth';
+import { fetchSession } from '../../api/fetchSession';
 import type { ValuesByKey } from '../../database/storedValueTable';
 import { getLocalIds } from '../../domain/transactions/localIds';
 import type { Change } from '../../domain/transactions/types';
@@ -47,22 +47,23 @@ export class SyncService {
       await this.queue.appendTransactions(transactions, storedValues);
       const previousValues = mapValues(storedValues, (_, key) => values.getValue(key));
       const outcome = this.canSendAtOnce()
-        ? await this.sendMutex.runExclusive(() => this.sendAtOnce(localIds, previousValues))
+        ? await this.sendMutex.runExclusive(() =>
+            // Under the mutex, so that a Sync that waits for it includes what this send left.
+            this.sendAtOnce(localIds, previousValues).finally(() => this.confirmIds(localIds)),
+          )
         : 'queued';
       values.store.setState(storedValues);
       return outcome;
     } finally {
-      for (const localId of localIds) this.unconfirmedIds.delete(localId);
+      this.confirmIds(localIds);
     }
   }
 
   /** Sends every waiting change as one batch. It runs only on the user's request. */
   async syncQueue(): Promise<SendResult> {
     this.connection.dispatchEvent('workOfflineEnded');
-    const result = await this.sendMutex.runExclusive(async (): Promise<SendResult> => {
-      const localIds = this.getWaitingIds();
-      return localIds.length > 0 ? this.sendWithRetries(localIds) : this.checkServer();
-    });
+    this.context.sessionStore.setState({ isSignInPostponed: false });
+    const result = await this.sendMutex.runExclusive(() => this.sendWaitingChanges());
     if (result.outcome !== 'unanswered') {
       this.connection.dispatchEvent('syncAnswered');
       for (const listener of this.syncListeners) listener();
@@ -103,9 +104,12 @@ export class SyncService {
     return this.sendMutex.waitForUnlock();
   }
 
-  private getWaitingIds(): string[] {
-    const localIds = getLocalIds(this.context.queueStore.getState().transactions);
-    return localIds.filter((localId) => !this.unconfirmedIds.has(localId));
+  private confirmIds(localIds: string[]): void {
+    for (const localId of localIds) this.unconfirmedIds.delete(localId);
+  }
+
+  private getQueuedIds(): string[] {
+    return getLocalIds(this.context.queueStore.getState().transactions);
   }
 
   private canReachServer(): boolean {
@@ -115,7 +119,17 @@ export class SyncService {
 
   private canSendAtOnce(): boolean {
     const isOnline = this.context.connectionStore.getState().mode === 'online';
-    return isOnline && this.canReachServer() && this.getWaitingIds().length === 0;
+    const hasWaitingChanges = this.getQueuedIds().some((id) => !this.unconfirmedIds.has(id));
+    return isOnline && this.canReachServer() && !hasWaitingChanges;
+  }
+
+  private async sendWaitingChanges(): Promise<SendResult> {
+    // A change never overtakes an earlier one that a form is still waiting on.
+    const localIds = takeWhile(this.getQueuedIds(), (id) => !this.unconfirmedIds.has(id));
+    if (localIds.length > 0 && this.canReachServer()) return this.sendWithRetries(localIds);
+    // An unanswered send would lock the queue against edits until the connection returns.
+    if (!(await this.checkSession())) return { outcome: 'unanswered' };
+    return localIds.length > 0 ? this.sendWithRetries(localIds) : { outcome: 'applied' };
   }
 
   private async sendAtOnce(localIds: string[], previousValues: ValuesByKey): Promise<SaveOutcome> {
@@ -151,11 +165,15 @@ export class SyncService {
     return { outcome: 'unanswered' };
   }
 
-  /** With nothing to send, Sync only finds out whether the server answers. */
-  private checkServer(): Promise<SendResult> {
-    return fetchHealth(this.connection.api).then(
-      () => ({ outcome: 'applied' }),
-      () => ({ outcome: 'unanswered' }),
-    );
+  /** Returns whether the server answers and accepts the token. */
+  private async checkSession(): Promise<boolean> {
+    const { log, i18n } = this.context;
+    try {
+      await fetchSession(this.connection.api);
+      return true;
+    } catch (error) {
+      log.addEntry('warn', i18n.t('sync.log.notSent', { reason: getErrorMessage(error) }));
+      return false;
+    }
   }
 }

@@ -165,7 +165,8 @@ describe('an unknown outcome', () => {
 
   it('cannot be discarded', async () => {
     await queueLabor(1);
-    server.injectFault({ fault: 'unreachable' });
+    server.injectFault({ fault: 'unreachable', request: 'POST /sync' });
+    server.injectFault({ fault: 'unreachable', request: 'POST /sync/resolve' });
     await device.user.sync.syncQueue();
 
     const discarding = device.user.queue.discardChange(getQueuedLocalId(device, 0));
