@@ -6,15 +6,17 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import ServerOff from 'lucide-react-native/icons/server-off';
 import ShieldX from 'lucide-react-native/icons/shield-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { useContext, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Tone } from '../constants/theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useOpenSyncTab } from '../hooks/useAppNavigation';
 import { useOfflineReadiness } from '../hooks/useConnectionStatus';
 import type { ReadResult } from '../hooks/useRead';
 import { getErrorCategory, type ErrorCategory } from '../services/errors';
 import { useHiddenBanner } from './connection/ConnectionBanner';
+import { IsInModalContext } from './overlays/ModalPortal';
 import { Skeleton } from './Skeleton';
 import { StateView } from './StateView';
 
@@ -33,25 +35,35 @@ interface ReadFallbackProps {
 
 function ReadErrorState({ read }: ReadFallbackProps): ReactElement {
   const { t } = useTranslation();
+  const openSyncTab = useOpenSyncTab();
+  const isInModal = useContext(IsInModalContext);
   const category = getErrorCategory(read.error);
   const isNotPrepared = useOfflineReadiness() !== 'ready' && category === 'unreachable';
   const title = isNotPrepared
     ? t('connection.unreachableNotPrepared')
     : t(`common.readError.${category}.title`);
-  const canRetry = category === 'unreachable' || category === 'unexpected';
   useHiddenBanner(isNotPrepared);
   useAnnouncement(title);
+
+  function getAction(): ComponentProps<typeof StateView>['action'] {
+    if (category === 'unreachable' || category === 'unexpected') {
+      return { label: t('common.tryAgain'), icon: RotateCw, onPress: read.refresh };
+    }
+    // A sheet would stay open above Sync Center.
+    if (category !== 'notDownloaded' || isInModal) return undefined;
+    return {
+      variant: 'outline',
+      label: t('offlineData.open'),
+      onPress: () => openSyncTab('offlineData'),
+    };
+  }
 
   return (
     <StateView
       {...ERROR_APPEARANCES[category]}
       title={title}
       advice={t(`common.readError.${category}.advice`)}
-      action={
-        canRetry
-          ? { label: t('common.tryAgain'), icon: RotateCw, onPress: read.refresh }
-          : undefined
-      }
+      action={getAction()}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
-import type { RootParamList, TabName } from '../navigation/types';
+import type { RootParamList, SyncTabKey, TabName } from '../navigation/types';
 
 export function useAppNavigation(): NativeStackNavigationProp<RootParamList> {
   return useNavigation();
@@ -11,4 +11,11 @@ export function useAppNavigation(): NativeStackNavigationProp<RootParamList> {
 export function useOpenTab(): (name: TabName) => void {
   const navigation = useAppNavigation();
   return (name) => navigation.dispatch(StackActions.popTo('Tabs', { screen: name }));
+}
+
+/** Like `useOpenTab`, for one of Sync Center's own tabs. */
+export function useOpenSyncTab(): (tab: SyncTabKey) => void {
+  const navigation = useAppNavigation();
+  return (tab) =>
+    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Sync', params: { tab } }));
 }

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
+import { SyncScreen } from '../screens/sync/SyncScreen';
 import { ScanScreen } from '../screens/scan/ScanScreen';
 import { workOrderRoutes, type WorkOrderParamList } from './routes/workOrderRoutes';
 import type { RouteScreens, TabName } from './types';
@@ -38,5 +39,6 @@ export const ROUTE_SCREENS: RouteScreens<ModuleParamList> = {
 export const TAB_SCREENS: Partial<Record<TabName, ComponentType>> = {
   Home: HomeScreen,
   Scan: ScanScreen,
+  Sync: SyncScreen,
   More: MoreScreen,
 };

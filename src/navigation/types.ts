@@ -4,12 +4,14 @@ import type { ComponentType } from 'react';
 
 import type { ModuleParamList } from './registry';
 
+export type SyncTabKey = 'waiting' | 'uploads' | 'log' | 'offlineData';
+
 export type TabParamList = {
   Home: undefined;
   /** The user's main module. */
   Main: undefined;
   Scan: undefined;
-  Sync: undefined;
+  Sync: { tab: SyncTabKey } | undefined;
   More: undefined;
 };
 

@@ -7,6 +7,7 @@ import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useConnectionStatus } from '../hooks/useConnectionStatus';
+import { useUnsentUploadCount } from '../hooks/useUploads';
 import { useModules } from '../screens/useModules';
 import { ROUTE_SCREENS, TAB_SCREENS } from './registry';
 import type { TabName } from './types';
@@ -24,6 +25,7 @@ export function useTabs(): Tab[] {
   const { t } = useTranslation();
   const { mainModule } = useModules();
   const { queuedCount } = useConnectionStatus();
+  const uploadCount = useUnsentUploadCount();
   const screens = { ...TAB_SCREENS, Main: mainModule && ROUTE_SCREENS[mainModule.route] };
 
   const tabs: (Omit<Tab, 'screen'> | undefined)[] = [
@@ -34,7 +36,12 @@ export function useTabs(): Tab[] {
       icon: mainModule.icon,
     },
     { name: 'Scan', label: t('common.tabs.scan'), icon: ScanLine },
-    { name: 'Sync', label: t('common.tabs.sync'), icon: RefreshCw, badgeCount: queuedCount },
+    {
+      name: 'Sync',
+      label: t('common.tabs.sync'),
+      icon: RefreshCw,
+      badgeCount: queuedCount + uploadCount,
+    },
     { name: 'More', label: t('common.tabs.more'), icon: LayoutGrid },
   ];
   return tabs.flatMap((tab) => {

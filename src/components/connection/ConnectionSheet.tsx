@@ -1,19 +1,17 @@
 import type { TFunction } from 'i18next';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ConnectionStatus } from '../../hooks/useConnectionStatus';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useUserServices } from '../../hooks/useServices';
 import { useSyncAction } from '../../hooks/useSyncAction';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { DetailRow } from '../DetailRow';
-import { SwitchRow } from '../forms/SwitchRow';
 import { ListCard } from '../ListCard';
 import { Sheet } from '../overlays/Sheet';
+import { WorkOfflineCard } from './WorkOfflineCard';
 
 interface ConnectionSheetProps {
   title: string;
@@ -31,10 +29,9 @@ function explainStatus(status: ConnectionStatus, t: TFunction): string {
 
 export function ConnectionSheet({ title, status, onClose }: ConnectionSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { connection } = useUserServices();
   const { formatNumber, formatTimeAgo } = useFormatter();
   const syncQueue = useSyncAction();
-  const { lastSyncAt, queuedCount, readiness, isWorkingOffline } = status;
+  const { lastSyncAt, queuedCount, readiness } = status;
 
   return (
     <Sheet
@@ -60,19 +57,7 @@ export function ConnectionSheet({ title, status, onClose }: ConnectionSheetProps
           color={readiness === 'ready' ? 'success' : 'text'}
         />
       </ListCard>
-      {(readiness === 'ready' || isWorkingOffline) && (
-        <ListCard>
-          <SwitchRow
-            icon={CloudOff}
-            title={t('connection.workOffline')}
-            subtitle={t('connection.workOfflineHint')}
-            value={isWorkingOffline}
-            onChange={(isOn) =>
-              connection.dispatchEvent(isOn ? 'workOfflineStarted' : 'workOfflineEnded')
-            }
-          />
-        </ListCard>
-      )}
+      <WorkOfflineCard />
     </Sheet>
   );
 }

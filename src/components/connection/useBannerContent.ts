@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import type { Tone } from '../../constants/theme';
-import { useOpenTab } from '../../hooks/useAppNavigation';
+import { useOpenSyncTab } from '../../hooks/useAppNavigation';
 import { useConnectionStatus } from '../../hooks/useConnectionStatus';
 import { useUserServices } from '../../hooks/useServices';
 import { useSyncAction } from '../../hooks/useSyncAction';
@@ -17,6 +17,8 @@ interface BannerContent {
   icon: LucideIcon;
   message: string;
   action: { label: string; onPress: () => void };
+  /** Sync Center says the same in its own content. */
+  isAboutQueue?: boolean;
 }
 
 /** The most urgent thing that the connection asks of the user, or `null`. */
@@ -26,7 +28,7 @@ export function useBannerContent(): BannerContent | null {
   const status = useConnectionStatus();
   const isSignInPostponed = useStore(sessionStore, (state) => state.isSignInPostponed);
   const syncQueue = useSyncAction();
-  const openTab = useOpenTab();
+  const openSyncTab = useOpenSyncTab();
   const syncAction = { label: t('connection.sync'), onPress: () => void syncQueue() };
 
   if (status.sendingCount > 0) return null;
@@ -47,8 +49,14 @@ export function useBannerContent(): BannerContent | null {
     return { tone: 'warning', icon: LockKeyhole, message: t('connection.sessionExpired'), action };
   }
   if (status.hasRejectedChange) {
-    const action = { label: t('connection.review'), onPress: () => openTab('Sync') };
-    return { tone: 'danger', icon: TriangleAlert, message: t('connection.rejected'), action };
+    const action = { label: t('connection.review'), onPress: () => openSyncTab('waiting') };
+    return {
+      tone: 'danger',
+      icon: TriangleAlert,
+      message: t('connection.rejected'),
+      action,
+      isAboutQueue: true,
+    };
   }
   if (status.isQueueNearLimit) {
     return {
@@ -56,11 +64,12 @@ export function useBannerContent(): BannerContent | null {
       icon: TriangleAlert,
       message: t('connection.queueNearLimit'),
       action: syncAction,
+      isAboutQueue: true,
     };
   }
   if (!status.isReachable || status.queuedCount === 0) return null;
 
   const waiting = t('connection.waitingCount', { count: status.queuedCount });
   const message = status.mode === 'offline' ? t('connection.reconnected', { waiting }) : waiting;
-  return { tone: 'info', icon: Wifi, message, action: syncAction };
+  return { tone: 'info', icon: Wifi, message, action: syncAction, isAboutQueue: true };
 }

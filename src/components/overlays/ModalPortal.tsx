@@ -1,8 +1,10 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { useContext, useId, useLayoutEffect, type ReactNode } from 'react';
+import { createContext, useContext, useId, useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useOverlayState } from '../../hooks/useOverlays';
+
+export const IsInModalContext = createContext(false);
 
 interface ModalPortalProps {
   children: ReactNode;
@@ -25,7 +27,9 @@ export function ModalPortal({ children, onDismiss }: ModalPortalProps): null {
   useLayoutEffect(() => {
     const content = (
       <NavigationContext value={navigation}>
-        <NavigationRouteContext value={route}>{children}</NavigationRouteContext>
+        <NavigationRouteContext value={route}>
+          <IsInModalContext value>{children}</IsInModalContext>
+        </NavigationRouteContext>
       </NavigationContext>
     );
     upsertLayer({ id, content, onDismiss });

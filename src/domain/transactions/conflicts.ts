@@ -3,11 +3,13 @@ import { isEqual } from 'es-toolkit';
 import type { SyncRecord } from '../../api/types';
 import { getRecordKey, getReferenceKey } from '../records/recordKeys';
 import { getReducer, getSubjectReference } from './reducers';
-import type { Change } from './types';
+import type { Change, TransactionKind } from './types';
 
 type FieldValues = Record<string, unknown>;
 
-export interface FieldConflict {
+interface FieldConflict {
+  /** The kind of the last change that sets `field`. */
+  kind: TransactionKind;
   field: string;
   localValue: unknown;
   serverValue: unknown;
@@ -21,15 +23,15 @@ function getOverwrittenFields(change: Change, record: SyncRecord): FieldValues |
 /** Returns both versions of each field of `currentRecord` that `changes` would overwrite. */
 export function getFieldConflicts(changes: Change[], currentRecord: SyncRecord): FieldConflict[] {
   const serverValues: FieldValues = currentRecord.data;
-  const localValues: FieldValues = {};
+  const conflictsByField = new Map<string, FieldConflict>();
   for (const change of changes) {
-    Object.assign(localValues, getOverwrittenFields(change, currentRecord));
+    const fields = getOverwrittenFields(change, currentRecord) ?? {};
+    for (const [field, localValue] of Object.entries(fields)) {
+      const serverValue = serverValues[field];
+      conflictsByField.set(field, { kind: change.kind, field, localValue, serverValue });
+    }
   }
-  return Object.entries(localValues).map(([field, localValue]) => ({
-    field,
-    localValue,
-    serverValue: serverValues[field],
-  }));
+  return [...conflictsByField.values()];
 }
 
 /**

@@ -55,7 +55,8 @@ export const sync = {
   },
   nearLimit: {
     title: 'Sync soon',
-    message: 'One sync can carry only a little more. At the limit, you must sync before saving again.',
+    message:
+      'One sync can carry only a little more. At the limit, you must sync before saving again.',
   },
   position: 'Change {{position, number}} of {{total, number}}',
   syncChanges_one: 'Sync 1 change',
@@ -94,7 +95,10 @@ export const sync = {
     shareFailed: 'Could not share the log. Free up some storage, then try again.',
     fileHeading: 'Keyway {{appVersion}} sync log of {{username}} on {{serverUrl}}',
     empty: {
-      all: { title: 'Nothing logged yet', advice: 'Syncs, downloads and connection changes appear here.' },
+      all: {
+        title: 'Nothing logged yet',
+        advice: 'Syncs, downloads and connection changes appear here.',
+      },
       problems: { title: 'No problems', advice: 'The log holds no warning or error.' },
     },
   },

@@ -11,6 +11,7 @@ import { ListRow } from '../../components/ListRow';
 import { ProgressBar } from '../../components/ProgressBar';
 import { spacing } from '../../constants/theme';
 import type { OfflineReadiness } from '../../domain/connection/offlineReadiness';
+import { useOpenSyncTab } from '../../hooks/useAppNavigation';
 import { useConnectionStatus } from '../../hooks/useConnectionStatus';
 import { useFullDownload } from '../../hooks/useFullDownload';
 import { useToast } from '../../hooks/useOverlays';
@@ -20,6 +21,7 @@ import { useStoredValue } from '../../hooks/useStoredValue';
 export function OfflineInvitation(): ReactElement | null {
   const { t } = useTranslation();
   const showToast = useToast();
+  const openSyncTab = useOpenSyncTab();
   const { readiness, isReachable } = useConnectionStatus();
   const { downloadAllDatasets, progress, isDownloading, hasFailed } = useFullDownload();
   const [dismissedReadiness, setDismissedReadiness] = useStoredValue<OfflineReadiness>(
@@ -39,6 +41,7 @@ export function OfflineInvitation(): ReactElement | null {
           icon={CloudDownload}
           tone="info"
           title={title}
+          onPress={() => openSyncTab('offlineData')}
           subtitle={
             progress
               ? t('home.invitation.progress', { ...progress })
@@ -59,6 +62,7 @@ export function OfflineInvitation(): ReactElement | null {
         icon={CloudDownload}
         tone="info"
         title={t('home.invitation.title')}
+        onPress={() => openSyncTab('offlineData')}
         subtitle={t(
           readiness === 'stale' ? 'home.invitation.staleMessage' : 'home.invitation.message',
         )}

@@ -108,6 +108,8 @@ export class OfflineDataService {
     if (activeDatasets.length === 0 || isFirstDownloadPaused || signal.aborted) return;
 
     offlineDataStore.setState({ isDownloading: true, error: null });
+    // The system suspends the app when the screen turns off.
+    const releaseWakeLock = adapters.keepAwake.acquireLock();
     try {
       const count = await this.downloader.downloadDatasets(activeDatasets, signal);
       await storedValues.setValue(LAST_DOWNLOAD_AT_KEY, adapters.getCurrentTime().toISOString());
@@ -117,6 +119,7 @@ export class OfflineDataService {
       offlineDataStore.setState({ error });
       log.addEntry('warn', i18n.t('syncLog.downloadFailed', { reason: getErrorMessage(error) }));
     } finally {
+      releaseWakeLock();
       await this.load();
       offlineDataStore.setState({ isDownloading: false, progress: null });
       invalidateReads(queryClient, 'local');

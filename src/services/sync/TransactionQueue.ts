@@ -81,6 +81,18 @@ export class TransactionQueue {
     });
   }
 
+  /** Points a waiting change, and the changes that depend on it, at the work order `woId`. */
+  moveChange(localId: string, woId: string): Promise<void> {
+    return this.commitWrite(async (runner, { transactions }) => {
+      const transaction = getEditableTransaction(transactions, localId);
+      for (const item of [transaction, ...findDependents(transactions, localId)]) {
+        const payload = { ...item.payload, woId };
+        await updateTransactions(runner, [item.localId], { payload, ...QUEUED });
+      }
+      return this.readState(runner);
+    });
+  }
+
   /** Deletes a waiting change and the changes that depend on it. */
   discardChange(localId: string): Promise<void> {
     return this.commitWrite(async (runner, { transactions }) => {

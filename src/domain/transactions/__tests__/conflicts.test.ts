@@ -16,7 +16,7 @@ it('pairs the last queued value of a field with the value on the server', () => 
   const changes = [buildStatusChange(workOrder, 'INPRG'), buildStatusChange(workOrder, 'COMP')];
 
   expect(getFieldConflicts(changes, currentRecord)).toEqual([
-    { field: 'status', localValue: 'COMP', serverValue: 'WMATL' },
+    { kind: 'workOrder.changeStatus', field: 'status', localValue: 'COMP', serverValue: 'WMATL' },
   ]);
 });
 

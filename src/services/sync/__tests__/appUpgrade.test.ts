@@ -41,7 +41,9 @@ it('keeps a pending upload across an upgrade', async () => {
 
   await upgradeApp(ADD_COLUMN_SQL);
 
-  expect(device.user.uploads.store.getState().uploads).toMatchObject([{ uploadState: 'pending', byteCount: 8 }]);
+  expect(device.user.uploads.store.getState().uploads).toMatchObject([
+    { uploadState: 'pending', byteCount: 8 },
+  ]);
 });
 
 it('keeps the queue when a migration fails partway and runs again', async () => {

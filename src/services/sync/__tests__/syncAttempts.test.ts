@@ -29,14 +29,17 @@ describe('Sync while Offline', () => {
     await saveLabor(1);
   });
 
-  it.each(['unreachable', 'captivePortal'] as const)('leaves the queue editable after the fault %s', async (fault) => {
-    server.injectFault({ fault });
+  it.each(['unreachable', 'captivePortal'] as const)(
+    'leaves the queue editable after the fault %s',
+    async (fault) => {
+      server.injectFault({ fault });
 
-    const result = await device.user.sync.syncQueue();
+      const result = await device.user.sync.syncQueue();
 
-    expect(result.outcome).toBe('unanswered');
-    expect(getQueueStates(device)).toEqual(['queued']);
-  });
+      expect(result.outcome).toBe('unanswered');
+      expect(getQueueStates(device)).toEqual(['queued']);
+    },
+  );
 
   it('leaves the queue editable when the token has expired', async () => {
     server.expireTokens();
@@ -104,7 +107,9 @@ it('applies a change once when the disk fills while it is sent', async () => {
 
 it('waits longer than 15 s for the answer to 2,000 changes', async () => {
   device.user.connection.dispatchEvent('workOfflineStarted');
-  await device.user.sync.saveChanges(Array.from({ length: 2_000 }, () => buildLaborChange(buildWorkOrder(), 1)));
+  await device.user.sync.saveChanges(
+    Array.from({ length: 2_000 }, () => buildLaborChange(buildWorkOrder(), 1)),
+  );
   server.injectFault({ fault: 'holdResponse', request: 'POST /sync' });
 
   const syncing = device.user.sync.syncQueue();

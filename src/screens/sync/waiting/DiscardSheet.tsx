@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { AppText } from '../../../components/AppText';
+import { DependentUploads } from '../../../components/attachments/DependentUploads';
+import { Button } from '../../../components/Button';
+import { ListCard } from '../../../components/ListCard';
+import { ListRow } from '../../../components/ListRow';
+import { Sheet } from '../../../components/overlays/Sheet';
+import { findDependents } from '../../../domain/transactions/dependents';
+import type { PendingTransaction } from '../../../domain/transactions/types';
+import { useUserServices } from '../../../hooks/useServices';
+import { useDeviceAction } from '../useDeviceAction';
+import { ChangeRow } from './ChangeRow';
+
+/** A sheet mounts all of its rows. */
+const MAX_LISTED_DEPENDENT_COUNT = 50;
+
+interface DiscardSheetProps {
+  transaction: PendingTransaction;
+  onClose: () => void;
+}
+
+/** Lists everything that would be deleted with `transaction`, and asks first. */
+export function DiscardSheet({ transaction, onClose }: DiscardSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { queueStore, uploader } = useUserServices();
+  const runAction = useDeviceAction();
+  const transactions = useStore(queueStore, (state) => state.transactions);
+  const dependents = findDependents(transactions, transaction.localId);
+  const unlistedCount = dependents.length - MAX_LISTED_DEPENDENT_COUNT;
+  const count = dependents.length + 1;
+
+  async function discardChange(): Promise<string> {
+    onClose();
+    await uploader.discardChangeWithUploads(transaction.localId);
+    return t('sync.discard.done', { count });
+  }
+
+  const buttons = (
+    <>
+      <Button
+        variant="danger"
+        label={t('sync.discard.confirm', { count })}
+        onPress={() => runAction(discardChange)}
+      />
+      <Button variant="outline" label={t('sync.discard.keep')} onPress={onClose} />
+    </>
+  );
+  return (
+    <Sheet isOpen title={t('sync.discard.title')} onClose={onClose} footer={buttons}>
+      <AppText color="muted">{t('sync.discard.message')}</AppText>
+      <ListCard>
+        <ChangeRow transaction={transaction} />
+      </ListCard>
+      {dependents.length > 0 && (
+        <ListCard title={t('sync.discard.dependents', { count: dependents.length })}>
+          {dependents.slice(0, MAX_LISTED_DEPENDENT_COUNT).map((dependent) => (
+            <ChangeRow key={dependent.localId} transaction={dependent} />
+          ))}
+          {unlistedCount > 0 && (
+            <ListRow title={t('sync.discard.moreDependents', { count: unlistedCount })} />
+          )}
+        </ListCard>
+      )}
+      <DependentUploads localId={transaction.localId} />
+    </Sheet>
+  );
+}
