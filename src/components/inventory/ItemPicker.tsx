@@ -16,9 +16,12 @@ interface ItemPickerProps {
   onSelect: (item: ItemSummary) => void;
 }
 
-/** Offline and without a storeroom, the items of the user's work orders can still be chosen. */
+/** Offline and without a storeroom, the items that came with other data sets can still be chosen. */
 function createSource(search: string): ListSource<ItemSummary> {
-  return { ...createItemListSource({ search }), datasets: ['storerooms', 'workorders'] };
+  return {
+    ...createItemListSource({ search }),
+    datasets: ['storerooms', 'workorders'],
+  };
 }
 
 export function ItemPicker(pickerProps: ItemPickerProps): ReactElement {

@@ -75,6 +75,8 @@ export const counts = {
     confirmTitle_other: 'Reconcile {{count, number}} counts?',
     confirmMessage:
       'The balance changes to the counted quantity, allowing for parts that moved after the count. This cannot be undone.',
+    confirm_one: 'Adjust balance',
+    confirm_other: 'Adjust balances',
     saved_one: 'Count reconciled',
     saved_other: '{{count, number}} counts reconciled',
     needsSyncTitle: 'Sync before you reconcile',

@@ -25,6 +25,8 @@ const OPENING_DAY_OFFSET = -400;
 /** The balances that tests, docs and the jobs that wait on parts rely on. */
 const FIXED_BALANCES: Record<string, number> = {
   'BRG-6205': 10,
+  'BLT-A38': 22,
+  'BLT-A42': 8,
   'BLT-B52': 24,
   'SEAL-45': 3,
   'SLV-45': 2,

@@ -19,7 +19,7 @@ export function useReconciliation(): (balances: Balance[]) => Promise<void> {
     const isConfirmed = await confirm({
       title: t('counts.reconcile.confirmTitle', { count }),
       message: t('counts.reconcile.confirmMessage'),
-      confirmLabel: t('counts.reconcile.action'),
+      confirmLabel: t('counts.reconcile.confirm', { count }),
     });
     if (!isConfirmed) return;
     await saveChanges(changes, {

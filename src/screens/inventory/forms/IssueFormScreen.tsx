@@ -9,7 +9,7 @@ import { SelectField } from '../../../components/forms/SelectField';
 import { ItemPicker } from '../../../components/inventory/ItemPicker';
 import { ReadFallback } from '../../../components/ReadFallback';
 import { WorkOrderPicker } from '../../../components/workOrders/WorkOrderPicker';
-import { findBin } from '../../../domain/inventory/bins';
+import { findBin, getSource } from '../../../domain/inventory/bins';
 import type { CodeMatch } from '../../../domain/scan/codeMatches';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -75,7 +75,7 @@ export function IssueFormScreen({ route }: ScreenProps<'IssueForm'>): ReactEleme
           icon={Search}
           placeholder={t('inventory.form.chooseItem')}
           valueText={item?.description ?? (values.itemnum || null)}
-          hint={item?.itemnum}
+          hint={item?.itemnum ?? (values.fromBin && t('inventory.binName', getSource(values)))}
           error={getError('itemnum')}
           onPress={itemPicker.open}
         />

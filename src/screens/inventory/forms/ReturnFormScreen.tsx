@@ -33,7 +33,9 @@ export function ReturnFormScreen({ route }: ScreenProps<'ReturnForm'>): ReactEle
   function saveReturn(input: MovementInput, { issueUnit }: Item): Promise<boolean> {
     const payload = {
       issueLocalId,
-      ...pick(input, ['itemnum', 'qty', 'toStoreroom', 'toBin', 'woId']),
+      ...pick(input, ['itemnum', 'qty', 'toStoreroom', 'toBin']),
+      // An edit may have moved a queued issue to another work order since this return was saved.
+      woId: issue?.woId ?? input.woId,
     };
     const quantity = formatQuantity(input.qty, issueUnit);
     return movement.saveChange(

@@ -36,7 +36,7 @@ export function createCountedQuantitySchema(t: TFunction): z.ZodType<number, str
   );
 }
 
-function createMovedQuantitySchema(t: TFunction): z.ZodType<number, string> {
+export function createMovedQuantitySchema(t: TFunction): z.ZodType<number, string> {
   return createCountedQuantitySchema(t).refine(
     (qty) => qty !== 0,
     t('inventory.form.quantityNotPositive'),

@@ -1,0 +1,146 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { FakeServer } from '../../../../dev/fakeServer/FakeServer';
+import {
+  buildBinStock,
+  buildClerkProfile,
+  buildCountChange,
+  buildItem,
+  putItems,
+} from '../../../../dev/fakeServer/fixtures/inventory';
+import { fillField, pressButton, renderApp } from '../../../../dev/testing/renderApp';
+import { createOfflineDevice, createSignedInDevice } from '../../../../dev/testing/signedInDevice';
+
+const countRoute = { name: 'PhysicalCount', params: { storeroom: 'CENTRAL' } } as const;
+const summaryRoute = { ...countRoute, name: 'CountSummary' } as const;
+let server: FakeServer;
+
+beforeEach(() => {
+  server = new FakeServer();
+  server.profiles = [buildClerkProfile()];
+  putItems(
+    server.records,
+    buildItem(),
+    buildItem({
+      itemnum: 'BLT-B52',
+      description: 'V-belt B52',
+      balances: [buildBinStock({ bin: 'A-10-1' })],
+    }),
+    buildItem({
+      itemnum: 'FUS-30',
+      description: 'Fuse',
+      balances: [buildBinStock({ storeroom: 'SHOP', storeroomName: 'Shop', bin: 'E-1' })],
+    }),
+  );
+});
+
+async function startCount() {
+  await renderApp(await createOfflineDevice(server, ['storerooms']), { route: countRoute });
+  await pressButton('Start counting');
+}
+
+async function countBin(bin: string, quantity: string) {
+  await screen.findByText(`Bin ${bin}`);
+  await fillField('Counted quantity', quantity);
+  await pressButton('Save and go to next bin');
+}
+
+it.each([
+  ['8', 'Variance −2 (20%)', 'Over 10%, so this count is flagged.'],
+  ['11', 'Variance +1 (10%)', 'Within 10%, so this count is not flagged.'],
+])('shows the variance of "%s" as it is typed', async (text, expectedTitle, expectedMessage) => {
+  await startCount();
+
+  await fillField('Counted quantity', text);
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it('saves a count of 0 and opens the next bin with an empty quantity', async () => {
+  await startCount();
+
+  await countBin('A-03-2', '0');
+
+  await screen.findByText('Bin A-10-1');
+  expect(await screen.findByRole('button', { name: 'Same as on record' })).toBeOnTheScreen();
+});
+
+it('opens the summary after the last bin', async () => {
+  await startCount();
+
+  await countBin('A-03-2', '8');
+  await countBin('A-10-1', '10');
+
+  expect(await screen.findByLabelText('Counted: 2')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Flagged: 1')).toBeOnTheScreen();
+});
+
+it('asks before it drops a typed count', async () => {
+  await startCount();
+  await fillField('Counted quantity', '8');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it.each([
+  ['BLT-B52', 'Bin A-10-1'],
+  ['a-10-1', 'Bin A-10-1'],
+  ['FUS-30', 'FUS-30 is not in this storeroom.'],
+])('answers a scan of %s with "%s"', async (code, expectedText) => {
+  await renderApp(await createOfflineDevice(server, ['storerooms']), { route: countRoute });
+
+  fireEvent(await screen.findByTestId('hardware-scanner-input'), 'scan', code);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('says that a storeroom which was not chosen is not downloaded', async () => {
+  const device = await createSignedInDevice(server);
+  await device.user.offlineData.prepareDatasets(['storerooms'], { storerooms: ['SHOP'] });
+  device.user.connection.dispatchEvent('workOfflineStarted');
+
+  await renderApp(device, { route: countRoute });
+
+  expect(await screen.findByText('Not downloaded')).toBeOnTheScreen();
+});
+
+it('does not offer reconciliation offline', async () => {
+  const device = await createOfflineDevice(server, ['storerooms']);
+  await device.user.sync.saveChanges([buildCountChange(8)]);
+
+  await renderApp(device, { route: summaryRoute });
+
+  await screen.findByText('Sync before you reconcile');
+  expect(screen.queryByRole('button', { name: /^Reconcile/ })).toBeNull();
+});
+
+describe('the summary of a count of 8', () => {
+  beforeEach(async () => {
+    const device = await createSignedInDevice(server);
+    await device.user.sync.saveChanges([buildCountChange(8)]);
+    await renderApp(device, { route: summaryRoute });
+  });
+
+  it('reconciles it after a confirmation', async () => {
+    await pressButton('Reconcile bin A-03-2');
+    await screen.findByText('Reconcile this count?');
+    await pressButton('Adjust balance');
+
+    await screen.findByText('Count reconciled');
+    expect(server.records.getRecord('item', 'BRG-6205')?.totalBal).toBe(8);
+  });
+
+  it('starts the next count from no bins once it is finished', async () => {
+    await screen.findByText('1 of 2 bins');
+    await pressButton('Finish count');
+    await pressButton('Finish anyway');
+
+    await screen.findByText('Physical count');
+    await pressButton(/Central store/);
+
+    expect(await screen.findByText('0 of 2 bins')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,198 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { FakeServer } from '../../../../dev/fakeServer/FakeServer';
+import {
+  BEARING_SOURCE,
+  buildClerkProfile,
+  buildIssueChange,
+  buildItem,
+  putItems,
+} from '../../../../dev/fakeServer/fixtures/inventory';
+import { buildWorkOrder } from '../../../../dev/fakeServer/fixtures/workOrders';
+import { fillField, pressButton, pressControl, renderApp } from '../../../../dev/testing/renderApp';
+import { createOfflineDevice, createSignedInDevice } from '../../../../dev/testing/signedInDevice';
+import type { TestDevice } from '../../../../dev/testing/TestDevice';
+
+const workOrder = buildWorkOrder();
+const otherWorkOrder = buildWorkOrder({ wonum: 'WO-2000' });
+const issueParams = { ...BEARING_SOURCE, woId: workOrder.id };
+let server: FakeServer;
+
+beforeEach(() => {
+  server = new FakeServer();
+  server.profiles = [buildClerkProfile()];
+  putItems(server.records, buildItem());
+  server.records.putRecords('workOrderSummary', workOrder, otherWorkOrder);
+});
+
+function getQueue(device: TestDevice) {
+  return device.user.queueStore.getState().transactions;
+}
+
+async function enterIssue(device: TestDevice, quantity: string) {
+  await renderApp(device, { route: { name: 'IssueForm', params: issueParams } });
+  await screen.findByText('Ball bearing 6205');
+  await fillField('Quantity', quantity);
+}
+
+describe('the issue form', () => {
+  it('shows the resulting balance before saving', async () => {
+    await enterIssue(await createSignedInDevice(server), '1,5');
+
+    expect(await screen.findByLabelText('Bin A-03-2: from 10 to 8.5 each')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['0', 'Must be more than 0.'],
+    ['-2', 'Must not be negative.'],
+    ['five', 'Enter a number, such as 2 or 1.5.'],
+    ['2041700000103', 'Must be at most 999,999.'],
+    ['1,000', 'Use at most two decimals.'],
+  ])('refuses the quantity "%s" beside the field, and keeps it', async (text, expectedMessage) => {
+    await enterIssue(await createSignedInDevice(server), text);
+
+    await pressButton('Issue parts');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
+    expect(screen.getByLabelText('Quantity')).toHaveDisplayValue(text);
+  });
+
+  it('reports an unknown code beside the scan button, and keeps its input', async () => {
+    await enterIssue(await createOfflineDevice(server, ['storerooms']), '3');
+
+    fireEvent(screen.getByTestId('hardware-scanner-input'), 'scan', 'XYZ');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/Nothing matches “XYZ”/);
+    expect(screen.getByLabelText('Bin A-03-2: from 10 to 7 each')).toBeOnTheScreen();
+  });
+
+  it('refuses a work order that does not accept parts', async () => {
+    server.records.putRecords('workOrderSummary', { ...workOrder, status: 'WAPPR' });
+    const device = await createOfflineDevice(server, ['storerooms']);
+    await enterIssue(device, '1');
+    await screen.findByText('WO-1042 does not accept parts in its current status.');
+
+    await pressButton('Issue parts');
+
+    expect(getQueue(device)).toEqual([]);
+  });
+
+  it('shows the refusal of the server, and keeps its input', async () => {
+    server.batches.findRuleViolation = () => ({
+      code: 'insufficientBalance',
+      message: 'Only 10 left in bin A-03-2.',
+    });
+    await enterIssue(await createSignedInDevice(server), '12');
+
+    await pressButton('Issue parts');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('Only 10 left in bin A-03-2.');
+    expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('12');
+  });
+
+  it('asks before it queues more than the known balance', async () => {
+    const device = await createOfflineDevice(server, ['storerooms']);
+    await enterIssue(device, '12');
+
+    await pressButton('Issue parts');
+    await pressButton('Save anyway');
+
+    await screen.findByText('Issued 12 each · waiting to sync');
+    expect(getQueue(device)).toMatchObject([buildIssueChange(workOrder.id, 12)]);
+  });
+
+  it('lowers the balance by 5 once when the response to an issue of 5 is lost', async () => {
+    const device = await createSignedInDevice(server);
+    server.records.putRecords('workOrder', workOrder);
+    await renderApp(device, { route: { name: 'ItemDetail', params: { itemnum: 'BRG-6205' } } });
+    await pressButton('Issue');
+    await pressButton('Work order: Choose a work order');
+    await pressButton(/WO-1042/);
+    await fillField('Quantity', '5');
+    server.injectFault({ fault: 'dropResponse', request: 'POST /sync', count: 1 });
+
+    await pressButton('Issue parts');
+
+    expect(await screen.findByLabelText('On hand (each): 5')).toBeOnTheScreen();
+    expect(server.records.getRecord('item', 'BRG-6205')?.totalBal).toBe(5);
+    expect(getQueue(device)).toEqual([]);
+  });
+
+  it('never requests the work order that a clerk may not read', async () => {
+    await enterIssue(await createSignedInDevice(server), '1');
+
+    await pressButton('Issue parts');
+
+    await screen.findByText('Issued 1 each');
+    expect(server.countRequests(`GET /workorders/${workOrder.id}`)).toBe(0);
+  });
+});
+
+describe('editing a queued issue of 8', () => {
+  let device: TestDevice;
+
+  beforeEach(async () => {
+    device = await createOfflineDevice(server, ['storerooms']);
+    await device.user.sync.saveChanges([buildIssueChange(workOrder.id, 8)]);
+    const params = { ...issueParams, qty: 8, localId: getQueue(device)[0]?.localId };
+    await renderApp(device, { route: { name: 'IssueForm', params } });
+  });
+
+  it('starts from the balance before that issue', async () => {
+    expect(await screen.findByLabelText('Bin A-03-2: from 10 to 2 each')).toBeOnTheScreen();
+  });
+
+  it('can move it to another work order', async () => {
+    await pressButton(/^Work order: WO-1042/);
+    await pressButton(/WO-2000/);
+
+    await pressButton('Issue parts');
+
+    await screen.findByText('Issued 8 each · waiting to sync');
+    expect(getQueue(device)).toMatchObject([buildIssueChange(otherWorkOrder.id, 8)]);
+  });
+});
+
+describe('a clerk who returns parts from an offline issue of 5', () => {
+  beforeEach(async () => {
+    const device = await createOfflineDevice(server, ['storerooms']);
+    await device.user.sync.saveChanges([buildIssueChange(workOrder.id, 5)]);
+    await renderApp(device, { route: { name: 'ItemDetail', params: { itemnum: 'BRG-6205' } } });
+    await pressButton('Return');
+    await pressButton(/Issued to WO-1042/);
+  });
+
+  it('sees them in the balance', async () => {
+    await fillField('Quantity', '2');
+
+    await pressButton('Return parts');
+
+    expect(await screen.findByLabelText('On hand (each): 7')).toBeOnTheScreen();
+  });
+
+  it('cannot return 6', async () => {
+    await fillField('Quantity', '6');
+
+    await pressButton('Return parts');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      'Only 5 of this issue can still be returned.',
+    );
+  });
+});
+
+it('refuses a transfer to the same bin beside the field, and keeps its input', async () => {
+  await renderApp(await createSignedInDevice(server), {
+    route: { name: 'TransferForm', params: { itemnum: 'BRG-6205' } },
+  });
+  await pressButton('To storeroom: Choose');
+  await pressControl('radio', 'Central store');
+  await fillField('To bin', 'a-03-2');
+
+  await pressButton('Transfer parts');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    'Must differ from the bin you take it from.',
+  );
+  expect(screen.getByLabelText('To bin')).toHaveDisplayValue('a-03-2');
+});

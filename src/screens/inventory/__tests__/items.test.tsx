@@ -1,0 +1,79 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { FakeServer } from '../../../../dev/fakeServer/FakeServer';
+import {
+  buildClerkProfile,
+  buildIssueChange,
+  buildItem,
+  putItems,
+} from '../../../../dev/fakeServer/fixtures/inventory';
+import { buildProfile } from '../../../../dev/fakeServer/fixtures/profile';
+import { buildWorkOrder } from '../../../../dev/fakeServer/fixtures/workOrders';
+import { pressButton, renderApp } from '../../../../dev/testing/renderApp';
+import { createOfflineDevice, createSignedInDevice } from '../../../../dev/testing/signedInDevice';
+
+const workOrder = buildWorkOrder();
+const itemRoute = { name: 'ItemDetail', params: { itemnum: 'BRG-6205' } } as const;
+let server: FakeServer;
+
+beforeEach(() => {
+  server = new FakeServer();
+  server.profiles = [buildClerkProfile()];
+  putItems(server.records, buildItem());
+  server.records.putRecords('workOrderSummary', workOrder);
+});
+
+async function createDeviceWithPendingIssue(qty: number) {
+  const device = await createOfflineDevice(server, ['storerooms']);
+  await device.user.sync.saveChanges([buildIssueChange(workOrder.id, qty)]);
+  return device;
+}
+
+it('counts a pending issue in the stock tiles', async () => {
+  await renderApp(await createDeviceWithPendingIssue(7), { route: { name: 'Inventory' } });
+
+  expect(await screen.findByLabelText('Low stock: 1')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('All items: 1')).toBeOnTheScreen();
+});
+
+it('lists a pending issue among the movements', async () => {
+  await renderApp(await createDeviceWithPendingIssue(7), { route: itemRoute });
+
+  expect(await screen.findByText('Issued to WO-1042')).toBeOnTheScreen();
+  expect(screen.getByText(/A-03-2 · Today .* · Not synced/)).toBeOnTheScreen();
+});
+
+it('filters the list by the tile that is pressed', async () => {
+  await renderApp(await createSignedInDevice(server), { route: { name: 'Inventory' } });
+
+  await pressButton('Out of stock: 0');
+
+  expect(await screen.findByText('Nothing is out of stock')).toBeOnTheScreen();
+});
+
+it('says that the inventory is not downloaded', async () => {
+  await renderApp(await createOfflineDevice(server, []), { route: { name: 'Inventory' } });
+
+  expect(await screen.findByText('Not downloaded')).toBeOnTheScreen();
+});
+
+it('opens the bin that a hardware scanner reads', async () => {
+  await renderApp(await createOfflineDevice(server, ['storerooms']), {
+    route: { name: 'Inventory' },
+  });
+
+  fireEvent(await screen.findByTestId('hardware-scanner-input'), 'scan', 'a-03-2');
+
+  expect(await screen.findByRole('heading', { name: 'Bin A-03-2' })).toBeOnTheScreen();
+});
+
+it('offers no action to a user who may only read', async () => {
+  server.profiles = [buildProfile({ securityApps: ['inventory'], grants: ['inventory.read'] })];
+  await renderApp(await createSignedInDevice(server), { route: itemRoute });
+
+  await screen.findByText('Ball bearing 6205');
+
+  expect(
+    screen.queryByRole('button', { name: /^(Issue|Transfer|Return|Count|Request)$/ }),
+  ).toBeNull();
+});
