@@ -27,6 +27,8 @@ import type { RecordStorage } from './RecordStorage';
 import type { ListSource } from './sourceTypes';
 
 const MAX_PAGE_SIZE = 200;
+/** Per transaction. An audit refers to thousands of assets, and each copy costs a request. */
+const MAX_FETCHED_REFERENCE_COUNT = 20;
 
 /** Data without pending changes, and the number of this device's batches that it includes. */
 export interface Snapshot<Data> {
@@ -47,7 +49,9 @@ export class RecordRepository {
     const { queueStore, connectionStore, sessionStore } = this.context;
     return queueStore.subscribe(({ transactions, serverCopies, pendingRecords }, previous) => {
       if (!connectionStore.getState().isReachable) return;
-      const references = transactions.slice(previous.transactions.length).flatMap(getReferences);
+      const references = transactions
+        .slice(previous.transactions.length)
+        .flatMap((transaction) => getReferences(transaction).slice(0, MAX_FETCHED_REFERENCE_COUNT));
       for (const reference of uniqBy(references, getReferenceKey)) {
         const key = getReferenceKey(reference);
         if (serverCopies.has(key) || pendingRecords.has(key)) continue;
