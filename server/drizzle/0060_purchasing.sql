@@ -38,8 +38,3 @@ END $$;
 CREATE TRIGGER renew_purchase_orders AFTER UPDATE ON items FOR EACH ROW
 WHEN (NEW.description <> OLD.description OR NEW.issue_unit <> OLD.issue_unit)
 EXECUTE FUNCTION renew_purchase_orders_from_items();
---> statement-breakpoint
--- Requisitions and purchase orders carry the approval limit of the user who reads them.
-CREATE TRIGGER renew_shared_version AFTER UPDATE ON security_groups FOR EACH ROW
-WHEN (NEW.approval_limit IS DISTINCT FROM OLD.approval_limit)
-EXECUTE FUNCTION renew_shared_version();

@@ -51,7 +51,7 @@ describe('demo data', () => {
   );
 
   it('has 7 of them due today, 2 overdue and 3 waiting on parts', async () => {
-    const response = await getJson(dana, '/portlets/myWorkCounts');
+    const response = await getJson(dana, '/portlets/technician.myWorkCounts');
 
     expect(response.body.payload.counts).toMatchObject([{ count: 7 }, { count: 2 }, { count: 3 }]);
   });

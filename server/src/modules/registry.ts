@@ -1,4 +1,5 @@
 import { createPortletsModule } from './portlets/module.js';
+import { resultSetSources } from './portlets/resultSets.js';
 import { createSyncRecordSchema } from './records/recordType.js';
 import { referenceModule } from './reference/module.js';
 import type { ServerModule } from './serverModule.js';
@@ -32,7 +33,10 @@ const featureModules: ServerModule[] = [
   reportsModule,
 ];
 
-export const portletSources = featureModules.flatMap((module) => module.portletSources ?? []);
+export const portletSources = [
+  ...featureModules.flatMap((module) => module.portletSources ?? []),
+  ...resultSetSources,
+];
 const modules = [...featureModules, createPortletsModule(portletSources)];
 
 export const moduleRouters = modules.flatMap((module) => module.router ?? []);

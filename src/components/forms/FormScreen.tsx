@@ -6,7 +6,7 @@ import { useHaptics } from '../../hooks/useHaptics';
 import { useOpenFormRegistration } from '../../hooks/useOpenFormRegistration';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { Button } from '../Button';
-import { Column } from '../layout/Flex';
+import { Column, Row } from '../layout/Flex';
 import { Screen } from '../layout/Screen';
 import type { ScreenHeaderProps } from '../layout/ScreenHeader';
 import { FormError } from './FormError';
@@ -16,6 +16,8 @@ interface FormScreenProps<Values extends FieldValues, Output> extends ScreenHead
   submitLabel: string;
   /** Receives the validated values, and resolves to whether they were saved. */
   onSubmit: (values: Output) => Promise<boolean>;
+  /** Another way to save the same values, such as a draft. */
+  secondarySubmit?: { label: string; onSubmit: (values: Output) => Promise<boolean> };
   /** Leaves the screen after a save. Defaults to going back. */
   onSaved?: () => void;
   /** Why the last save failed. */
@@ -28,6 +30,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   form,
   submitLabel,
   onSubmit,
+  secondarySubmit,
   onSaved,
   errorMessage,
   children,
@@ -41,20 +44,33 @@ export function FormScreen<Values extends FieldValues, Output>({
   const isSaved = useRef(false);
   useOpenFormRegistration();
 
-  async function saveValues(values: Output): Promise<void> {
-    if (isSaved.current || !(await onSubmit(values))) return;
+  async function saveValues(values: Output, save: typeof onSubmit): Promise<void> {
+    if (isSaved.current || !(await save(values))) return;
     isSaved.current = true;
     liftGuard();
     if (navigation.isFocused()) (onSaved ?? navigation.goBack)();
   }
 
+  function submitForm(save: typeof onSubmit): Promise<void> {
+    return form.handleSubmit(
+      (values) => saveValues(values, save),
+      () => playFeedback('error'),
+    )();
+  }
+
   const actionBar = (
     <Column gap="sm" isFlexible>
       <FormError message={errorMessage} />
-      <Button
-        label={submitLabel}
-        onPress={() => form.handleSubmit(saveValues, () => playFeedback('error'))()}
-      />
+      <Row>
+        {secondarySubmit && (
+          <Button
+            variant="outline"
+            label={secondarySubmit.label}
+            onPress={() => submitForm(secondarySubmit.onSubmit)}
+          />
+        )}
+        <Button isFlexible label={submitLabel} onPress={() => submitForm(onSubmit)} />
+      </Row>
     </Column>
   );
   return (

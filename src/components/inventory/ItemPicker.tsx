@@ -20,7 +20,7 @@ interface ItemPickerProps {
 function createSource(search: string): ListSource<ItemSummary> {
   return {
     ...createItemListSource({ search }),
-    datasets: ['storerooms', 'workorders'],
+    datasets: ['storerooms', 'purchasing', 'workorders'],
   };
 }
 

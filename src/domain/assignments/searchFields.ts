@@ -1,1 +1,1 @@
-export const ASSIGNMENT_SEARCH_FIELDS = {} as const;
+export const ASSIGNMENT_SEARCH_FIELDS = { crewMember: [] } as const;

@@ -1,1 +1,5 @@
-export const PURCHASING_SEARCH_FIELDS = {} as const;
+export const PURCHASING_SEARCH_FIELDS = {
+  requisition: ['prnum', 'description'],
+  purchaseOrder: ['ponum', 'description', 'vendor'],
+  approvalLimit: [],
+} as const;

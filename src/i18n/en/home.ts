@@ -10,7 +10,9 @@ export const home = {
   modules: 'Modules',
   seeAll: 'See all {{count, number}}',
   emptyResultSet: 'Nothing here right now',
+  rows: { reorderPoint: 'Reorder at {{reorderPoint, number}}' },
   kpi: {
+    periods: 'Last {{count}} weeks',
     noValue: 'No data',
     targetMet: 'Target {{target}}',
     targetMissed: 'Off target {{target}}',

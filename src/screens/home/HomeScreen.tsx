@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,17 +9,17 @@ import { Grid } from '../../components/layout/Grid';
 import { useColumnCount } from '../../components/layout/paneContext';
 import { Screen } from '../../components/layout/Screen';
 import { ReadFallback } from '../../components/ReadFallback';
+import { TopTabs } from '../../components/TopTabs';
 import { WorkingNow } from '../../components/workOrders/WorkingNow';
 import { useConnectionStatus } from '../../hooks/useConnectionStatus';
 import { usePortlets } from '../../hooks/usePortlets';
 import { useSyncAction } from '../../hooks/useSyncAction';
-import { CountsPortlet } from './CountsPortlet';
 import { DownloadAge } from './DownloadAge';
 import { Greeting } from './Greeting';
-import { KpiPortlet } from './KpiPortlet';
 import { ModuleMenu } from './ModuleMenu';
 import { OfflineInvitation } from './OfflineInvitation';
-import { ResultSetPortlet } from './ResultSetPortlet';
+import { PortletView } from './PortletView';
+import { useStartCenter } from './useStartCenter';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -26,8 +27,12 @@ export function HomeScreen(): ReactElement {
   const syncQueue = useSyncAction();
   const { sendingCount } = useConnectionStatus();
   const columnCount = useColumnCount();
-  const portlets = read.data ?? [];
-  const resultSets = portlets.filter((portlet) => portlet.type === 'resultset');
+  const { startCenters, groupId, selectGroup, portlets } = useStartCenter(read.data);
+  // The result sets follow the figures, or stand beside them on a wide window.
+  const [resultSets, [firstFigure, ...otherFigures]] = partition(
+    portlets,
+    ({ type }) => type === 'resultset',
+  );
   const hasResultSets = resultSets.length > 0;
 
   return (
@@ -45,27 +50,28 @@ export function HomeScreen(): ReactElement {
         />
       }
       headerContent={<Greeting />}
+      tabs={
+        startCenters.length > 1 && (
+          <TopTabs tabs={startCenters} selectedKey={groupId} onSelect={selectGroup} />
+        )
+      }
       onRefresh={read.refresh}
     >
       {read.data && <DownloadAge />}
       <Grid columnCount={hasResultSets ? columnCount : 1} gap="lg">
         <Column>
-          {portlets.map(
-            (portlet) =>
-              portlet.type === 'counts' && <CountsPortlet key={portlet.id} portlet={portlet} />,
-          )}
+          {firstFigure && <PortletView portlet={firstFigure} isFirst />}
           <WorkingNow />
           <OfflineInvitation />
           <ModuleMenu />
-          {portlets.map(
-            (portlet) =>
-              portlet.type === 'kpi' && <KpiPortlet key={portlet.id} portlet={portlet} />,
-          )}
+          {otherFigures.map((portlet) => (
+            <PortletView key={portlet.id} portlet={portlet} />
+          ))}
         </Column>
         {hasResultSets && (
-          <Column gap="lg">
+          <Column gap="xl">
             {resultSets.map((portlet) => (
-              <ResultSetPortlet key={portlet.id} portlet={portlet} />
+              <PortletView key={portlet.id} portlet={portlet} />
             ))}
           </Column>
         )}

@@ -47,13 +47,16 @@ export function KpiPortlet({ portlet }: { portlet: Schemas['KpiPortlet'] }): Rea
           <AppText variant={value === null ? 'heading' : 'figure'}>{formatValue(value)}</AppText>
           {renderTarget()}
         </Column>
-        <Column isFlexible>
+        <Column gap="xs" isFlexible>
           <BarChart
             values={trend.map((period) => period.value ?? 0)}
             accessibilityLabel={t('home.kpi.trend', {
               values: trend.map((period) => formatValue(period.value)).join(', '),
             })}
           />
+          <AppText variant="badge" color="muted" align="right">
+            {t('home.kpi.periods', { count: trend.length })}
+          </AppText>
         </Column>
       </Row>
     </Card>

@@ -9,7 +9,42 @@ import { ListRow } from '../../components/ListRow';
 import { SectionLabel } from '../../components/SectionLabel';
 import { WorkOrderCard } from '../../components/workOrders/WorkOrderCard';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { AssetRow, CountRow, ItemRow, LocationRow } from './ResultRows';
 import { useOpenListLink } from './useOpenListLink';
+
+function ResultList({
+  resultSet,
+}: {
+  resultSet: Schemas['ResultSetPortlet']['payload'];
+}): ReactElement {
+  const navigation = useAppNavigation();
+  const { recordType, items } = resultSet;
+  if (recordType === 'workOrder') {
+    return (
+      <>
+        {items.map((workOrder) => (
+          <WorkOrderCard
+            key={workOrder.id}
+            workOrder={workOrder}
+            onPress={() =>
+              navigation.navigate('WorkOrderDetail', { woId: workOrder.id, wonum: workOrder.wonum })
+            }
+          />
+        ))}
+      </>
+    );
+  }
+  return (
+    <ListCard>
+      {recordType === 'item' && items.map((item) => <ItemRow key={item.id} item={item} />)}
+      {recordType === 'balance' &&
+        items.map((balance) => <CountRow key={balance.id} balance={balance} />)}
+      {recordType === 'asset' && items.map((asset) => <AssetRow key={asset.id} asset={asset} />)}
+      {recordType === 'location' &&
+        items.map((location) => <LocationRow key={location.id} location={location} />)}
+    </ListCard>
+  );
+}
 
 export function ResultSetPortlet({
   portlet,
@@ -17,7 +52,6 @@ export function ResultSetPortlet({
   portlet: Schemas['ResultSetPortlet'];
 }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const openListLink = useOpenListLink();
   const { items, totalCount, link } = portlet.payload;
   const seeAll = {
@@ -28,16 +62,9 @@ export function ResultSetPortlet({
   return (
     <Column>
       <SectionLabel title={portlet.title} action={totalCount > items.length ? seeAll : undefined} />
-      {items.map((workOrder) => (
-        <WorkOrderCard
-          key={workOrder.id}
-          workOrder={workOrder}
-          onPress={() =>
-            navigation.navigate('WorkOrderDetail', { woId: workOrder.id, wonum: workOrder.wonum })
-          }
-        />
-      ))}
-      {items.length === 0 && (
+      {items.length > 0 ? (
+        <ResultList resultSet={portlet.payload} />
+      ) : (
         <ListCard>
           <ListRow icon={Check} tone="success" title={t('home.emptyResultSet')} />
         </ListCard>

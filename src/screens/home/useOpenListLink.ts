@@ -1,5 +1,7 @@
 import type { Schemas } from '../../api/types';
 import { parseAssetFilter, parseLocationFilter } from '../../domain/assets/listQuery';
+import { parseBalanceFilter } from '../../domain/inventory/listQueries';
+import { parseDocumentFilter } from '../../domain/purchasing/listQuery';
 import { parseWorkOrderFilter } from '../../domain/workOrders/listQuery';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 
@@ -12,6 +14,19 @@ export function useOpenListLink(): (link: Schemas['ListLink'], title: string) =>
         navigation.navigate('FilteredAssets', { title, filter: parseAssetFilter(filter) }),
       locations: () =>
         navigation.navigate('FilteredLocations', { title, filter: parseLocationFilter(filter) }),
+      items: () => navigation.navigate('FilteredItems', filter),
+      balances: () =>
+        navigation.navigate('CountReview', { title, filter: parseBalanceFilter(filter) }),
+      requisitions: () =>
+        navigation.navigate('FilteredPurchasing', {
+          type: 'requisition',
+          initialFilter: parseDocumentFilter(filter),
+        }),
+      purchaseorders: () =>
+        navigation.navigate('FilteredPurchasing', {
+          type: 'purchaseOrder',
+          initialFilter: parseDocumentFilter(filter),
+        }),
       workorders: () =>
         navigation.navigate('FilteredWorkOrders', { title, filter: parseWorkOrderFilter(filter) }),
     };

@@ -1,1 +1,65 @@
-export const purchasingPresentations = {};
+import type { purchasingReducers } from '../../domain/purchasing/reducers';
+import type { DocumentStatus } from '../../domain/purchasing/types';
+import type { PayloadOf } from '../../domain/transactions/types';
+import { joinDetails } from '../../i18n/createFormatter';
+import type { ChangePresentation, ChangePresentations } from '../sync/presentationTypes';
+import { DocumentStatusBadge } from './DocumentStatusBadge';
+import { DOCUMENT_ICONS } from './menuEntries';
+
+type PurchasingKind = keyof typeof purchasingReducers;
+type RequisitionKind = Exclude<PurchasingKind, 'purchaseOrder.changeStatus'>;
+
+const describeField: ChangePresentation<PurchasingKind>['describeField'] = (
+  field,
+  value,
+  { t, formatter },
+) => {
+  if (field === 'status') {
+    return {
+      label: t('purchasing.fields.status'),
+      content: <DocumentStatusBadge status={value as DocumentStatus} />,
+    };
+  }
+  if (field === 'description')
+    return { label: t('purchasing.fields.description'), content: String(value) };
+  const lineTexts = (value as PayloadOf<'requisition.update'>['lines']).map(
+    ({ itemnum, qty, requiredDate }) =>
+      joinDetails(
+        `${formatter.formatNumber(qty)} × ${itemnum}`,
+        formatter.formatDate(requiredDate),
+      ),
+  );
+  return { label: t('purchasing.fields.lines'), content: lineTexts.join('\n') };
+};
+
+const REQUISITION_PRESENTATION: ChangePresentation<RequisitionKind> = {
+  icon: DOCUMENT_ICONS.requisition,
+  openRecord: (navigation, { prId }) =>
+    navigation.navigate('PurchasingDetail', { type: 'requisition', id: prId }),
+  openEditor: (navigation, _payload, localId) =>
+    navigation.navigate('RequisitionForm', { localId }),
+  describeField,
+};
+
+export const purchasingPresentations: ChangePresentations<PurchasingKind> = {
+  'requisition.create': REQUISITION_PRESENTATION,
+  'requisition.update': REQUISITION_PRESENTATION,
+  // Only a rejection has input to edit.
+  'requisition.changeStatus': {
+    ...REQUISITION_PRESENTATION,
+    openEditor: (navigation, { prId: id, reason }, localId) =>
+      reason
+        ? navigation.navigate('RejectionForm', { type: 'requisition', id, localId })
+        : navigation.navigate('PurchasingDetail', { type: 'requisition', id }),
+  },
+  'purchaseOrder.changeStatus': {
+    icon: DOCUMENT_ICONS.purchaseOrder,
+    openRecord: (navigation, { poId }) =>
+      navigation.navigate('PurchasingDetail', { type: 'purchaseOrder', id: poId }),
+    openEditor: (navigation, { poId: id, reason }, localId) =>
+      reason
+        ? navigation.navigate('RejectionForm', { type: 'purchaseOrder', id, localId })
+        : navigation.navigate('PurchasingDetail', { type: 'purchaseOrder', id }),
+    describeField,
+  },
+};

@@ -49,4 +49,6 @@ export async function seedPeople({ database }: DemoContext): Promise<void> {
     await database.insert(users).values({ ...person, id, siteId, passwordHash });
     await database.insert(userGroups).values({ userId: id, groupId });
   }
+  // The supervisor covers for the clerk, and so has two start centers.
+  await database.insert(userGroups).values({ userId: getDemoUserId('sam'), groupId: 'clerk' });
 }

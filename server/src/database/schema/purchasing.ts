@@ -34,6 +34,8 @@ const documentColumns = () => ({
   description: text().notNull().default(''),
   /** The sum of the line costs, each rounded to two decimals. */
   total: decimal().notNull().default(0),
+  /** Distinguishes a rejected document from a cancelled one. Both have the status `CAN`. */
+  rejectionReason: text(),
   rowstamp: rowstamp(),
   /** The username behind the last change; `null` for an import. */
   changedBy: code(),

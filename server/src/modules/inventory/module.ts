@@ -8,6 +8,7 @@ import { transferHandler } from './handlers/transfer.js';
 import { balanceRecordType } from './balances.js';
 import { itemRecordType } from './items.js';
 import { movementRecordType } from './movements.js';
+import { inventoryPortletSources } from './portlets.js';
 import { inventoryRouter } from './routes.js';
 import { storeroomRecordType } from './storerooms.js';
 import { workOrderSummaryRecordType } from './workOrderSummaries.js';
@@ -21,6 +22,7 @@ export const inventoryModule: ServerModule = {
     movementRecordType,
     workOrderSummaryRecordType,
   ],
+  portletSources: inventoryPortletSources,
   datasetScopes: inventoryScopes,
   transactionHandlers: [
     issueHandler,

@@ -1,7 +1,7 @@
 import { createRoute, z } from '@hono/zod-openapi';
 
 import { createRouter } from '../../http/router.js';
-import { codeSchema, describeResponses } from '../../http/schemas.js';
+import { createTextSchema, describeResponses } from '../../http/schemas.js';
 import { requireGrant } from '../auth/requireGrant.js';
 import { defineComputedScope } from '../offline/datasetScope.js';
 import { getRecord, type RecordType } from '../records/recordType.js';
@@ -16,7 +16,7 @@ const listRoute = createRoute({
   ...requireGrant(null),
   responses: describeResponses(
     z.object({ items: z.array(portletSchema) }),
-    "The user's start center",
+    "The portlets of the user's start centers, with the default start center first",
   ),
 });
 
@@ -24,7 +24,7 @@ const detailRoute = createRoute({
   method: 'get',
   path: '/portlets/{id}',
   ...requireGrant(null),
-  request: { params: z.object({ id: codeSchema }) },
+  request: { params: z.object({ id: createTextSchema(200) }) },
   responses: describeResponses(portletSchema, 'The portlet'),
 });
 

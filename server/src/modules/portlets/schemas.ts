@@ -1,11 +1,21 @@
 import { z } from '@hono/zod-openapi';
 
 import { dateSchema } from '../../http/schemas.js';
+import { assetSummarySchema, locationSummarySchema } from '../assets/schemas.js';
+import { balanceSchema, itemSummarySchema } from '../inventory/schemas.js';
 import { workOrderSummarySchema } from '../workOrders/schemas.js';
 
 const listLinkSchema = z
   .object({
-    list: z.enum(['workorders', 'assets', 'locations']),
+    list: z.enum([
+      'workorders',
+      'assets',
+      'locations',
+      'items',
+      'balances',
+      'requisitions',
+      'purchaseorders',
+    ]),
     filter: z.record(z.string(), z.string()),
   })
   .openapi('ListLink', { description: 'GET /{list}?{filter} returns exactly the linked records' });
@@ -22,9 +32,11 @@ const countSchema = z
 export type PortletCount = z.infer<typeof countSchema>;
 
 const portletShape = {
-  id: z.string(),
+  id: z.string().describe('The groupId and the name of the source, joined by a dot'),
   recordVersion: z.string(),
-  position: z.int(),
+  groupId: z.string().describe('The security group whose start center has the portlet'),
+  groupName: z.string(),
+  position: z.int().describe("The index among all of the user's portlets"),
   title: z.string(),
 };
 
@@ -32,7 +44,10 @@ const countsPortletSchema = z
   .object({
     ...portletShape,
     type: z.literal('counts'),
-    payload: z.object({ counts: z.array(countSchema) }),
+    payload: z.object({
+      counts: z.array(countSchema),
+      isDistribution: z.boolean().optional().describe('The counts are the parts of one total'),
+    }),
   })
   .openapi('CountsPortlet');
 
@@ -50,16 +65,30 @@ const kpiPortletSchema = z
   })
   .openapi('KpiPortlet');
 
+const resultSetShape = { totalCount: z.int(), link: listLinkSchema };
+
+const resultSetSchema = z.discriminatedUnion('recordType', [
+  z.object({
+    ...resultSetShape,
+    recordType: z.literal('workOrder'),
+    items: z.array(workOrderSummarySchema),
+  }),
+  z.object({ ...resultSetShape, recordType: z.literal('item'), items: z.array(itemSummarySchema) }),
+  z.object({ ...resultSetShape, recordType: z.literal('balance'), items: z.array(balanceSchema) }),
+  z.object({
+    ...resultSetShape,
+    recordType: z.literal('asset'),
+    items: z.array(assetSummarySchema),
+  }),
+  z.object({
+    ...resultSetShape,
+    recordType: z.literal('location'),
+    items: z.array(locationSummarySchema),
+  }),
+]);
+
 const resultSetPortletSchema = z
-  .object({
-    ...portletShape,
-    type: z.literal('resultset'),
-    payload: z.object({
-      items: z.array(workOrderSummarySchema),
-      totalCount: z.int(),
-      link: listLinkSchema,
-    }),
-  })
+  .object({ ...portletShape, type: z.literal('resultset'), payload: resultSetSchema })
   .openapi('ResultSetPortlet');
 
 export const portletSchema = z

@@ -1,38 +1,50 @@
-import { eq } from 'drizzle-orm';
-import { uniqBy } from 'es-toolkit';
+import { desc, eq } from 'drizzle-orm';
 
 import { startCenterPortlets } from '../../database/schema/portlets.js';
-import { userGroups } from '../../database/schema/security.js';
+import { groupGrants, securityGroups, userGroups } from '../../database/schema/security.js';
 import { hashJson } from '../../hash.js';
 import { hasGrant } from '../auth/grants.js';
 import type { UserContext } from '../auth/sessionUser.js';
 import type { PortletSource } from './portletSource.js';
 import type { Portlet } from './schemas.js';
 
-/** Computes the permitted portlets of the user's groups, each once, in display order. */
+/**
+ * Computes the permitted portlets of each of the user's groups, in display order. The group with
+ * the most grants comes first, which makes its start center the default.
+ */
 export async function loadPortlets(
   context: UserContext,
   sources: PortletSource[],
 ): Promise<Portlet[]> {
-  const rows = await context.database
+  const { database, user } = context;
+  const grantCount = database.$count(groupGrants, eq(groupGrants.groupId, securityGroups.groupId));
+  const rows = await database
     .select({
+      groupId: startCenterPortlets.groupId,
       source: startCenterPortlets.source,
       title: startCenterPortlets.title,
       target: startCenterPortlets.target,
+      groupName: securityGroups.name,
     })
     .from(startCenterPortlets)
-    .innerJoin(userGroups, eq(userGroups.groupId, startCenterPortlets.groupId))
-    .where(eq(userGroups.userId, context.user.id))
-    .orderBy(startCenterPortlets.position, startCenterPortlets.groupId, startCenterPortlets.source);
+    .innerJoin(securityGroups, eq(securityGroups.groupId, startCenterPortlets.groupId))
+    .innerJoin(userGroups, eq(userGroups.groupId, securityGroups.groupId))
+    .where(eq(userGroups.userId, user.id))
+    .orderBy(
+      desc(grantCount),
+      securityGroups.groupId,
+      startCenterPortlets.position,
+      startCenterPortlets.source,
+    );
 
   const portlets: Portlet[] = [];
-  for (const { source: id, title, target } of uniqBy(rows, (row) => row.source)) {
-    const source = sources.find(({ name }) => name === id);
-    if (!source || !hasGrant(context.user, source.grant)) continue;
+  for (const { source: sourceName, target, ...row } of rows) {
+    const source = sources.find(({ name }) => name === sourceName);
+    if (!source || !hasGrant(user, source.grant)) continue;
     const portlet = {
-      id,
+      id: `${row.groupId}.${sourceName}`,
       position: portlets.length,
-      title,
+      ...row,
       ...(await source.compute(context, target)),
     };
     portlets.push({ ...portlet, recordVersion: hashJson(portlet) });

@@ -6,7 +6,14 @@ import { buildWorkOrder } from '../../../../dev/fakeServer/fixtures/workOrders';
 import { pressButton, renderApp } from '../../../../dev/testing/renderApp';
 import { createSignedInDevice } from '../../../../dev/testing/signedInDevice';
 
-const PORTLET_FIELDS = { id: 'portlet', recordVersion: 'v0', position: 0, title: 'Planned work' };
+const PORTLET_FIELDS = {
+  id: 'portlet',
+  recordVersion: 'v0',
+  groupId: 'technician',
+  groupName: 'Technician',
+  position: 0,
+  title: 'Planned work',
+};
 
 it('opens the work orders behind a count', async () => {
   const server = new FakeServer();

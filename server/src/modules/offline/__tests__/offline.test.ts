@@ -207,7 +207,7 @@ describe('POST /offline/{dataset}/records', () => {
 
   it.each([
     ['reference', 'reference', '/reference'],
-    ['portlet', 'upNext', '/portlets/upNext'],
+    ['portlet', 'technician.upNext', '/portlets/technician.upNext'],
   ])('returns a computed %s record as its detail route does', async (type, id, detailPath) => {
     const technician = await createUser('technician');
 

@@ -1,0 +1,114 @@
+import { z } from '@hono/zod-openapi';
+import { eq } from 'drizzle-orm';
+import { sumBy } from 'es-toolkit';
+
+import { insertRows } from '../../../database/queries.js';
+import { requisitionLines, requisitions } from '../../../database/schema/purchasing.js';
+import { codeSchema, createTextSchema, dateSchema, idSchema } from '../../../http/schemas.js';
+import { itemLock } from '../../inventory/handlers/locks.js';
+import { defineHandler, rowstampSchema, type BatchContext } from '../../sync/handler.js';
+import type { LockRequest } from '../../sync/LockedRows.js';
+import { workOrderLock } from '../../workOrders/handlers/workOrderLock.js';
+import { requisitionRecordType as recordType } from '../requisitions.js';
+import { assertDraft, getUnchangedRequisition, requisitionLock } from './requisitionLock.js';
+
+const MAX_LINE_COUNT = 100;
+
+const lineSchema = z.object({
+  itemnum: codeSchema,
+  qty: z.number().positive().max(999_999).multipleOf(0.01),
+  requiredDate: dateSchema,
+});
+
+const contentSchema = z.object({
+  prId: idSchema,
+  description: createTextSchema(200).trim().min(1),
+  status: z.enum(['draft', 'WAPPR']).describe('WAPPR also submits the requisition'),
+  lines: z.array(lineSchema).min(1).max(MAX_LINE_COUNT),
+});
+
+type Content = z.infer<typeof contentSchema>;
+type LineRow = typeof requisitionLines.$inferSelect;
+
+function getItemLocks({ lines }: Content): LockRequest[] {
+  return lines.map(({ itemnum }) => ({ lock: itemLock, key: itemnum }));
+}
+
+async function buildLineRows(context: BatchContext, { prId, lines }: Content): Promise<LineRow[]> {
+  const lineRows: LineRow[] = [];
+  for (const [index, line] of lines.entries()) {
+    const { siteId, description, issueUnit, unitCost } = await context.rows.get(
+      itemLock,
+      line.itemnum,
+    );
+    lineRows.push({ ...line, prId, lineNum: index + 1, siteId, description, issueUnit, unitCost });
+  }
+  return lineRows;
+}
+
+/** Multiplies integer hundredths, so that half a cent rounds up as it does in PostgreSQL. */
+function calculateTotal(lines: LineRow[]): number {
+  const cents = sumBy(lines, ({ qty, unitCost }) =>
+    Math.round((Math.round(qty * 100) * Math.round((unitCost ?? 0) * 100)) / 100),
+  );
+  return cents / 100;
+}
+
+export const createRequisitionHandler = defineHandler({
+  kind: 'requisition.create',
+  grant: 'requisitions.create',
+  payloadSchema: contentSchema.extend({
+    woId: idSchema.nullish().describe('The work order that needs the items'),
+    temporaryPrnum: codeSchema
+      .optional()
+      .describe('Shown on the device until the server numbers it'),
+  }),
+  getLocks: (payload) => [
+    ...getItemLocks(payload),
+    ...(payload.woId ? [{ lock: workOrderLock, key: payload.woId }] : []),
+  ],
+  async apply(context, { payload, occurredAt }) {
+    const { prId, description, status, woId = null } = payload;
+    const { siteId, username } = context.user;
+    if (woId) await context.rows.get(workOrderLock, woId);
+    const lineRows = await buildLineRows(context, payload);
+
+    await context.insertRow(requisitions, {
+      id: prId,
+      siteId,
+      description,
+      status,
+      woId,
+      total: calculateTotal(lineRows),
+      requestedBy: username,
+      requestedAt: occurredAt,
+      changedBy: username,
+      changedAt: occurredAt,
+    });
+    await insertRows(context.database, requisitionLines, lineRows);
+    return [{ recordType, id: prId, status }];
+  },
+});
+
+export const updateRequisitionHandler = defineHandler({
+  kind: 'requisition.update',
+  grant: 'requisitions.create',
+  payloadSchema: contentSchema.extend({ rowstamp: rowstampSchema }),
+  getLocks: (payload) => [{ lock: requisitionLock, key: payload.prId }, ...getItemLocks(payload)],
+  async apply(context, { payload, occurredAt }) {
+    const { prId, description, status } = payload;
+    assertDraft(await getUnchangedRequisition(context, payload));
+    const lineRows = await buildLineRows(context, payload);
+
+    const { newRowstamp } = await context.rows.update(requisitionLock, prId, {
+      description,
+      status,
+      total: calculateTotal(lineRows),
+      changedBy: context.user.username,
+      changedAt: occurredAt,
+    });
+    await context.database.delete(requisitionLines).where(eq(requisitionLines.prId, prId));
+    await insertRows(context.database, requisitionLines, lineRows);
+    return [{ recordType, id: prId, rowstamp: newRowstamp, status }];
+  },
+});

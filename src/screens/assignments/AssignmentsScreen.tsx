@@ -1,0 +1,154 @@
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { WorkOrderSummary } from '../../api/types';
+import { SearchField } from '../../components/forms/SearchField';
+import { IconButton } from '../../components/IconButton';
+import { Column } from '../../components/layout/Flex';
+import { Screen } from '../../components/layout/Screen';
+import { PagedList } from '../../components/lists/PagedList';
+import { ReadFallback } from '../../components/ReadFallback';
+import { SectionLabel } from '../../components/SectionLabel';
+import { sizes, spacing } from '../../constants/theme';
+import type { WorkOrderFilter } from '../../domain/workOrders/listQuery';
+import { useCrewAvailability, useSiteWorkList } from '../../hooks/useAssignments';
+import { useHaptics } from '../../hooks/useHaptics';
+import { useHasGrant } from '../../hooks/useProfile';
+import { useSiteDate } from '../../hooks/useSiteDate';
+import { useWidthClass } from '../../hooks/useWidthClass';
+import { AssignSheet } from './AssignSheet';
+import { CrewPanel } from './CrewPanel';
+import { DaySelector } from './DaySelector';
+import { DragController } from './drag/DragController';
+import { DraggableJob } from './drag/DraggableJob';
+import { DragPreview } from './drag/DragPreview';
+import { JobCard } from './JobCard';
+import { useAssignWork } from './useAssignWork';
+
+const UNASSIGNED_FILTER: WorkOrderFilter = { unassigned: true, status: ['APPR', 'WMATL', 'INPRG'] };
+
+export function AssignmentsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const playFeedback = useHaptics();
+  const isWide = useWidthClass() !== 'compact';
+  const canAssign = useHasGrant('assignments.assign');
+  const today = useSiteDate()();
+  const [selectedDate, setSelectedDate] = useState(today);
+  // The screen can stay open past midnight.
+  const date = selectedDate < today ? today : selectedDate;
+  /** `null` while the search field is closed. */
+  const [search, setSearch] = useState<string | null>(null);
+  const [openJob, setOpenJob] = useState<WorkOrderSummary | null>(null);
+  const [controller] = useState(() => new DragController(playFeedback));
+  const filter = useMemo(() => ({ ...UNASSIGNED_FILTER, search: search ?? '' }), [search]);
+  const list = useSiteWorkList(filter);
+  const crewRead = useCrewAvailability(date);
+  const { assignWork, savingIds } = useAssignWork();
+  const refresh = (): Promise<unknown> => Promise.all([list.refresh(), crewRead.refresh()]);
+  const isSearching = search !== null;
+
+  function dropJob(workOrder: WorkOrderSummary, username: string): void {
+    const assignee = crewRead.data?.find(({ member }) => member.id === username);
+    if (assignee) void assignWork(workOrder, assignee);
+  }
+
+  function renderJob(workOrder: WorkOrderSummary): ReactElement {
+    if (!canAssign) return <JobCard workOrder={workOrder} />;
+    return (
+      <DraggableJob
+        workOrder={workOrder}
+        controller={controller}
+        isSaving={savingIds.includes(workOrder.id)}
+        onDrop={dropJob}
+        onPress={() => setOpenJob(workOrder)}
+      />
+    );
+  }
+
+  if (list.error && crewRead.error) {
+    return (
+      <Screen title={t('assignments.title')}>
+        <ReadFallback read={{ error: list.error, refresh }} />
+      </Screen>
+    );
+  }
+
+  const count = list.totalCount;
+  return (
+    <Screen
+      title={t('assignments.title')}
+      layout="fill"
+      headerActions={
+        <IconButton
+          variant="header"
+          icon={isSearching ? X : Search}
+          label={t(isSearching ? 'assignments.closeSearch' : 'assignments.search')}
+          onPress={() => setSearch(isSearching ? null : '')}
+        />
+      }
+    >
+      <View style={styles.days}>
+        <DaySelector date={date} onChange={setSelectedDate} />
+      </View>
+      <View style={isWide ? styles.wideBoard : styles.board}>
+        {/* On a phone, the keyboard and the results need the crew's space. */}
+        {(isWide || !isSearching) && (
+          <CrewPanel read={crewRead} controller={controller} isWide={isWide} />
+        )}
+        <View style={isWide ? styles.wideWork : styles.work}>
+          <Column gap="sm" style={styles.workHeader}>
+            <SectionLabel
+              title={
+                count === undefined
+                  ? t('assignments.unassigned')
+                  : t('assignments.unassignedWithCount', { count })
+              }
+            />
+            {isSearching && (
+              <SearchField
+                placeholder={t('assignments.search')}
+                initialText={search}
+                onSearch={setSearch}
+              />
+            )}
+          </Column>
+          <PagedList
+            accessibilityLabel={t('assignments.unassigned')}
+            list={{ ...list, refresh }}
+            filter={filter}
+            columnCount={1}
+            renderRow={renderJob}
+            emptyState={{
+              icon: ClipboardCheck,
+              tone: 'success',
+              title: t('assignments.allAssigned.title'),
+              advice: t('assignments.allAssigned.advice'),
+            }}
+          />
+        </View>
+      </View>
+      <DragPreview controller={controller} />
+      {openJob && (
+        <AssignSheet
+          workOrder={openJob}
+          initialDate={date}
+          onAssign={assignWork}
+          onClose={() => setOpenJob(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  days: { paddingHorizontal: spacing.lg, paddingVertical: 10 },
+  board: { flex: 1, gap: spacing.md },
+  wideBoard: { flex: 1, flexDirection: 'row-reverse' },
+  work: { flex: 1 },
+  wideWork: { width: '45%', maxWidth: sizes.listPane },
+  workHeader: { paddingHorizontal: spacing.lg, paddingBottom: 2 },
+});

@@ -1,0 +1,89 @@
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import UserPen from 'lucide-react-native/icons/user-pen';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import type { WorkOrderSummary } from '../../api/types';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Column, Row } from '../../components/layout/Flex';
+import { NotSyncedBadge } from '../../components/NotSyncedBadge';
+import { StatusBadge } from '../../components/workOrders/StatusBadge';
+import { sizes, spacing } from '../../constants/theme';
+import { useFormatter } from '../../hooks/useFormatter';
+import { joinDetails } from '../../i18n/createFormatter';
+
+/** Returns a function that gives a job's number, priority and estimate: "WO-1061 · P2 · 3 h". */
+export function useJobFormatter(): (workOrder: WorkOrderSummary) => string {
+  const { t } = useTranslation();
+  const { formatHours } = useFormatter();
+  return ({ wonum, priority, estimatedHours }) =>
+    joinDetails(
+      wonum,
+      t('assignments.priority', { priority }),
+      estimatedHours === null ? t('assignments.noEstimate') : formatHours(estimatedHours),
+    );
+}
+
+export function DragHandle(): ReactElement {
+  return (
+    <View style={styles.handle}>
+      <Icon icon={GripVertical} color="muted" />
+    </View>
+  );
+}
+
+interface JobCardProps {
+  workOrder: WorkOrderSummary;
+  /** Stretches to the card's height. */
+  leading?: ReactNode;
+  /** Follows the estimate, such as the scheduled day. */
+  detail?: string;
+  onPress?: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function JobCard({
+  workOrder,
+  leading,
+  detail,
+  onPress,
+  style,
+}: JobCardProps): ReactElement {
+  const formatJob = useJobFormatter();
+  const { id, description, status, assignedTo } = workOrder;
+  return (
+    <Card
+      gap="none"
+      onPress={onPress}
+      style={[styles.card, Boolean(leading) && styles.cardWithLeading, style]}
+    >
+      {leading}
+      <Row gap="md" isFlexible style={styles.content}>
+        <Column gap="none" isFlexible>
+          <AppText variant="label" numberOfLines={2}>
+            {description}
+          </AppText>
+          <Row canWrap>
+            <AppText variant="caption" color="muted">
+              {joinDetails(formatJob(workOrder), detail)}
+            </AppText>
+            {status !== 'APPR' && <StatusBadge status={status} />}
+            <NotSyncedBadge type="workOrder" id={id} />
+          </Row>
+        </Column>
+        {onPress && <Icon icon={assignedTo ? UserPen : UserPlus} color="accent" />}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', paddingVertical: 0 },
+  cardWithLeading: { paddingLeft: 0 },
+  content: { paddingVertical: spacing.md },
+  handle: { flexGrow: 1, width: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,29 @@
+import { uniqBy } from 'es-toolkit';
+
+import type { Portlet } from '../../api/types';
+import { useStoredValue } from '../../hooks/useStoredValue';
+
+interface StartCenterSelection {
+  /** One for each of the user's groups that has portlets. */
+  startCenters: { key: string; label: string }[];
+  groupId: string;
+  selectGroup: (groupId: string) => void;
+  portlets: Portlet[];
+}
+
+/** Selects the start center that the user last chose, or else the server's first. */
+export function useStartCenter(allPortlets: Portlet[] = []): StartCenterSelection {
+  const [storedGroupId, selectGroup] = useStoredValue<string>('home.startCenter');
+  const startCenters = uniqBy(allPortlets, (portlet) => portlet.groupId).map((portlet) => ({
+    key: portlet.groupId,
+    label: portlet.groupName,
+  }));
+  const groupId =
+    (startCenters.find(({ key }) => key === storedGroupId) ?? startCenters[0])?.key ?? '';
+  return {
+    startCenters,
+    groupId,
+    selectGroup,
+    portlets: allPortlets.filter((portlet) => portlet.groupId === groupId),
+  };
+}

@@ -1,0 +1,66 @@
+import { pick } from 'es-toolkit';
+import type { TFunction } from 'i18next';
+import { z } from 'zod';
+
+import type { ItemSummary } from '../../../domain/inventory/types';
+import type { RequisitionLine } from '../../../domain/purchasing/types';
+import { createMovedQuantitySchema } from '../../inventory/forms/movementSchemas';
+
+export const MAX_DESCRIPTION_LENGTH = 200;
+export const MAX_LINE_COUNT = 100;
+
+export type LineValues = Omit<RequisitionLine, 'qty'> & { qty: string };
+
+export interface RequisitionValues {
+  description: string;
+  lines: LineValues[];
+}
+
+export interface RequisitionInput {
+  description: string;
+  lines: RequisitionLine[];
+}
+
+/** The quantity defaults to the fewest whole units that lift the item above its reorder point. */
+export function buildLineValues(item: ItemSummary, requiredDate: string): LineValues {
+  const shortfall = Math.max(0, (item.reorderPoint ?? 0) - item.totalBal);
+  return {
+    ...pick(item, ['itemnum', 'description', 'issueUnit', 'unitCost']),
+    qty: String(Math.floor(shortfall) + 1),
+    requiredDate,
+  };
+}
+
+export function createRequisitionSchema(
+  t: TFunction,
+  today: string,
+): z.ZodType<RequisitionInput, RequisitionValues> {
+  const lineSchema = z.object({
+    itemnum: z.string(),
+    description: z.string(),
+    issueUnit: z.string(),
+    unitCost: z.number().nullable(),
+    qty: createMovedQuantitySchema(t),
+    requiredDate: z.string().refine((date) => date >= today, t('purchasing.form.dateInPast')),
+  });
+
+  function describeLines([
+    { description = '' } = {},
+    ...otherLines
+  ]: Partial<RequisitionLine>[]): string {
+    const count = otherLines.length;
+    const text =
+      count > 0 ? t('purchasing.form.defaultDescription', { description, count }) : description;
+    return text.slice(0, MAX_DESCRIPTION_LENGTH).trim();
+  }
+
+  return z
+    .object({
+      description: z.string().trim(),
+      lines: z.array(lineSchema).min(1, t('purchasing.form.linesRequired')),
+    })
+    .transform(({ description, lines }) => ({
+      lines,
+      description: description || describeLines(lines),
+    }));
+}
