@@ -12,7 +12,7 @@ import { Badge } from '../Badge';
 import { Column, Row } from '../layout/Flex';
 import { NotSyncedBadge } from '../NotSyncedBadge';
 import { TrendChart } from './TrendChart';
-import { buildOutOfRangeRequest } from './useOutOfRangeFlow';
+import { buildOutOfRangeRequest } from './useReadingPrompts';
 import { WorkOrderOffer } from './WorkOrderOffer';
 
 interface MeterSummaryProps {

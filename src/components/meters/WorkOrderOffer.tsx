@@ -14,12 +14,14 @@ export interface WorkRequest {
   assetnum?: string;
   location?: string;
   description: string;
+  /** What the user saw. It ends the description, and is ignored when matching open work. */
+  note?: string | null;
 }
 
 function PermittedOffer({ request }: { request: WorkRequest }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { assetnum, location, description } = request;
+  const { assetnum, location, description, note } = request;
   const filter = useMemo(
     () => ({ assetnum, location, search: description, status: OPEN_STATUSES }),
     [assetnum, location, description],
@@ -27,12 +29,17 @@ function PermittedOffer({ request }: { request: WorkRequest }): ReactElement {
   const [workOrder] = useWorkOrderList(filter).data ?? [];
 
   if (!workOrder) {
+    const params = {
+      assetnum,
+      location,
+      description: note ? `${description} (${note})` : description,
+    };
     return (
       <NoticeCard
         tone="accent"
         icon={Wrench}
         title={t('meters.createWorkOrder')}
-        onPress={() => navigation.navigate('WorkOrderForm', request)}
+        onPress={() => navigation.navigate('WorkOrderForm', params)}
       />
     );
   }

@@ -4,6 +4,8 @@ import type { Meter, MeterKey, ReadingInput } from './types';
 
 export const EMPTY_READING_INPUT: ReadingInput = { text: '', isRollover: false };
 
+const UNUSUAL_JUMP_FACTOR = 5;
+
 interface ReadingError {
   code: 'required' | 'notANumber' | 'notAChoice' | 'tooLow' | 'tooHigh';
   limit?: number;
@@ -15,6 +17,12 @@ export function getMeterId({ assetnum, meterName }: MeterKey): string {
 
 export function isOutOfRange(meter: Meter, value: string): boolean {
   return meter.type === 'gauge' && isOutsideLimits(Number(value), meter);
+}
+
+/** Whether `value` looks like it has an extra digit, which would block every later reading. */
+export function isUnusualJump({ type, lastReading }: Meter, value: string): boolean {
+  const lastValue = Number(lastReading);
+  return type === 'continuous' && lastValue > 0 && Number(value) > UNUSUAL_JUMP_FACTOR * lastValue;
 }
 
 /** Whether a rollover would explain why `text` is below the last reading of `meter`. */

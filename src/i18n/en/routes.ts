@@ -48,7 +48,7 @@ export const routes = {
     answerNeeded: '“{{question}}” needs an answer.',
     unsavedInput: 'Entries not saved yet',
     scanTitle: 'Scan to jump to a stop',
-    scanHint: 'Point the camera at the tag on the asset or location.',
+    scanHint: 'Point the camera at the tag.',
     chooseStop: 'Which stop?',
     notOnRoute: '{{code}} is not a stop on this route.',
     alreadyDone: 'Done at {{time}}',

@@ -8,7 +8,7 @@ import { Screen } from '../../components/layout/Screen';
 import { MeterField } from '../../components/meters/MeterField';
 import { validateReading } from '../../components/meters/meterText';
 import { TrendChart } from '../../components/meters/TrendChart';
-import { useOutOfRangeFlow } from '../../components/meters/useOutOfRangeFlow';
+import { useReadingPrompts } from '../../components/meters/useReadingPrompts';
 import { ReadFallback } from '../../components/ReadFallback';
 import { SectionLabel } from '../../components/SectionLabel';
 import { buildReadingPayload, getMeterBefore, getMeterId } from '../../domain/meters/readingRules';
@@ -31,7 +31,7 @@ function MeterReadingForm({ title, meter, localId }: MeterReadingFormProps): Rea
   const { t } = useTranslation();
   const { getCurrentTime } = useAdapters();
   const getGpsStamp = useGpsStamp();
-  const { confirmReadings, offerWorkOrder } = useOutOfRangeFlow();
+  const { confirmReadings, offerWorkOrder } = useReadingPrompts();
   const { saveChanges, errorMessage } = useSaveChanges();
   const edited = useQueuedTransaction('meterReading.create', localId)?.payload;
   const form = useForm({

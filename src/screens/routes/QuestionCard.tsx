@@ -97,7 +97,9 @@ export function QuestionCard(props: QuestionCardProps): ReactElement {
             maxLength={MAX_TEXT_LENGTH}
             onChangeText={(note) => onChange({ note })}
           />
-          <WorkOrderOffer request={buildFailedAnswerRequest(target, question, t)} />
+          <WorkOrderOffer
+            request={buildFailedAnswerRequest(target, { ...question, note: input.note.trim() }, t)}
+          />
         </>
       )}
     </Card>

@@ -38,9 +38,10 @@ export function validateAnswer(
 
 export function buildFailedAnswerRequest(
   { assetnum, location }: StopTarget,
-  question: Pick<Question, 'text'>,
+  { text, note }: Pick<Answer, 'text' | 'note'>,
   t: TFunction,
 ): WorkRequest {
-  const description = t('routes.summary.workDescription', { question: question.text });
-  return assetnum ? { assetnum, description } : { location: location ?? undefined, description };
+  const description = t('routes.summary.workDescription', { question: text });
+  const target = assetnum ? { assetnum } : { location: location ?? undefined };
+  return { ...target, description, note };
 }

@@ -16,8 +16,8 @@ import { findStopMeters } from './stopMeters.js';
 type StopRow = typeof inspectionStops.$inferInsert & { recordedAt: string };
 
 const MINUTES_PER_STOP = 6;
-const SKIP_PROBABILITY = 0.025;
-const FAILURE_PROBABILITY = 0.03;
+const SKIP_PROBABILITY = 0.04;
+const FAILURE_PROBABILITY = 0.06;
 
 function addStopDurations(startedAt: string, stopCount: number): string {
   return addMinutes(startedAt, stopCount * MINUTES_PER_STOP).toISOString();

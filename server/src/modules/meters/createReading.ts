@@ -1,12 +1,14 @@
 import { z } from '@hono/zod-openapi';
+import { and, eq } from 'drizzle-orm';
 import { isNil } from 'es-toolkit';
 
 import { meterReadings, meters } from '../../database/schema/meters.js';
+import { inspectionStops } from '../../database/schema/routes.js';
 import { codeSchema, createTextSchema, idSchema, instantSchema } from '../../http/schemas.js';
 import { getOwnInspection, inspectionLock } from '../routes/handlers/inspectionLock.js';
 import { inspectionRecordType } from '../routes/inspectionRecord.js';
 import { positionStampShape, seqSchema } from '../routes/schemas.js';
-import { defineHandler } from '../sync/handler.js';
+import { defineHandler, type BatchContext } from '../sync/handler.js';
 import type { RowLock } from '../sync/LockedRows.js';
 import { isOutsideLimits } from './measurements.js';
 import { assertValidReading } from './readingRules.js';
@@ -34,8 +36,24 @@ const payloadSchema = z
     'inspectionId and seq must be given together.',
   );
 
-function getMeterKey({ assetnum, meterName }: z.infer<typeof payloadSchema>): string {
+type Payload = z.infer<typeof payloadSchema>;
+
+function getMeterKey({ assetnum, meterName }: Payload): string {
   return `${assetnum}:${meterName}`;
+}
+
+/** A stop can leave its route while a device is offline. The reading is then stored without it. */
+async function findStop(
+  context: BatchContext,
+  { inspectionId, seq }: Payload,
+): Promise<{ inspectionId: string; seq: number } | undefined> {
+  if (isNil(inspectionId) || isNil(seq)) return undefined;
+  await getOwnInspection(context, inspectionId);
+  const [stop] = await context.database
+    .select({ inspectionId: inspectionStops.inspectionId, seq: inspectionStops.seq })
+    .from(inspectionStops)
+    .where(and(eq(inspectionStops.inspectionId, inspectionId), eq(inspectionStops.seq, seq)));
+  return stop;
 }
 
 export const createReadingHandler = defineHandler({
@@ -47,26 +65,25 @@ export const createReadingHandler = defineHandler({
     ...(payload.inspectionId ? [{ lock: inspectionLock, key: payload.inspectionId }] : []),
   ],
   async apply(context, { localId, payload }) {
-    const { value, isRollover = false, lat, lon, inspectionId, seq } = payload;
+    const { value, isRollover = false, lat, lon } = payload;
     const meter = await context.rows.get(meterLock, getMeterKey(payload));
-    const inspection = inspectionId ? await getOwnInspection(context, inspectionId) : null;
+    const stop = await findStop(context, payload);
     const reading = { value, isRollover, readAt: context.clampTime(payload.readAt) };
     await assertValidReading(context.database, meter, reading);
 
     await context.insertRow(meterReadings, {
       ...reading,
+      ...stop,
       localId,
       meterId: meter.id,
       readBy: context.user.username,
       isOutOfRange: meter.type === 'gauge' && isOutsideLimits(Number(value), meter),
       lat,
       lon,
-      inspectionId,
-      seq,
     });
     return [
       { recordType: meterRecordType, id: meter.id, naturalKey: meter.meterKey },
-      ...(inspection ? [{ recordType: inspectionRecordType, id: inspection.id }] : []),
+      ...(stop ? [{ recordType: inspectionRecordType, id: stop.inspectionId }] : []),
     ];
   },
 });

@@ -100,9 +100,12 @@ it('opens a filled-in work order form from a failed answer', async () => {
   await startRoute([buildQuestion()]);
 
   await pressControl('radio', 'Fail');
+  await fillField('What is wrong?', 'Loose');
   await pressButton('Create work order');
 
-  expect(await screen.findByDisplayValue('Failed inspection: Guard is secure')).toBeOnTheScreen();
+  expect(
+    await screen.findByDisplayValue('Failed inspection: Guard is secure (Loose)'),
+  ).toBeOnTheScreen();
 });
 
 it('resumes after a restart with the typed input', async () => {

@@ -8,7 +8,7 @@ import { CountTile } from '../../../components/CountTile';
 import { IconTile } from '../../../components/IconTile';
 import { Column, Row } from '../../../components/layout/Flex';
 import { Grid } from '../../../components/layout/Grid';
-import { buildOutOfRangeRequest } from '../../../components/meters/useOutOfRangeFlow';
+import { buildOutOfRangeRequest } from '../../../components/meters/useReadingPrompts';
 import { WorkOrderOffer, type WorkRequest } from '../../../components/meters/WorkOrderOffer';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { formatMeasurement } from '../../../domain/meters/measurements';

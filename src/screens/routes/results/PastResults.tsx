@@ -33,31 +33,33 @@ function InspectionCard({ inspection }: { inspection: Inspection }): ReactElemen
     <Card gap="md" onPress={() => navigation.navigate('Inspection', { inspectionId: id })}>
       <Row gap="md">
         <Avatar name={performedByName} />
-        <Column gap="none" isFlexible>
-          <AppText variant="cardTitle">{formatDateTime(startedAt)}</AppText>
-          <AppText variant="caption" color="muted">
-            {performedByName}
-          </AppText>
-        </Column>
+        <Row justify="space-between" isFlexible canWrap>
+          <Column gap="none">
+            <AppText variant="cardTitle">{formatDateTime(startedAt)}</AppText>
+            <AppText variant="caption" color="muted">
+              {performedByName}
+            </AppText>
+          </Column>
+          <Row canWrap>
+            {!finishedAt && <Badge tone="info" icon={Timer} label={t('routes.inProgress')} />}
+            {finishedAt && problemCount === 0 && (
+              <Badge tone="success" icon={Check} label={t('routes.noProblems')} />
+            )}
+            {problemCount > 0 && (
+              <Badge
+                tone="danger"
+                icon={TriangleAlert}
+                label={t('routes.problemCount', { count: problemCount })}
+              />
+            )}
+            {skippedCount > 0 && (
+              <Badge tone="warning" label={t('routes.skippedCount', { count: skippedCount })} />
+            )}
+            <NotSyncedBadge type="inspection" id={id} />
+          </Row>
+        </Row>
       </Row>
       {!finishedAt && <InspectionProgress inspection={inspection} />}
-      <Row canWrap>
-        {!finishedAt && <Badge tone="info" icon={Timer} label={t('routes.inProgress')} />}
-        {finishedAt && problemCount === 0 && (
-          <Badge tone="success" icon={Check} label={t('routes.noProblems')} />
-        )}
-        {problemCount > 0 && (
-          <Badge
-            tone="danger"
-            icon={TriangleAlert}
-            label={t('routes.problemCount', { count: problemCount })}
-          />
-        )}
-        {skippedCount > 0 && (
-          <Badge tone="warning" label={t('routes.skippedCount', { count: skippedCount })} />
-        )}
-        <NotSyncedBadge type="inspection" id={id} />
-      </Row>
     </Card>
   );
 }

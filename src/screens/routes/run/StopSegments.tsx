@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Row } from '../../../components/layout/Flex';
-import { radius, type ColorName } from '../../../constants/theme';
+import { radius, spacing, type ColorName } from '../../../constants/theme';
 import { getProgress } from '../../../domain/routes/progress';
 import type { Inspection, InspectionStop } from '../../../domain/routes/types';
 import { useTheme } from '../../../hooks/useTheme';
@@ -37,6 +37,7 @@ export function StopSegments({ inspection, currentSeq }: StopSegmentsProps): Rea
       aria-valuemax={stopCount}
       aria-valuenow={recordedCount}
       gap={hasGaps ? 'xs' : 'none'}
+      style={styles.bar}
     >
       {inspection.stops.map(({ seq, status }) => {
         const color = seq === currentSeq ? 'onHeaderAccent' : SEGMENT_COLORS[status];
@@ -52,6 +53,7 @@ export function StopSegments({ inspection, currentSeq }: StopSegmentsProps): Rea
 }
 
 const styles = StyleSheet.create({
+  bar: { marginTop: spacing.xs },
   segment: { flex: 1, height: 6 },
   rounded: { borderRadius: radius.pill },
 });

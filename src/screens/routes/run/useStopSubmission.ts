@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useOutOfRangeFlow } from '../../../components/meters/useOutOfRangeFlow';
+import { useReadingPrompts } from '../../../components/meters/useReadingPrompts';
 import { buildReadingPayload } from '../../../domain/meters/readingRules';
 import type { Meter } from '../../../domain/meters/types';
 import {
@@ -28,7 +28,7 @@ export function useStopSubmission(openStop: OpenStop): (input: StopInput) => Pro
   const { t } = useTranslation();
   const { getCurrentTime } = useAdapters();
   const confirm = useConfirm();
-  const { confirmReadings, offerWorkOrder } = useOutOfRangeFlow();
+  const { confirmReadings, offerWorkOrder } = useReadingPrompts();
 
   async function confirmUnreadMeters(input: StopInput): Promise<boolean> {
     const unreadMeters = findUnreadMeters(input, meters);

@@ -90,6 +90,17 @@ it('lists a reading at the stop where it was taken', async () => {
   expect(records[1].data.stops[0].readings).toMatchObject([{ meterName: 'RUNHOURS', value: '12' }]);
 });
 
+it('keeps a reading whose stop is no longer on the route', async () => {
+  await createRoute();
+  const { technician, inspectionId } = await startInspection();
+
+  const { records } = await postSyncBatch(technician, [
+    buildReadingTransaction(await createMeter(), { value: '12', inspectionId, seq: 9 }),
+  ]);
+
+  expect(records).toMatchObject([{ type: 'meter', data: { lastReading: '12' } }]);
+});
+
 it('refuses a skip without a reason', async () => {
   await createRoute();
   const { postChange } = await startInspection();

@@ -36,7 +36,7 @@ export const finishInspectionHandler = defineHandler({
     if (pendingStop) {
       throw new BusinessRuleError(
         'stopPending',
-        `The stop at ${pendingStop.description} was neither done nor skipped.`,
+        `The stop at ${pendingStop.description} is still to do. Discard this change, then resume the route.`,
       );
     }
 

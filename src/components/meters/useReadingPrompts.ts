@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import { formatMeasurement } from '../../domain/meters/measurements';
-import { isOutOfRange } from '../../domain/meters/readingRules';
+import { isOutOfRange, isUnusualJump } from '../../domain/meters/readingRules';
 import type { Meter } from '../../domain/meters/types';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useHaptics } from '../../hooks/useHaptics';
@@ -16,8 +16,8 @@ interface NewReading {
   value: string;
 }
 
-interface OutOfRangeFlow {
-  /** Resolves to whether `readings` may be saved. It asks only if one is out of range. */
+interface ReadingPrompts {
+  /** Resolves to whether `readings` may be saved. It asks only about unusual values. */
   confirmReadings: (readings: NewReading[]) => Promise<boolean>;
   /** After the save, offers a work order for the first of `readings` that is out of range. */
   offerWorkOrder: (readings: NewReading[]) => void;
@@ -34,7 +34,7 @@ function filterOutOfRange(readings: NewReading[]): NewReading[] {
   return readings.filter(({ meter, value }) => isOutOfRange(meter, value));
 }
 
-export function useOutOfRangeFlow(): OutOfRangeFlow {
+export function useReadingPrompts(): ReadingPrompts {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const confirm = useConfirm();
@@ -42,22 +42,35 @@ export function useOutOfRangeFlow(): OutOfRangeFlow {
   const playFeedback = useHaptics();
   const canCreateWorkOrder = useHasGrant('workorders.create');
 
+  async function confirmWarnings(kind: 'jump' | 'range', lines: string[]): Promise<boolean> {
+    if (lines.length === 0) return true;
+    playFeedback('warning');
+    return confirm({
+      title: t(`meters.${kind}.confirmTitle`),
+      message: [...lines, t(`meters.${kind}.confirmAdvice`)].join(' '),
+      confirmLabel: t('meters.saveAnyway'),
+      cancelLabel: t('meters.checkAgain'),
+    });
+  }
+
   async function confirmReadings(readings: NewReading[]): Promise<boolean> {
-    const lines = filterOutOfRange(readings).map(({ meter, value }) =>
+    const jumpLines = readings
+      .filter(({ meter, value }) => isUnusualJump(meter, value))
+      .map(({ meter, value }) =>
+        t('meters.jump.confirmLine', {
+          meter: meter.description,
+          last: meter.lastReading ?? '',
+          value: formatMeasurement(value, meter.unit),
+        }),
+      );
+    const rangeLines = filterOutOfRange(readings).map(({ meter, value }) =>
       t('meters.range.confirmLine', {
         meter: meter.description,
         value: formatMeasurement(value, meter.unit),
         range: describeNormalRange(meter, t),
       }),
     );
-    if (lines.length === 0) return true;
-    playFeedback('warning');
-    return confirm({
-      title: t('meters.range.confirmTitle'),
-      message: [...lines, t('meters.range.confirmAdvice')].join('\n'),
-      confirmLabel: t('meters.range.confirm'),
-      cancelLabel: t('meters.range.cancel'),
-    });
+    return (await confirmWarnings('jump', jumpLines)) && confirmWarnings('range', rangeLines);
   }
 
   function offerWorkOrder(readings: NewReading[]): void {
