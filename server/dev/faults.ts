@@ -38,9 +38,12 @@ function consumeFault(settings: FaultSettings, path: string): FaultSettings['fau
   return fault;
 }
 
-/** Sends a few bytes first, because a browser silently repeats a request that received none. */
+/**
+ * Sends invalid headers first. A browser silently repeats a request that received no bytes, and
+ * takes a truncated status line for a 200.
+ */
 function dropConnection(socket: Socket): void {
-  socket.write('HTTP/1.1 ');
+  socket.write('HTTP/1.1 200 OK\r\nContent-Length: 1\r\nContent-Length: 2\r\n\r\n');
   socket.destroy();
 }
 
