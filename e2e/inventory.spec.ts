@@ -27,7 +27,7 @@ test('acceptance check 7: scanning an item and issuing 5 lowers its bin by 5', a
   await scanWithCamera(BEARING_BARCODE);
 
   await fillIssueForm(page, 'WO-1042', '5');
-  await getButton(page, 'Issue parts').click();
+  await getButton(page, 'Issue 5 each').click();
 
   await expect(getButton(page, /^Bin A-03-2/)).toContainText('5 each');
   expect(await queryDatabase(BEARING_BINS_QUERY)).toEqual([{ bin: 'A-03-2', current_bal: 5 }]);
@@ -44,7 +44,7 @@ test('an issue of 5 whose response is lost lowers the balance once', async ({
   await fillIssueForm(page, 'WO-1042', '5');
   await setFault({ fault: 'dropResponse', pathPrefix: '/sync', count: 1 });
 
-  await getButton(page, 'Issue parts').click();
+  await getButton(page, 'Issue 5 each').click();
 
   await expect(getButton(page, /^Bin A-03-2/)).toContainText('5 each');
   await expect(page.getByText('Not synced')).toHaveCount(0);
@@ -86,7 +86,7 @@ test('a transfer to a scanned bin changes both bins', async ({
   await scanWithHardware('E-13-1');
   await getButton(page, 'To storeroom: Electrical shop').waitFor();
   await getQuantityField(page).fill('4');
-  await getButton(page, 'Transfer parts').click();
+  await getButton(page, 'Transfer 4 each').click();
 
   await expect(getButton(page, /^Bin E-13-1/)).toContainText('4 each');
   expect(await queryDatabase(BEARING_BINS_QUERY)).toEqual([
@@ -110,9 +110,9 @@ test('a technician issues and returns parts on the Materials tab', async ({
   await scanWithCamera(BEARING_BARCODE);
   await page.getByRole('dialog').waitFor({ state: 'detached' });
   await getQuantityField(page).fill('3');
-  await getButton(page, 'Issue parts').click();
+  await getButton(page, 'Issue 3 each').click();
   await getButton(page, 'Return Ball bearing 6205').click();
-  await getButton(page, 'Return parts').click();
+  await getButton(page, 'Return 1 each').click();
 
   await expect(page.getByText('Returned 1 each')).toBeVisible();
   await expect(page.getByText('2 each · 1 returned')).toBeVisible();
@@ -134,7 +134,7 @@ test('a clerk issues and counts offline, resumes the count after a restart, and 
 
   await openItem(page, 'BRG-6205');
   await fillIssueForm(page, 'WO-1042', '5');
-  await getButton(page, 'Issue parts').click();
+  await getButton(page, 'Issue 5 each').click();
   await expect(getButton(page, /^Bin A-03-2/)).toContainText('5 each');
   await getButton(page, 'Back').click();
   await openStoreroomCount(page, 'Central store');

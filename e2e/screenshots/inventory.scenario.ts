@@ -45,11 +45,11 @@ test('stock forms', async ({ page, signIn, scanWithHardware, capture }) => {
   await fillIssueForm(page, 'WO-1042', '5');
   await capture('issue');
   await getQuantityField(page).fill('12');
-  await getButton(page, 'Issue parts').click();
+  await getButton(page, 'Issue 12 each').click();
   await page.getByText('Only 10 left').waitFor();
   await capture('issue-refused');
   await getQuantityField(page).fill('2');
-  await getButton(page, 'Issue parts').click();
+  await getButton(page, 'Issue 2 each').click();
 
   await getButton(page, 'Count').click();
   await getButton(page, 'Same as on record').click();
@@ -122,7 +122,7 @@ test('materials', async ({ page, signIn, capture }) => {
   await openTab(page, 'Materials');
   await getButton(page, 'Issue Seal cartridge, 45 mm').click();
   await getButton(page, /^From bin: B-/).waitFor();
-  await getButton(page, 'Issue parts').click();
+  await getButton(page, 'Issue 1 each').click();
   await getButton(page, /^Return Seal/).waitFor();
   await capture('materials');
   await getButton(page, /^Return Seal/).click();

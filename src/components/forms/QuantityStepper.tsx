@@ -1,7 +1,7 @@
 import { round } from 'es-toolkit';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
@@ -25,6 +25,7 @@ interface QuantityStepperProps {
   /** The lowest value that the minus button reaches. */
   min?: number;
   onSubmit?: () => void;
+  ref?: Ref<TextInput>;
 }
 
 export function QuantityStepper({
@@ -35,6 +36,7 @@ export function QuantityStepper({
   error,
   min = 0,
   onSubmit,
+  ref,
 }: QuantityStepperProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -58,6 +60,7 @@ export function QuantityStepper({
         </Touchable>
         <View style={[styles.box, Boolean(error) && styles.invalid]}>
           <TextInput
+            ref={ref}
             aria-label={label}
             value={value}
             onChangeText={onChange}

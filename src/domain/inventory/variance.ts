@@ -9,7 +9,7 @@ export const OPEN_COUNT_STATUSES: CountStatus[] = ['differs', 'flagged'];
 
 export interface Variance {
   qty: number;
-  /** The size of `qty`, rounded up to one decimal. `null` against a balance of 0. */
+  /** With one decimal, and above the threshold when flagged. `null` against a balance of 0. */
   percent: number | null;
   status: Exclude<CountStatus, 'reconciled'>;
 }
@@ -20,9 +20,10 @@ export function calculateVariance(countedQty: number, currentBal: number): Varia
   if (qty === 0) return { qty: 0, percent: 0, status: 'matches' };
   if (currentBal === 0) return { qty, percent: null, status: 'flagged' };
   // Whole hundredths divide exactly at the threshold, where 0.07 / 0.7 does not.
-  const perMille = (1000 * Math.round(qty * 100)) / Math.round(currentBal * 100);
-  const percent = Math.ceil(Math.abs(perMille)) / 10;
-  return { qty, percent, status: percent > VARIANCE_THRESHOLD_PERCENT ? 'flagged' : 'differs' };
+  const exactPercent = Math.abs((100 * Math.round(qty * 100)) / Math.round(currentBal * 100));
+  const percent = round(exactPercent, 1);
+  if (exactPercent <= VARIANCE_THRESHOLD_PERCENT) return { qty, percent, status: 'differs' };
+  return { qty, percent: Math.max(percent, VARIANCE_THRESHOLD_PERCENT + 0.1), status: 'flagged' };
 }
 
 /** Returns the balance that was on record at the time of a count. */

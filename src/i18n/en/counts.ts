@@ -52,6 +52,7 @@ export const counts = {
     openAdvice: 'Counted, but not yet reconciled',
     counted: 'Counted',
     differences: 'Differences',
+    toReview: 'To review',
     onRecord: 'On record',
     variance: 'Variance',
     emptyTitle: 'No counts to review',

@@ -70,7 +70,7 @@ export const inventory = {
     fromBin: 'From bin',
     toBin: 'To bin',
     toStoreroom: 'To storeroom',
-    toBinHint: 'New for this item',
+    toBinHint: 'New',
     binRequired: 'Choose a bin.',
     storeroomRequired: 'Choose a storeroom.',
     toBinRequired: 'Scan or enter the bin.',
@@ -102,19 +102,19 @@ export const inventory = {
   issue: {
     title: 'Issue parts',
     scan: 'Scan item, bin or job',
-    save: 'Issue parts',
+    save: 'Issue {{quantity}}',
     saved: 'Issued {{quantity}}',
   },
   return: {
     title: 'Return parts',
     scan: 'Scan a bin',
-    save: 'Return parts',
+    save: 'Return {{quantity}}',
     saved: 'Returned {{quantity}}',
   },
   transfer: {
-    title: 'Transfer',
+    title: 'Transfer parts',
     scan: 'Scan a bin',
-    save: 'Transfer parts',
+    save: 'Transfer {{quantity}}',
     saved: 'Transferred {{quantity}}',
   },
   materials: {

@@ -51,7 +51,7 @@ describe('the issue form', () => {
   ])('refuses the quantity "%s" beside the field, and keeps it', async (text, expectedMessage) => {
     await enterIssue(await createSignedInDevice(server), text);
 
-    await pressButton('Issue parts');
+    await pressButton(/^Issue /);
 
     expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
     expect(screen.getByLabelText('Quantity')).toHaveDisplayValue(text);
@@ -72,7 +72,7 @@ describe('the issue form', () => {
     await enterIssue(device, '1');
     await screen.findByText('WO-1042 does not accept parts in its current status.');
 
-    await pressButton('Issue parts');
+    await pressButton(/^Issue /);
 
     expect(getQueue(device)).toEqual([]);
   });
@@ -84,7 +84,7 @@ describe('the issue form', () => {
     });
     await enterIssue(await createSignedInDevice(server), '12');
 
-    await pressButton('Issue parts');
+    await pressButton(/^Issue /);
 
     expect(await screen.findByRole('alert')).toHaveTextContent('Only 10 left in bin A-03-2.');
     expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('12');
@@ -94,7 +94,7 @@ describe('the issue form', () => {
     const device = await createOfflineDevice(server, ['storerooms']);
     await enterIssue(device, '12');
 
-    await pressButton('Issue parts');
+    await pressButton(/^Issue /);
     await pressButton('Save anyway');
 
     await screen.findByText('Issued 12 each · waiting to sync');
@@ -111,7 +111,7 @@ describe('the issue form', () => {
     await fillField('Quantity', '5');
     server.injectFault({ fault: 'dropResponse', request: 'POST /sync', count: 1 });
 
-    await pressButton('Issue parts');
+    await pressButton(/^Issue /);
 
     expect(await screen.findByLabelText('On hand (each): 5')).toBeOnTheScreen();
     expect(server.records.getRecord('item', 'BRG-6205')?.totalBal).toBe(5);
@@ -121,7 +121,7 @@ describe('the issue form', () => {
   it('never requests the work order that a clerk may not read', async () => {
     await enterIssue(await createSignedInDevice(server), '1');
 
-    await pressButton('Issue parts');
+    await pressButton(/^Issue /);
 
     await screen.findByText('Issued 1 each');
     expect(server.countRequests(`GET /workorders/${workOrder.id}`)).toBe(0);
@@ -143,10 +143,10 @@ describe('editing a queued issue of 8', () => {
   });
 
   it('can move it to another work order', async () => {
-    await pressButton(/^Work order: WO-1042/);
+    await pressButton('Work order: Replace mechanical seal');
     await pressButton(/WO-2000/);
 
-    await pressButton('Issue parts');
+    await pressButton(/^Issue /);
 
     await screen.findByText('Issued 8 each · waiting to sync');
     expect(getQueue(device)).toMatchObject([buildIssueChange(otherWorkOrder.id, 8)]);
@@ -165,7 +165,7 @@ describe('a clerk who returns parts from an offline issue of 5', () => {
   it('sees them in the balance', async () => {
     await fillField('Quantity', '2');
 
-    await pressButton('Return parts');
+    await pressButton(/^Return \d/);
 
     expect(await screen.findByLabelText('On hand (each): 7')).toBeOnTheScreen();
   });
@@ -173,7 +173,7 @@ describe('a clerk who returns parts from an offline issue of 5', () => {
   it('cannot return 6', async () => {
     await fillField('Quantity', '6');
 
-    await pressButton('Return parts');
+    await pressButton(/^Return \d/);
 
     expect(await screen.findByRole('alert')).toHaveTextContent(
       'Only 5 of this issue can still be returned.',
@@ -189,7 +189,7 @@ it('refuses a transfer to the same bin beside the field, and keeps its input', a
   await pressControl('radio', 'Central store');
   await fillField('To bin', 'a-03-2');
 
-  await pressButton('Transfer parts');
+  await pressButton('Transfer 1 each');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(
     'Must differ from the bin you take it from.',

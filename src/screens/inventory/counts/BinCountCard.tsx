@@ -36,17 +36,14 @@ export function BinCountCard({ balance, startedAt, onPress }: BinCountCardProps)
     );
   }
   const { icon, tone } = COUNT_APPEARANCES[countStatus];
+  const countText = joinDetails(bin, t('counts.counted', { qty: physicalCount ?? 0 }));
   const statusText = t(`counts.status.${countStatus}`);
   return (
     <RowCard
       icon={icon}
       tone={tone}
       title={description}
-      subtitle={joinDetails(
-        bin,
-        t('counts.counted', { qty: physicalCount ?? 0 }),
-        hasPendingChanges && t('common.notSynced'),
-      )}
+      subtitle={hasPendingChanges ? `${countText}\n${t('common.notSynced')}` : countText}
       trailing={
         <Badge
           tone={tone}

@@ -78,7 +78,7 @@ export function CountResultCard({ balance, onReconcile }: CountResultCardProps):
           {joinDetails(itemnum, balance.countedByName, countedAt && formatDateTime(countedAt))}
         </AppText>
       </Column>
-      <Row gap="xxl" canWrap>
+      <Row justify="space-between" canWrap>
         <Figure label={t('counts.review.onRecord')} value={formatNumber(balanceAtCount)} />
         <Figure label={t('counts.review.counted')} value={formatNumber(countedQty)} />
         <Figure

@@ -8,6 +8,7 @@ import { Button } from '../../../components/Button';
 import { FormError } from '../../../components/forms/FormError';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { HardwareScanner } from '../../../components/scan/HardwareScanner';
+import { findBin } from '../../../domain/inventory/bins';
 import type { Balance } from '../../../domain/inventory/types';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useHaptics } from '../../../hooks/useHaptics';
@@ -37,7 +38,7 @@ export function CountSheet({ balance, onSaved, onScan, onClose }: CountSheetProp
   const confirmDiscard = useDiscardConfirmation();
   const session = useCountSession(storeroom);
   const { saveChanges, errorMessage } = useSaveChanges();
-  const { currentBal } = useRecord('balance', id).data ?? balance;
+  const { currentBal } = findBin(useRecord('item', itemnum).data, balance) ?? balance;
   const form = useForm({
     defaultValues: { qty: '' },
     resolver: zodResolver(z.object({ qty: createCountedQuantitySchema(t) })),

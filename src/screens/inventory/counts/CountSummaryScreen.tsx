@@ -23,7 +23,7 @@ interface CountGroup {
 }
 
 const DIFFERENCES: CountGroup = {
-  labelKey: 'counts.review.differences',
+  labelKey: 'counts.review.toReview',
   tone: 'info',
   countStatus: OPEN_COUNT_STATUSES,
 };

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '../../../components/Badge';
 import { Icon } from '../../../components/Icon';
+import { Column } from '../../../components/layout/Flex';
 import { ListDetailLayout, type ListSelection } from '../../../components/layout/ListDetailLayout';
 import { Screen } from '../../../components/layout/Screen';
 import { ListToolbar } from '../../../components/lists/ListToolbar';
@@ -61,6 +62,7 @@ export function StoreroomsScreen(): ReactElement {
     return (
       <Screen title={t('counts.title')} layout="fill">
         <ListToolbar>
+<Column gap="lg">
           {openCount > 0 && (
             <NoticeCard
               tone="warning"
@@ -76,7 +78,8 @@ export function StoreroomsScreen(): ReactElement {
             />
           )}
           <SectionLabel title={t('counts.storerooms.title')} />
-        </ListToolbar>
+        </Column>
+</ListToolbar>
         <PagedList
           accessibilityLabel={t('counts.storerooms.title')}
           list={list}

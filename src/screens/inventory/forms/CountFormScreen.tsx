@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../components/Card';
 import { Field } from '../../../components/forms/Field';
-import type { Item } from '../../../domain/inventory/types';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { ScreenProps } from '../../../navigation/types';
 import { CountFields } from '../counts/CountFields';
@@ -20,12 +19,11 @@ export function CountFormScreen({ route }: ScreenProps<'CountForm'>): ReactEleme
   const movement = useMovementForm({ qty: '', ...route.params }, createCountSchema(t));
   const currentBal = movement.source?.currentBal ?? 0;
 
-  function saveCount(input: MovementInput, { issueUnit }: Item): Promise<boolean> {
+  function saveCount(input: MovementInput): Promise<boolean> {
     const payload = pick(input, ['itemnum', 'qty', 'fromStoreroom', 'fromBin']);
-    const quantity = formatQuantity(input.qty, issueUnit);
     return movement.saveChange(
       { kind: 'inventory.count', payload },
-      t('counts.form.saved', { quantity }),
+      t('counts.form.saved', { quantity: movement.quantityText }),
     );
   }
 

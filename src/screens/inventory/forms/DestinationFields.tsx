@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../../components/Chip';
 import { FormTextField } from '../../../components/forms/FormTextField';
@@ -37,13 +38,17 @@ export function DestinationFields({
 
   return (
     <>
-      <SelectField
+      <Row align="flex-start" canWrap>
+<View style={styles.storeroom}>
+<SelectField
         label={t('inventory.form.toStoreroom')}
         valueText={storerooms.find(({ id }) => id === toStoreroom)?.description}
         error={movement.getError('toStoreroom')}
         onPress={sheet.open}
       />
-      <FormTextField
+</View>
+<View style={styles.bin}>
+<FormTextField
         control={movement.form.control}
         name="toBin"
         label={t('inventory.form.toBin')}
@@ -52,7 +57,9 @@ export function DestinationFields({
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      {suggestedBins.length > 1 && (
+</View>
+</Row>
+{suggestedBins.length > 1 && (
         <Row canWrap>
           {suggestedBins.map((stock) => (
             <Chip
@@ -77,3 +84,8 @@ export function DestinationFields({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  storeroom: { flexGrow: 3, flexBasis: 185 },
+  bin: { flexGrow: 2, flexBasis: 110 },
+});

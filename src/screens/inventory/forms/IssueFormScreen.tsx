@@ -12,9 +12,7 @@ import { WorkOrderPicker } from '../../../components/workOrders/WorkOrderPicker'
 import { findBin, getSource } from '../../../domain/inventory/bins';
 import type { CodeMatch } from '../../../domain/scan/codeMatches';
 import { useDisclosure } from '../../../hooks/useDisclosure';
-import { useFormatter } from '../../../hooks/useFormatter';
 import { useHasGrant } from '../../../hooks/useProfile';
-import { joinDetails } from '../../../i18n/createFormatter';
 import type { ScreenProps } from '../../../navigation/types';
 import { createWorkOrderSummaryListSource } from '../../../services/inventory/sources';
 import { BinField } from './BinField';
@@ -26,7 +24,6 @@ import { useMovementForm } from './useMovementForm';
 
 export function IssueFormScreen({ route }: ScreenProps<'IssueForm'>): ReactElement {
   const { t } = useTranslation();
-  const { formatQuantity } = useFormatter();
   const canReadWorkOrders = useHasGrant('workorders.read');
   const itemPicker = useDisclosure();
   const workOrderPicker = useDisclosure();
@@ -49,18 +46,18 @@ export function IssueFormScreen({ route }: ScreenProps<'IssueForm'>): ReactEleme
   async function saveIssue(input: MovementInput): Promise<boolean> {
     if (statusError) return false;
     const payload = pick(input, ['itemnum', 'qty', 'fromStoreroom', 'fromBin', 'woId']);
-    const quantity = formatQuantity(input.qty, item?.issueUnit);
     return movement.saveChange(
       { kind: 'inventory.issue', payload },
-      t('inventory.issue.saved', { quantity }),
+      t('inventory.issue.saved', { quantity: movement.quantityText }),
     );
   }
 
+  const title = t('inventory.issue.title');
   return (
     <FormScreen
-      title={t('inventory.issue.title')}
+      title={title}
       form={movement.form}
-      submitLabel={t('inventory.issue.save')}
+      submitLabel={movement.qty > 0 ? t('inventory.issue.save', { quantity: movement.quantityText }) : title}
       onSubmit={saveIssue}
       errorMessage={movement.saveError}
     >
@@ -91,7 +88,8 @@ export function IssueFormScreen({ route }: ScreenProps<'IssueForm'>): ReactEleme
           label={t('inventory.form.workOrder')}
           icon={Search}
           placeholder={t('inventory.form.chooseWorkOrder')}
-          valueText={workOrder && joinDetails(workOrder.wonum, workOrder.description)}
+          valueText={workOrder?.description}
+          hint={workOrder?.wonum}
           error={getError('woId') ?? statusError}
           onPress={workOrderPicker.open}
         />

@@ -13,7 +13,7 @@ interface MovementFormScreenProps {
   title: string;
   wonum?: string | null;
   submitLabel: string;
-  onSubmit: (input: MovementInput, item: Item) => Promise<boolean>;
+  onSubmit: (input: MovementInput) => Promise<boolean>;
   children: (item: Item) => ReactNode;
 }
 
@@ -39,7 +39,7 @@ export function MovementFormScreen({
       title={title}
       form={movement.form}
       submitLabel={submitLabel}
-      onSubmit={(input) => onSubmit(input, item)}
+      onSubmit={onSubmit}
       errorMessage={movement.saveError}
     >
       <ItemHeading item={item} wonum={wonum} />

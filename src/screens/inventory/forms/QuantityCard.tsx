@@ -1,5 +1,6 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/AppText';
@@ -10,7 +11,6 @@ import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/layout/Flex';
 import type { BinStock } from '../../../domain/inventory/types';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { createCountedQuantitySchema } from './movementSchemas';
 import type { MovementForm } from './useMovementForm';
 
 type BinBalance = Pick<BinStock, 'bin' | 'currentBal'>;
@@ -60,18 +60,13 @@ export function QuantityCard({
 }: QuantityCardProps): ReactElement {
   const { t } = useTranslation();
   const unit = movement.itemRead.data?.issueUnit;
-  const qty = createCountedQuantitySchema(t).safeParse(movement.values.qty).data ?? 0;
+  const { qty } = movement;
   const label = t('inventory.form.quantity');
   return (
     <Card gap="md">
       <Field label={label} hint={hint}>
-        <QuantityStepper
-          label={label}
-          unit={unit}
-          value={movement.values.qty}
-          onChange={(text) => movement.setValue('qty', text)}
-          error={movement.getError('qty')}
-        />
+        <Controller control={movement.form.control} name="qty" render={({ field, fieldState }) => (
+<QuantityStepper ref={field.ref} label={label} unit={unit} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />)} />
       </Field>
       {source && <BalanceChange {...source} change={-qty} unit={unit} />}
       {destination && <BalanceChange {...destination} change={qty} unit={unit} />}

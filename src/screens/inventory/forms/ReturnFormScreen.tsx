@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { findBin, getDestination } from '../../../domain/inventory/bins';
 import { buildMovementId } from '../../../domain/inventory/keys';
-import type { BinAddress, Item } from '../../../domain/inventory/types';
+import type { BinAddress } from '../../../domain/inventory/types';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useRecordBeforeChange } from '../../../hooks/useRecordBeforeChange';
 import type { ScreenProps } from '../../../navigation/types';
@@ -30,26 +30,26 @@ export function ReturnFormScreen({ route }: ScreenProps<'ReturnForm'>): ReactEle
     return undefined;
   }
 
-  function saveReturn(input: MovementInput, { issueUnit }: Item): Promise<boolean> {
+  function saveReturn(input: MovementInput): Promise<boolean> {
     const payload = {
       issueLocalId,
       ...pick(input, ['itemnum', 'qty', 'toStoreroom', 'toBin']),
       // An edit may have moved a queued issue to another work order since this return was saved.
       woId: issue?.woId ?? input.woId,
     };
-    const quantity = formatQuantity(input.qty, issueUnit);
     return movement.saveChange(
       { kind: 'inventory.return', payload },
-      t('inventory.return.saved', { quantity }),
+      t('inventory.return.saved', { quantity: movement.quantityText }),
     );
   }
 
+  const title = t('inventory.return.title');
   return (
     <MovementFormScreen
       movement={movement}
-      title={t('inventory.return.title')}
+      title={title}
       wonum={issue?.wonum}
-      submitLabel={t('inventory.return.save')}
+      submitLabel={movement.qty > 0 ? t('inventory.return.save', { quantity: movement.quantityText }) : title}
       onSubmit={saveReturn}
     >
       {(item) => (

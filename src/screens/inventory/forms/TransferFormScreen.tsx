@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../components/Card';
 import { findBin, getDestination, resolveTypedBin } from '../../../domain/inventory/bins';
-import type { BinAddress, Item } from '../../../domain/inventory/types';
-import { useFormatter } from '../../../hooks/useFormatter';
+import type { BinAddress } from '../../../domain/inventory/types';
 import type { ScreenProps } from '../../../navigation/types';
 import { BinField } from './BinField';
 import { DestinationFields } from './DestinationFields';
@@ -17,7 +16,6 @@ import { useMovementForm } from './useMovementForm';
 
 export function TransferFormScreen({ route }: ScreenProps<'TransferForm'>): ReactElement {
   const { t } = useTranslation();
-  const { formatQuantity } = useFormatter();
   const movement = useMovementForm(route.params, createTransferSchema(t));
   const [isSourceChosen, setIsSourceChosen] = useState(route.params.fromBin !== undefined);
   const { itemRead, values, source } = movement;
@@ -35,23 +33,23 @@ export function TransferFormScreen({ route }: ScreenProps<'TransferForm'>): Reac
     else movement.setDestination(address);
   }
 
-  function saveTransfer(input: MovementInput, { issueUnit }: Item): Promise<boolean> {
+  function saveTransfer(input: MovementInput): Promise<boolean> {
     const payload = {
       ...pick(input, ['itemnum', 'qty', 'fromStoreroom', 'fromBin', 'toStoreroom']),
       toBin: destination.bin,
     };
-    const quantity = formatQuantity(input.qty, issueUnit);
     return movement.saveChange(
       { kind: 'inventory.transfer', payload },
-      t('inventory.transfer.saved', { quantity }),
+      t('inventory.transfer.saved', { quantity: movement.quantityText }),
     );
   }
 
+  const title = t('inventory.transfer.title');
   return (
     <MovementFormScreen
       movement={movement}
-      title={t('inventory.transfer.title')}
-      submitLabel={t('inventory.transfer.save')}
+      title={title}
+      submitLabel={movement.qty > 0 ? t('inventory.transfer.save', { quantity: movement.quantityText }) : title}
       onSubmit={saveTransfer}
     >
       {(item) => (

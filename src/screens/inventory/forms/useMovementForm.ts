@@ -2,15 +2,17 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { mapValues } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { useForm, useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { chooseDefaultBin, findBin, getSource } from '../../../domain/inventory/bins';
 import type { BinAddress, BinStock, Item } from '../../../domain/inventory/types';
 import type { Change } from '../../../domain/transactions/types';
+import { useFormatter } from '../../../hooks/useFormatter';
 import type { ReadResult } from '../../../hooks/useRead';
 import { useRecordBeforeChange } from '../../../hooks/useRecordBeforeChange';
 import { useSaveChanges } from '../../../hooks/useSaveChanges';
 import { useStoredValue } from '../../../hooks/useStoredValue';
-import type { MovementFormValues, MovementInput, MovementSchema } from './movementSchemas';
+import { createCountedQuantitySchema, type MovementFormValues, type MovementInput, type MovementSchema } from './movementSchemas';
 import { useShortageConfirmation } from './useShortageConfirmation';
 
 const LAST_STOREROOM_KEY = 'inventory.lastStoreroom';
@@ -30,6 +32,10 @@ type FieldName = keyof MovementFormValues;
 export interface MovementForm {
   form: UseFormReturn<MovementFormValues, unknown, MovementInput>;
   values: MovementFormValues;
+  /** The typed quantity, or 0 while it is invalid. */
+  qty: number;
+  /** `qty` with the item's unit. */
+  quantityText: string;
   /** The item, without the effect of the change that the form edits. */
   itemRead: ReadResult<Item>;
   /** The bin that `fromStoreroom` and `fromBin` name. */
@@ -47,6 +53,8 @@ export function useMovementForm(
   { localId, ...initialValues }: Partial<Record<FieldName, string | number>> & { localId?: string },
   schema: MovementSchema,
 ): MovementForm {
+  const { t } = useTranslation();
+  const { formatQuantity } = useFormatter();
   const defaultValues = mapValues(DEFAULT_VALUES, (value, name) =>
     String(initialValues[name] ?? value),
   );
@@ -61,6 +69,7 @@ export function useMovementForm(
   const [submittedItem, setSubmittedItem] = useState<Item>();
   const item = submittedItem ?? itemRead.data;
   const source = findBin(item, getSource(values));
+  const qty = createCountedQuantitySchema(t).safeParse(values.qty).data ?? 0;
 
   useEffect(() => {
     if (!item || source) return;
@@ -90,6 +99,8 @@ export function useMovementForm(
   return {
     form,
     values,
+    qty,
+    quantityText: formatQuantity(qty, item?.issueUnit),
     itemRead: { ...itemRead, data: item },
     source,
     getError: (name) => errors[name]?.message,

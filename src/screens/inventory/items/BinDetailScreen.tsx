@@ -2,14 +2,17 @@ import PackageOpen from 'lucide-react-native/icons/package-open';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Column } from '../../../components/layout/Flex';
 import type { ListSelection } from '../../../components/layout/ListDetailLayout';
 import { Screen } from '../../../components/layout/Screen';
 import { ListToolbar } from '../../../components/lists/ListToolbar';
 import { PagedList } from '../../../components/lists/PagedList';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { useBalanceList } from '../../../hooks/useInventoryLists';
+import { useHasGrant } from '../../../hooks/useProfile';
 import { useRecord } from '../../../hooks/useRecord';
 import type { ScreenProps } from '../../../navigation/types';
+import { IssueButton, ItemActions } from './ItemActions';
 import { ItemCard } from './ItemCard';
 import { ItemListLayout } from './ItemListLayout';
 import { StockScanner } from './StockScanner';
@@ -21,10 +24,14 @@ export function BinDetailScreen({ route }: ScreenProps<'BinDetail'>): ReactEleme
   const list = useBalanceList(address);
   const storeroomName = useRecord('storeroom', storeroom).data?.description ?? storeroom;
   const title = t('inventory.binName', { bin });
+  const canIssue = useHasGrant('inventory.issue');
+  // Most bins hold one item, whose actions then need no further tap.
+  const onlyBalance = list.data?.length === 1 ? list.data[0] : undefined;
+  const formParams = onlyBalance && { itemnum: onlyBalance.itemnum, fromStoreroom: storeroom, fromBin: bin };
 
   function renderList({ selectedId, onOpen }: ListSelection): ReactElement {
     return (
-      <Screen title={title} layout="fill">
+      <Screen title={title} layout="fill" actionBar={canIssue && formParams && <IssueButton formParams={formParams} />}>
         <ListToolbar>
           <SectionLabel title={storeroomName} />
         </ListToolbar>
@@ -32,13 +39,15 @@ export function BinDetailScreen({ route }: ScreenProps<'BinDetail'>): ReactEleme
           accessibilityLabel={title}
           list={list}
           renderRow={(balance) => (
-            <ItemCard
+<Column>
+<ItemCard
               item={balance}
               quantity={balance.currentBal}
               isSelected={balance.itemnum === selectedId}
               onPress={() => onOpen(balance.itemnum)}
-            />
-          )}
+/>
+{formParams && <ItemActions formParams={formParams} />}
+</Column>)}
           emptyState={{
             icon: PackageOpen,
             title: t('inventory.bin.emptyTitle'),

@@ -1,9 +1,7 @@
-import PackageMinus from 'lucide-react-native/icons/package-minus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
 import { CountTile } from '../../../components/CountTile';
 import { DetailRow } from '../../../components/DetailRow';
 import { StockBadge } from '../../../components/inventory/StockBadge';
@@ -13,20 +11,18 @@ import { Screen } from '../../../components/layout/Screen';
 import { ListCard } from '../../../components/ListCard';
 import { NotSyncedBadge } from '../../../components/NotSyncedBadge';
 import { ReadFallback } from '../../../components/ReadFallback';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useMovementList } from '../../../hooks/useInventoryLists';
 import { useHasGrant, useProfile } from '../../../hooks/useProfile';
 import { useRecord } from '../../../hooks/useRecord';
 import type { RootParamList, ScreenProps } from '../../../navigation/types';
-import { ItemActions } from './ItemActions';
+import { IssueButton, ItemActions } from './ItemActions';
 import { ItemBins } from './ItemBins';
 import { RecentMovements } from './RecentMovements';
 import { StockScanner } from './StockScanner';
 
 export function ItemDetail({ itemnum, source }: RootParamList['ItemDetail']): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { formatNumber, formatQuantity } = useFormatter();
   const { currency } = useProfile().site;
   const canIssue = useHasGrant('inventory.issue');
@@ -43,6 +39,7 @@ export function ItemDetail({ itemnum, source }: RootParamList['ItemDetail']): Re
   }
 
   const { barcode, unitCost, reorderPoint, issueUnit } = item;
+  const hasBins = item.balances.length > 0;
   const formParams = { itemnum, fromStoreroom: source?.storeroom, fromBin: source?.bin };
   const heading = (
     <>
@@ -61,20 +58,12 @@ export function ItemDetail({ itemnum, source }: RootParamList['ItemDetail']): Re
       </Row>
     </>
   );
-  const issueButton = (
-    <Button
-      icon={PackageMinus}
-      label={t('inventory.item.issue')}
-      isFlexible
-      onPress={() => navigation.navigate('IssueForm', formParams)}
-    />
-  );
 
   return (
     <Screen
       title={itemnum}
       headerContent={heading}
-      actionBar={canIssue && item.balances.length > 0 && issueButton}
+      actionBar={canIssue && hasBins && <IssueButton formParams={formParams} />}
       onRefresh={() => Promise.all([read.refresh(), movementList.refresh()])}
     >
       <Grid columnCount={2}>
@@ -91,7 +80,7 @@ export function ItemDetail({ itemnum, source }: RootParamList['ItemDetail']): Re
         />
       </Grid>
       <ItemBins item={item} />
-      <ItemActions item={item} formParams={formParams} />
+      {hasBins && <ItemActions formParams={formParams} />}
       <RecentMovements itemnum={itemnum} list={movementList} />
       <ListCard title={t('inventory.item.details')}>
         <DetailRow label={t('inventory.item.issueUnit')} value={issueUnit} />

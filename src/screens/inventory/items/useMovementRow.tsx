@@ -35,19 +35,15 @@ export function useMovementRow(): (movement: Movement) => ComponentProps<typeof 
   return ({ localId, type, qty, returnableQty, bin, wonum, occurredAt, enteredByName }) => {
     const transferKey = qty < 0 ? 'transferOut' : 'transferIn';
     const returnedQty = type === 'issue' ? -qty - returnableQty : 0;
+    const isPending = transactions.some((transaction) => transaction.localId === localId);
+    const binText = joinDetails(t('inventory.binName', { bin }), isPending ? t('common.notSynced') : enteredByName);
+    const timeText = joinDetails(formatter.formatDateTime(occurredAt), returnedQty > 0 && t('inventory.movements.returnedQty', { qty: returnedQty }));
     return {
       ...MOVEMENT_APPEARANCES[type],
       title: t(`inventory.movements.types.${type === 'transfer' ? transferKey : type}`, {
         wonum: wonum ?? t('workOrderChanges.unknownWorkOrder'),
       }),
-      subtitle: joinDetails(
-        bin,
-        formatter.formatDateTime(occurredAt),
-        transactions.some((transaction) => transaction.localId === localId)
-          ? t('common.notSynced')
-          : enteredByName,
-        returnedQty > 0 && t('inventory.movements.returnedQty', { qty: returnedQty }),
-      ),
+      subtitle: `${binText}\n${timeText}`,
       trailing: (
         <AppText variant="cardTitle" color={qty > 0 ? 'success' : 'text'}>
           {formatSignedNumber(qty, formatter)}
