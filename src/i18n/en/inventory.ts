@@ -31,12 +31,15 @@ export const inventory = {
     barcode: 'Bar code',
     unitCost: 'Unit cost',
     issueUnit: 'Unit',
-    reorderAdvice: 'Raise a requisition',
+    reorder: {
+      title: 'Raise a requisition',
+      low: 'At or below its reorder point.',
+      out: 'None is left in any bin.',
+    },
     issue: 'Issue',
     transfer: 'Transfer',
     return: 'Return',
     count: 'Count',
-    request: 'Request',
   },
   bin: {
     emptyTitle: 'This bin is empty',

@@ -40,7 +40,7 @@ it('lists a pending issue among the movements', async () => {
   await renderApp(await createDeviceWithPendingIssue(7), { route: itemRoute });
 
   expect(await screen.findByText('Issued to WO-1042')).toBeOnTheScreen();
-  expect(screen.getByText(/A-03-2 · Today .* · Not synced/)).toBeOnTheScreen();
+  expect(screen.getByText(/Bin A-03-2 · Not synced/)).toBeOnTheScreen();
 });
 
 it('filters the list by the tile that is pressed', async () => {
@@ -73,7 +73,14 @@ it('offers no action to a user who may only read', async () => {
 
   await screen.findByText('Ball bearing 6205');
 
-  expect(
-    screen.queryByRole('button', { name: /^(Issue|Transfer|Return|Count|Request)$/ }),
-  ).toBeNull();
+  expect(screen.queryByRole('button', { name: /^(Issue|Transfer|Return|Count)$/ })).toBeNull();
+});
+
+it('starts a requisition from an item that is low on stock', async () => {
+  await renderApp(await createDeviceWithPendingIssue(7), { route: itemRoute });
+
+  await pressButton(/Raise a requisition/);
+
+  await screen.findByText('New requisition');
+  expect(await screen.findByText('Ball bearing 6205')).toBeOnTheScreen();
 });

@@ -62,24 +62,24 @@ export function StoreroomsScreen(): ReactElement {
     return (
       <Screen title={t('counts.title')} layout="fill">
         <ListToolbar>
-<Column gap="lg">
-          {openCount > 0 && (
-            <NoticeCard
-              tone="warning"
-              icon={Flag}
-              title={t('counts.review.openCount', { count: openCount })}
-              message={t('counts.review.openAdvice')}
-              onPress={() =>
-                navigation.navigate('CountReview', {
-                  title: t('counts.review.differences'),
-                  filter: OPEN_COUNTS,
-                })
-              }
-            />
-          )}
-          <SectionLabel title={t('counts.storerooms.title')} />
-        </Column>
-</ListToolbar>
+          <Column gap="lg">
+            {openCount > 0 && (
+              <NoticeCard
+                tone="warning"
+                icon={Flag}
+                title={t('counts.review.openCount', { count: openCount })}
+                message={t('counts.review.openAdvice')}
+                onPress={() =>
+                  navigation.navigate('CountReview', {
+                    title: t('counts.review.differences'),
+                    filter: OPEN_COUNTS,
+                  })
+                }
+              />
+            )}
+            <SectionLabel title={t('counts.storerooms.title')} />
+          </Column>
+        </ListToolbar>
         <PagedList
           accessibilityLabel={t('counts.storerooms.title')}
           list={list}

@@ -39,27 +39,27 @@ export function DestinationFields({
   return (
     <>
       <Row align="flex-start" canWrap>
-<View style={styles.storeroom}>
-<SelectField
-        label={t('inventory.form.toStoreroom')}
-        valueText={storerooms.find(({ id }) => id === toStoreroom)?.description}
-        error={movement.getError('toStoreroom')}
-        onPress={sheet.open}
-      />
-</View>
-<View style={styles.bin}>
-<FormTextField
-        control={movement.form.control}
-        name="toBin"
-        label={t('inventory.form.toBin')}
-        hint={isNewBin ? t('inventory.form.toBinHint') : undefined}
-        maxLength={MAX_BIN_LENGTH}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
-</View>
-</Row>
-{suggestedBins.length > 1 && (
+        <View style={styles.storeroom}>
+          <SelectField
+            label={t('inventory.form.toStoreroom')}
+            valueText={storerooms.find(({ id }) => id === toStoreroom)?.description}
+            error={movement.getError('toStoreroom')}
+            onPress={sheet.open}
+          />
+        </View>
+        <View style={styles.bin}>
+          <FormTextField
+            control={movement.form.control}
+            name="toBin"
+            label={t('inventory.form.toBin')}
+            hint={isNewBin ? t('inventory.form.toBinHint') : undefined}
+            maxLength={MAX_BIN_LENGTH}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+        </View>
+      </Row>
+      {suggestedBins.length > 1 && (
         <Row canWrap>
           {suggestedBins.map((stock) => (
             <Chip

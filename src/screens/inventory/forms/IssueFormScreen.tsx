@@ -57,7 +57,9 @@ export function IssueFormScreen({ route }: ScreenProps<'IssueForm'>): ReactEleme
     <FormScreen
       title={title}
       form={movement.form}
-      submitLabel={movement.qty > 0 ? t('inventory.issue.save', { quantity: movement.quantityText }) : title}
+      submitLabel={
+        movement.qty > 0 ? t('inventory.issue.save', { quantity: movement.quantityText }) : title
+      }
       onSubmit={saveIssue}
       errorMessage={movement.saveError}
     >

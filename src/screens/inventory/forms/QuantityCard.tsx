@@ -65,8 +65,20 @@ export function QuantityCard({
   return (
     <Card gap="md">
       <Field label={label} hint={hint}>
-        <Controller control={movement.form.control} name="qty" render={({ field, fieldState }) => (
-<QuantityStepper ref={field.ref} label={label} unit={unit} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />)} />
+        <Controller
+          control={movement.form.control}
+          name="qty"
+          render={({ field, fieldState }) => (
+            <QuantityStepper
+              ref={field.ref}
+              label={label}
+              unit={unit}
+              value={field.value}
+              onChange={field.onChange}
+              error={fieldState.error?.message}
+            />
+          )}
+        />
       </Field>
       {source && <BalanceChange {...source} change={-qty} unit={unit} />}
       {destination && <BalanceChange {...destination} change={qty} unit={unit} />}

@@ -49,7 +49,9 @@ export function ReturnFormScreen({ route }: ScreenProps<'ReturnForm'>): ReactEle
       movement={movement}
       title={title}
       wonum={issue?.wonum}
-      submitLabel={movement.qty > 0 ? t('inventory.return.save', { quantity: movement.quantityText }) : title}
+      submitLabel={
+        movement.qty > 0 ? t('inventory.return.save', { quantity: movement.quantityText }) : title
+      }
       onSubmit={saveReturn}
     >
       {(item) => (

@@ -49,7 +49,9 @@ export function TransferFormScreen({ route }: ScreenProps<'TransferForm'>): Reac
     <MovementFormScreen
       movement={movement}
       title={title}
-      submitLabel={movement.qty > 0 ? t('inventory.transfer.save', { quantity: movement.quantityText }) : title}
+      submitLabel={
+        movement.qty > 0 ? t('inventory.transfer.save', { quantity: movement.quantityText }) : title
+      }
       onSubmit={saveTransfer}
     >
       {(item) => (

@@ -12,7 +12,12 @@ import type { ReadResult } from '../../../hooks/useRead';
 import { useRecordBeforeChange } from '../../../hooks/useRecordBeforeChange';
 import { useSaveChanges } from '../../../hooks/useSaveChanges';
 import { useStoredValue } from '../../../hooks/useStoredValue';
-import { createCountedQuantitySchema, type MovementFormValues, type MovementInput, type MovementSchema } from './movementSchemas';
+import {
+  createCountedQuantitySchema,
+  type MovementFormValues,
+  type MovementInput,
+  type MovementSchema,
+} from './movementSchemas';
 import { useShortageConfirmation } from './useShortageConfirmation';
 
 const LAST_STOREROOM_KEY = 'inventory.lastStoreroom';

@@ -27,11 +27,19 @@ export function BinDetailScreen({ route }: ScreenProps<'BinDetail'>): ReactEleme
   const canIssue = useHasGrant('inventory.issue');
   // Most bins hold one item, whose actions then need no further tap.
   const onlyBalance = list.data?.length === 1 ? list.data[0] : undefined;
-  const formParams = onlyBalance && { itemnum: onlyBalance.itemnum, fromStoreroom: storeroom, fromBin: bin };
+  const formParams = onlyBalance && {
+    itemnum: onlyBalance.itemnum,
+    fromStoreroom: storeroom,
+    fromBin: bin,
+  };
 
   function renderList({ selectedId, onOpen }: ListSelection): ReactElement {
     return (
-      <Screen title={title} layout="fill" actionBar={canIssue && formParams && <IssueButton formParams={formParams} />}>
+      <Screen
+        title={title}
+        layout="fill"
+        actionBar={canIssue && formParams && <IssueButton formParams={formParams} />}
+      >
         <ListToolbar>
           <SectionLabel title={storeroomName} />
         </ListToolbar>
@@ -39,15 +47,16 @@ export function BinDetailScreen({ route }: ScreenProps<'BinDetail'>): ReactEleme
           accessibilityLabel={title}
           list={list}
           renderRow={(balance) => (
-<Column>
-<ItemCard
-              item={balance}
-              quantity={balance.currentBal}
-              isSelected={balance.itemnum === selectedId}
-              onPress={() => onOpen(balance.itemnum)}
-/>
-{formParams && <ItemActions formParams={formParams} />}
-</Column>)}
+            <Column>
+              <ItemCard
+                item={balance}
+                quantity={balance.currentBal}
+                isSelected={balance.itemnum === selectedId}
+                onPress={() => onOpen(balance.itemnum)}
+              />
+              {formParams && <ItemActions formParams={formParams} />}
+            </Column>
+          )}
           emptyState={{
             icon: PackageOpen,
             title: t('inventory.bin.emptyTitle'),

@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import PackageMinus from 'lucide-react-native/icons/package-minus';
 import Tally5 from 'lucide-react-native/icons/tally-5';
@@ -6,12 +5,11 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionTile } from '../../../components/ActionTile';
 import { Button } from '../../../components/Button';
-import { Grid } from '../../../components/layout/Grid';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useProfile } from '../../../hooks/useProfile';
 import type { RootParamList } from '../../../navigation/types';
+import { ActionRow } from '../ActionRow';
 
 interface ItemActionsProps {
   /** An item that has bins, and optionally the bin to start from. */
@@ -21,42 +19,40 @@ interface ItemActionsProps {
 export function IssueButton({ formParams }: ItemActionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  return <Button icon={PackageMinus} label={t('inventory.item.issue')} isFlexible onPress={() => navigation.navigate('IssueForm', formParams)} />;
+  return (
+    <Button
+      icon={PackageMinus}
+      label={t('inventory.item.issue')}
+      isFlexible
+      onPress={() => navigation.navigate('IssueForm', formParams)}
+    />
+  );
 }
 
 /** The secondary actions that the user may take on an item. */
-export function ItemActions({ formParams }: ItemActionsProps): ReactElement | null {
+export function ItemActions({ formParams }: ItemActionsProps): ReactElement {
   const { itemnum } = formParams;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { grants } = useProfile();
-  const actions = compact([
-    
-      grants.includes('inventory.transfer') && {
-        icon: ArrowLeftRight,
-        label: t('inventory.item.transfer'),
-        onPress: () => navigation.navigate('TransferForm', formParams),
-      },
-    
-      grants.includes('inventory.return') && {
-        icon: Undo2,
-        label: t('inventory.item.return'),
-        onPress: () => navigation.navigate('ItemMovements', { itemnum, returnable: true }),
-      },
-    
-      grants.includes('inventory.count') && {
-        icon: Tally5,
-        label: t('inventory.item.count'),
-        onPress: () => navigation.navigate('CountForm', formParams),
-      },
-  ]);
+  const actions = [
+    grants.includes('inventory.transfer') && {
+      icon: ArrowLeftRight,
+      label: t('inventory.item.transfer'),
+      onPress: () => navigation.navigate('TransferForm', formParams),
+    },
 
-  if (actions.length === 0) return null;
-  return (
-    <Grid columnCount={actions.length}>
-      {actions.map((action) => (
-        <ActionTile key={action.label} {...action} />
-      ))}
-    </Grid>
-  );
+    grants.includes('inventory.return') && {
+      icon: Undo2,
+      label: t('inventory.item.return'),
+      onPress: () => navigation.navigate('ItemMovements', { itemnum, returnable: true }),
+    },
+
+    grants.includes('inventory.count') && {
+      icon: Tally5,
+      label: t('inventory.item.count'),
+      onPress: () => navigation.navigate('CountForm', formParams),
+    },
+  ];
+  return <ActionRow actions={actions} />;
 }

@@ -13,18 +13,20 @@ import { NotSyncedBadge } from '../../../components/NotSyncedBadge';
 import { ReadFallback } from '../../../components/ReadFallback';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useMovementList } from '../../../hooks/useInventoryLists';
-import { useHasGrant, useProfile } from '../../../hooks/useProfile';
+import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
+import { useHasGrant } from '../../../hooks/useProfile';
 import { useRecord } from '../../../hooks/useRecord';
 import type { RootParamList, ScreenProps } from '../../../navigation/types';
 import { IssueButton, ItemActions } from './ItemActions';
 import { ItemBins } from './ItemBins';
 import { RecentMovements } from './RecentMovements';
+import { ReorderNotice } from './ReorderNotice';
 import { StockScanner } from './StockScanner';
 
 export function ItemDetail({ itemnum, source }: RootParamList['ItemDetail']): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber, formatQuantity } = useFormatter();
-  const { currency } = useProfile().site;
+  const { formatNumber } = useFormatter();
+  const formatMoney = useMoneyFormatter();
   const canIssue = useHasGrant('inventory.issue');
   const read = useRecord('item', itemnum);
   const movementList = useMovementList({ itemnum });
@@ -79,16 +81,14 @@ export function ItemDetail({ itemnum, source }: RootParamList['ItemDetail']): Re
           color="muted"
         />
       </Grid>
+      <ReorderNotice item={item} />
       <ItemBins item={item} />
       {hasBins && <ItemActions formParams={formParams} />}
       <RecentMovements itemnum={itemnum} list={movementList} />
       <ListCard title={t('inventory.item.details')}>
         <DetailRow label={t('inventory.item.issueUnit')} value={issueUnit} />
         {unitCost !== null && (
-          <DetailRow
-            label={t('inventory.item.unitCost')}
-            value={formatQuantity(unitCost, currency)}
-          />
+          <DetailRow label={t('inventory.item.unitCost')} value={formatMoney(unitCost)} />
         )}
         {barcode !== null && <DetailRow label={t('inventory.item.barcode')} value={barcode} />}
       </ListCard>

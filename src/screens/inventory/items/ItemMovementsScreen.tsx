@@ -43,7 +43,9 @@ export function ItemMovementsScreen({
     <Screen title={title} layout="fill">
       <ListToolbar>
         {item && <ItemHeading item={item} />}
-        {returnable && Boolean(list.data?.length) && <AppText color="muted">{t('inventory.movements.returnAdvice')}</AppText>}
+        {returnable && Boolean(list.data?.length) && (
+          <AppText color="muted">{t('inventory.movements.returnAdvice')}</AppText>
+        )}
         {isOffline && (
           <AppText variant="caption" color="muted">
             {t('inventory.movements.offlineNote')}

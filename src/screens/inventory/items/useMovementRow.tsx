@@ -36,8 +36,14 @@ export function useMovementRow(): (movement: Movement) => ComponentProps<typeof 
     const transferKey = qty < 0 ? 'transferOut' : 'transferIn';
     const returnedQty = type === 'issue' ? -qty - returnableQty : 0;
     const isPending = transactions.some((transaction) => transaction.localId === localId);
-    const binText = joinDetails(t('inventory.binName', { bin }), isPending ? t('common.notSynced') : enteredByName);
-    const timeText = joinDetails(formatter.formatDateTime(occurredAt), returnedQty > 0 && t('inventory.movements.returnedQty', { qty: returnedQty }));
+    const binText = joinDetails(
+      t('inventory.binName', { bin }),
+      isPending ? t('common.notSynced') : enteredByName,
+    );
+    const timeText = joinDetails(
+      formatter.formatDateTime(occurredAt),
+      returnedQty > 0 && t('inventory.movements.returnedQty', { qty: returnedQty }),
+    );
     return {
       ...MOVEMENT_APPEARANCES[type],
       title: t(`inventory.movements.types.${type === 'transfer' ? transferKey : type}`, {

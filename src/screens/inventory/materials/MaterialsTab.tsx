@@ -1,16 +1,16 @@
 import Package from 'lucide-react-native/icons/package';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { WorkOrder } from '../../../api/types';
-import { ActionTile } from '../../../components/ActionTile';
-import { Grid } from '../../../components/layout/Grid';
 import { ListCard } from '../../../components/ListCard';
 import { StateView } from '../../../components/StateView';
-import { canReportActuals } from '../../../domain/workOrders/statusRules';
+import { canReportActuals, isFinalStatus } from '../../../domain/workOrders/statusRules';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useHasGrant } from '../../../hooks/useProfile';
+import { ActionRow } from '../ActionRow';
 import { PlannedMaterialRow } from './PlannedMaterialRow';
 import { UsedMaterialRow } from './UsedMaterialRow';
 
@@ -20,20 +20,23 @@ export function MaterialsTab({ workOrder }: { workOrder: WorkOrder }): ReactElem
   const navigation = useAppNavigation();
   const canIssue = useHasGrant('inventory.issue') && canReportActuals(status);
   const canReturn = useHasGrant('inventory.return') && canReportActuals(status);
+  const canRequest = useHasGrant('requisitions.create') && !isFinalStatus(status);
+  const actions = [
+    canIssue && {
+      icon: ScanBarcode,
+      label: t('inventory.materials.issuePart'),
+      onPress: () => navigation.navigate('IssueForm', { woId }),
+    },
+    canRequest && {
+      icon: ShoppingCart,
+      label: t('inventory.materials.requestParts'),
+      onPress: () => navigation.navigate('RequisitionForm', { woId }),
+    },
+  ];
 
   return (
     <>
-      {canIssue && (
-        <Grid columnCount={1}>
-          {canIssue && (
-            <ActionTile
-              icon={ScanBarcode}
-              label={t('inventory.materials.issuePart')}
-              onPress={() => navigation.navigate('IssueForm', { woId })}
-            />
-          )}
-        </Grid>
-      )}
+      <ActionRow actions={actions} />
       {plannedMaterials.length > 0 && (
         <ListCard title={t('inventory.materials.planned')}>
           {plannedMaterials.map((material) => (
