@@ -50,14 +50,14 @@ test('asset audit', async ({ page, signIn, scanWithCamera, capture }) => {
   await openAudit(page, 'Blower house');
   await getButton(page, 'Scan assets').click();
   await scanWithCamera('RNT-77');
-  await page.getByText('Unknown tag noted').waitFor();
+  await page.getByText('Unknown tag noted: RNT-77').waitFor();
   await scanWithCamera('B-201');
   await capture('audit-scan');
   await scanWithCamera('P-601');
   await getButton(page, 'Move here').waitFor();
   await capture('audit-move');
   await getButton(page, 'Move here').click();
-  await page.getByText('P-601 · Sludge pump 1').waitFor();
+  await page.getByText('P-601 · Sludge pump 1', { exact: true }).waitFor();
   await getButton(page, 'Done').click();
   await capture('audit');
   await getButton(page, /^Aeration blower 2/).click();

@@ -31,6 +31,21 @@ export const records = sqliteTable(
         sql`data ->> 'assignedTo'`,
       )
       .where(sql`type = 'workOrder'`),
+    index('assets_by_location')
+      .on(table.type, sql`data ->> 'location'`, table.id)
+      .where(sql`type = 'asset'`),
+    index('assets_by_parent')
+      .on(table.type, sql`data ->> 'parentAssetnum'`, table.id)
+      .where(sql`type = 'asset'`),
+    index('assets_by_position')
+      .on(
+        table.type,
+        sql`data ->> 'lat'`,
+        sql`data ->> 'lon'`,
+        table.id,
+        sql`data ->> 'description'`,
+      )
+      .where(sql`type = 'asset'`),
   ],
 );
 

@@ -7,7 +7,7 @@ import { fitRegion, getSpanDegrees, mergeBounds } from './viewport';
 
 const TILE_SIZE = 256;
 const MAX_ZOOM = 24;
-/** One touch target, so that no two pins overlap. */
+/** One touch target. */
 const CLUSTER_RADIUS = 48;
 const MAX_LISTED_COUNT = 8;
 /** About 11 m. Closer records overlap at every zoom level. */

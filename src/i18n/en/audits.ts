@@ -57,7 +57,7 @@ export const audits = {
     notMoved: 'Not moved',
     unknown: 'Unknown tag noted',
     locationTag: 'That is a location tag',
-    failed: 'Could not check this tag. Scan it again.',
+    failed: 'Not recorded, scan it again',
   },
   unknownTags: 'Unknown tags',
   removeTag: 'Remove {{tag}}',

@@ -21,7 +21,7 @@ import type { RootParamList, ScreenProps } from '../../navigation/types';
 import { AuditLoader, type AuditScope } from './AuditLoader';
 import { AuditRowMenu } from './AuditRowMenu';
 import { ExpectedAssets } from './ExpectedAssets';
-import { ScanResultNotice } from './ScanResultNotice';
+import { describeScanResult, ScanResultNotice } from './ScanResultNotice';
 import { useAuditDraft } from './useAuditDraft';
 import { useAuditScanner } from './useAuditScanner';
 
@@ -109,7 +109,8 @@ function LoadedAudit({ location, assets, refreshAssets }: AuditScope): ReactElem
         isContinuous
         isOpen={camera.isOpen}
         title={progressText}
-        hint={t('audits.session.scanHint')}
+        // On a small phone the notice is below the visible part of the sheet.
+        hint={lastResult ? describeScanResult(lastResult, t) : t('audits.session.scanHint')}
         onScan={handleCode}
         onClose={camera.close}
       >

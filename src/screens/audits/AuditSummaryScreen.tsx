@@ -7,7 +7,9 @@ import { AppText } from '../../components/AppText';
 import { OUTCOME_APPEARANCES, OutcomeBadge } from '../../components/assets/OutcomeBadge';
 import { RecordCard } from '../../components/assets/RecordCard';
 import { Card } from '../../components/Card';
+import { RecordHeading } from '../../components/layout/RecordHeading';
 import { Screen } from '../../components/layout/Screen';
+import { createCompleteList } from '../../components/lists/createCompleteList';
 import { ListToolbar } from '../../components/lists/ListToolbar';
 import { PagedList } from '../../components/lists/PagedList';
 import { NotSyncedBadge } from '../../components/NotSyncedBadge';
@@ -20,8 +22,6 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useRecord } from '../../hooks/useRecord';
 import { joinDetails } from '../../i18n/createFormatter';
 import type { RootParamList, ScreenProps } from '../../navigation/types';
-import { RecordHeading } from '../assets/detail/RecordHeading';
-import { createCompleteList } from './createCompleteList';
 import { OutcomeTiles } from './OutcomeTiles';
 import { UnknownTagsCard } from './UnknownTagsCard';
 
@@ -57,13 +57,13 @@ export function AuditSummary({ auditId }: RootParamList['AuditSummary']): ReactE
         <RecordHeading title={audit.locationDescription}>
           <NotSyncedBadge type="audit" id={auditId} />
           <AppText variant="caption" color="onHeaderMuted">
-            {joinDetails(audit.auditorName, formatDateTime(audit.finishedAt))}
+            {joinDetails(
+              audit.auditorName,
+              formatDateTime(audit.finishedAt),
+              hasCoordinates(audit) &&
+                t('audits.summary.stamp', { position: formatCoordinates(audit) }),
+            )}
           </AppText>
-          {hasCoordinates(audit) && (
-            <AppText variant="caption" color="onHeaderMuted">
-              {t('audits.summary.stamp', { position: formatCoordinates(audit) })}
-            </AppText>
-          )}
         </RecordHeading>
       }
     >

@@ -7,12 +7,12 @@ import { OUTCOME_APPEARANCES, OutcomeBadge } from '../../components/assets/Outco
 import { RecordCard } from '../../components/assets/RecordCard';
 import { Chip, ChipRow } from '../../components/Chip';
 import { SearchField } from '../../components/forms/SearchField';
+import { createCompleteList } from '../../components/lists/createCompleteList';
 import { ListToolbar } from '../../components/lists/ListToolbar';
 import { PagedList } from '../../components/lists/PagedList';
 import type { AuditRow } from '../../domain/audits/auditDraft';
 import { getSearchTerms } from '../../domain/records/searchText';
 import { joinDetails } from '../../i18n/createFormatter';
-import { createCompleteList } from './createCompleteList';
 
 const VIEWS = ['all', 'remaining', 'done'] as const;
 

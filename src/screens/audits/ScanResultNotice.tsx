@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Tag from 'lucide-react-native/icons/tag';
@@ -26,9 +27,13 @@ export interface ScanResult {
   subject: string;
 }
 
+export function describeScanResult({ type, subject }: ScanResult, t: TFunction): string {
+  return `${t(`audits.scan.${type}`)}: ${subject}`;
+}
+
 export function ScanResultNotice({ type, subject }: ScanResult): ReactElement {
   const { t } = useTranslation();
   const title = t(`audits.scan.${type}`);
-  useAnnouncement(`${title}: ${subject}`);
+  useAnnouncement(describeScanResult({ type, subject }, t));
   return <NoticeCard {...APPEARANCES[type]} title={title} message={subject} />;
 }

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '../../components/ListCard';
+import { createCompleteList } from '../../components/lists/createCompleteList';
 import { PagedList } from '../../components/lists/PagedList';
 import { NoticeCard } from '../../components/NoticeCard';
 import type { Point } from '../../domain/map/coordinates';
@@ -13,7 +14,6 @@ import { WORLD_BOUNDS } from '../../domain/map/viewport';
 import { calculateDistanceMeters } from '../../domain/position/distance';
 import { useOwnPosition } from '../../hooks/usePosition';
 import { readNearestRecords } from '../../services/map/mapReads';
-import { createCompleteList } from '../audits/createCompleteList';
 import { LocationPermissionNotice } from './LocationPermissionNotice';
 import { MapRecordRow } from './MapRecordRow';
 import { useMapRead } from './useMapRead';

@@ -82,19 +82,19 @@ export function SiteMap({
         onPinPress={selectPin}
         onBackgroundPress={() => setSelection(null)}
       />
+      <View style={styles.controls}>
+        <IconButton
+          icon={Maximize}
+          label={t('map.showAll')}
+          onPress={() => mapRef.current?.animateToRegion(siteRegion)}
+        />
+        <IconButton
+          icon={LocateFixed}
+          label={t('map.myPosition')}
+          onPress={() => void showOwnPosition()}
+        />
+      </View>
       <Column gap="sm" style={[styles.overlay, { bottom: insets.bottom }]}>
-        <View style={styles.controls}>
-          <IconButton
-            icon={Maximize}
-            label={t('map.showAll')}
-            onPress={() => mapRef.current?.animateToRegion(siteRegion)}
-          />
-          <IconButton
-            icon={LocateFixed}
-            label={t('map.myPosition')}
-            onPress={() => void showOwnPosition()}
-          />
-        </View>
         {cells.error && (
           <NoticeCard
             tone="danger"
@@ -133,7 +133,9 @@ const useStyles = createStyles(({ colors }) => ({
     pointerEvents: 'box-none',
   },
   controls: {
-    alignSelf: 'flex-end',
+    position: 'absolute',
+    top: spacing.md,
+    right: spacing.md,
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.border,

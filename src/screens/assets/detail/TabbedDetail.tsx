@@ -9,6 +9,7 @@ import { OperatingStatusBadge } from '../../../components/assets/OperatingStatus
 import { AttachmentsPanel } from '../../../components/attachments/AttachmentsPanel';
 import { Button } from '../../../components/Button';
 import { Grid } from '../../../components/layout/Grid';
+import { RecordHeading } from '../../../components/layout/RecordHeading';
 import { Screen } from '../../../components/layout/Screen';
 import { NotSyncedBadge } from '../../../components/NotSyncedBadge';
 import { ReadFallback } from '../../../components/ReadFallback';
@@ -18,7 +19,6 @@ import { useCapture } from '../../../hooks/useCapture';
 import { useProfile } from '../../../hooks/useProfile';
 import { useRecord } from '../../../hooks/useRecord';
 import type { assets } from '../../../i18n/en/assets';
-import { RecordHeading } from './RecordHeading';
 
 export type DetailTabKey = keyof typeof assets.tabs;
 

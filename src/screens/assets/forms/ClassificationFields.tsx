@@ -6,13 +6,13 @@ import type { Schemas } from '../../../api/types';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { FormTextField } from '../../../components/forms/FormTextField';
+import { SIGNED_NUMBER_KEYBOARD } from '../../../components/forms/keyboardTypes';
 import { PickerField } from '../../../components/forms/PickerField';
 import { SelectField } from '../../../components/forms/SelectField';
 import type { Classification } from '../../../domain/assets/types';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { buildAttributeTexts, parseAttributes, type AssetFormValues } from './assetForm';
 import { ClassificationPicker } from './ClassificationPicker';
-import { SIGNED_NUMBER_KEYBOARD } from './SharedFields';
 import { MAX_TEXT_LENGTH } from './sharedForm';
 
 interface AttributeFieldProps {

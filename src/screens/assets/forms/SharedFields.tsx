@@ -3,12 +3,12 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactElement } from 'react';
 import { Controller, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 
 import { OPERATING_STATUSES } from '../../../components/assets/OperatingStatusBadge';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { FormTextField } from '../../../components/forms/FormTextField';
+import { SIGNED_NUMBER_KEYBOARD } from '../../../components/forms/keyboardTypes';
 import { PickerField } from '../../../components/forms/PickerField';
 import { IconButton } from '../../../components/IconButton';
 import { ScanSheet } from '../../../components/scan/ScanSheet';
@@ -16,9 +16,6 @@ import { COORDINATE_DECIMAL_COUNT } from '../../../domain/map/coordinates';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useLocateDevice } from '../../../hooks/useLocateDevice';
 import { MAX_CODE_LENGTH, MAX_TEXT_LENGTH, type SharedFormValues } from './sharedForm';
-
-/** The decimal keypad of iOS has no minus sign. */
-export const SIGNED_NUMBER_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 const COORDINATE_FIELDS = ['lat', 'lon'] as const;
 

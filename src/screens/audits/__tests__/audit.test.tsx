@@ -104,7 +104,7 @@ it('does not count a scan that the full disk could not store', async () => {
 
   await scanCode('P-1');
 
-  expect(await screen.findByText('Could not check this tag. Scan it again.')).toBeOnTheScreen();
+  expect(await screen.findByText('Not recorded, scan it again')).toBeOnTheScreen();
   expect(screen.getByText('0 of 2 found')).toBeOnTheScreen();
 });
 

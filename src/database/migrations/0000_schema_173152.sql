@@ -53,6 +53,9 @@ CREATE TABLE `records` (
 );
 --> statement-breakpoint
 CREATE INDEX `work_orders_by_priority` ON `records` (`type`,data ->> 'priority',data ->> 'dueDate' is null,data ->> 'dueDate',data ->> 'wonum',`id`,data ->> 'status',data ->> 'assignedTo') WHERE type = 'workOrder';--> statement-breakpoint
+CREATE INDEX `assets_by_location` ON `records` (`type`,data ->> 'location',`id`) WHERE type = 'asset';--> statement-breakpoint
+CREATE INDEX `assets_by_parent` ON `records` (`type`,data ->> 'parentAssetnum',`id`) WHERE type = 'asset';--> statement-breakpoint
+CREATE INDEX `assets_by_position` ON `records` (`type`,data ->> 'lat',data ->> 'lon',`id`,data ->> 'description') WHERE type = 'asset';--> statement-breakpoint
 CREATE TABLE `stored_values` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text NOT NULL

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Row } from '../../../components/layout/Flex';
+import { AppText } from '../AppText';
+import { Row } from './Flex';
 
-/** A longer title is set smaller, so that the header leaves room for the content. */
-const MAX_LARGE_TITLE_LENGTH = 28;
+const AVERAGE_TITLE_CHARACTER_WIDTH = 14;
 
 interface RecordHeadingProps {
   title: string;
@@ -12,13 +12,15 @@ interface RecordHeadingProps {
   children: ReactNode;
 }
 
+/** The `headerContent` of a detail screen. */
 export function RecordHeading({ title, children }: RecordHeadingProps): ReactElement {
-  const variant = title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title';
+  // A longer title is set smaller, so that the header leaves room for the content.
+  const isOneLine = title.length * AVERAGE_TITLE_CHARACTER_WIDTH <= useWindowDimensions().width;
   return (
     <>
       <AppText
         role="heading"
-        variant={variant}
+        variant={isOneLine ? 'title' : 'heading'}
         color="onHeader"
         numberOfLines={3}
         maxFontSizeMultiplier={1.3}
