@@ -24,6 +24,7 @@ test('starting and completing a job', async ({ page, capture }) => {
   await capture('problem-codes');
   await page.getByRole('radio', { name: 'Overheating' }).click();
   await page.getByRole('textbox', { name: 'Note' }).fill('Regreased. It settled at 58 °C.');
+  await getButton(page, 'Add signature').scrollIntoViewIfNeeded();
   await capture('complete-findings');
   await getButton(page, 'Complete').click();
   await getButton(page, 'Edit report').scrollIntoViewIfNeeded();
@@ -65,6 +66,10 @@ test('creating and editing', async ({ page, capture }) => {
   await getButton(page, 'Save work order').click();
   await getButton(page, 'Follow-up of WO-1042').waitFor();
   await capture('follow-up');
+  for (const tab of ['Tasks', 'Safety', 'Labor', 'Materials']) {
+    await openTab(page, tab);
+    await capture(`empty-${tab.toLowerCase()}`);
+  }
   await getButton(page, 'Back').click();
   await page.getByText('Follow-ups').scrollIntoViewIfNeeded();
   await capture('parent-with-follow-up');

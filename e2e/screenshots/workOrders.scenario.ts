@@ -1,5 +1,5 @@
 import { acceptOfflineInvitation, getButton, openTab } from '../steps/navigation';
-import { getWorkOrderList, openWorkOrder, searchWorkOrders } from '../steps/workOrders';
+import { getWorkOrderList, openWorkOrder, searchWorkOrders, startWork } from '../steps/workOrders';
 import { test } from '../support/screenshotTest';
 import { VARIANTS } from '../support/variants';
 
@@ -37,11 +37,12 @@ test('work order list', async ({ page, signIn, capture }) => {
 test('work order detail', async ({ page, signIn, capture }) => {
   await signIn('technician');
   await openWorkOrder(page, 'WO-1042');
-  for (const tab of ['Main', 'Tasks', 'Safety', 'Labor']) {
+  for (const tab of ['Main', 'Tasks', 'Safety', 'Labor', 'Materials', 'Meters', 'Attachments', 'Map']) {
     await openTab(page, new RegExp(`^${tab}`));
     await capture(`detail-${tab.toLowerCase()}`);
   }
 
+  await openTab(page, 'Main');
   await getButton(page, 'Change status').click();
   await capture('status-sheet');
   await getButton(page, 'Close').click();
@@ -91,8 +92,7 @@ test('work orders offline', async ({ page, signIn, cutNetwork, restoreNetwork, c
   await cutNetwork();
   await getButton(page, 'Connection: Offline').waitFor();
   await openWorkOrder(page, 'WO-1038');
-  await getButton(page, 'Start work').click();
-  await getButton(page, 'Complete work').waitFor();
+  await startWork(page);
   await capture('detail-offline');
 
   await getButton(page, 'Back').click();

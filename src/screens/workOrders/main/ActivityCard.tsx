@@ -2,6 +2,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Schemas } from '../../../api/types';
 import { Button } from '../../../components/Button';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
@@ -12,7 +13,15 @@ import { describeActivity } from './describeActivity';
 
 const COLLAPSED_ENTRY_COUNT = 5;
 
-/** The work order's history, newest first. The text of its notes is in `NotesCard`. */
+function ActivityRow({ entry }: { entry: Schemas['HistoryEntry'] }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatter();
+  const { detail, ...rowProps } = describeActivity(entry, t);
+  const attribution = joinDetails(entry.userName, formatDateTime(entry.at));
+  return <ListRow {...rowProps} subtitle={detail ? `${detail}\n${attribution}` : attribution} />;
+}
+
+/** The work order's history, newest first. */
 export function ActivityCard({ workOrder: { history, reportedAt } }: WorkOrderProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter();
@@ -24,15 +33,7 @@ export function ActivityCard({ workOrder: { history, reportedAt } }: WorkOrderPr
   return (
     <ListCard title={t('workOrders.activity.title')}>
       {entries.map((entry) => (
-        <ListRow
-          key={entry.localId}
-          {...describeActivity(entry, t)}
-          subtitle={joinDetails(
-            entry.userName,
-            formatDateTime(entry.at),
-            entry.kind !== 'note.create' && entry.memo,
-          )}
-        />
+        <ActivityRow key={entry.localId} entry={entry} />
       ))}
       {isTruncated && (
         <Button

@@ -20,7 +20,6 @@ const EDIT = { kind: 'workOrder.update', name: 'edited', icon: Pencil } as const
 const ACTIVITIES = [
   EDIT,
   { kind: 'workOrder.create', name: 'followUpRaised', icon: GitBranchPlus },
-  { kind: 'workOrder.assign', name: 'assigned', icon: UserRound },
   { kind: 'workOrder.reportFailure', name: 'failureReported', icon: Wrench },
   { kind: 'task.complete', name: 'taskDone', icon: Check },
   { kind: 'task.reopen', name: 'taskReopened', icon: Undo2 },
@@ -32,18 +31,33 @@ const ACTIVITIES = [
   { kind: 'inventory.return', name: 'materialReturned', icon: Package },
 ] as const;
 
+interface ActivityDescription {
+  title: string;
+  icon: LucideIcon;
+  tone?: Tone;
+  detail?: string | null;
+}
+
 /** Describes a history entry in words. A kind from a newer server reads as an edit. */
 export function describeActivity(
-  { kind, status }: Schemas['HistoryEntry'],
+  { kind, status, memo }: Schemas['HistoryEntry'],
   t: TFunction,
-): { title: string; icon: LucideIcon; tone?: Tone } {
+): ActivityDescription {
   // A creation has a status in the new work order's history, and none in its parent's.
   if (status && kind === 'workOrder.create') {
     return { icon: Flag, title: t('workOrders.activity.reported') };
   }
   if (status) {
-    return { ...STATUS_APPEARANCES[status], title: t(`workOrders.activity.status.${status}`) };
+    return { ...STATUS_APPEARANCES[status], title: t(`workOrders.activity.status.${status}`), detail: memo };
+  }
+  if (kind === 'workOrder.assign') {
+    const title = memo
+      ? t('workOrders.activity.assigned', { name: memo })
+      : t('workOrders.activity.unassigned');
+    return { icon: UserRound, title };
   }
   const { name, icon } = ACTIVITIES.find((activity) => activity.kind === kind) ?? EDIT;
-  return { icon, title: t(`workOrders.activity.${name}`) };
+  // `NotesCard` shows the text of a note.
+  const detail = kind === 'note.create' ? null : memo;
+  return { icon, title: t(`workOrders.activity.${name}`), detail };
 }
