@@ -26,7 +26,9 @@ async function downloadOnlyWorkOrders(page: Page) {
   await openTab(page, 'Sync');
   await openTab(page, 'Offline data');
   await page.getByRole('switch', { name: 'My work orders', exact: true }).check();
-  const otherDatasets = page.getByRole('switch', { name: /^(Routes|Storerooms|Assets|Purchasing)/ });
+  const otherDatasets = page.getByRole('switch', {
+    name: /^(Routes|Storerooms|Assets|Purchasing)/,
+  });
   for (const dataset of await otherDatasets.all()) await dataset.uncheck();
   await getButton(page, 'Download offline data').click();
   await page.getByText('Ready for offline work').waitFor({ timeout: 60_000 });

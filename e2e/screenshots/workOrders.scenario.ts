@@ -37,7 +37,16 @@ test('work order list', async ({ page, signIn, capture }) => {
 test('work order detail', async ({ page, signIn, capture }) => {
   await signIn('technician');
   await openWorkOrder(page, 'WO-1042');
-  for (const tab of ['Main', 'Tasks', 'Safety', 'Labor', 'Materials', 'Meters', 'Attachments', 'Map']) {
+  for (const tab of [
+    'Main',
+    'Tasks',
+    'Safety',
+    'Labor',
+    'Materials',
+    'Meters',
+    'Attachments',
+    'Map',
+  ]) {
     await openTab(page, new RegExp(`^${tab}`));
     await capture(`detail-${tab.toLowerCase()}`);
   }

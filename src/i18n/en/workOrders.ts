@@ -63,6 +63,7 @@ export const workOrders = {
     followUp: 'Follow-up',
     reading: 'Reading',
     edit: 'Edit',
+    assign: 'Assign',
   },
   statusAction: {
     WAPPR: 'Return for approval',

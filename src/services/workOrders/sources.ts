@@ -14,7 +14,7 @@ export function createWorkOrderListSource(
 ): ListSource<WorkOrderSummary> {
   return {
     query: buildWorkOrderQuery(filter, username),
-    datasets: ['workorders'],
+    datasets: ['workorders', 'assignments'],
     fetchPage: (api, page, signal) =>
       api.fetchData(
         (client) =>

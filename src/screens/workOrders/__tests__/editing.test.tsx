@@ -119,3 +119,45 @@ it('offers no correction of a colleague’s labor', async () => {
 
   expect(screen.queryByRole('button', { name: /Lee Marsh|Delete/ })).toBeNull();
 });
+
+describe('from Sync Center', () => {
+  async function openEditor(title: RegExp) {
+    await pressButton('Back');
+    await pressControl('tab', /^Sync/);
+    await pressButton(title);
+    await pressButton('Edit');
+  }
+
+  it('edits a queued follow-up, which keeps its number and parent', async () => {
+    const { workOrder, getQueue } = await renderWorkOrder();
+    await saveFollowUp('Replace the sleeve');
+    await screen.findByRole('heading', { name: 'NEW-1' });
+    await pressButton('Back');
+    await openEditor(/Raise follow-up/);
+
+    await fillField('Description', 'Replace the shaft');
+    await pressButton('Save work order');
+
+    await screen.findByText('Raise follow-up “Replace the shaft”');
+    expect(getQueue()).toMatchObject([
+      { payload: { temporaryWonum: 'NEW-1', parentWoId: workOrder.id } },
+    ]);
+  });
+
+  it('adds a field to a queued edit', async () => {
+    const { getQueue } = await renderWorkOrder();
+    await pressButton('Edit');
+    await fillField('Description', 'Replace both seals');
+    await pressButton('Save work order');
+    await screen.findByRole('heading', { name: 'Replace both seals' });
+    await openEditor(/Edit the details/);
+
+    await fillField('Estimate', '4');
+    await pressButton('Save work order');
+
+    await screen.findByText('Edit the details');
+    expect(getQueue()).toMatchObject([
+      { payload: { changedFields: { description: 'Replace both seals', estimatedHours: 4 } } },
+    ]);
+  });
+});

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -33,8 +33,7 @@ function CompletionForm({ workOrder, title }: WorkOrderFormProps): ReactElement 
   const { getCurrentTime } = useAdapters();
   const { saveChanges, errorMessage } = useSaveChanges();
   const { timer, buildStoredValues } = useLaborTimer(workOrder.id);
-  const [openedWorkOrder] = useState(workOrder);
-  const openTasks = openedWorkOrder.tasks.filter(({ status }) => status !== 'COMP');
+  const openTasks = workOrder.tasks.filter(({ status }) => status !== 'COMP');
   const schema = z.object({
     hours: createOptionalHoursSchema(t),
     doneTaskIds: z.array(z.number()),
@@ -45,7 +44,7 @@ function CompletionForm({ workOrder, title }: WorkOrderFormProps): ReactElement 
     defaultValues: {
       hours: timer ? String(getTimerHours(timer, getCurrentTime())) : '',
       doneTaskIds: [],
-      failureReport: openedWorkOrder.failureReport,
+      failureReport: workOrder.failureReport,
       note: '',
     },
     resolver: zodResolver(schema),
@@ -53,7 +52,7 @@ function CompletionForm({ workOrder, title }: WorkOrderFormProps): ReactElement 
 
   function saveCompletion({ hours, ...report }: z.output<typeof schema>): Promise<boolean> {
     const labor = hours === null ? null : buildLaborPeriod(hours, timer, getCurrentTime());
-    return saveChanges(buildCompletionChanges(openedWorkOrder, { ...report, labor }), {
+    return saveChanges(buildCompletionChanges(workOrder, { ...report, labor }), {
       successMessage: t('workOrders.statusChange.saved', {
         wonum: workOrder.wonum,
         status: t('workOrderStatus.COMP'),
@@ -64,7 +63,7 @@ function CompletionForm({ workOrder, title }: WorkOrderFormProps): ReactElement 
 
   function getHoursHint(): string {
     if (timer) return t('workOrders.timer.hoursHint');
-    const hours = getLoggedHours(openedWorkOrder);
+    const hours = getLoggedHours(workOrder);
     return hours > 0
       ? t('workOrders.completion.alreadyLogged', { hours })
       : t('workOrders.completion.nothingLogged');

@@ -10,7 +10,6 @@ import { findFirstPosition } from '../../../domain/workOrders/inheritedFields';
 import { useQueuedTransaction } from '../../../hooks/useQueuedTransaction';
 import { useRecord } from '../../../hooks/useRecord';
 import { useSaveChanges } from '../../../hooks/useSaveChanges';
-import { useWorkOrderBefore } from '../../../hooks/useWorkOrderBefore';
 import type { ScreenProps } from '../../../navigation/types';
 import { WorkOrderLoader, type WorkOrderFormProps } from '../forms/WorkOrderLoader';
 import { AssetFields } from './AssetFields';
@@ -38,7 +37,7 @@ function EditForm({ workOrder, localId }: WorkOrderFormProps): ReactElement {
   const { t } = useTranslation();
   const { saveChanges, errorMessage } = useSaveChanges();
   const editedPayload = useQueuedTransaction('workOrder.update', localId)?.payload;
-  const original = { ...useWorkOrderBefore(workOrder, localId), ...editedPayload?.changedFields };
+  const original = { ...workOrder, ...editedPayload?.changedFields };
   const form = useWorkOrderForm(original);
   const [assetnum, location] = useWatch({ control: form.control, name: ['assetnum', 'location'] });
   const position = findFirstPosition([

@@ -3,9 +3,10 @@ import { useState, type ComponentType, type ReactElement } from 'react';
 import type { WorkOrder } from '../../../api/types';
 import { Screen } from '../../../components/layout/Screen';
 import { ReadFallback } from '../../../components/ReadFallback';
-import { useRecord } from '../../../hooks/useRecord';
+import { useRecordBeforeChange } from '../../../hooks/useRecordBeforeChange';
 
 export interface WorkOrderFormProps {
+  /** The version that the user saw when the form opened, without the edited change. */
   workOrder: WorkOrder;
   title: string;
   /** The queued change that the form edits. */
@@ -19,10 +20,9 @@ interface WorkOrderLoaderProps extends Omit<WorkOrderFormProps, 'workOrder'> {
 
 /** For a form whose default values come from the work order. */
 export function WorkOrderLoader({ woId, Form, ...formProps }: WorkOrderLoaderProps): ReactElement {
-  const read = useRecord('workOrder', woId);
-  // A change of the connection mode reads again, which must not unmount the form with its input.
+  const read = useRecordBeforeChange('workOrder', woId, formProps.localId);
   const [workOrder, setWorkOrder] = useState(read.data);
-  if (read.data && read.data !== workOrder) setWorkOrder(read.data);
+  if (!workOrder && read.data) setWorkOrder(read.data);
 
   if (workOrder) return <Form {...formProps} workOrder={workOrder} />;
   return (

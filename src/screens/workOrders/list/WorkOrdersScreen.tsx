@@ -1,8 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { useFormatter } from '../../../hooks/useFormatter';
+import { useSiteDate } from '../../../hooks/useSiteDate';
 import { FilterChips } from './FilterChips';
 import {
   buildListFilter,
@@ -12,12 +11,10 @@ import {
 } from './listSettings';
 import { WorkOrderBrowser } from './WorkOrderBrowser';
 
-const DATE_CHECK_INTERVAL_MS = 60_000;
-
 export function WorkOrdersScreen(): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
-  const today = formatDate(useCurrentTime(DATE_CHECK_INTERVAL_MS).toISOString(), 'yyyy-MM-dd');
+  const getSiteDate = useSiteDate();
+  const today = getSiteDate();
   const [settings, changeSettings] = useListSettings();
   const filter = useMemo(() => buildListFilter(settings, today), [settings, today]);
   const isFiltered =

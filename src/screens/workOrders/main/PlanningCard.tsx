@@ -1,14 +1,21 @@
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../../components/Button';
 import { DetailRow } from '../../../components/DetailRow';
 import { ListCard } from '../../../components/ListCard';
+import { OPEN_STATUSES } from '../../../domain/workOrders/statusRules';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useHasGrant } from '../../../hooks/useProfile';
 import { joinDetails } from '../../../i18n/createFormatter';
 import type { WorkOrderProps } from '../detail/types';
 
 export function PlanningCard({ workOrder }: WorkOrderProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const canAssign = useHasGrant('assignments.assign') && OPEN_STATUSES.includes(workOrder.status);
   const { formatDay, formatHours } = useFormatter();
   const { workType, assignedToName, dueDate, dueTime, scheduledDate, estimatedHours } = workOrder;
   return (
@@ -32,6 +39,14 @@ export function PlanningCard({ workOrder }: WorkOrderProps): ReactElement {
       )}
       {estimatedHours !== null && (
         <DetailRow label={t('workOrders.main.estimate')} value={formatHours(estimatedHours)} />
+      )}
+      {canAssign && (
+        <Button
+          variant="text"
+          icon={UserRoundPlus}
+          label={t('workOrders.actions.assign')}
+          onPress={() => navigation.navigate('AssignmentForm', { woId: workOrder.id })}
+        />
       )}
     </ListCard>
   );

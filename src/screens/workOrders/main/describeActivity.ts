@@ -48,7 +48,11 @@ export function describeActivity(
     return { icon: Flag, title: t('workOrders.activity.reported') };
   }
   if (status) {
-    return { ...STATUS_APPEARANCES[status], title: t(`workOrders.activity.status.${status}`), detail: memo };
+    return {
+      ...STATUS_APPEARANCES[status],
+      title: t(`workOrders.activity.status.${status}`),
+      detail: memo,
+    };
   }
   if (kind === 'workOrder.assign') {
     const title = memo

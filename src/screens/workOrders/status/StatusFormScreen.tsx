@@ -1,5 +1,5 @@
 import { uniq } from 'es-toolkit';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +9,6 @@ import { FormScreen } from '../../../components/forms/FormScreen';
 import { PickerField } from '../../../components/forms/PickerField';
 import { getMemoStatuses } from '../../../domain/workOrders/statusRules';
 import { useQueuedTransaction } from '../../../hooks/useQueuedTransaction';
-import { useWorkOrderBefore } from '../../../hooks/useWorkOrderBefore';
 import type { ScreenProps } from '../../../navigation/types';
 import { FormHeading } from '../forms/FormHeading';
 import { NoteField } from '../forms/NoteField';
@@ -25,19 +24,16 @@ function StatusForm({ workOrder, localId, title }: WorkOrderFormProps): ReactEle
   const { t } = useTranslation();
   const { changeStatus, errorMessage } = useChangeStatus(workOrder);
   const editedPayload = useQueuedTransaction('workOrder.changeStatus', localId)?.payload;
-  const original = useWorkOrderBefore(workOrder, localId);
-  const [statuses] = useState(() =>
-    editedPayload
-      ? uniq([editedPayload.status, ...original.transitions[original.status]])
-      : getMemoStatuses(original),
-  );
+  const statuses = editedPayload
+    ? uniq([editedPayload.status, ...workOrder.transitions[workOrder.status]])
+    : getMemoStatuses(workOrder);
   const form = useForm<StatusFormValues>({
     defaultValues: { status: statuses[0], memo: editedPayload?.memo ?? '' },
   });
   const { field: statusField } = useController({ control: form.control, name: 'status' });
 
   function saveStatus({ status, memo }: StatusFormValues): Promise<boolean> {
-    const { rowstamp } = editedPayload ?? original;
+    const { rowstamp } = editedPayload ?? workOrder;
     return changeStatus(
       { rowstamp, status, memo: memo.trim() || null },
       { editedLocalId: localId },
