@@ -52,7 +52,7 @@ test('a whole job is done offline across a restart, and then synced', async ({
   await page.getByRole('checkbox', { name: 'Check belt tension' }).click();
   await openTab(page, 'Materials');
   await getButton(page, /^Issue .*6309/).click();
-  await getButton(page, 'Issue parts').click();
+  await getButton(page, 'Issue 2 each').click();
   await page.getByRole('tab', { name: 'Tasks 1/4' }).waitFor();
 
   await restartApp();

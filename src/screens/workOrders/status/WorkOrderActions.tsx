@@ -14,6 +14,7 @@ import {
 } from '../../../domain/workOrders/statusRules';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDisclosure } from '../../../hooks/useDisclosure';
+import { useLaborTimer } from '../../../hooks/useLaborTimer';
 import { joinDetails } from '../../../i18n/createFormatter';
 import { SafetyTab } from '../detail/SafetyTab';
 import type { WorkOrderProps } from '../detail/types';
@@ -30,11 +31,13 @@ export function WorkOrderActions({ workOrder }: WorkOrderProps): ReactElement {
   const navigation = useAppNavigation();
   const { canReport } = useWorkOrderPermissions(workOrder);
   const { changeStatus } = useChangeStatus(workOrder);
+  const { timer } = useLaborTimer(workOrder.id);
   const statusSheet = useDisclosure();
   const safetySheet = useDisclosure();
   const [isChanging, setIsChanging] = useState(false);
   const { id: woId, rowstamp } = workOrder;
   const nextStatus = getNextStatus(workOrder);
+  const hasTimerButton = (canReport && workOrder.status === 'INPRG') || Boolean(timer?.resumedAt);
 
   async function saveStatus(status: WorkOrderStatus): Promise<void> {
     safetySheet.close();
@@ -59,7 +62,7 @@ export function WorkOrderActions({ workOrder }: WorkOrderProps): ReactElement {
 
   return (
     <>
-      {canReport && workOrder.status === 'INPRG' && <TimerButton woId={woId} />}
+      {hasTimerButton && <TimerButton woId={woId} />}
       {nextStatus && (
         <Button
           isFlexible
