@@ -1,4 +1,4 @@
-import { getButton, openTab } from '../steps/navigation';
+import { acceptOfflineInvitation, getButton, openTab } from '../steps/navigation';
 import { chooseOption, enterReading, fillTextbox, openRoute, openRouteList } from '../steps/routes';
 import { openWorkOrder } from '../steps/workOrders';
 import { test } from '../support/screenshotTest';
@@ -86,6 +86,11 @@ test('meters', async ({ page, signIn, capture }) => {
   await openTab(page, 'Meters');
   await page.getByText('500 h').waitFor();
   await capture('meters');
+  await enterReading(page, 'Run hours', '5120');
+  await capture('meter-jump');
+  await getButton(page, 'Check again').click();
+  await fillTextbox(page, 'Run hours', '512');
+  await getButton(page, 'Save reading').click();
   await enterReading(page, 'Discharge pressure', '88');
   await getButton(page, 'Check again').click();
   await capture('meter-entry');
@@ -105,4 +110,39 @@ test('rollover', async ({ page, signIn, capture }) => {
   await capture('rollover');
   await getButton(page, 'Back').click();
   await capture('route-in-progress');
+});
+
+test('queued changes', async ({ page, signIn, capture, cutNetwork }) => {
+  await signIn('technician');
+  await acceptOfflineInvitation(page);
+  await cutNetwork();
+  await getButton(page, 'Connection: Offline').waitFor();
+  await openRoute(page, 'Daily pump round');
+  await getButton(page, 'Start route').click();
+  await fillTextbox(page, 'Run hours', '1210');
+  await chooseOption(page, 'Pass');
+  await getButton(page, 'Next stop').click();
+  await capture('stop-unread-meter');
+  await getButton(page, 'Leave unread').click();
+  await page.getByText('Stop 2 of 8').waitFor();
+  await getButton(page, 'Skip').click();
+  await getButton(page, 'No access').click();
+  await getButton(page, 'Skip stop').click();
+  await getButton(page, 'Stop 3 of 8: All stops').click();
+  await getButton(page, /Screen wash pump 1/).click();
+  await capture('stop-revisited');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
+  await capture('list-in-progress');
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Sync');
+  await capture('waiting');
+  await getButton(page, /Inspect Screen wash pump 1/).click();
+  await getButton(page, 'Edit').click();
+  await capture('edit-answers');
+  await getButton(page, 'Save answers').click();
+  await getButton(page, /Skip Raw water pump 1/).click();
+  await getButton(page, 'Edit').click();
+  await capture('edit-skip-reason');
 });

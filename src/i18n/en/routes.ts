@@ -52,7 +52,7 @@ export const routes = {
     chooseStop: 'Which stop?',
     notOnRoute: '{{code}} is not a stop on this route.',
     alreadyDone: 'Done at {{time}}',
-    alreadyDoneAdvice: 'You can change it until you finish the route.',
+    alreadyDoneAdvice: 'You can change answers until you finish.',
     nothingToRecord: 'Nothing to record here',
     nothingToRecordAdvice: 'This stop has no questions. Look it over, then go on.',
     blankTitle_one: 'Leave 1 meter unread?',

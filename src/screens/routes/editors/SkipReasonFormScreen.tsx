@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '../../../components/AppText';
 import { FormScreen } from '../../../components/forms/FormScreen';
+import { useRecord } from '../../../hooks/useRecord';
 import { useSaveChanges } from '../../../hooks/useSaveChanges';
 import type { ScreenProps } from '../../../navigation/types';
 import { SkipReasonField } from '../SkipReasonField';
@@ -11,6 +13,8 @@ export function SkipReasonFormScreen({ route }: ScreenProps<'SkipReasonForm'>): 
   const { localId, payload: queuedPayload } = route.params;
   const { t } = useTranslation();
   const { saveChanges, errorMessage } = useSaveChanges();
+  const inspection = useRecord('inspection', queuedPayload.inspectionId).data;
+  const stop = inspection?.stops.find(({ seq }) => seq === queuedPayload.seq);
   const form = useForm({ defaultValues: { reason: queuedPayload.reason } });
 
   function saveReason({ reason }: { reason: string }): Promise<boolean> {
@@ -26,6 +30,7 @@ export function SkipReasonFormScreen({ route }: ScreenProps<'SkipReasonForm'>): 
       onSubmit={saveReason}
       errorMessage={errorMessage}
     >
+      {stop && <AppText role="heading" variant="title">{stop.description}</AppText>}
       <SkipReasonField control={form.control} />
     </FormScreen>
   );
