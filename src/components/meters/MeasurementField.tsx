@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
 
 import { parseMeasurement } from '../../domain/meters/measurements';
 import type { Limits } from '../../domain/meters/types';
+import { SIGNED_NUMBER_KEYBOARD } from '../forms/keyboardTypes';
 import { TextField, type TextFieldProps } from '../forms/TextField';
 import { RangeBar } from './RangeBar';
 
@@ -12,18 +12,12 @@ interface MeasurementFieldProps extends TextFieldProps {
   limits?: Limits;
 }
 
-// The decimal keypad has no minus sign.
-const SIGNED_KEYBOARD = Platform.select({
-  ios: 'numbers-and-punctuation',
-  default: 'numeric',
-} as const);
-
 /** A number with its unit, above a bar that shows where it lies in the normal range. */
 export function MeasurementField({ limits, ...fieldProps }: MeasurementFieldProps): ReactElement {
   return (
     <>
       <TextField
-        keyboardType={limits ? SIGNED_KEYBOARD : 'decimal-pad'}
+        keyboardType={limits ? SIGNED_NUMBER_KEYBOARD : 'decimal-pad'}
         enterKeyHint="done"
         autoCorrect={false}
         {...fieldProps}

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
-import { Column } from '../../components/layout/Flex';
+import { RecordHeading } from '../../components/layout/RecordHeading';
 import { Screen } from '../../components/layout/Screen';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
@@ -75,14 +75,11 @@ export function RouteDetail({ routeId }: { routeId: string }): ReactElement {
 
   const tabs = TAB_KEYS.map((key) => ({ key, label: t(`routes.detail.${key}`) }));
   const heading = (
-    <Column gap="xs">
-      <AppText role="heading" variant="title" color="onHeader" numberOfLines={3}>
-        {route.description}
-      </AppText>
+    <RecordHeading title={route.description}>
       <AppText variant="caption" color="onHeaderMuted">
         {describeRoute(route, t)}
       </AppText>
-    </Column>
+    </RecordHeading>
   );
   return (
     <Screen

@@ -30,7 +30,11 @@ export function SkipReasonFormScreen({ route }: ScreenProps<'SkipReasonForm'>): 
       onSubmit={saveReason}
       errorMessage={errorMessage}
     >
-      {stop && <AppText role="heading" variant="title">{stop.description}</AppText>}
+      {stop && (
+        <AppText role="heading" variant="title">
+          {stop.description}
+        </AppText>
+      )}
       <SkipReasonField control={form.control} />
     </FormScreen>
   );
