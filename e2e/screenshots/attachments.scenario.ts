@@ -3,7 +3,7 @@ import { acceptOfflineInvitation, getButton, openTab } from '../steps/navigation
 import { openWorkOrder } from '../steps/workOrders';
 import { test } from '../support/screenshotTest';
 
-test('photos and signatures', async ({ page, signIn, capture, setFault }) => {
+test('photos and signatures', async ({ page, signIn, capture, setFault, setDeviceConditions }) => {
   await signIn('technician');
   await openWorkOrder(page, 'WO-1043');
   await openTab(page, /^Attachments/);
@@ -19,6 +19,7 @@ test('photos and signatures', async ({ page, signIn, capture, setFault }) => {
 
   await getButton(page, 'Sign').click();
   await getButton(page, 'Accept').click();
+  await page.getByText('2 photos saved').waitFor({ state: 'hidden' });
   await capture('signature-refused');
   await drawSignature(page);
   await capture('signature');
@@ -43,6 +44,15 @@ test('photos and signatures', async ({ page, signIn, capture, setFault }) => {
   await takePhoto(page);
   await getButton(page, 'Retry').waitFor({ timeout: 30_000 });
   await capture('upload-failed');
+
+  await setDeviceConditions({ cameraPermission: 'denied' });
+  await getButton(page, 'Take photo').click();
+  await capture('camera-denied');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
+  await openTab(page, /^Sync/);
+  await openTab(page, /^Uploads/);
+  await capture('uploads');
 });
 
 test('documents', async ({ page, signIn, capture, cutNetwork, restoreNetwork }) => {
@@ -64,4 +74,11 @@ test('documents', async ({ page, signIn, capture, cutNetwork, restoreNetwork }) 
   await restoreNetwork();
   await getPdfPage(page).waitFor();
   await capture('drawing');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
+  await openTab(page, /^Sync/);
+  await openTab(page, 'Offline data');
+  await getButton(page, /Remove downloaded files/).scrollIntoViewIfNeeded();
+  await capture('offline-documents');
 });

@@ -15,8 +15,9 @@ export function isUnsent({ uploadState }: Upload): boolean {
   return uploadState !== 'done';
 }
 
+/** Not every `image/` type can be displayed: a CAD drawing is `image/vnd.dwg`. */
 export function isImage({ mime }: AttachmentItem): boolean {
-  return mime.startsWith('image/');
+  return ['image/jpeg', 'image/png', 'image/webp'].includes(mime);
 }
 
 /** Returns the server's `attachments` of `owner` and this device's uploads for it, newest first. */

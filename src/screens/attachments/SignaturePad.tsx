@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit';
 import { useRef, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
+import Svg, { G, Path, Rect } from 'react-native-svg';
 
 import { AppText } from '../../components/AppText';
 import { lightTheme, radius, spacing } from '../../constants/theme';
@@ -17,6 +17,7 @@ import { createStyles } from '../../hooks/useTheme';
 /** A signature is dark on white in both themes, as it is in a printed report. */
 const PAPER_COLORS = lightTheme.colors;
 const EXPORT_SIZE = { width: 480, height: 240 };
+const BASELINE_PERCENT = 66;
 
 interface SignaturePadProps {
   strokes: Stroke[];
@@ -60,7 +61,9 @@ export function SignaturePad({
 }: SignaturePadProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [size, setSize] = useState({ width: Infinity, height: Infinity });
+  const [size, setSize] = useState({ width: 0, height: 0 });
+  // Points are relative to the middle of the line, so the ink stays on it when the device rotates.
+  const anchor = { x: size.width / 2, y: (size.height * BASELINE_PERCENT) / 100 };
   const [activeStroke, setActiveStroke] = useState<Stroke>([]);
   // Several touch events can arrive between two renders.
   const touch = useRef<{ origin: Point; stroke: Stroke }>({ origin: { x: 0, y: 0 }, stroke: [] });
@@ -75,8 +78,8 @@ export function SignaturePad({
   function extendStroke({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
     const { origin, stroke } = touch.current;
     const point = {
-      x: clamp(pageX - origin.x, 0, size.width),
-      y: clamp(pageY - origin.y, 0, size.height),
+      x: clamp(pageX - origin.x, 0, size.width) - anchor.x,
+      y: clamp(pageY - origin.y, 0, size.height) - anchor.y,
     };
     touch.current.stroke = [...stroke, point];
     setActiveStroke(touch.current.stroke);
@@ -112,7 +115,7 @@ export function SignaturePad({
           </AppText>
         </View>
         <Svg width="100%" height="100%">
-          <Ink strokes={[...strokes, activeStroke]} />
+          <G transform={`translate(${anchor.x} ${anchor.y})`}><Ink strokes={[...strokes, activeStroke]} /></G>
         </Svg>
       </View>
     </View>
@@ -132,7 +135,7 @@ const useStyles = createStyles(({ colors }) => ({
   paper: { backgroundColor: PAPER_COLORS.surface, pointerEvents: 'none' },
   baseline: {
     position: 'absolute',
-    top: '66%',
+    top: `${BASELINE_PERCENT}%`,
     left: spacing.xl,
     right: spacing.xl,
     borderTopWidth: 1,

@@ -92,6 +92,7 @@ describe('signature pad', () => {
 
   async function drawStroke() {
     const pad = await screen.findByLabelText('Signature pad');
+    fireEvent(pad, 'layout', { nativeEvent: { layout: { width: 350, height: 500 } } });
     fireEvent(pad, 'responderGrant', {
       nativeEvent: { pageX: 30, pageY: 300, locationX: 10, locationY: 100 },
     });
