@@ -115,7 +115,9 @@ export function SignaturePad({
           </AppText>
         </View>
         <Svg width="100%" height="100%">
-          <G transform={`translate(${anchor.x} ${anchor.y})`}><Ink strokes={[...strokes, activeStroke]} /></G>
+          <G transform={`translate(${anchor.x} ${anchor.y})`}>
+            <Ink strokes={[...strokes, activeStroke]} />
+          </G>
         </Svg>
       </View>
     </View>

@@ -2,7 +2,6 @@ import { uniqBy } from 'es-toolkit';
 
 import type { SyncRecord } from '../../api/types';
 import { selectCodeCandidates } from '../../database/selectCodeCandidates';
-import { getOfflineReadiness } from '../../domain/connection/offlineReadiness';
 import { createRecordMap } from '../../domain/records/recordKeys';
 import {
   findCodeMatch,
@@ -11,6 +10,7 @@ import {
   type MatchType,
 } from '../../domain/scan/codeMatches';
 import type { UserServices } from '../createUserServices';
+import { readInCurrentMode } from '../records/readInCurrentMode';
 
 /** The server refuses a longer code. A QR code can hold a whole web address or contact. */
 const MAX_CODE_LENGTH = 250;
@@ -37,24 +37,16 @@ async function loadMatches(
   return findMatches(records.values(), code);
 }
 
-/** Returns `null` if the downloaded data has to answer. */
 async function fetchMatches(
-  { sync, connectionStore, offlineDataStore, queueStore, adapters }: UserServices,
+  { sync, queueStore }: UserServices,
   code: string,
   types: readonly MatchType[],
-): Promise<CodeMatch[] | null> {
-  if (connectionStore.getState().mode === 'offline') return null;
-  try {
-    const query = { code, types: types.join(',') };
-    const { matches } = await sync.readFromServer((api) =>
-      api.fetchData((client) => client.GET('/lookup', { params: { query } })),
-    );
-    return [...findMatches(queueStore.getState().pendingRecords.values(), code), ...matches];
-  } catch (error) {
-    const readiness = getOfflineReadiness(offlineDataStore.getState(), adapters.getCurrentTime());
-    if (readiness === 'ready') return null;
-    throw error;
-  }
+): Promise<CodeMatch[]> {
+  const query = { code, types: types.join(',') };
+  const { matches } = await sync.readFromServer((api) =>
+    api.fetchData((client) => client.GET('/lookup', { params: { query } })),
+  );
+  return [...findMatches(queueStore.getState().pendingRecords.values(), code), ...matches];
 }
 
 /** Finds what has `code` as its number or bar code, in either mode, in the order of `types`. */
@@ -64,12 +56,14 @@ export async function lookupCode<Type extends MatchType>(
   types: readonly Type[],
 ): Promise<LookupResult<Type>> {
   if (code.length > MAX_CODE_LENGTH || types.length === 0) return { matches: [], isLocal: false };
-  const serverMatches = await fetchMatches(services, code, types);
-  const matches = uniqBy(serverMatches ?? (await loadMatches(services, code)), getMatchKey);
-  return {
-    matches: types.flatMap((type) =>
-      matches.filter((match): match is CodeMatch<Type> => match.type === type),
-    ),
-    isLocal: serverMatches === null,
-  };
+  return readInCurrentMode(services, async (origin) => {
+    const isLocal = origin === 'local';
+    const allMatches = await (isLocal
+      ? loadMatches(services, code)
+      : fetchMatches(services, code, types));
+    const matches = types.flatMap((type) =>
+      allMatches.filter((match): match is CodeMatch<Type> => match.type === type),
+    );
+    return { matches: uniqBy(matches, getMatchKey), isLocal };
+  });
 }

@@ -5,8 +5,17 @@ import { buildAttachment } from '../../../../dev/fakeServer/fixtures/attachments
 import { buildWorkOrder } from '../../../../dev/fakeServer/fixtures/workOrders';
 import { createErrorResponse } from '../../../../dev/fakeServer/responses';
 import { pressButton, pressControl, renderApp } from '../../../../dev/testing/renderApp';
-import { createOfflineDevice, createPreparedDevice, createSignedInDevice } from '../../../../dev/testing/signedInDevice';
-import { addPhoto, buildOwner, getUploads, queueWorkOrderWithPhoto } from '../../../../dev/testing/uploads';
+import {
+  createOfflineDevice,
+  createPreparedDevice,
+  createSignedInDevice,
+} from '../../../../dev/testing/signedInDevice';
+import {
+  addPhoto,
+  buildOwner,
+  getUploads,
+  queueWorkOrderWithPhoto,
+} from '../../../../dev/testing/uploads';
 import type { WorkOrder } from '../../../api/types';
 
 const PHOTO = { category: 'photo', mime: 'image/jpeg', fileName: 'photo.jpg' } as const;
@@ -22,7 +31,9 @@ async function renderTab(overrides: Partial<WorkOrder> = {}) {
   const workOrder = buildWorkOrder(overrides);
   server.records.putRecords('workOrder', workOrder);
   const device = await createSignedInDevice(server);
-  await renderApp(device, { route: { name: 'WorkOrderDetail', params: { woId: workOrder.id, tab: 'attachments' } } });
+  await renderApp(device, {
+    route: { name: 'WorkOrderDetail', params: { woId: workOrder.id, tab: 'attachments' } },
+  });
   return { device, owner: buildOwner(workOrder.id) };
 }
 
@@ -62,7 +73,12 @@ it('offers no camera on a closed work order', async () => {
 });
 
 it('steps through the photos in the viewer', async () => {
-  const olderPhoto = buildAttachment({ ...PHOTO, lat: 41.5, lon: -91.25, createdAt: '2020-01-01T00:00:00.000Z' });
+  const olderPhoto = buildAttachment({
+    ...PHOTO,
+    lat: 41.5,
+    lon: -91.25,
+    createdAt: '2020-01-01T00:00:00.000Z',
+  });
   await renderTab({ attachments: [olderPhoto, buildAttachment(PHOTO)] });
   await pressButton(/^Photo.*Mar/);
 
@@ -81,8 +97,12 @@ it('offers another app for a PDF that cannot be shown', async () => {
 });
 
 it('says so when no app opens a document', async () => {
-  const { device } = await renderTab({ attachments: [buildAttachment({ fileName: 'Layout.dwg', mime: 'image/vnd.dwg' })] });
-  jest.spyOn(device.adapters.sharing, 'openDocument').mockRejectedValue(new Error('No activity found'));
+  const { device } = await renderTab({
+    attachments: [buildAttachment({ fileName: 'Layout.dwg', mime: 'image/vnd.dwg' })],
+  });
+  jest
+    .spyOn(device.adapters.sharing, 'openDocument')
+    .mockRejectedValue(new Error('No activity found'));
   await pressButton(/Layout/);
 
   await pressButton('Open in another app');
