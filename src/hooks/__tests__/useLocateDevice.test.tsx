@@ -1,6 +1,7 @@
 import { renderHook } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
 
 import { createViewAdapters } from '../../../dev/testing/createViewAdapters';
 import { TestDevice } from '../../../dev/testing/TestDevice';
@@ -14,12 +15,15 @@ jest.useFakeTimers();
 
 /** Returns the title of the dialog that is open 10 s after the user asks for a position. */
 async function getDialogTitle(locationOverrides: Partial<LocationAdapter>) {
-  const adapters = { ...new TestDevice(jest.fn()).adapters, ...createViewAdapters() };
+  const device = new TestDevice(jest.fn());
+  const adapters = { ...device.adapters, ...createViewAdapters() };
   Object.assign(adapters.location, locationOverrides);
   const overlayStore = createOverlayStore();
   const wrapper = ({ children }: { children: ReactNode }) => (
     <AdaptersContext value={adapters}>
-      <OverlayContext value={overlayStore}>{children}</OverlayContext>
+      <OverlayContext value={overlayStore}>
+        <I18nextProvider i18n={device.services.i18n}>{children}</I18nextProvider>
+      </OverlayContext>
     </AdaptersContext>
   );
   const { result } = renderHook(useLocateDevice, { wrapper });
