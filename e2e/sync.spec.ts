@@ -92,7 +92,7 @@ test.describe('offline', () => {
 
     test('moving it to another work order lets all three sync', async ({ page, queryDatabase }) => {
       await getButton(page, 'Move to another work order').click();
-      await page.getByRole('searchbox', { name: 'Search by number or title' }).fill('WO-1043');
+      await page.getByRole('searchbox', { name: 'Number or title' }).fill('WO-1043');
       await getButton(page, /Verify dosing rate WO-1043/).click();
       await page.getByText('Moved to WO-1043').waitFor();
       await tapSync(page);

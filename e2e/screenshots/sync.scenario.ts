@@ -1,7 +1,9 @@
 import { addDays } from 'date-fns';
 
+import { takePhoto } from '../steps/attachments';
 import { acceptOfflineInvitation, getButton, openTab } from '../steps/navigation';
 import { cancelWorkOrder, logLaborOn, startWorkOn, tapSync } from '../steps/sync';
+import { openWorkOrder } from '../steps/workOrders';
 import { test } from '../support/screenshotTest';
 
 test('sync center', async ({
@@ -68,7 +70,11 @@ test('sync center', async ({
 
 test('offline data', async ({ page, signIn, setFault, cutNetwork, restartApp, capture }) => {
   await signIn('technician');
-  await getButton(page, /Be ready for no signal/).click();
+  await getButton(page, 'Download').waitFor();
+  await capture('invitation');
+  await getButton(page, 'Connection: Online').click();
+  await capture('connection-not-prepared');
+  await getButton(page, 'Open offline data').click();
   await page.getByRole('switch', { name: 'My work orders', exact: true }).waitFor();
   await capture('offline-not-prepared');
 
@@ -82,7 +88,7 @@ test('offline data', async ({ page, signIn, setFault, cutNetwork, restartApp, ca
   await getButton(page, 'Cancel download').click();
   await setFault({ fault: 'serverError', pathPrefix: '/offline/workorders/records' });
   await getButton(page, 'Resume download').click();
-  await page.getByText('The download lost its connection').waitFor();
+  await page.getByText('The server stopped answering').waitFor();
   await capture('offline-failed');
 
   await setFault({ fault: null });
@@ -92,11 +98,60 @@ test('offline data', async ({ page, signIn, setFault, cutNetwork, restartApp, ca
   await getButton(page, /Remove downloaded data/).scrollIntoViewIfNeeded();
   await capture('offline-options');
 
+  await page.getByRole('switch', { name: 'My work orders', exact: true }).click();
+  await page.getByText(/safety plans\s\d+ records$/).waitFor();
   await cutNetwork();
   await getButton(page, 'Connection: Offline').waitFor();
   await page.clock.setSystemTime(addDays(new Date(), 15));
   await restartApp();
-  await openTab(page, 'Sync');
-  await openTab(page, 'Offline data');
+  await openTab(page, 'Work');
+  await getButton(page, 'Open offline data').waitFor();
+  await capture('not-downloaded');
+  await getButton(page, 'Open offline data').click();
   await capture('offline-stale');
+});
+
+test('changes that belong together', async ({
+  page,
+  signIn,
+  cutNetwork,
+  restoreNetwork,
+  restartApp,
+  editAsOtherUser,
+  capture,
+}) => {
+  await signIn('technician');
+  await acceptOfflineInvitation(page);
+  await cutNetwork();
+  await getButton(page, 'Connection: Offline').waitFor();
+  await startWorkOn(page, 'WO-1038');
+  await openWorkOrder(page, 'WO-1038');
+  await getButton(page, 'Edit').click();
+  await page.getByLabel('Description').fill('Replace the drive end bearing');
+  await getButton(page, 'Save work order').click();
+  await getButton(page, 'Follow-up').click();
+  await page.getByLabel('Description').fill('Realign the blower');
+  await getButton(page, 'Save work order').click();
+  await page.getByRole('heading', { name: 'Realign the blower' }).waitFor();
+  await getButton(page, 'Follow-up').click();
+  await page.getByLabel('Description').fill('Order shims');
+  await getButton(page, 'Save work order').click();
+  await getButton(page, 'Photo').click();
+  await takePhoto(page);
+  await restartApp();
+
+  await openTab(page, 'Sync');
+  await openTab(page, 'Uploads 1');
+  await capture('uploads');
+  await openTab(page, 'Waiting 4');
+  await getButton(page, /Raise follow-up “Realign the blower”/).click();
+  await getButton(page, 'Discard').click();
+  await capture('waiting-discard-dependents');
+  await getButton(page, 'Discard 2 changes').click();
+
+  await editAsOtherUser('WO-1038');
+  await restoreNetwork();
+  await tapSync(page);
+  await page.getByText('Changed by another user').waitFor();
+  await capture('waiting-conflict-fields');
 });

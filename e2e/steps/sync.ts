@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { invariant } from 'es-toolkit';
 
 import type { ApiUser } from '../support/apiUser';
 import { getButton, openTab } from './navigation';
@@ -34,8 +35,10 @@ export async function cancelWorkOrder(
   wonum: string,
 ): Promise<void> {
   const list = await client.GET('/workorders', { params: { query: { search: wonum } } });
-  const woId = list.data!.items[0]!.id;
+  const woId = list.data?.items[0]?.id;
+  invariant(woId, `No work order matches wonum ${wonum}`);
   const detail = await client.GET('/workorders/{id}', { params: { path: { id: woId } } });
-  const { rowstamp } = detail.data!;
+  invariant(detail.data, `GET /workorders/${woId} failed`);
+  const { rowstamp } = detail.data;
   await sendChanges({ kind: 'workOrder.changeStatus', payload: { woId, rowstamp, status: 'CAN' } });
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
+import type { DatasetName } from '../api/types';
 import { getOfflineReadiness } from '../domain/connection/offlineReadiness';
 import type { DownloadProgress } from '../stores/offlineDataStore';
 import { useUserServices } from './useServices';
@@ -13,17 +14,22 @@ interface FullDownload {
   hasFailed: boolean;
 }
 
-/** Prepares offline data in one step, with every data set that the user may download. */
+/** Prepares offline data in one step, with the user's chosen data sets or else all of them. */
 export function useFullDownload(): FullDownload {
   const { api, offlineData, offlineDataStore, adapters } = useUserServices();
-  const { progress, isDownloading, error } = useStore(offlineDataStore);
+  const { datasets, progress, isDownloading, error } = useStore(offlineDataStore);
   const [hasStartFailed, setHasStartFailed] = useState(false);
+
+  async function getDatasetNames(): Promise<DatasetName[]> {
+    if (datasets.length > 0) return datasets.map(({ name }) => name);
+    const { items } = await api.fetchData((client) => client.GET('/offline'));
+    return items.map(({ dataset }) => dataset);
+  }
 
   async function downloadAllDatasets(): Promise<boolean> {
     setHasStartFailed(false);
     try {
-      const { items } = await api.fetchData((client) => client.GET('/offline'));
-      await offlineData.prepareDatasets(items.map(({ dataset }) => dataset));
+      await offlineData.prepareDatasets(await getDatasetNames());
     } catch {
       setHasStartFailed(true);
     }

@@ -3,6 +3,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useOpenSyncTab } from '../../hooks/useAppNavigation';
 import type { ConnectionStatus } from '../../hooks/useConnectionStatus';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSyncAction } from '../../hooks/useSyncAction';
@@ -30,8 +31,14 @@ function explainStatus(status: ConnectionStatus, t: TFunction): string {
 export function ConnectionSheet({ title, status, onClose }: ConnectionSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber, formatTimeAgo } = useFormatter();
+  const openSyncTab = useOpenSyncTab();
   const syncQueue = useSyncAction();
   const { lastSyncAt, queuedCount, readiness } = status;
+
+  function openOfflineData(): void {
+    onClose();
+    openSyncTab('offlineData');
+  }
 
   return (
     <Sheet
@@ -58,6 +65,9 @@ export function ConnectionSheet({ title, status, onClose }: ConnectionSheetProps
         />
       </ListCard>
       <WorkOfflineCard />
+      {readiness !== 'ready' && status.isReachable && (
+        <Button variant="outline" label={t('offlineData.open')} onPress={openOfflineData} />
+      )}
     </Sheet>
   );
 }

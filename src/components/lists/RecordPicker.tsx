@@ -7,8 +7,9 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../constants/theme';
 import type { CodeMatch, MatchType } from '../../domain/scan/codeMatches';
 import { usePagedList } from '../../hooks/usePagedList';
 import type { ListSource } from '../../services/records/sourceTypes';
@@ -66,7 +67,7 @@ function PickerList<Row extends { id: string }>(props: RecordPickerProps<Row>): 
   useEffect(() => selectScannedRow(), [scannedRow?.id]);
 
   return (
-    <>
+    <View style={styles.content}>
       <ListToolbar>
         {scanType ? (
           <ScanSearchField
@@ -94,7 +95,7 @@ function PickerList<Row extends { id: string }>(props: RecordPickerProps<Row>): 
         )}
       />
       {lookup.sheet}
-    </>
+    </View>
   );
 }
 
@@ -110,5 +111,7 @@ export function RecordPicker<Row extends { id: string }>(
 }
 
 const styles = StyleSheet.create({
+  // The sheet's header and the toolbar each have their own padding.
+  content: { flex: 1, marginTop: -spacing.md },
   card: { paddingVertical: 0 },
 });

@@ -1,6 +1,6 @@
 export const offlineData = {
   datasets: {
-    workorders: { title: 'My work orders', description: 'With their tasks and safety plans' },
+    workorders: { title: 'My work orders', description: 'With tasks and safety plans' },
     routes: { title: 'Routes', description: 'Stops, meters and questions' },
     storerooms: { title: 'Storerooms', description: 'Items, bins and balances' },
     assets: { title: 'Assets and locations', description: 'The whole site, for audits' },
@@ -21,11 +21,11 @@ export const offlineData = {
     ready: { title: 'Ready for offline work', detail: 'Updated {{timeAgo}} · {{size}}' },
     stale: {
       title: 'Out of date',
-      detail: 'Updated {{timeAgo}}. Refresh before you leave the signal.',
+      detail: 'Updated {{timeAgo}}. Refresh it before you work offline again.',
     },
   },
   failure: {
-    connection: 'The download lost its connection. What has arrived is kept.',
+    connection: 'The server stopped answering.',
     storage: 'The download could not be saved. Free up some storage, then try again.',
   },
   needsConnection: 'Connect to the server to download or change your choice.',

@@ -74,7 +74,7 @@ export const sync = {
   discard: {
     action: 'Discard',
     title: 'Discard this change?',
-    message: 'It will never reach the server. Your other changes stay.',
+    message: 'It will never reach the server. Unrelated changes stay.',
     dependents_one: '1 change that needs it goes too',
     dependents_other: '{{count, number}} changes that need it go too',
     moreDependents: 'And {{count, number}} more',
@@ -104,7 +104,7 @@ export const sync = {
   },
   picker: {
     title: 'Choose a work order',
-    search: 'Search by number or title',
+    search: 'Number or title',
     emptyTitle: 'No open work orders',
     emptyAdvice: 'Search by number to find a completed one.',
   },

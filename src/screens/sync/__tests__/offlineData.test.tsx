@@ -36,7 +36,7 @@ it('shows the count, size and age of a downloaded data set', async () => {
 
   await pressButton('Download offline data');
 
-  expect(await screen.findByText(/2 records · \d+ kB · just now/)).toBeOnTheScreen();
+  expect(await screen.findByText(/safety plans\s2 records · \d+ kB · just now/)).toBeOnTheScreen();
 });
 
 it('downloads a data set that is turned on later', async () => {
@@ -136,4 +136,24 @@ it("opens from the Start Center's invitation", async () => {
   await pressButton(/Be ready for no signal/);
 
   expect(await screen.findByText('Not prepared')).toBeOnTheScreen();
+});
+
+it('opens from the connection sheet', async () => {
+  await renderApp(await createSignedInDevice(server));
+
+  await pressButton('Connection: Online');
+  await pressButton('Open offline data');
+
+  expect(await screen.findByText('Download offline data')).toBeOnTheScreen();
+});
+
+it('keeps the chosen data sets when the invitation renews stale data', async () => {
+  const device = await createPreparedDevice(server, []);
+  device.clockOffsetMs = 15 * millisecondsInDay;
+  await renderApp(device);
+
+  await pressButton('Download');
+
+  await screen.findByText('Offline data is ready');
+  expect(findDataset(device, 'workorders')).toBeUndefined();
 });

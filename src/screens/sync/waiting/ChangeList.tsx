@@ -41,7 +41,8 @@ export function ChangeList({ transactions, onOpenSheet }: ChangeListProps): Reac
     [transactions, pinnedItem],
   );
   const sentItem = transactions.find(({ state }) => state !== 'queued');
-  const batchState = sentItem ? getChangeState(sentItem, sendingCount) : 'queued';
+  const idleState = sentItem ? getChangeState(sentItem, 0) : 'queued';
+  const batchState = sendingCount > 0 ? 'sending' : idleState;
   const count = sendingCount || transactions.length;
   const isLong = transactions.length > MAX_PRECEDING_ROW_COUNT;
 
