@@ -87,8 +87,7 @@ export const attachments = {
   offline: {
     title: 'Documents of my work orders',
     description: 'Manuals, procedures and drawings',
-    progress_one: '{{storedCount}} of 1 document on this device · {{size}}',
-    progress_other: '{{storedCount}} of {{count, number}} documents on this device · {{size}}',
+    progress: '{{storedCount}} of {{count, number}} on this device · {{size}}',
     remove: 'Remove downloaded files',
     storedFiles_one: '1 file · {{size}}',
     storedFiles_other: '{{count, number}} files · {{size}}',

@@ -128,7 +128,7 @@ it('downloads the documents of my work orders from Offline Prep', async () => {
 
   await pressControl('switch', 'Documents of my work orders');
 
-  expect(await screen.findByText(/1 of 1 document on this device/)).toBeOnTheScreen();
+  expect(await screen.findByText(/1 of 1 on this device/)).toBeOnTheScreen();
 });
 
 it('counts an unsent photo as unsent work at sign-out', async () => {

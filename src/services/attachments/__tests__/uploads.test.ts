@@ -124,6 +124,8 @@ it('keeps a photo through a restart and a new download of the offline data', asy
 it('holds the photo of a work order created offline until that has synced', async () => {
   const device = await createOfflineDevice(server);
   await queueWorkOrderWithPhoto(device);
+  const woId = getUploads(device)[0]!.ownerId;
+  await device.user.sync.saveChanges([{ kind: 'note.create', payload: { woId, text: 'Drips' } }]);
   device.user.connection.dispatchEvent('workOfflineEnded');
   await advanceTime(30_000);
   expect(server.countRequests(UPLOAD_REQUEST)).toBe(0);
@@ -131,6 +133,9 @@ it('holds the photo of a work order created offline until that has synced', asyn
   await device.user.sync.syncQueue();
   await advanceTime();
 
+  expect(server.records.findRows({ type: 'workOrder', conditions: [], orderBy: [] })).toHaveLength(
+    1,
+  );
   expect(getUploads(device)).toMatchObject([{ uploadState: 'done' }]);
 });
 
