@@ -97,6 +97,15 @@ it.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+it('jumps to a bin that a hardware scanner types into the focused quantity', async () => {
+  await startCount();
+  await fillField('Counted quantity', 'A-10-1');
+
+  fireEvent(screen.getByLabelText('Counted quantity'), 'submitEditing');
+
+  expect(await screen.findByText('Bin A-10-1')).toBeOnTheScreen();
+});
+
 it('says that a storeroom which was not chosen is not downloaded', async () => {
   const device = await createSignedInDevice(server);
   await device.user.offlineData.prepareDatasets(['storerooms'], { storerooms: ['SHOP'] });

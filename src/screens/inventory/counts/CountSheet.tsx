@@ -39,9 +39,10 @@ export function CountSheet({ balance, onSaved, onScan, onClose }: CountSheetProp
   const session = useCountSession(storeroom);
   const { saveChanges, errorMessage } = useSaveChanges();
   const { currentBal } = findBin(useRecord('item', itemnum).data, balance) ?? balance;
+  const quantitySchema = createCountedQuantitySchema(t);
   const form = useForm({
     defaultValues: { qty: '' },
-    resolver: zodResolver(z.object({ qty: createCountedQuantitySchema(t) })),
+    resolver: zodResolver(z.object({ qty: quantitySchema })),
   });
   useOpenFormRegistration();
   useEffect(() => form.reset(), [form, id]);
@@ -55,6 +56,14 @@ export function CountSheet({ balance, onSaved, onScan, onClose }: CountSheetProp
 
   async function leaveBin(leave: () => unknown): Promise<void> {
     if (form.getValues('qty') === '' || (await confirmDiscard())) await leave();
+  }
+
+  /** While the quantity has the focus, a hardware scanner types the next code and Enter into it. */
+  function handleEnter(): void {
+    const text = form.getValues('qty').trim();
+    if (text === '' || quantitySchema.safeParse(text).success) return;
+    form.reset();
+    void onScan(text);
   }
 
   return (
@@ -85,6 +94,7 @@ export function CountSheet({ balance, onSaved, onScan, onClose }: CountSheetProp
             currentBal={currentBal}
             value={field.value}
             onChange={field.onChange}
+            onSubmit={handleEnter}
             error={fieldState.error?.message}
           />
         )}

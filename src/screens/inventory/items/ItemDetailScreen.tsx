@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../../components/AppText';
 import { CountTile } from '../../../components/CountTile';
 import { DetailRow } from '../../../components/DetailRow';
 import { StockBadge } from '../../../components/inventory/StockBadge';
-import { Row } from '../../../components/layout/Flex';
 import { Grid } from '../../../components/layout/Grid';
+import { RecordHeading } from '../../../components/layout/RecordHeading';
 import { Screen } from '../../../components/layout/Screen';
 import { ListCard } from '../../../components/ListCard';
 import { NotSyncedBadge } from '../../../components/NotSyncedBadge';
@@ -44,21 +43,10 @@ export function ItemDetail({ itemnum, source }: RootParamList['ItemDetail']): Re
   const hasBins = item.balances.length > 0;
   const formParams = { itemnum, fromStoreroom: source?.storeroom, fromBin: source?.bin };
   const heading = (
-    <>
-      <AppText
-        role="heading"
-        variant="title"
-        color="onHeader"
-        numberOfLines={3}
-        maxFontSizeMultiplier={1.3}
-      >
-        {item.description}
-      </AppText>
-      <Row canWrap>
-        <StockBadge status={item.stockStatus} />
-        <NotSyncedBadge type="item" id={itemnum} />
-      </Row>
-    </>
+    <RecordHeading title={item.description}>
+      <StockBadge status={item.stockStatus} />
+      <NotSyncedBadge type="item" id={itemnum} />
+    </RecordHeading>
   );
 
   return (
