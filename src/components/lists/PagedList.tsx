@@ -12,6 +12,7 @@ import { useColumnCount } from '../layout/paneContext';
 import { useRefreshControl } from '../layout/useRefreshControl';
 import { ReadFallback } from '../ReadFallback';
 import { StateView } from '../StateView';
+import { ListCell } from './ListCell';
 import { PageLoader } from './PageLoader';
 import { MIN_ANCHORED_ITEM_COUNT, useAnchoredItems } from './useAnchoredItems';
 
@@ -75,6 +76,7 @@ export function PagedList<Item extends { id: string }>({
         aria-label={accessibilityLabel}
         data={items}
         keyExtractor={(item) => item.id}
+        CellRendererComponent={ListCell}
         renderItem={({ item }) => <View style={styles.cell}>{renderRow(item)}</View>}
         numColumns={columnCount ?? paneColumnCount}
         onEndReached={() => next.hasMore && !next.hasFailed && next.loadPage()}

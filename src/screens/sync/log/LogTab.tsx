@@ -10,6 +10,7 @@ import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { SearchField } from '../../../components/forms/SearchField';
 import { Row } from '../../../components/layout/Flex';
+import { ListCell } from '../../../components/lists/ListCell';
 import { ListToolbar } from '../../../components/lists/ListToolbar';
 import { StateView } from '../../../components/StateView';
 import { useUserServices } from '../../../hooks/useServices';
@@ -66,6 +67,7 @@ export function LogTab(): ReactElement {
         aria-label={t('sync.log.title')}
         data={matchingEntries}
         keyExtractor={({ id }) => String(id)}
+        CellRendererComponent={ListCell}
         renderItem={({ item }) => <LogRow entry={item} />}
         // Holding the position would hide each new entry above the top edge.
         maintainVisibleContentPosition={{ disabled: true }}

@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Column } from '../../../components/layout/Flex';
+import { ListCell } from '../../../components/lists/ListCell';
 import { NoticeCard } from '../../../components/NoticeCard';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { spacing } from '../../../constants/theme';
@@ -111,6 +112,7 @@ export function ChangeList({ transactions, onOpenSheet }: ChangeListProps): Reac
         aria-label={t('connection.waitingChanges')}
         data={rows}
         keyExtractor={({ localId }) => localId}
+        CellRendererComponent={ListCell}
         getItemType={({ state }) => (state === 'rejected' ? 'rejected' : 'waiting')}
         renderItem={renderRow}
         maintainVisibleContentPosition={{ disabled: true }}
