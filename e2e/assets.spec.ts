@@ -1,4 +1,5 @@
 import { openAsset, openAudit } from './steps/assets';
+import { takePhoto } from './steps/attachments';
 import { acceptOfflineInvitation, getButton, openTab } from './steps/navigation';
 import { expect, test } from './support/test';
 
@@ -42,8 +43,7 @@ test.describe('an auditor who is offline', () => {
 
     await openTab(page, 'Attachments');
     await getButton(page, 'Take photo').click();
-    await getButton(page, 'Shutter').click();
-    await getButton(page, 'Use photo').click();
+    await takePhoto(page);
     await expect(page.getByText('Waiting', { exact: true })).toBeVisible();
     await restoreNetwork();
 

@@ -77,6 +77,13 @@ test('asset audit', async ({ page, signIn, scanWithCamera, capture }) => {
   await openTab(page, 'Past audits');
   await getButton(page, /^Coagulant room/).waitFor();
   await capture('audits-past');
+
+  await openTab(page, 'Home');
+  await getButton(page, /^Missing/).click();
+  await capture('missing');
+  await getButton(page, /^Turbidity analyzer 7/).click();
+  await page.getByText(/^Not found since/).waitFor();
+  await capture('asset-missing');
 });
 
 test('map', async ({ page, signIn, setDeviceConditions, restartApp, capture }) => {

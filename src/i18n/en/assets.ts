@@ -1,8 +1,6 @@
 export const assets = {
   title: 'Assets',
-  asset: 'Asset',
   locations: 'Locations',
-  location: 'Location',
   noLocation: 'No location',
   status: { OPERATING: 'Operating', 'NOT READY': 'Not ready', DECOMMISSIONED: 'Decommissioned' },
   assetCount_one: '1 asset',

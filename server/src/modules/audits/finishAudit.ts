@@ -62,10 +62,11 @@ async function loadFindings(context: BatchContext, payload: Payload): Promise<Fi
 }
 
 async function insertAudit(
-  { database, user, clampTime }: BatchContext,
+  context: BatchContext,
   { auditId, startedAt, found, moved, missing, ...details }: Payload,
   { locationDescription, finishedAt }: Record<'locationDescription' | 'finishedAt', string>,
 ): Promise<void> {
+  const { database, user } = context;
   const inserted = await database
     .insert(audits)
     .values({
@@ -74,7 +75,7 @@ async function insertAudit(
       siteId: user.siteId,
       locationDescription,
       auditedBy: user.username,
-      startedAt: clampTime(startedAt),
+      startedAt: context.clampTime(startedAt),
       finishedAt,
       foundCount: found.length,
       movedCount: moved.length,
