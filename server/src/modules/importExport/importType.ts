@@ -13,7 +13,7 @@ export interface Field {
   /** A new record needs a value. */
   isRequired?: boolean;
   /** The value of a new record whose row gives none. A blank cell never clears such a field. */
-  defaultValue?: Value | ((row: Row) => Value);
+  defaultValue?: Value | ((values: Row, context: SiteContext) => Value);
   /** Holds the key of another record of this type, which may be in the same file. */
   isParent?: boolean;
   /** Without a column of its own, reads this part of another field's column. */

@@ -2,9 +2,11 @@ import type { PortletSource } from '../portlets/portletSource.js';
 import type { ImportType } from './importType.js';
 import { assetsType, classificationsType, locationsType } from './types/assets.js';
 import { assetAttributesType, classAttributesType } from './types/attributes.js';
+import { absencesType, shiftsType } from './types/availability.js';
 import { createStartCentersType, failureCodesType, workflowType } from './types/configuration.js';
 import { balancesType, itemsType, storeroomsType } from './types/inventory.js';
 import { metersType } from './types/meters.js';
+import { purchaseOrderLinesType, purchaseOrdersType } from './types/purchaseOrders.js';
 import { questionsType, routeStopsType, routesType } from './types/routes.js';
 import { usersType } from './types/users.js';
 import { workOrdersType } from './types/workOrders.js';
@@ -14,6 +16,8 @@ import { plannedMaterialsType, safetyPlansType, tasksType } from './types/workPl
 export function createImportTypes(portletSources: PortletSource[]): ImportType[] {
   return [
     usersType,
+    shiftsType,
+    absencesType,
     locationsType,
     classificationsType,
     classAttributesType,
@@ -30,6 +34,8 @@ export function createImportTypes(portletSources: PortletSource[]): ImportType[]
     routesType,
     routeStopsType,
     questionsType,
+    purchaseOrdersType,
+    purchaseOrderLinesType,
     failureCodesType,
     workflowType,
     createStartCentersType(portletSources),

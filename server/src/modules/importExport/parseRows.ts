@@ -1,4 +1,4 @@
-import { isNotNil } from 'es-toolkit';
+import { identity, isNotNil } from 'es-toolkit';
 
 import { InputError } from '../administration/errors.js';
 import type { ImportContext } from './context.js';
@@ -54,6 +54,7 @@ function createTranslator(
       .map(({ text }) => text.split(/=(.*)/s))
       .map(([cellText, value]) => [normalizeCode(cellText), value?.trim()]),
   );
+  if (translations.size === 0) return identity;
   return (cell) => {
     const translation = translations.get(normalizeCode(getCellText(cell)));
     return translation === undefined ? cell : translation || null;

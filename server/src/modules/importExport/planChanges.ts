@@ -19,24 +19,27 @@ export interface ImportPlan {
   deletedRows: Row[];
 }
 
-/** Compares as a file would show the values, since the app may store text that a file trims. */
-function isSameValue(first: unknown, second: unknown): boolean {
-  const normalize = (value: unknown): unknown =>
-    typeof value === 'string' ? normalizeText(value) || null : (value ?? null);
-  return first === second || isEqual(normalize(first), normalize(second));
+/** Returns `value` as a file would hold it, since the app may store text that a file trims. */
+function normalizeValue(value: unknown): unknown {
+  return typeof value === 'string' ? normalizeText(value) || null : (value ?? null);
 }
 
-function getDefaultValue({ defaultValue }: Field, values: Row): unknown {
-  return typeof defaultValue === 'function' ? defaultValue(values) : defaultValue;
+function isSameValue(first: unknown, second: unknown): boolean {
+  return first === second || isEqual(normalizeValue(first), normalizeValue(second));
+}
+
+function getDefaultValue(context: ImportContext, { defaultValue }: Field, values: Row): unknown {
+  return typeof defaultValue === 'function' ? defaultValue(values, context) : defaultValue;
 }
 
 /** Applies the row's values to `storedRow`. A default fills only what would stay empty. */
 function mergeRow(
-  { report }: ImportContext,
+  context: ImportContext,
   { type, defaults }: ImportInput,
   { line, values }: ParsedRow,
   storedRow: Row | undefined,
 ): Row | undefined {
+  const { report } = context;
   const row = { ...storedRow };
   let isComplete = true;
   for (const [name, field] of Object.entries(type.fields)) {
@@ -44,7 +47,11 @@ function mergeRow(
     const isCleared = values[name] === null && field.defaultValue === undefined;
     const storedValue = isCleared ? null : storedRow?.[name];
     row[name] =
-      values[name] ?? storedValue ?? defaults[name] ?? getDefaultValue(field, values) ?? null;
+      values[name] ??
+      storedValue ??
+      defaults[name] ??
+      getDefaultValue(context, field, values) ??
+      null;
 
     if (row[name] === null && isValueRequired(field)) {
       const advice = report.headersByField.has(name) ? 'Fill it in' : `Add --map ${name}=<column>`;

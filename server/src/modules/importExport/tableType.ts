@@ -1,16 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
-import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { eq, getTableColumns, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
-import { chunk, partition, pick } from 'es-toolkit';
+import { partition, pick } from 'es-toolkit';
 
 import { insertRows } from '../../database/queries.js';
 import { deleteRowsByKey, updateRows } from './bulkQueries.js';
 import type { ImportContext, SiteContext } from './context.js';
 import { getKeyFieldNames, type Change, type ImportType, type Row } from './importType.js';
+import { saveInBatches } from './saveInBatches.js';
 import { loadReferencedRecords, type Reference } from './values/references.js';
-
-const ROWS_PER_STATEMENT = 5000;
 
 /** A field that holds a record's code, where the table holds that record's ID. */
 interface IdColumn {
@@ -96,16 +95,11 @@ async function saveChanges(
     changes.map(({ row }) => row),
   );
 
-  for (const [index, batch] of chunk(changes, ROWS_PER_STATEMENT).entries()) {
+  await saveInBatches(context, mapping.table, changes, async (batch) => {
     const [creations, updates] = partition(batch, ({ storedRow }) => !storedRow);
     await insertRows(database, mapping.table, creations.map(getValues));
     await updateRows(database, mapping.table, keyNames, updates.map(getValues));
-    context.reportProgress(index * ROWS_PER_STATEMENT + batch.length, changes.length);
-  }
-  // Until autovacuum gets to it, PostgreSQL would plan for the table's size before the import.
-  if (changes.length >= ROWS_PER_STATEMENT && !context.options.dryRun) {
-    await database.execute(sql`analyze ${mapping.table}`);
-  }
+  });
 }
 
 /** Defines a type whose records are the rows of one table. */

@@ -5,15 +5,14 @@ import { createEnumType } from '../values/choices.js';
 import { barcodeType, createTextType } from '../values/text.js';
 import {
   assetField,
-  checkCoordinates,
   classificationField,
   coordinateFields,
   createDescriptionField,
   createKeyField,
   createParentField,
-  getChangeStamp,
   locationField,
 } from './commonFields.js';
+import { checkCoordinates, getChangeStamp } from './commonRules.js';
 
 const nameplateType = createTextType(100);
 

@@ -11,13 +11,8 @@ import { createEnumType } from '../values/choices.js';
 import { measurementType } from '../values/numbers.js';
 import { createTextType, findSpelling, normalizeCode } from '../values/text.js';
 import { InvalidValue, type CellParser } from '../values/valueType.js';
-import {
-  assetField,
-  classificationField,
-  getChangeStamp,
-  unitField,
-  valueListField,
-} from './commonFields.js';
+import { assetField, classificationField, unitField, valueListField } from './commonFields.js';
+import { getChangeStamp } from './commonRules.js';
 
 type DefinitionRow = Omit<AttributeDefinition, 'domainValues'> & {
   classification: string;

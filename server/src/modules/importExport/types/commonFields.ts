@@ -1,4 +1,4 @@
-import type { Change, Field, ProblemCollector, Row } from '../importType.js';
+import type { Field } from '../importType.js';
 import { createListType } from '../values/lists.js';
 import { createDegreesType, measurementType, wholeNumberType } from '../values/numbers.js';
 import { createReferenceType } from '../values/references.js';
@@ -65,15 +65,6 @@ export const coordinateFields: Record<string, Field> = {
   lon: { type: createDegreesType(180), labels: ['LONGITUDEX', 'Longitude', 'Lng', 'Long'] },
 };
 
-export function checkCoordinates({ row }: Change, addProblem: ProblemCollector): void {
-  if ((row.lat === null) !== (row.lon === null)) {
-    addProblem(
-      row.lat === null ? 'lat' : 'lon',
-      'A position needs both lat and lon. Fill in both or neither.',
-    );
-  }
-}
-
 export const unitField: Field = {
   type: createTextType(40),
   labels: ['MEASUREUNITID', 'Unit of measure', 'UOM', 'Units'],
@@ -88,17 +79,3 @@ export const limitFields: Record<string, Field> = {
   min: { type: measurementType, labels: ['LOWERWARNING', 'Minimum', 'Lower limit'] },
   max: { type: measurementType, labels: ['UPPERWARNING', 'Maximum', 'Upper limit'] },
 };
-
-export function checkLimits(
-  { min, max }: Record<'min' | 'max', number | null>,
-  addProblem: ProblemCollector,
-): void {
-  if (min !== null && max !== null && min > max) {
-    addProblem('min', `${min} is more than the max, ${max}. Swap or correct them.`);
-  }
-}
-
-/** Returns the columns that show who last changed a record. No user stands for an import. */
-export function getChangeStamp(): Row {
-  return { changedBy: null, changedAt: new Date().toISOString() };
-}

@@ -1,4 +1,4 @@
-import { round, without } from 'es-toolkit';
+import { pick, round } from 'es-toolkit';
 
 import { insertRows } from '../../../database/queries.js';
 import {
@@ -7,7 +7,9 @@ import {
   items,
   storerooms,
 } from '../../../database/schema/inventory.js';
-import type { Field, ImportType, ProblemCollector } from '../importType.js';
+import type { SiteContext } from '../context.js';
+import type { Change, Field, ImportType, ProblemCollector } from '../importType.js';
+import { saveInBatches } from '../saveInBatches.js';
 import { defineTableType } from '../tableType.js';
 import { moneyType, quantityType, signedQuantityType } from '../values/numbers.js';
 import { createReferenceType } from '../values/references.js';
@@ -106,24 +108,24 @@ const binsType = defineTableType<BalanceRow>({
 });
 
 /** A balance is the sum of its movements, so a new bin starts empty and the difference is posted. */
+async function postBalances(
+  { database, getSite }: SiteContext,
+  changes: Change<BalanceRow>[],
+): Promise<void> {
+  const newBins: (typeof inventoryBalances.$inferInsert)[] = [];
+  const movements: (typeof inventoryMovements.$inferInsert)[] = [];
+  for (const { row, storedRow } of changes) {
+    const bin = { ...pick(row, ['itemnum', 'storeroom', 'bin']), siteId: getSite().siteId };
+    const qty = round(row.currentBal - (storedRow?.currentBal ?? 0), 2);
+    if (!storedRow) newBins.push(bin);
+    if (qty !== 0) movements.push({ ...bin, qty, type: storedRow ? 'adjustment' : 'opening' });
+  }
+  await insertRows(database, inventoryBalances, newBins);
+  await insertRows(database, inventoryMovements, movements);
+}
+
 export const balancesType: ImportType<BalanceRow> = {
   ...binsType,
-  async saveChanges(context, changes) {
-    const newBins = changes
-      .filter(({ storedRow }) => !storedRow)
-      .map((change) => ({ ...change, changedFields: without(change.changedFields, 'currentBal') }));
-    await binsType.saveChanges(context, newBins);
-
-    const movements = changes
-      .map(({ row: { itemnum, storeroom, bin, currentBal }, storedRow }) => ({
-        siteId: context.getSite().siteId,
-        itemnum,
-        storeroom,
-        bin,
-        type: storedRow ? ('adjustment' as const) : ('opening' as const),
-        qty: round(currentBal - (storedRow?.currentBal ?? 0), 2),
-      }))
-      .filter(({ qty }) => qty !== 0);
-    await insertRows(context.database, inventoryMovements, movements);
-  },
+  saveChanges: (context, changes) =>
+    saveInBatches(context, inventoryBalances, changes, (batch) => postBalances(context, batch)),
 };

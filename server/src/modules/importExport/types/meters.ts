@@ -6,13 +6,13 @@ import { createEnumType } from '../values/choices.js';
 import { measurementType } from '../values/numbers.js';
 import {
   assetField,
-  checkLimits,
   createDescriptionField,
   createKeyField,
   limitFields,
   unitField,
   valueListField,
 } from './commonFields.js';
+import { checkLimits } from './commonRules.js';
 
 export const metersType = defineTableType<typeof meters.$inferSelect & { hasReadings: boolean }>({
   name: 'meters',

@@ -1,5 +1,6 @@
 import { assets, classifications, locations } from '../../../database/schema/assets.js';
 import { items, storerooms } from '../../../database/schema/inventory.js';
+import { purchaseOrders } from '../../../database/schema/purchasing.js';
 import { routes } from '../../../database/schema/routes.js';
 import { securityGroups, users } from '../../../database/schema/security.js';
 import { workOrders } from '../../../database/schema/workOrders.js';
@@ -48,6 +49,13 @@ export const routeReference: Reference = {
   advice: 'Import routes first.',
   table: routes,
   code: routes.routeId,
+};
+
+export const purchaseOrderReference: Reference = {
+  noun: 'a purchase order',
+  advice: 'Import purchaseorders first.',
+  table: purchaseOrders,
+  code: purchaseOrders.ponum,
 };
 
 export const userReference: Reference = {

@@ -17,7 +17,6 @@ import { createReferenceType } from '../values/references.js';
 import { codeType, createTextType, findSpelling } from '../values/text.js';
 import {
   assetField,
-  checkLimits,
   createDescriptionField,
   createKeyField,
   limitFields,
@@ -25,6 +24,7 @@ import {
   unitField,
   valueListField,
 } from './commonFields.js';
+import { checkLimits } from './commonRules.js';
 import { routeReference } from './references.js';
 
 const routeField: Field = {

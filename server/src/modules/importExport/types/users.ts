@@ -15,7 +15,15 @@ import { createTextType } from '../values/text.js';
 import { getCellText, InvalidValue, type ValueType } from '../values/valueType.js';
 import { groupReference } from './references.js';
 
-const USERNAME_LABELS = ['LOGINID', 'USERID', 'PERSONID', 'LABORCODE', 'Login', 'User', 'Person'];
+export const USERNAME_LABELS = [
+  'LOGINID',
+  'USERID',
+  'PERSONID',
+  'LABORCODE',
+  'Login',
+  'User',
+  'Person',
+];
 
 const usernameType: ValueType = {
   description: 'username',

@@ -5,7 +5,7 @@ import { STATUS_LABELS } from '../../workOrders/workflow.js';
 import type { Field } from '../importType.js';
 import { createChoiceType, createEnumType } from '../values/choices.js';
 import { dateType, instantType, timeOfDateType, timeType } from '../values/dates.js';
-import { hoursType } from '../values/numbers.js';
+import { createHoursType } from '../values/numbers.js';
 import { createReferenceType } from '../values/references.js';
 import { createTextType } from '../values/text.js';
 import {
@@ -19,7 +19,7 @@ import {
 } from './commonFields.js';
 import { userReference } from './references.js';
 
-export const statusType = createEnumType(workOrderStatus.enumValues, {
+export const STATUS_WORDS = {
   WAPPR: [STATUS_LABELS.WAPPR, 'Waiting on approval', 'Awaiting approval', 'Requested'],
   APPR: [STATUS_LABELS.APPR, 'Open'],
   WMATL: [STATUS_LABELS.WMATL, 'Waiting on material', 'Waiting for material', 'Waiting for parts'],
@@ -27,7 +27,9 @@ export const statusType = createEnumType(workOrderStatus.enumValues, {
   COMP: [STATUS_LABELS.COMP, 'Complete', 'Done'],
   CLOSE: [STATUS_LABELS.CLOSE],
   CAN: [STATUS_LABELS.CAN, 'Canceled'],
-});
+};
+
+export const statusType = createEnumType(workOrderStatus.enumValues, STATUS_WORDS);
 
 const priorityType = createChoiceType(
   [
@@ -85,7 +87,7 @@ export const workOrderFields: Record<string, Field> = {
   dueTime: { type: timeType, sharedColumn: { fieldName: 'dueDate', type: timeOfDateType } },
   scheduledDate: { type: dateType, labels: ['SCHEDSTART', 'Scheduled start', 'Scheduled'] },
   estimatedHours: {
-    type: hoursType,
+    type: createHoursType({ max: 10_000 }),
     labels: ['ESTLABHRS', 'Estimated labor hours', 'Est. hours', 'ESTDUR', 'Duration'],
   },
   startedAt: { type: instantType, labels: ['ACTSTART', 'Actual start', 'Started'] },

@@ -1,14 +1,12 @@
-import { eq, isNotNull, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 
 import { assets, locations } from '../../../database/schema/assets.js';
-import { recordHistory } from '../../../database/schema/sync.js';
 import { workOrders, workOrderStatus } from '../../../database/schema/workOrders.js';
 import { hasActuals } from '../../workOrders/record.js';
 import { loadSiteRows } from '../bulkQueries.js';
 import type { SiteContext } from '../context.js';
 import { defineTableType } from '../tableType.js';
-import { checkCoordinates, getChangeStamp } from './commonFields.js';
+import { checkCoordinates, getChangeStamp, selectHasAppStatus } from './commonRules.js';
 import { workOrderReference } from './references.js';
 import { workOrderFields } from './workOrderFields.js';
 
@@ -71,12 +69,7 @@ export const workOrdersType = defineTableType<WorkOrderRow>({
   idColumns: [
     { fieldName: 'parentWonum', columnName: 'parentWoId', reference: workOrderReference },
   ],
-  extraSelection: {
-    hasActuals,
-    hasAppStatus: sql`exists (
-      select from ${recordHistory}
-      where ${eq(recordHistory.recordId, workOrders.id)} and ${isNotNull(recordHistory.status)})`,
-  },
+  extraSelection: { hasActuals, hasAppStatus: selectHasAppStatus(workOrders.id) },
   getExtraValues: getChangeStamp,
 
   async createRowAdjuster(context) {

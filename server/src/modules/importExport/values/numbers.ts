@@ -131,15 +131,17 @@ function readDuration(cell: Cell): number | undefined {
   return hours ? Number(hours) + Number(minutes) / 60 + Number(seconds) / 3600 : undefined;
 }
 
-export const hoursType: ValueType = {
-  description: 'hours, as 1.5 or 1:30',
-  createParser(context, cells) {
-    const rules = { max: 10_000, unitPattern: /(h|hrs?|hours?)$/i };
-    const parseNumber = createNumberParser(context, cells, rules);
-    return (cell) => {
-      const duration = readDuration(cell);
-      const hours = duration === undefined ? parseNumber(cell) : checkNumber(duration, rules);
-      return typeof hours === 'number' ? round(hours, 2) : hours;
-    };
-  },
-};
+export function createHoursType(range: Pick<NumberRules, 'min' | 'max'>): ValueType {
+  const rules = { ...range, unitPattern: /(h|hrs?|hours?)$/i };
+  return {
+    description: 'hours, as 1.5 or 1:30',
+    createParser(context, cells) {
+      const parseNumber = createNumberParser(context, cells, rules);
+      return (cell) => {
+        const duration = readDuration(cell);
+        const hours = duration === undefined ? parseNumber(cell) : checkNumber(duration, rules);
+        return typeof hours === 'number' ? round(hours, 2) : hours;
+      };
+    },
+  };
+}
