@@ -58,8 +58,3 @@ export interface ImportType<TypeRow = Row> {
 export function getKeyFieldNames({ fields }: Pick<ImportType, 'fields'>): string[] {
   return Object.keys(fields).filter((name) => fields[name]?.isKey);
 }
-
-/** Whether a new record is refused without a value for `field`. */
-export function isValueRequired(field: Field): boolean {
-  return Boolean(field.isKey ?? field.isRequired) && field.defaultValue === undefined;
-}

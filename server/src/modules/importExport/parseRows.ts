@@ -5,7 +5,7 @@ import type { ImportContext } from './context.js';
 import { parseFieldArguments, type NamedField } from './fieldOptions.js';
 import type { Cell } from './files/table.js';
 import { describeHeader } from './HeaderMatcher.js';
-import { isValueRequired, type Row } from './importType.js';
+import type { Row } from './importType.js';
 import type { Source } from './readSource.js';
 import { normalizeCode } from './values/text.js';
 import { getCellText, InvalidValue, isBlankMarker, type CellParser } from './values/valueType.js';
@@ -72,7 +72,7 @@ function findColumnIndex(
 export function assertKeyColumns(source: Source, fields: NamedField[], defaults: Row): void {
   for (const field of fields) {
     const hasValues = source.columnsByField.has(field) || field.name in defaults;
-    if (field.isKey && isValueRequired(field) && !hasValues) {
+    if (field.isKey && !hasValues) {
       throw new InputError(
         `No column holds ${field.name}. Add one, or name it with --map ${field.name}=<column>. ${describeHeader(source.header)}`,
       );

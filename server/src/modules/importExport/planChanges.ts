@@ -2,7 +2,7 @@ import { isEqual, isNil } from 'es-toolkit';
 
 import type { ImportContext } from './context.js';
 import { normalizeText } from './files/table.js';
-import { getKeyFieldNames, isValueRequired } from './importType.js';
+import { getKeyFieldNames } from './importType.js';
 import type { Change, Field, ImportType, Row } from './importType.js';
 import type { ParsedRow } from './parseRows.js';
 import { normalizeCode } from './values/text.js';
@@ -53,7 +53,7 @@ function mergeRow(
       getDefaultValue(context, field, values) ??
       null;
 
-    if (row[name] === null && isValueRequired(field)) {
+    if (row[name] === null && (field.isKey || field.isRequired)) {
       const advice = report.headersByField.has(name) ? 'Fill it in' : `Add --map ${name}=<column>`;
       report.addProblem(
         line,
@@ -95,7 +95,7 @@ export async function planChanges(context: ImportContext, input: ImportInput): P
   const keyNames = getKeyFieldNames(type);
   const buildKey = (row: Row): string =>
     keyNames
-      .map((name) => row[name] ?? defaults[name] ?? type.fields[name]?.defaultValue ?? '')
+      .map((name) => row[name] ?? defaults[name] ?? '')
       .map(normalizeCode)
       .join('\0');
   const storedRowsByKey = new Map(input.storedRows.map((row) => [buildKey(row), row]));

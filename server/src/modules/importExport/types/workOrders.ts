@@ -1,9 +1,10 @@
+import { eq } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import { pick } from 'es-toolkit';
 
 import { assets, locations } from '../../../database/schema/assets.js';
 import { workOrders, workOrderStatus } from '../../../database/schema/workOrders.js';
 import { hasActuals } from '../../workOrders/record.js';
-import { loadSiteRows } from '../bulkQueries.js';
 import type { SiteContext } from '../context.js';
 import { defineTableType } from '../tableType.js';
 import { checkCoordinates, getChangeStamp, selectHasAppStatus } from './commonRules.js';
@@ -35,6 +36,18 @@ function applyStatusRules(
   return row;
 }
 
+async function loadPositions(
+  { database, getSite }: SiteContext,
+  table: typeof assets | typeof locations,
+  code: PgColumn,
+): Promise<Map<unknown, Pick<WorkOrderRow, 'location' | 'lat' | 'lon'>>> {
+  const rows = await database
+    .select({ code, location: table.location, lat: table.lat, lon: table.lon })
+    .from(table)
+    .where(eq(table.siteId, getSite().siteId));
+  return new Map(rows.map((row) => [row.code, row]));
+}
+
 /**
  * Returns a function that gives a new work order its asset's location and position, as the app
  * does. A stored one keeps what it inherited, so that repeating an import changes nothing.
@@ -42,18 +55,16 @@ function applyStatusRules(
 async function createLocationResolver(
   context: SiteContext,
 ): Promise<(row: WorkOrderRow, storedRow?: WorkOrderRow) => WorkOrderRow> {
-  const assetRows = await loadSiteRows(context, assets);
-  const locationRows = await loadSiteRows(context, locations);
-  const assetsByCode = new Map(assetRows.map((asset) => [asset.assetnum, asset]));
-  const locationsByCode = new Map(locationRows.map((location) => [location.location, location]));
+  const assetsByCode = await loadPositions(context, assets, assets.assetnum);
+  const locationsByCode = await loadPositions(context, locations, locations.location);
 
   return (row, storedRow) => {
     const result = { ...row };
-    const asset = assetsByCode.get(row.assetnum ?? '');
+    const asset = assetsByCode.get(row.assetnum);
     if (asset && (!storedRow || storedRow.location === asset.location)) {
       result.location ??= asset.location;
     }
-    const origin = asset && asset.lat !== null ? asset : locationsByCode.get(result.location ?? '');
+    const origin = asset && asset.lat !== null ? asset : locationsByCode.get(result.location);
     const isInherited =
       !storedRow || (storedRow.lat === origin?.lat && storedRow.lon === origin.lon);
     const canInherit = origin && isInherited && row.lat === null && row.lon === null;

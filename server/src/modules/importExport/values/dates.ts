@@ -1,20 +1,11 @@
-import { TZDate, tzOffset } from '@date-fns/tz';
+import { TZDate } from '@date-fns/tz';
 
 import { DATE_ORDERS, type DateOrder, type ImportContext } from '../context.js';
 import type { Cell } from '../files/table.js';
 import { readDate, splitDateTime } from './dateText.js';
 import { createNotationParser } from './notation.js';
+import { TimeZoneConverter, type DateTime } from './TimeZoneConverter.js';
 import { getCellText, InvalidValue, type Value, type ValueType } from './valueType.js';
-
-const MILLISECONDS_PER_MINUTE = 60_000;
-
-/** A date and time as a cell writes it. */
-interface DateTime {
-  /** The wall time, counted as if it were UTC. */
-  wallTimeMs: number;
-  /** `undefined` for the site's time zone. */
-  offsetMinutes?: number;
-}
 
 /** A workbook stores a time as a fraction of a day, which is exact only to about a second. */
 function getDateCellText(cell: Cell): string {
@@ -27,30 +18,12 @@ function getCandidateOrders(dateTexts: string[]): readonly DateOrder[] {
   return canStartWithYear ? DATE_ORDERS : ['dmy', 'mdy'];
 }
 
-function getOffsetMs(timeZone: string, instantMs: number): number {
-  return Math.round(tzOffset(timeZone, new Date(instantMs))) * MILLISECONDS_PER_MINUTE;
-}
-
-function getInstantMs({ wallTimeMs, offsetMinutes }: DateTime, timeZone: string): number {
-  if (offsetMinutes !== undefined) return wallTimeMs - offsetMinutes * MILLISECONDS_PER_MINUTE;
-  // The offset depends on the instant, so a first estimate finds the side of a clock change.
-  const estimateMs = wallTimeMs - getOffsetMs(timeZone, wallTimeMs);
-  return wallTimeMs - getOffsetMs(timeZone, estimateMs);
-}
-
-/** Returns the site's wall time as `yyyy-MM-ddTHH:mm`. Midnight means a date, which never shifts. */
-function formatSiteTime(dateTime: DateTime, timeZone: string): string {
-  const wallTime = new Date(dateTime.wallTimeMs).toISOString().slice(0, 16);
-  if (dateTime.offsetMinutes === undefined || wallTime.endsWith('T00:00')) return wallTime;
-  const instantMs = getInstantMs(dateTime, timeZone);
-  return new Date(instantMs + getOffsetMs(timeZone, instantMs)).toISOString().slice(0, 16);
-}
-
 function createDateTimeParser(
   { options, getSite }: ImportContext,
   cells: Cell[],
-  convert: (dateTime: DateTime, timeZone: string) => string,
+  convert: (dateTime: DateTime, converter: TimeZoneConverter) => string,
 ): (cell: Cell) => string | InvalidValue {
+  const converter = new TimeZoneConverter(getSite().timeZone);
   const dateTexts = cells.map((cell) => splitDateTime(getDateCellText(cell)).dateText);
   const parseDate = createNotationParser(
     {
@@ -66,15 +39,15 @@ function createDateTimeParser(
     const date = parseDate(dateText);
     if (date instanceof InvalidValue) return date;
     const wallTimeMs = Date.parse(date) + (time?.milliseconds ?? 0);
-    return convert({ wallTimeMs, offsetMinutes: time?.offsetMinutes }, getSite().timeZone);
+    return convert({ wallTimeMs, offsetMinutes: time?.offsetMinutes }, converter);
   };
 }
 
 export const dateType: ValueType = {
   description: 'date',
   createParser: (context, cells) =>
-    createDateTimeParser(context, cells, (dateTime, timeZone) =>
-      formatSiteTime(dateTime, timeZone).slice(0, 10),
+    createDateTimeParser(context, cells, (dateTime, converter) =>
+      converter.formatWallTime(dateTime).slice(0, 10),
     ),
 };
 
@@ -82,7 +55,9 @@ export const dateType: ValueType = {
 export const timeOfDateType: ValueType = {
   description: 'date and time',
   createParser(context, cells) {
-    const parseSiteTime = createDateTimeParser(context, cells, formatSiteTime);
+    const parseSiteTime = createDateTimeParser(context, cells, (dateTime, converter) =>
+      converter.formatWallTime(dateTime),
+    );
     return (cell) => {
       const siteTime = parseSiteTime(cell);
       if (siteTime instanceof InvalidValue || siteTime.endsWith('T00:00')) return undefined;
@@ -94,8 +69,8 @@ export const timeOfDateType: ValueType = {
 export const instantType: ValueType = {
   description: 'date and time',
   createParser: (context, cells) =>
-    createDateTimeParser(context, cells, (dateTime, timeZone) =>
-      new Date(getInstantMs(dateTime, timeZone)).toISOString(),
+    createDateTimeParser(context, cells, (dateTime, converter) =>
+      new Date(converter.getInstantMs(dateTime)).toISOString(),
     ),
   formatValue: (instant: string, { getSite }) =>
     new TZDate(instant, getSite().timeZone).toISOString().replace('.000', ''),

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { isString, round } from 'es-toolkit';
 
 import { DECIMAL_SEPARATORS, type DecimalSeparator, type ImportContext } from '../context.js';
@@ -10,7 +11,6 @@ const MAX_MAGNITUDE = 999_999_999;
 const ROUNDING_TOLERANCE = 1e-6;
 /** Day 0 of a workbook. A cell formatted as a duration is read as a date after it. */
 const WORKBOOK_EPOCH_MS = Date.UTC(1899, 11, 30);
-const MILLISECONDS_PER_HOUR = 3_600_000;
 
 /** Digits are grouped in threes, or in India in twos before the last three. */
 const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
@@ -126,7 +126,7 @@ export function createDegreesType(max: number): ValueType {
 }
 
 function readDuration(cell: Cell): number | undefined {
-  if (cell instanceof Date) return (cell.getTime() - WORKBOOK_EPOCH_MS) / MILLISECONDS_PER_HOUR;
+  if (cell instanceof Date) return (cell.getTime() - WORKBOOK_EPOCH_MS) / millisecondsInHour;
   const [, hours, minutes, seconds = 0] = /^(\d+):([0-5]\d)(?::([0-5]\d))?$/.exec(`${cell}`) ?? [];
   return hours ? Number(hours) + Number(minutes) / 60 + Number(seconds) / 3600 : undefined;
 }
