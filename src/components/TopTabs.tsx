@@ -14,6 +14,7 @@ interface TopTabsProps<Key extends string> {
 
 /** Space left of the selected tab after scrolling, so that the previous tab stays reachable. */
 const SCROLL_MARGIN = 120;
+const TAB_PADDING = 10;
 
 export function TopTabs<Key extends string>({
   tabs,
@@ -69,13 +70,19 @@ export function TopTabs<Key extends string>({
 
 const useStyles = createStyles(({ colors }) => ({
   bar: { borderBottomWidth: 1, borderBottomColor: colors.border, backgroundColor: colors.surface },
-  content: { paddingHorizontal: spacing.xs },
-  tab: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.md },
+  content: { paddingHorizontal: spacing.lg - TAB_PADDING },
+  tab: {
+    minWidth: sizes.touchTarget,
+    alignItems: 'center',
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: TAB_PADDING,
+  },
   selectedLabel: { fontFamily: fonts.semibold },
   indicator: {
     position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
+    left: TAB_PADDING,
+    right: TAB_PADDING,
     bottom: 0,
     height: 3,
     backgroundColor: colors.accent,

@@ -14,6 +14,7 @@ import { FormError } from './FormError';
 interface FormScreenProps<Values extends FieldValues, Output> extends ScreenHeaderProps {
   form: UseFormReturn<Values, unknown, Output>;
   submitLabel: string;
+  isSubmitDisabled?: boolean;
   /** Receives the validated values, and resolves to whether they were saved. */
   onSubmit: (values: Output) => Promise<boolean>;
   /** Another way to save the same values, such as a draft. */
@@ -29,6 +30,7 @@ interface FormScreenProps<Values extends FieldValues, Output> extends ScreenHead
 export function FormScreen<Values extends FieldValues, Output>({
   form,
   submitLabel,
+  isSubmitDisabled,
   onSubmit,
   secondarySubmit,
   onSaved,
@@ -69,7 +71,12 @@ export function FormScreen<Values extends FieldValues, Output>({
             onPress={() => submitForm(secondarySubmit.onSubmit)}
           />
         )}
-        <Button isFlexible label={submitLabel} onPress={() => submitForm(onSubmit)} />
+        <Button
+          isFlexible
+          label={submitLabel}
+          isDisabled={isSubmitDisabled}
+          onPress={() => submitForm(onSubmit)}
+        />
       </Row>
     </Column>
   );

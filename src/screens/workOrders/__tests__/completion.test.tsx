@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { fillField, pressButton, pressControl, renderApp } from '../../../../dev/testing/renderApp';
 import { renderWorkOrder } from '../../../../dev/testing/renderWorkOrder';
@@ -15,6 +15,14 @@ it('shows the safety plan before starting a job with a lockout', async () => {
 
   expect(await screen.findByText('Lock breaker MCC-2')).toBeOnTheScreen();
   expect(getQueue()).toEqual([]);
+});
+
+it('does not let a double tap skip the safety plan', async () => {
+  await renderWorkOrder({ safetyItems: [{ type: 'lockout', text: 'Lock breaker MCC-2' }] });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Start work' }));
+
+  expect(screen.getByRole('button', { name: 'Confirm and start' })).toBeDisabled();
 });
 
 it('shows the running timer on the Start Center after a restart', async () => {

@@ -5,7 +5,7 @@ import { FakeServer } from '../../../../dev/fakeServer/FakeServer';
 import { buildLaborChange, buildWorkOrder } from '../../../../dev/fakeServer/fixtures/workOrders';
 import { fillField, pressButton, renderApp } from '../../../../dev/testing/renderApp';
 import { createOfflineDevice, createSignedInDevice } from '../../../../dev/testing/signedInDevice';
-import { TestDevice } from '../../../../dev/testing/TestDevice';
+import type { TestDevice } from '../../../../dev/testing/TestDevice';
 import { createI18n } from '../../../i18n/createI18n';
 import { createLaborSchema } from '../labor/laborForm';
 

@@ -25,6 +25,7 @@ import { NoteField } from '../forms/NoteField';
 import { WorkOrderLoader, type WorkOrderFormProps } from '../forms/WorkOrderLoader';
 import { HoursField } from '../labor/HoursField';
 import { createOptionalHoursSchema } from '../labor/laborForm';
+import { useDoubleTapGuard } from '../status/useDoubleTapGuard';
 import { FailureFields } from './FailureFields';
 import { OpenTasksCard } from './OpenTasksCard';
 
@@ -33,6 +34,7 @@ function CompletionForm({ workOrder, title }: WorkOrderFormProps): ReactElement 
   const { getCurrentTime } = useAdapters();
   const { saveChanges, errorMessage } = useSaveChanges();
   const { timer, buildStoredValues } = useLaborTimer(workOrder.id);
+  const isGuarded = useDoubleTapGuard();
   const openTasks = workOrder.tasks.filter(({ status }) => status !== 'COMP');
   const schema = z.object({
     hours: createOptionalHoursSchema(t),
@@ -74,6 +76,7 @@ function CompletionForm({ workOrder, title }: WorkOrderFormProps): ReactElement 
       title={title}
       form={form}
       submitLabel={t('workOrders.completion.submit')}
+      isSubmitDisabled={isGuarded}
       onSubmit={saveCompletion}
       errorMessage={errorMessage}
     >

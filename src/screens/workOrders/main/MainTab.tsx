@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { REPAIR_WORK_TYPES } from '../../../domain/workOrders/fieldValues';
 import type { WorkOrderTabProps } from '../detail/types';
 import { ActionTiles } from './ActionTiles';
 import { ActivityCard } from './ActivityCard';
@@ -18,8 +19,10 @@ const MAX_HEADER_DESCRIPTION_LENGTH = 60;
 
 export function MainTab({ workOrder, onSelectTab }: WorkOrderTabProps): ReactElement {
   const { t } = useTranslation();
-  const { description, longDescription, failureReport } = workOrder;
+  const { description, longDescription, failureReport, status, workType } = workOrder;
   const isDescriptionLong = description.length > MAX_HEADER_DESCRIPTION_LENGTH;
+  const isCompletedRepair = status === 'COMP' && REPAIR_WORK_TYPES.includes(workType);
+  const hasFailureCard = isCompletedRepair || Object.values(failureReport).some(Boolean);
 
   return (
     <>
@@ -37,7 +40,7 @@ export function MainTab({ workOrder, onSelectTab }: WorkOrderTabProps): ReactEle
       )}
       <ActionTiles workOrder={workOrder} onSelectTab={onSelectTab} />
       <NotesCard workOrder={workOrder} />
-      {Object.values(failureReport).some(Boolean) && <FailureCard workOrder={workOrder} />}
+      {hasFailureCard && <FailureCard workOrder={workOrder} />}
       <FollowUpsCard workOrder={workOrder} />
       <PlanningCard workOrder={workOrder} />
       <ActivityCard workOrder={workOrder} />

@@ -1,13 +1,14 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { REPAIR_WORK_TYPES } from '../../../domain/workOrders/fieldValues';
 import type { WorkOrderFilter } from '../../../domain/workOrders/listQuery';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useWorkOrderList } from '../../../hooks/useWorkOrderList';
 
 const REPAIRS: WorkOrderFilter = {
   status: ['COMP', 'CLOSE'],
-  workType: ['CM', 'EM'],
+  workType: REPAIR_WORK_TYPES,
   sort: 'newest',
 };
 

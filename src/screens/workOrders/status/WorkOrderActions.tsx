@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import type { WorkOrderStatus } from '../../../api/types';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
-import { Sheet } from '../../../components/overlays/Sheet';
 import {
   getNextStatus,
   getOtherStatuses,
@@ -15,15 +14,13 @@ import {
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useLaborTimer } from '../../../hooks/useLaborTimer';
-import { joinDetails } from '../../../i18n/createFormatter';
-import { SafetyTab } from '../detail/SafetyTab';
 import type { WorkOrderProps } from '../detail/types';
 import { useWorkOrderPermissions } from '../detail/useWorkOrderPermissions';
 import { TimerButton } from '../labor/TimerButton';
+import { SafetyPlanSheet } from './SafetyPlanSheet';
 import { StatusSheet } from './StatusSheet';
 import { useChangeStatus } from './useChangeStatus';
-
-const DOUBLE_TAP_INTERVAL_MS = 500;
+import { DOUBLE_TAP_INTERVAL_MS } from './useDoubleTapGuard';
 
 /** The next status as the primary button, with the timer before it and the other statuses after it. */
 export function WorkOrderActions({ workOrder }: WorkOrderProps): ReactElement {
@@ -78,17 +75,13 @@ export function WorkOrderActions({ workOrder }: WorkOrderProps): ReactElement {
         onClose={statusSheet.close}
         onSelect={requestStatus}
       />
-      <Sheet
-        isOpen={safetySheet.isOpen}
-        onClose={safetySheet.close}
-        title={t('workOrders.safety.beforeStart')}
-        subtitle={joinDetails(workOrder.wonum, t('workOrders.main.lockoutRequired'))}
-        footer={
-          <Button label={t('workOrders.safety.confirmStart')} onPress={() => saveStatus('INPRG')} />
-        }
-      >
-        <SafetyTab workOrder={workOrder} />
-      </Sheet>
+      {safetySheet.isOpen && (
+        <SafetyPlanSheet
+          workOrder={workOrder}
+          onConfirm={() => saveStatus('INPRG')}
+          onClose={safetySheet.close}
+        />
+      )}
     </>
   );
 }
