@@ -22,6 +22,8 @@ export interface Field {
 
 export interface Change<TypeRow = Row> {
   line: number;
+  /** Only what the file gives. */
+  values: Row;
   /** The stored record with the file's values applied. */
   row: TypeRow;
   /** `undefined` for a new record. */

@@ -122,7 +122,7 @@ export async function planChanges(context: ImportContext, input: ImportInput): P
     if (!mergedRow) continue;
     firstRowsByKey.set(key, parsedRow);
 
-    const row = adjuster?.adjustRow({ line, row: mergedRow, storedRow }) ?? mergedRow;
+    const row = adjuster?.adjustRow({ line, values, row: mergedRow, storedRow }) ?? mergedRow;
     const changedFields = Object.keys(type.fields).filter(
       (name) => !storedRow || !isSameValue(row[name], storedRow[name]),
     );
@@ -130,7 +130,7 @@ export async function planChanges(context: ImportContext, input: ImportInput): P
       counts.unchanged += 1;
     } else {
       counts[storedRow ? 'updated' : 'created'] += 1;
-      plan.changes.push({ line, row, storedRow, changedFields });
+      plan.changes.push({ line, values, row, storedRow, changedFields });
     }
   }
   return plan;

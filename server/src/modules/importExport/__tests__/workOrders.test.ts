@@ -69,6 +69,24 @@ describe('workorders', () => {
     expect(output).toContain('0 updated, 1 unchanged');
   });
 
+  it('refuses another job under the number of one created in the app', async () => {
+    const { username } = await createUser('technician');
+    await createWorkOrder({ wonum: 'WO-7', description: 'Leak', reportedBy: username });
+
+    const { errors } = await importCsv('workorders', ['WO,Title', 'WO-7,Paint fence']);
+
+    expect(errors).toContain('Line 2, column "WO": WO-7 was created in the app as "Leak".');
+  });
+
+  it('updates a job created in the app from a row with its reported time', async () => {
+    const { username } = await createUser('technician');
+    const { reportedAt } = await createWorkOrder({ wonum: 'WO-7', reportedBy: username });
+
+    await importCsv('workorders', ['WO,Title,Reported', `WO-7,Seal leak,${reportedAt}`]);
+
+    expect(await exportRecords('workorders')).toMatchObject([{ description: 'Seal leak' }]);
+  });
+
   it('refuses to cancel a work order with labor', async () => {
     const workOrder = await createWorkOrder({ wonum: 'W1' });
     const technician = await createUser('technician');

@@ -6,6 +6,7 @@ import { assets, locations } from '../../../database/schema/assets.js';
 import { workOrders, workOrderStatus } from '../../../database/schema/workOrders.js';
 import { hasActuals } from '../../workOrders/record.js';
 import type { SiteContext } from '../context.js';
+import type { Change } from '../importType.js';
 import { defineTableType } from '../tableType.js';
 import { checkCoordinates, getChangeStamp, selectHasAppStatus } from './commonRules.js';
 import { workOrderReference } from './references.js';
@@ -72,6 +73,15 @@ async function createLocationResolver(
   };
 }
 
+/**
+ * Whether the row describes another job than the one to which the app gave its `wonum`. An export,
+ * edited or not, shows by its `reportedAt` that it is the same job.
+ */
+function isNumberCollision({ values, storedRow, changedFields }: Change<WorkOrderRow>): boolean {
+  if (!storedRow?.reportedBy || values.reportedAt === storedRow.reportedAt) return false;
+  return ['description', 'assetnum', 'reportedAt'].some((name) => changedFields.includes(name));
+}
+
 export const workOrdersType = defineTableType<WorkOrderRow>({
   name: 'workorders',
   description: 'Open work orders and history',
@@ -94,8 +104,14 @@ export const workOrdersType = defineTableType<WorkOrderRow>({
   },
 
   checkRow(change, addProblem) {
-    const { row, changedFields } = change;
+    const { row, storedRow, changedFields } = change;
     checkCoordinates(change, addProblem);
+    if (isNumberCollision(change)) {
+      addProblem(
+        'wonum',
+        `${row.wonum} was created in the app as "${storedRow?.description}". Give this row another number, or edit an export to change that work order.`,
+      );
+    }
     if (row.status === 'CAN' && row.hasActuals && changedFields.includes('status')) {
       addProblem(
         'status',
