@@ -12,6 +12,7 @@ import { SERVER_DIRECTORY } from './paths';
 
 export interface DevServer {
   url: string;
+  processId: number;
   /** Returns what the server has written to stdout and stderr. */
   getOutput(): string;
   stop(): Promise<void>;
@@ -34,12 +35,17 @@ export async function deleteServerData(databaseName: string): Promise<void> {
 }
 
 /** Starts the dev server on a free port. It creates and seeds `databaseName` if that is missing. */
-export async function startDevServer(databaseName: string): Promise<DevServer> {
+export function startDevServer(databaseName: string): Promise<DevServer> {
+  return startServer('dev/main.ts', databaseName);
+}
+
+/** `entryPath` is relative to the server's directory. */
+export async function startServer(entryPath: string, databaseName: string): Promise<DevServer> {
   const port = await getPort();
   const url = `http://localhost:${port}`;
   await mkdir(getMediaDirectory(databaseName), { recursive: true });
 
-  const child = spawn(process.execPath, ['--import', 'tsx', 'dev/main.ts'], {
+  const child = spawn(process.execPath, ['--import', 'tsx', entryPath], {
     cwd: SERVER_DIRECTORY,
     env: {
       ...process.env,
@@ -55,10 +61,11 @@ export async function startDevServer(databaseName: string): Promise<DevServer> {
   const exit = once(child, 'close').then(() => (hasExited = true));
 
   if (!(await waitForServer(`${url}/health`, () => hasExited))) {
-    throw new Error(`The dev server exited with code ${child.exitCode}:\n${output}`);
+    throw new Error(`${entryPath} exited with code ${child.exitCode}:\n${output}`);
   }
   return {
     url,
+    processId: Number(child.pid),
     getOutput: () => output,
     async stop() {
       // A graceful shutdown would wait for the requests that a fault left unanswered.
