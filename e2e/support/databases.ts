@@ -22,18 +22,25 @@ export function createDatabaseName(): string {
   return `keyway_e2e_${randomBytes(6).toString('hex')}`;
 }
 
+export async function runWithClient<Result>(
+  databaseName: string,
+  run: (client: Client) => Promise<Result>,
+): Promise<Result> {
+  const client = new Client(getDatabaseUrl(databaseName));
+  await client.connect();
+  try {
+    return await run(client);
+  } finally {
+    await client.end();
+  }
+}
+
 export async function runQuery<Row extends QueryResultRow>(
   databaseName: string,
   sql: string,
   parameters: unknown[] = [],
 ): Promise<Row[]> {
-  const client = new Client(getDatabaseUrl(databaseName));
-  await client.connect();
-  try {
-    return (await client.query<Row>(sql, parameters)).rows;
-  } finally {
-    await client.end();
-  }
+  return (await runWithClient(databaseName, (client) => client.query<Row>(sql, parameters))).rows;
 }
 
 /** Copies `templateName`, which must have no open connection, and returns the copy's name. */
