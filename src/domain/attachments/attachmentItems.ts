@@ -2,10 +2,8 @@ import { orderBy, unionBy } from 'es-toolkit';
 
 import type { Transaction } from '../../api/types';
 import { findDependents, getCreatedIds } from '../transactions/dependents';
+import { sanitizeFileName } from '../sanitizeFileName';
 import type { Attachment, AttachmentItem, AttachmentOwner, Upload } from './types';
-
-/** At 3 bytes a character, this stays under the 255 bytes that a file system allows. */
-const MAX_FILE_NAME_LENGTH = 80;
 
 export function isUpload(item: AttachmentItem): item is Upload {
   return 'uploadState' in item;
@@ -57,8 +55,5 @@ export function getLocalPath(
   userId: string,
   { localId, fileName }: Pick<Attachment, 'localId' | 'fileName'>,
 ): string {
-  const safeName = fileName
-    .replace(/[^\w.\u00A1-\uD7FF-]+|\.{2,}/g, '-')
-    .slice(-MAX_FILE_NAME_LENGTH);
-  return `attachments/${userId}/${localId}/${safeName}`;
+  return `attachments/${userId}/${localId}/${sanitizeFileName(fileName)}`;
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { REPAIR_WORK_TYPES } from '../../../domain/workOrders/fieldValues';
+import { WorkOrderReportButton } from '../../reports/WorkOrderReportButton';
 import type { WorkOrderTabProps } from '../detail/types';
 import { ActionTiles } from './ActionTiles';
 import { ActivityCard } from './ActivityCard';
@@ -43,6 +44,7 @@ export function MainTab({ workOrder, onSelectTab }: WorkOrderTabProps): ReactEle
       {hasFailureCard && <FailureCard workOrder={workOrder} />}
       <FollowUpsCard workOrder={workOrder} />
       <PlanningCard workOrder={workOrder} />
+      <WorkOrderReportButton workOrder={workOrder} />
       <ActivityCard workOrder={workOrder} />
     </>
   );
