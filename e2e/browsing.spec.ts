@@ -36,27 +36,46 @@ function collectWonums(list: Locator, rowCount: number, direction: 1 | -1): Prom
   );
 }
 
-test('acceptance check 1: a fresh install reaches the portlets and permitted modules', async ({
-  page,
-  signIn,
-}) => {
-  await signIn('technician');
+const START_CENTERS = [
+  {
+    role: 'technician',
+    portletTitles: ['Planned work on time', 'Up next'],
+    tile: 'Overdue',
+    modules: ['Work orders', 'Inventory', 'Routes', 'Assets', 'Map', 'Requisitions'],
+  },
+  {
+    role: 'clerk',
+    portletTitles: ['My requisitions', 'Running low', 'Counts to review'],
+    tile: 'Drafts',
+    modules: ['Inventory', 'Counts', 'Requisitions', 'Purchase orders'],
+  },
+  {
+    role: 'auditor',
+    portletTitles: ['Locations due', 'Missing assets'],
+    tile: 'Missing',
+    modules: ['Audits', 'Assets', 'Map'],
+  },
+  {
+    role: 'supervisor',
+    portletTitles: ['Backlog by priority', 'Planned work on time', 'Mean time to repair', 'Waiting for approval', 'Unassigned work'],
+    tile: 'Purchase orders',
+    modules: ['Work orders', 'Inventory', 'Counts', 'Routes', 'Audits', 'Assets', 'Map', 'Assignments', 'Requisitions', 'Purchase orders'],
+  },
+] as const;
 
-  await expect(getButton(page, /^Due today: \d+$/)).toBeVisible();
-  await expect(page.getByText('Planned work on time')).toBeVisible();
-  await expect(page.getByRole('heading', { name: 'Up next' })).toBeVisible();
-  await expect(getButton(page, 'Work orders')).toBeVisible();
-});
+for (const { role, portletTitles, tile, modules } of START_CENTERS) {
+  test(`acceptance check 1: a fresh install shows the ${role}'s portlets and only their modules`, async ({ page, signIn }) => {
+    await signIn(role);
 
-test('acceptance check 1: the menu omits a module that the user may not use', async ({
-  page,
-  signIn,
-}) => {
-  await signIn('clerk');
+    for (const title of portletTitles) await expect(page.getByText(title, { exact: true })).toBeVisible();
+    await expect(page.getByLabel('Modules').getByRole('button')).toHaveText([...modules]);
 
-  await expect(page.getByRole('heading', { name: /^Good \w+, Chris$/ })).toBeVisible();
-  await expect(getButton(page, 'Work orders')).toBeHidden();
-});
+    const countTile = getButton(page, new RegExp(`^${tile}: `));
+    const expectedRowCount = parseInt(await countTile.innerText(), 10);
+    await countTile.click();
+    await expect(page.getByRole('list').getByRole('button')).toHaveCount(expectedRowCount);
+  });
+}
 
 test('acceptance check 2: 300 assigned work orders load in pages of 50', async ({
   page,

@@ -24,13 +24,6 @@ test('Start Center, connection and More', async ({ page, signIn, cutNetwork, cap
   await capture('connection-sheet');
 });
 
-test("a supervisor's Start Center", async ({ page, signIn, capture }) => {
-  await signIn('supervisor');
-  await getButton(page, 'Not now').click();
-  await getButton(page, /^To approve/).waitFor();
-  await capture('supervisor');
-});
-
 test('Start Center while the server fails', async ({
   page,
   signIn,

@@ -93,7 +93,7 @@ export const purchasing = {
     saveDraft: 'Save draft',
     addItem: 'Add an item',
     addAnotherItem: 'Add another item',
-    addItemAdvice: 'Search the catalog, or scan a bar code.',
+    addItemAdvice: 'Search or scan',
     removeItem: 'Remove {{description}}',
     alreadyAdded: '{{description}} is already on this requisition',
     description: 'What is it for? (optional)',

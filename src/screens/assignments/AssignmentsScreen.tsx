@@ -50,6 +50,8 @@ export function AssignmentsScreen(): ReactElement {
   const { assignWork, savingIds } = useAssignWork();
   const refresh = (): Promise<unknown> => Promise.all([list.refresh(), crewRead.refresh()]);
   const isSearching = search !== null;
+  // On a phone, the keyboard and the results need the crew's space.
+  const isCrewVisible = isWide || !isSearching;
 
   function dropJob(workOrder: WorkOrderSummary, username: string): void {
     const assignee = crewRead.data?.find(({ member }) => member.id === username);
@@ -58,6 +60,7 @@ export function AssignmentsScreen(): ReactElement {
 
   function renderJob(workOrder: WorkOrderSummary): ReactElement {
     if (!canAssign) return <JobCard workOrder={workOrder} />;
+    if (!isCrewVisible) return <JobCard workOrder={workOrder} onPress={() => setOpenJob(workOrder)} />;
     return (
       <DraggableJob
         workOrder={workOrder}
@@ -95,8 +98,7 @@ export function AssignmentsScreen(): ReactElement {
         <DaySelector date={date} onChange={setSelectedDate} />
       </View>
       <View style={isWide ? styles.wideBoard : styles.board}>
-        {/* On a phone, the keyboard and the results need the crew's space. */}
-        {(isWide || !isSearching) && (
+        {isCrewVisible && (
           <CrewPanel read={crewRead} controller={controller} isWide={isWide} />
         )}
         <View style={isWide ? styles.wideWork : styles.work}>

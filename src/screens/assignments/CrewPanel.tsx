@@ -100,7 +100,7 @@ export function CrewPanel({ read, controller, isWide }: CrewPanelProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  panel: { maxHeight: '44%' },
+  panel: { maxHeight: '51%' },
   widePanel: { flex: 1 },
   inset: { paddingHorizontal: spacing.lg },
   viewport: { flexShrink: 1 },

@@ -40,7 +40,7 @@ interface JobCardProps {
   workOrder: WorkOrderSummary;
   /** Stretches to the card's height. */
   leading?: ReactNode;
-  /** Follows the estimate, such as the scheduled day. */
+  /** Follows the estimate, in place of the asset's number. */
   detail?: string;
   onPress?: () => void;
   style?: StyleProp<ViewStyle>;
@@ -69,7 +69,7 @@ export function JobCard({
           </AppText>
           <Row canWrap>
             <AppText variant="caption" color="muted">
-              {joinDetails(formatJob(workOrder), detail)}
+              {joinDetails(formatJob(workOrder), detail ?? workOrder.assetnum)}
             </AppText>
             {status !== 'APPR' && <StatusBadge status={status} />}
             <NotSyncedBadge type="workOrder" id={id} />

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition, takeWhile } from 'es-toolkit';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,10 +29,8 @@ export function HomeScreen(): ReactElement {
   const columnCount = useColumnCount();
   const { startCenters, groupId, selectGroup, portlets } = useStartCenter(read.data);
   // The result sets follow the figures, or stand beside them on a wide window.
-  const [resultSets, [firstFigure, ...otherFigures]] = partition(
-    portlets,
-    ({ type }) => type === 'resultset',
-  );
+  const [resultSets, figures] = partition(portlets, ({ type }) => type === 'resultset');
+  const leadingTiles = takeWhile(figures, ({ type, payload }) => type === 'counts' && !payload.isDistribution);
   const hasResultSets = resultSets.length > 0;
 
   return (
@@ -60,11 +58,11 @@ export function HomeScreen(): ReactElement {
       {read.data && <DownloadAge />}
       <Grid columnCount={hasResultSets ? columnCount : 1} gap="lg">
         <Column>
-          {firstFigure && <PortletView portlet={firstFigure} isFirst />}
+          {leadingTiles.map((portlet, index) => <PortletView key={portlet.id} portlet={portlet} isFirst={index === 0} />)}
           <WorkingNow />
           <OfflineInvitation />
           <ModuleMenu />
-          {otherFigures.map((portlet) => (
+          {figures.slice(leadingTiles.length).map((portlet) => (
             <PortletView key={portlet.id} portlet={portlet} />
           ))}
         </Column>

@@ -32,22 +32,27 @@ export function DraggableJob({
   useEffect(() => drag.setOptions(options, view.current));
   useEffect(() => () => drag.endDrag(false), [drag]);
 
+  function handlePress(): void {
+    if (!drag.isPressSuppressed() && !isSaving) onPress();
+  }
+
   return (
     <GestureDetector gesture={drag.rowGesture} touchAction="pan-y">
       <View ref={view} collapsable={false} style={[styles.row, isSaving && styles.inert]}>
         {isLifted && <View style={styles.outline} />}
-        <JobCard
-          workOrder={workOrder}
-          onPress={onPress}
-          style={isLifted && styles.hidden}
-          leading={
-            <GestureDetector gesture={drag.handleGesture}>
-              <View collapsable={false} testID={`drag-handle-${workOrder.wonum}`}>
-                <DragHandle />
-              </View>
-            </GestureDetector>
-          }
-        />
+        <View collapsable={false} style={[styles.row, isLifted && styles.hidden]}>
+          <JobCard
+            workOrder={workOrder}
+            onPress={handlePress}
+            leading={
+              <GestureDetector gesture={drag.handleGesture}>
+                <View collapsable={false} testID={`drag-handle-${workOrder.wonum}`}>
+                  <DragHandle />
+                </View>
+              </GestureDetector>
+            }
+          />
+        </View>
       </View>
     </GestureDetector>
   );

@@ -13,6 +13,7 @@ import type { Point } from './geometry';
 const HANDLE_ACTIVATION_DISTANCE = 2;
 const SIDEWAYS_ACTIVATION_DISTANCE = 16;
 const LONG_PRESS_MS = 300;
+const PRESS_SUPPRESSION_MS = 300;
 
 export interface RowDragOptions {
   workOrder: WorkOrderSummary;
@@ -30,6 +31,7 @@ export class RowDrag {
   private options: (RowDragOptions & { view: View | null }) | null = null;
   /** Maps event coordinates, whose origin differs by platform, to measured ones. Set during a drag. */
   private eventOffset: Point | null = null;
+  private endedAtMs = -Infinity;
 
   constructor(private readonly controller: DragController) {}
 
@@ -38,11 +40,17 @@ export class RowDrag {
     this.options = { ...options, view };
   }
 
+  /** The release that ends a drag can also complete a press on the row, which is not a tap. */
+  isPressSuppressed(): boolean {
+    return this.eventOffset !== null || performance.now() - this.endedAtMs < PRESS_SUPPRESSION_MS;
+  }
+
   endDrag(isReleased: boolean): void {
     if (!this.eventOffset) return;
     this.eventOffset = null;
     const drop = this.controller.finishDrag();
     if (drop && isReleased) this.options?.onDrop(drop.workOrder, drop.targetId);
+    this.endedAtMs = performance.now();
   }
 
   private createPan(): PanGesture {

@@ -1,10 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { FakeServer } from '../../../../dev/fakeServer/FakeServer';
+import { buildClerkProfile, buildItem, putItems } from '../../../../dev/fakeServer/fixtures/inventory';
 import { buildProfile } from '../../../../dev/fakeServer/fixtures/profile';
 import { buildWorkOrder } from '../../../../dev/fakeServer/fixtures/workOrders';
-import { pressButton, renderApp } from '../../../../dev/testing/renderApp';
-import { createSignedInDevice } from '../../../../dev/testing/signedInDevice';
+import { pressButton, pressControl, renderApp } from '../../../../dev/testing/renderApp';
+import { createOfflineDevice, createSignedInDevice } from '../../../../dev/testing/signedInDevice';
 
 const PORTLET_FIELDS = {
   id: 'portlet',
@@ -78,4 +79,55 @@ it('withdraws the invitation while the server is unreachable', async () => {
   await renderApp(device);
 
   await waitFor(() => expect(screen.queryByRole('button', { name: 'Download' })).toBeNull());
+});
+
+describe('a user in two groups', () => {
+  function createServer() {
+    const server = new FakeServer();
+    const kpi = { type: 'kpi' as const, payload: { value: 2, unit: 'hours' as const, target: null, isHigherBetter: false, trend: [] } };
+    server.records.putRecords(
+      'portlet',
+      { ...PORTLET_FIELDS, ...kpi },
+      { ...PORTLET_FIELDS, ...kpi, id: 'other', position: 1, groupId: 'clerk', groupName: 'Clerk', title: 'Time to issue' },
+    );
+    return server;
+  }
+
+  it.each([
+    ['online', createSignedInDevice],
+    ['offline', createOfflineDevice],
+  ])('switches start centers %s', async (_, createDevice) => {
+    await renderApp(await createDevice(createServer()));
+
+    await pressControl('tab', 'Clerk');
+
+    expect(await screen.findByText('Time to issue')).toBeVisible();
+    expect(screen.queryByText('Planned work')).toBeNull();
+  });
+
+  it('gets the first start center after leaving the chosen group', async () => {
+    const device = await createSignedInDevice(createServer());
+    await device.user.storedValues.setValue('home.startCenter', 'auditor');
+
+    await renderApp(device);
+
+    expect(await screen.findByText('Planned work')).toBeVisible();
+  });
+});
+
+it('opens the item of a result row', async () => {
+  const server = new FakeServer();
+  const item = buildItem();
+  server.profiles = [buildClerkProfile()];
+  putItems(server.records, item);
+  server.records.putRecords('portlet', {
+    ...PORTLET_FIELDS,
+    type: 'resultset',
+    payload: { recordType: 'item', items: [item], totalCount: 1, link: { list: 'items', filter: {} } },
+  });
+  await renderApp(await createSignedInDevice(server));
+
+  await pressButton(/Ball bearing 6205/);
+
+  expect(await screen.findByText(/A-03-2/)).toBeVisible();
 });

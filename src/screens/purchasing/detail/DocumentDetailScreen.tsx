@@ -1,9 +1,10 @@
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { Row } from '../../../components/layout/Flex';
+import { RecordHeading } from '../../../components/layout/RecordHeading';
 import { Screen } from '../../../components/layout/Screen';
 import { NoticeCard } from '../../../components/NoticeCard';
 import { NotSyncedBadge } from '../../../components/NotSyncedBadge';
@@ -55,26 +56,11 @@ export function DocumentDetail({ type, id }: DocumentReference): ReactElement {
     <Screen
       title={getDocumentNumber(document)}
       headerContent={
-        <>
-          <AppText
-            role="heading"
-            variant="heading"
-            color="onHeader"
-            numberOfLines={3}
-            maxFontSizeMultiplier={1.3}
-          >
-            {document.description || t(`purchasing.${type}.name`)}
-          </AppText>
-          <Row justify="space-between" canWrap>
-            <Row canWrap>
-              <DocumentStatusBadge {...document} />
-              <NotSyncedBadge type={type} id={id} />
-            </Row>
-            <AppText variant="title" color="onHeader" maxFontSizeMultiplier={1.3}>
-              {formatMoney(total)}
-            </AppText>
-          </Row>
-        </>
+        <RecordHeading title={document.description || t(`purchasing.${type}.name`)}>
+          <DocumentStatusBadge {...document} />
+          <NotSyncedBadge type={type} id={id} />
+          <AppText variant="heading" color="onHeader" align="right" maxFontSizeMultiplier={1.3} style={styles.total}>{formatMoney(total)}</AppText>
+        </RecordHeading>
       }
       actionBar={actionBar}
       onRefresh={read.refresh}
@@ -116,3 +102,7 @@ export function DocumentDetail({ type, id }: DocumentReference): ReactElement {
 export function DocumentDetailScreen({ route }: ScreenProps<'PurchasingDetail'>): ReactElement {
   return <DocumentDetail key={route.params.id} {...route.params} />;
 }
+
+const styles = StyleSheet.create({
+  total: { flexGrow: 1 },
+});

@@ -1,0 +1,68 @@
+import { screen } from '@testing-library/react-native';
+
+import { FakeServer } from '../../../../dev/fakeServer/FakeServer';
+import { buildPurchaseOrder, buildRequesterProfile } from '../../../../dev/fakeServer/fixtures/purchasing';
+import { fillField, pressButton, renderApp } from '../../../../dev/testing/renderApp';
+import { createOfflineDevice, createSignedInDevice } from '../../../../dev/testing/signedInDevice';
+import type { TestDevice } from '../../../../dev/testing/TestDevice';
+
+const order = buildPurchaseOrder({ total: 50 });
+
+function createServer(approvalLimit: number | null) {
+  const server = new FakeServer();
+  server.profiles = [buildRequesterProfile('purchaseorders.approve')];
+  server.records.putRecords('purchaseOrder', order);
+  server.records.putRecords('approvalLimit', { id: 'purchaseorders', recordVersion: 'v0', amount: approvalLimit });
+  return server;
+}
+
+function openOrder(device: TestDevice) {
+  return renderApp(device, { route: { name: 'PurchasingDetail', params: { type: 'purchaseOrder', id: order.id } } });
+}
+
+it('approves an order whose total equals the limit, offline', async () => {
+  await openOrder(await createOfflineDevice(createServer(50), ['purchasing']));
+
+  await pressButton('Approve');
+  await pressButton('Approve $50.00');
+
+  expect(await screen.findByText('PO-2001 approved · waiting to sync')).toBeVisible();
+});
+
+it('explains why an order above the limit has no Approve', async () => {
+  await openOrder(await createOfflineDevice(createServer(49.99), ['purchasing']));
+
+  expect(await screen.findByText(/up to \$49\.99/)).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
+});
+
+it('is view-only for a user who may not approve', async () => {
+  const server = createServer(null);
+  server.profiles = [buildRequesterProfile()];
+
+  await openOrder(await createSignedInDevice(server));
+
+  await screen.findByText('Lakeland Bearing');
+  expect(screen.queryByRole('button', { name: /Approve|Reject/ })).toBeNull();
+});
+
+it('needs a reason to reject', async () => {
+  await openOrder(await createSignedInDevice(createServer(null)));
+
+  await pressButton('Reject');
+  await fillField('Reason', '  ');
+  await pressButton('Reject PO-2001');
+
+  expect(await screen.findByText('Give a reason.')).toBeVisible();
+});
+
+it('shows who rejected the order, and why', async () => {
+  await openOrder(await createSignedInDevice(createServer(null)));
+
+  await pressButton('Reject');
+  await fillField('Reason', 'The quote has expired');
+  await pressButton('Reject PO-2001');
+
+  expect(await screen.findByText('Rejected by Dana Okafor')).toBeVisible();
+  expect(screen.getByText('The quote has expired')).toBeVisible();
+});

@@ -1,0 +1,156 @@
+import { screen } from '@testing-library/react-native';
+
+import { FakeServer } from '../../../../dev/fakeServer/FakeServer';
+import { buildItem } from '../../../../dev/fakeServer/fixtures/inventory';
+import { buildRequesterProfile, buildRequisition } from '../../../../dev/fakeServer/fixtures/purchasing';
+import { buildWorkOrder } from '../../../../dev/fakeServer/fixtures/workOrders';
+import { fillField, pressButton, pressControl, renderApp } from '../../../../dev/testing/renderApp';
+import { createOfflineDevice, createSignedInDevice } from '../../../../dev/testing/signedInDevice';
+import type { TestDevice } from '../../../../dev/testing/TestDevice';
+import type { RootParamList } from '../../../navigation/types';
+
+const itemnum = 'BRG-6205';
+let server: FakeServer;
+
+beforeEach(() => {
+  server = new FakeServer();
+  server.profiles = [buildRequesterProfile()];
+  server.records.putRecords('item', buildItem({ itemnum, unitCost: 12.5, totalBal: 2, reorderPoint: 5 }));
+});
+
+async function openForm(params: RootParamList['RequisitionForm'], device?: TestDevice) {
+  await renderApp(device ?? (await createSignedInDevice(server)), { route: { name: 'RequisitionForm', params } });
+}
+
+async function openDraft(requiredDate = '2099-01-15') {
+  const lines = buildRequisition().lines.map((line) => ({ ...line, requiredDate }));
+  const draft = buildRequisition({ status: 'draft', lines });
+  server.records.putRecords('requisition', draft);
+  await renderApp(await createSignedInDevice(server), { route: { name: 'PurchasingDetail', params: { type: 'requisition', id: draft.id } } });
+}
+
+it('starts from an item with enough to lift it above its reorder point', async () => {
+  await openForm({ itemnum });
+
+  await pressButton('Submit');
+
+  await screen.findByText('Requisition submitted');
+  expect(server.batches.appliedTransactions).toMatchObject([{ payload: { status: 'WAPPR', description: 'Ball bearing 6205', lines: [{ itemnum, qty: 4 }] } }]);
+});
+
+it("starts from a work order with that work order's due date", async () => {
+  const workOrder = buildWorkOrder({ dueDate: '2099-03-01' });
+  server.records.putRecords('workOrder', workOrder);
+  await openForm({ woId: workOrder.id });
+  await screen.findByText('WO-1042');
+
+  await pressButton(/Add an item/);
+  await pressButton(/Ball bearing 6205/);
+  await pressButton('Save draft');
+
+  await screen.findByText('Draft saved');
+  expect(server.batches.appliedTransactions).toMatchObject([{ payload: { status: 'draft', woId: workOrder.id, lines: [{ requiredDate: '2099-03-01' }] } }]);
+});
+
+it('asks for an item after the last one is removed', async () => {
+  await openForm({ itemnum });
+
+  await pressButton('Remove Ball bearing 6205');
+  await pressButton('Submit');
+
+  expect(await screen.findByText('Add at least one item.')).toBeVisible();
+});
+
+it('does not add an item twice', async () => {
+  await openForm({ itemnum });
+
+  await pressButton(/Add another item/);
+  await pressButton(/^Ball bearing 6205/);
+
+  expect(await screen.findByText(/is already on this requisition/)).toBeVisible();
+});
+
+it.each(['0', '-1', 'many', '99999999'])('refuses the quantity "%s", and keeps it', async (qty) => {
+  await openForm({ itemnum });
+
+  await fillField('Quantity', qty);
+  await pressButton('Submit');
+
+  expect(await screen.findByRole('alert')).toBeVisible();
+  expect(screen.getByLabelText('Quantity')).toHaveDisplayValue(qty);
+});
+
+it('shows a requisition raised offline under a temporary number, with its total', async () => {
+  await openForm({ itemnum }, await createOfflineDevice(server, ['purchasing']));
+
+  await pressButton('Submit');
+
+  expect(await screen.findByText('PR-NEW-1')).toBeVisible();
+  expect(screen.getByText('4 each × $12.50', { exact: false })).toBeVisible();
+});
+
+it('edits a queued requisition in place', async () => {
+  const device = await createOfflineDevice(server, ['purchasing']);
+  const lines = [{ itemnum, qty: 4, requiredDate: '2099-01-15' }];
+  const payload = { prId: 'id', description: 'Spares', status: 'WAPPR' as const, temporaryPrnum: 'PR-NEW-1', lines };
+  await device.user.sync.saveChanges([{ kind: 'requisition.create', payload }]);
+  await openForm({ localId: device.user.queueStore.getState().transactions[0]?.localId }, device);
+
+  await fillField('Quantity', '1,5');
+  await pressButton('Submit');
+
+  await screen.findByText(/waiting to sync/);
+  expect(device.user.queueStore.getState().transactions).toMatchObject([{ payload: { ...payload, lines: [{ qty: 1.5 }] } }]);
+});
+
+it('shows the new total after a draft is edited', async () => {
+  await openDraft();
+
+  await pressButton('Edit');
+  await fillField('Quantity', '10');
+  await pressButton('Save draft');
+
+  expect(await screen.findByText(/10 each × \$12\.50/)).toBeVisible();
+});
+
+it('asks for a new date when the date of an edited draft has passed', async () => {
+  await openDraft('2020-01-15');
+
+  await pressButton('Edit');
+  await pressButton('Save draft');
+
+  expect(await screen.findByText('Choose today or a later date.')).toBeVisible();
+});
+
+it('submits a draft with one tap', async () => {
+  await openDraft();
+
+  await pressButton('Submit');
+
+  expect(await screen.findByText('Awaiting approval')).toBeVisible();
+});
+
+it('cancels a draft after a confirmation', async () => {
+  await openDraft();
+
+  await pressButton('Cancel this draft');
+  await pressButton('Cancel draft');
+
+  await screen.findByText('Draft cancelled');
+  expect(server.batches.appliedTransactions).toMatchObject([{ payload: { status: 'CAN' } }]);
+});
+
+it("lists the requester's own requisitions in the chosen status", async () => {
+  server.records.putRecords(
+    'requisition',
+    buildRequisition({ prnum: 'PR-1', status: 'APPR' }),
+    buildRequisition({ prnum: 'PR-2', status: 'APPR', requestedBy: 'lee' }),
+    buildRequisition({ prnum: 'PR-3' }),
+  );
+  await renderApp(await createSignedInDevice(server), { route: { name: 'Requisitions' } });
+
+  await pressButton('Status: Any status');
+  await pressControl('radio', 'Approved');
+
+  expect(await screen.findByText(/^PR-\d$/)).toHaveTextContent('PR-1');
+});
