@@ -25,11 +25,11 @@ test('the assignment manager', async ({ page, signIn, capture }) => {
   await capture('person-open-work');
   await getButton(page, 'Back').click();
 
-  await getButton(page, 'Search unassigned work').click();
+  await getButton(page, 'Unassigned · 22: Search').click();
   await page.getByRole('searchbox').fill('pump');
   await getUnassignedJob(page, 'WO-1071').waitFor({ state: 'hidden' });
   await capture('search');
-  await getButton(page, 'Close search').click();
+  await getButton(page, /Close search/).click();
 
   await startJobDrag(page, 'WO-1061');
   await movePointer(page, getCrewCard(page, 'Priya Nair'), 0.9);

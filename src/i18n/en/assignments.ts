@@ -6,6 +6,7 @@ export const assignments = {
   unassigned: 'Unassigned',
   unassignedWithCount: 'Unassigned · {{count, number}}',
   search: 'Search unassigned work',
+  openSearch: 'Search',
   closeSearch: 'Close search',
   priority: 'P{{priority}}',
   noEstimate: 'No estimate',
@@ -16,6 +17,7 @@ export const assignments = {
   unassignAdvice: 'Take it back from {{name}}',
   assignTo: 'Assign to {{name}}',
   openWorkOrder: 'Open work order',
+  moreJobs: 'and {{count, number}} more',
   current: 'Assigned',
   availability: {
     free: '{{hours}} free',

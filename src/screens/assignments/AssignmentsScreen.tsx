@@ -1,13 +1,10 @@
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { WorkOrderSummary } from '../../api/types';
 import { SearchField } from '../../components/forms/SearchField';
-import { IconButton } from '../../components/IconButton';
 import { Column } from '../../components/layout/Flex';
 import { Screen } from '../../components/layout/Screen';
 import { PagedList } from '../../components/lists/PagedList';
@@ -60,7 +57,8 @@ export function AssignmentsScreen(): ReactElement {
 
   function renderJob(workOrder: WorkOrderSummary): ReactElement {
     if (!canAssign) return <JobCard workOrder={workOrder} />;
-    if (!isCrewVisible) return <JobCard workOrder={workOrder} onPress={() => setOpenJob(workOrder)} />;
+    if (!isCrewVisible)
+      return <JobCard workOrder={workOrder} onPress={() => setOpenJob(workOrder)} />;
     return (
       <DraggableJob
         workOrder={workOrder}
@@ -85,25 +83,16 @@ export function AssignmentsScreen(): ReactElement {
     <Screen
       title={t('assignments.title')}
       layout="fill"
-      headerActions={
-        <IconButton
-          variant="header"
-          icon={isSearching ? X : Search}
-          label={t(isSearching ? 'assignments.closeSearch' : 'assignments.search')}
-          onPress={() => setSearch(isSearching ? null : '')}
-        />
-      }
     >
       <View style={styles.days}>
         <DaySelector date={date} onChange={setSelectedDate} />
       </View>
       <View style={isWide ? styles.wideBoard : styles.board}>
-        {isCrewVisible && (
-          <CrewPanel read={crewRead} controller={controller} isWide={isWide} />
-        )}
+        {isCrewVisible && <CrewPanel read={crewRead} controller={controller} isWide={isWide} />}
         <View style={isWide ? styles.wideWork : styles.work}>
           <Column gap="sm" style={styles.workHeader}>
             <SectionLabel
+ action={{ label: t(isSearching ? 'assignments.closeSearch' : 'assignments.openSearch'), onPress: () => setSearch(isSearching ? null : '') }}
               title={
                 count === undefined
                   ? t('assignments.unassigned')
@@ -148,9 +137,9 @@ export function AssignmentsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   days: { paddingHorizontal: spacing.lg, paddingVertical: 10 },
-  board: { flex: 1, gap: spacing.md },
+  board: { flex: 1, gap: spacing.sm },
   wideBoard: { flex: 1, flexDirection: 'row-reverse' },
   work: { flex: 1 },
   wideWork: { width: '45%', maxWidth: sizes.listPane },
-  workHeader: { paddingHorizontal: spacing.lg, paddingBottom: 2 },
+  workHeader: { paddingHorizontal: spacing.lg, zIndex: 1 },
 });

@@ -9,9 +9,9 @@ import { Column, Row } from '../../components/layout/Flex';
 import { spacing } from '../../constants/theme';
 import { projectAvailability, type Availability } from '../../domain/assignments/availability';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useFormatter } from '../../hooks/useFormatter';
 import { createStyles } from '../../hooks/useTheme';
 import { joinDetails } from '../../i18n/createFormatter';
+import { DayPreview } from './DayPreview';
 import type { DragController } from './drag/DragController';
 import { useAvailabilityDescriber, Workload } from './Workload';
 
@@ -24,11 +24,10 @@ interface CrewCardProps {
 
 /** A drop target. Under a dragged job, it shows the day as it would be with that job. */
 export function CrewCard({ availability, controller, size }: CrewCardProps): ReactElement {
-  const { member, date, workOrders } = availability;
+  const { member, date } = availability;
   const { id: username, displayName, craft } = member;
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { formatHours } = useFormatter();
   const describeAvailability = useAvailabilityDescriber();
   const hoveringJob = useStore(controller.store, ({ targetId, workOrder }) =>
     targetId === username ? workOrder : null,
@@ -66,21 +65,7 @@ export function CrewCard({ availability, controller, size }: CrewCardProps): Rea
         <Workload
           availability={hoveringJob ? projectAvailability(availability, hoveringJob) : availability}
         />
-        {size === 'wide' &&
-          workOrders.map(({ id, description, estimatedHours }) => (
-            <Row key={id}>
-              <Column isFlexible>
-                <AppText variant="caption" numberOfLines={1}>
-                  {description}
-                </AppText>
-              </Column>
-              {estimatedHours !== null && (
-                <AppText variant="caption" color="muted">
-                  {formatHours(estimatedHours)}
-                </AppText>
-              )}
-            </Row>
-          ))}
+        {size === 'wide' && <DayPreview availability={availability} />}
       </Card>
     </View>
   );

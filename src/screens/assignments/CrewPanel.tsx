@@ -101,7 +101,7 @@ export function CrewPanel({ read, controller, isWide }: CrewPanelProps): ReactEl
 
 const styles = StyleSheet.create({
   panel: { maxHeight: '51%' },
-  widePanel: { flex: 1 },
+  widePanel: { flex: 1, gap: 10, paddingTop: spacing.xs },
   inset: { paddingHorizontal: spacing.lg },
   viewport: { flexShrink: 1 },
   wideContent: { paddingBottom: spacing.xxl },

@@ -30,7 +30,10 @@ export function HomeScreen(): ReactElement {
   const { startCenters, groupId, selectGroup, portlets } = useStartCenter(read.data);
   // The result sets follow the figures, or stand beside them on a wide window.
   const [resultSets, figures] = partition(portlets, ({ type }) => type === 'resultset');
-  const leadingTiles = takeWhile(figures, ({ type, payload }) => type === 'counts' && !payload.isDistribution);
+  const leadingTiles = takeWhile(
+    figures,
+    ({ type, payload }) => type === 'counts' && !payload.isDistribution,
+  );
   const hasResultSets = resultSets.length > 0;
 
   return (
@@ -58,7 +61,9 @@ export function HomeScreen(): ReactElement {
       {read.data && <DownloadAge />}
       <Grid columnCount={hasResultSets ? columnCount : 1} gap="lg">
         <Column>
-          {leadingTiles.map((portlet, index) => <PortletView key={portlet.id} portlet={portlet} isFirst={index === 0} />)}
+          {leadingTiles.map((portlet, index) => (
+            <PortletView key={portlet.id} portlet={portlet} isFirst={index === 0} />
+          ))}
           <WorkingNow />
           <OfflineInvitation />
           <ModuleMenu />

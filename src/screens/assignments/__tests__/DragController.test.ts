@@ -19,7 +19,9 @@ function startDrag() {
     content: createScrolledView(0, 300),
     scrollTo: (offset) => Object.assign(scroll, { offset }),
   });
-  ['a', 'b', 'c'].forEach((id, index) => controller.setTarget(id, createScrolledView(index * 100, 100)));
+  ['a', 'b', 'c'].forEach((id, index) =>
+    controller.setTarget(id, createScrolledView(index * 100, 100)),
+  );
   controller.startDrag(workOrder, { x: 20, y: 500 });
 
   function holdPointer(y: number) {

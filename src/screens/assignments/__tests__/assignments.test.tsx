@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FakeServer } from '../../../../dev/fakeServer/FakeServer';
 import { buildCrewMember } from '../../../../dev/fakeServer/fixtures/assignments';
@@ -9,14 +9,33 @@ import { createOfflineDevice, createSignedInDevice } from '../../../../dev/testi
 import type { TestDevice } from '../../../../dev/testing/TestDevice';
 
 const TODAY = '2020-01-13';
-const job = buildWorkOrder({ wonum: 'WO-1', assignedTo: null, assignedToName: null, estimatedHours: 3 });
-const leesJob = buildWorkOrder({ wonum: 'WO-2', assignedTo: 'lee', scheduledDate: TODAY, estimatedHours: 6.5 });
+const job = buildWorkOrder({
+  wonum: 'WO-1',
+  assignedTo: null,
+  assignedToName: null,
+  estimatedHours: 3,
+});
+const leesJob = buildWorkOrder({
+  wonum: 'WO-2',
+  assignedTo: 'lee',
+  scheduledDate: TODAY,
+  estimatedHours: 6.5,
+});
 let server: FakeServer;
 
 beforeEach(() => {
   server = new FakeServer();
-  server.profiles = [buildProfile({ securityApps: ['assignments'], grants: ['workorders.read', 'assignments.read', 'assignments.assign'] })];
-  server.records.putRecords('crewMember', buildCrewMember(), buildCrewMember({ id: 'lee', displayName: 'Lee Marsh' }));
+  server.profiles = [
+    buildProfile({
+      securityApps: ['assignments'],
+      grants: ['workorders.read', 'assignments.read', 'assignments.assign'],
+    }),
+  ];
+  server.records.putRecords(
+    'crewMember',
+    buildCrewMember(),
+    buildCrewMember({ id: 'lee', displayName: 'Lee Marsh' }),
+  );
   server.records.putRecords('workOrder', job, leesJob);
 });
 
@@ -29,7 +48,12 @@ async function openBoard(device: TestDevice) {
 /** A row of the sheet, unlike a crew card, has no label of its own. */
 async function assignByTapping(wonum: RegExp, name: string) {
   await pressButton(wonum);
-  await pressButton(new RegExp(`${name} ?Mechanic`));
+  const sheetRow = await waitFor(() => {
+    const row = screen.getAllByRole('button', { name }).find(({ props }) => !props.accessibilityLabel);
+    if (!row) throw new Error(`The sheet has no row named "${name}"`);
+    return row;
+  });
+  fireEvent.press(sheetRow);
 }
 
 function findCrewCard(name: string, summary: string) {
@@ -44,7 +68,9 @@ it('assigns a job to the selected day', async () => {
 
   await screen.findByText('Everything is assigned');
   await screen.findByText('WO-1 assigned to Tom Berg');
-  expect(server.batches.appliedTransactions).toMatchObject([{ payload: { woId: job.id, rowstamp: '1', assignedTo: 'tom', scheduledDate: '2020-01-15' } }]);
+  expect(server.batches.appliedTransactions).toMatchObject([
+    { payload: { woId: job.id, rowstamp: '1', assignedTo: 'tom', scheduledDate: '2020-01-15' } },
+  ]);
 });
 
 it('counts a pending assignment in the availability', async () => {
@@ -60,7 +86,9 @@ it('allows over-assigning, with a warning', async () => {
 
   await assignByTapping(/WO-1/, 'Lee Marsh');
 
-  expect(await screen.findByText('WO-1 assigned to Lee Marsh, who is now 1.5 h over')).toBeVisible();
+  expect(
+    await screen.findByText('WO-1 assigned to Lee Marsh, who is now 1.5 h over'),
+  ).toBeVisible();
 });
 
 it('undoes a sent assignment by restoring the old values', async () => {
@@ -70,7 +98,10 @@ it('undoes a sent assignment by restoring the old values', async () => {
   await pressButton('Undo');
 
   await screen.findByText('Change to WO-1 undone');
-  expect(server.records.getRecord('workOrder', job.id)).toMatchObject({ assignedTo: null, scheduledDate: null });
+  expect(server.records.getRecord('workOrder', job.id)).toMatchObject({
+    assignedTo: null,
+    scheduledDate: null,
+  });
 });
 
 it('undoes a queued assignment by removing it from the queue', async () => {

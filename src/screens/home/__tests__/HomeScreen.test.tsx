@@ -1,7 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { FakeServer } from '../../../../dev/fakeServer/FakeServer';
-import { buildClerkProfile, buildItem, putItems } from '../../../../dev/fakeServer/fixtures/inventory';
+import {
+  buildClerkProfile,
+  buildItem,
+  putItems,
+} from '../../../../dev/fakeServer/fixtures/inventory';
 import { buildProfile } from '../../../../dev/fakeServer/fixtures/profile';
 import { buildWorkOrder } from '../../../../dev/fakeServer/fixtures/workOrders';
 import { pressButton, pressControl, renderApp } from '../../../../dev/testing/renderApp';
@@ -84,11 +88,22 @@ it('withdraws the invitation while the server is unreachable', async () => {
 describe('a user in two groups', () => {
   function createServer() {
     const server = new FakeServer();
-    const kpi = { type: 'kpi' as const, payload: { value: 2, unit: 'hours' as const, target: null, isHigherBetter: false, trend: [] } };
+    const kpi = {
+      type: 'kpi' as const,
+      payload: { value: 2, unit: 'hours' as const, target: null, isHigherBetter: false, trend: [] },
+    };
     server.records.putRecords(
       'portlet',
       { ...PORTLET_FIELDS, ...kpi },
-      { ...PORTLET_FIELDS, ...kpi, id: 'other', position: 1, groupId: 'clerk', groupName: 'Clerk', title: 'Time to issue' },
+      {
+        ...PORTLET_FIELDS,
+        ...kpi,
+        id: 'other',
+        position: 1,
+        groupId: 'clerk',
+        groupName: 'Clerk',
+        title: 'Time to issue',
+      },
     );
     return server;
   }
@@ -123,7 +138,12 @@ it('opens the item of a result row', async () => {
   server.records.putRecords('portlet', {
     ...PORTLET_FIELDS,
     type: 'resultset',
-    payload: { recordType: 'item', items: [item], totalCount: 1, link: { list: 'items', filter: {} } },
+    payload: {
+      recordType: 'item',
+      items: [item],
+      totalCount: 1,
+      link: { list: 'items', filter: {} },
+    },
   });
   await renderApp(await createSignedInDevice(server));
 

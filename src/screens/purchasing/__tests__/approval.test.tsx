@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { FakeServer } from '../../../../dev/fakeServer/FakeServer';
-import { buildPurchaseOrder, buildRequesterProfile } from '../../../../dev/fakeServer/fixtures/purchasing';
+import {
+  buildPurchaseOrder,
+  buildRequesterProfile,
+} from '../../../../dev/fakeServer/fixtures/purchasing';
 import { fillField, pressButton, renderApp } from '../../../../dev/testing/renderApp';
 import { createOfflineDevice, createSignedInDevice } from '../../../../dev/testing/signedInDevice';
 import type { TestDevice } from '../../../../dev/testing/TestDevice';
@@ -12,12 +15,18 @@ function createServer(approvalLimit: number | null) {
   const server = new FakeServer();
   server.profiles = [buildRequesterProfile('purchaseorders.approve')];
   server.records.putRecords('purchaseOrder', order);
-  server.records.putRecords('approvalLimit', { id: 'purchaseorders', recordVersion: 'v0', amount: approvalLimit });
+  server.records.putRecords('approvalLimit', {
+    id: 'purchaseorders',
+    recordVersion: 'v0',
+    amount: approvalLimit,
+  });
   return server;
 }
 
 function openOrder(device: TestDevice) {
-  return renderApp(device, { route: { name: 'PurchasingDetail', params: { type: 'purchaseOrder', id: order.id } } });
+  return renderApp(device, {
+    route: { name: 'PurchasingDetail', params: { type: 'purchaseOrder', id: order.id } },
+  });
 }
 
 it('approves an order whose total equals the limit, offline', async () => {

@@ -2,7 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { FakeServer } from '../../../../dev/fakeServer/FakeServer';
 import { buildItem } from '../../../../dev/fakeServer/fixtures/inventory';
-import { buildRequesterProfile, buildRequisition } from '../../../../dev/fakeServer/fixtures/purchasing';
+import {
+  buildRequesterProfile,
+  buildRequisition,
+} from '../../../../dev/fakeServer/fixtures/purchasing';
 import { buildWorkOrder } from '../../../../dev/fakeServer/fixtures/workOrders';
 import { fillField, pressButton, pressControl, renderApp } from '../../../../dev/testing/renderApp';
 import { createOfflineDevice, createSignedInDevice } from '../../../../dev/testing/signedInDevice';
@@ -15,18 +18,25 @@ let server: FakeServer;
 beforeEach(() => {
   server = new FakeServer();
   server.profiles = [buildRequesterProfile()];
-  server.records.putRecords('item', buildItem({ itemnum, unitCost: 12.5, totalBal: 2, reorderPoint: 5 }));
+  server.records.putRecords(
+    'item',
+    buildItem({ itemnum, unitCost: 12.5, totalBal: 2, reorderPoint: 5 }),
+  );
 });
 
 async function openForm(params: RootParamList['RequisitionForm'], device?: TestDevice) {
-  await renderApp(device ?? (await createSignedInDevice(server)), { route: { name: 'RequisitionForm', params } });
+  await renderApp(device ?? (await createSignedInDevice(server)), {
+    route: { name: 'RequisitionForm', params },
+  });
 }
 
 async function openDraft(requiredDate = '2099-01-15') {
   const lines = buildRequisition().lines.map((line) => ({ ...line, requiredDate }));
   const draft = buildRequisition({ status: 'draft', lines });
   server.records.putRecords('requisition', draft);
-  await renderApp(await createSignedInDevice(server), { route: { name: 'PurchasingDetail', params: { type: 'requisition', id: draft.id } } });
+  await renderApp(await createSignedInDevice(server), {
+    route: { name: 'PurchasingDetail', params: { type: 'requisition', id: draft.id } },
+  });
 }
 
 it('starts from an item with enough to lift it above its reorder point', async () => {
@@ -35,7 +45,11 @@ it('starts from an item with enough to lift it above its reorder point', async (
   await pressButton('Submit');
 
   await screen.findByText('Requisition submitted');
-  expect(server.batches.appliedTransactions).toMatchObject([{ payload: { status: 'WAPPR', description: 'Ball bearing 6205', lines: [{ itemnum, qty: 4 }] } }]);
+  expect(server.batches.appliedTransactions).toMatchObject([
+    {
+      payload: { status: 'WAPPR', description: 'Ball bearing 6205', lines: [{ itemnum, qty: 4 }] },
+    },
+  ]);
 });
 
 it("starts from a work order with that work order's due date", async () => {
@@ -49,7 +63,9 @@ it("starts from a work order with that work order's due date", async () => {
   await pressButton('Save draft');
 
   await screen.findByText('Draft saved');
-  expect(server.batches.appliedTransactions).toMatchObject([{ payload: { status: 'draft', woId: workOrder.id, lines: [{ requiredDate: '2099-03-01' }] } }]);
+  expect(server.batches.appliedTransactions).toMatchObject([
+    { payload: { status: 'draft', woId: workOrder.id, lines: [{ requiredDate: '2099-03-01' }] } },
+  ]);
 });
 
 it('asks for an item after the last one is removed', async () => {
@@ -92,7 +108,13 @@ it('shows a requisition raised offline under a temporary number, with its total'
 it('edits a queued requisition in place', async () => {
   const device = await createOfflineDevice(server, ['purchasing']);
   const lines = [{ itemnum, qty: 4, requiredDate: '2099-01-15' }];
-  const payload = { prId: 'id', description: 'Spares', status: 'WAPPR' as const, temporaryPrnum: 'PR-NEW-1', lines };
+  const payload = {
+    prId: 'id',
+    description: 'Spares',
+    status: 'WAPPR' as const,
+    temporaryPrnum: 'PR-NEW-1',
+    lines,
+  };
   await device.user.sync.saveChanges([{ kind: 'requisition.create', payload }]);
   await openForm({ localId: device.user.queueStore.getState().transactions[0]?.localId }, device);
 
@@ -100,7 +122,9 @@ it('edits a queued requisition in place', async () => {
   await pressButton('Submit');
 
   await screen.findByText(/waiting to sync/);
-  expect(device.user.queueStore.getState().transactions).toMatchObject([{ payload: { ...payload, lines: [{ qty: 1.5 }] } }]);
+  expect(device.user.queueStore.getState().transactions).toMatchObject([
+    { payload: { ...payload, lines: [{ qty: 1.5 }] } },
+  ]);
 });
 
 it('shows the new total after a draft is edited', async () => {

@@ -59,7 +59,15 @@ export function DocumentDetail({ type, id }: DocumentReference): ReactElement {
         <RecordHeading title={document.description || t(`purchasing.${type}.name`)}>
           <DocumentStatusBadge {...document} />
           <NotSyncedBadge type={type} id={id} />
-          <AppText variant="heading" color="onHeader" align="right" maxFontSizeMultiplier={1.3} style={styles.total}>{formatMoney(total)}</AppText>
+          <AppText
+            variant="heading"
+            color="onHeader"
+            align="right"
+            maxFontSizeMultiplier={1.3}
+            style={styles.total}
+          >
+            {formatMoney(total)}
+          </AppText>
         </RecordHeading>
       }
       actionBar={actionBar}
