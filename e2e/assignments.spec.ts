@@ -1,10 +1,20 @@
-import { getCrewCard, getUnassignedJob, movePointer, openAssignments, startJobDrag } from './steps/assignments';
+import {
+  getCrewCard,
+  getUnassignedJob,
+  movePointer,
+  openAssignments,
+  startJobDrag,
+} from './steps/assignments';
 import { getButton } from './steps/navigation';
 import { expect, test } from './support/test';
 
 const ASSIGNEE_QUERY = "select assigned_to from work_orders where wonum = 'WO-1061'";
 
-test("dragging a job onto a technician puts it in the technician's list", async ({ page, signIn, signInToApi }) => {
+test("dragging a job onto a technician puts it in the technician's list", async ({
+  page,
+  signIn,
+  signInToApi,
+}) => {
   await signIn('supervisor');
   await openAssignments(page);
 
@@ -16,11 +26,16 @@ test("dragging a job onto a technician puts it in the technician's list", async 
   await expect(getUnassignedJob(page, 'WO-1061')).toBeHidden();
   await expect(page.getByRole('dialog')).toBeHidden();
   const { client } = await signInToApi('technician');
-  const { data } = await client.GET('/workorders', { params: { query: { mine: true, search: 'WO-1061' } } });
+  const { data } = await client.GET('/workorders', {
+    params: { query: { mine: true, search: 'WO-1061' } },
+  });
   expect(data?.items).toMatchObject([{ wonum: 'WO-1061' }]);
 });
 
-test('a drag at the edge of the crew scrolls to the people out of view', async ({ page, signIn }) => {
+test('a drag at the edge of the crew scrolls to the people out of view', async ({
+  page,
+  signIn,
+}) => {
   await page.setViewportSize({ width: 360, height: 640 });
   await signIn('supervisor');
   await openAssignments(page);
@@ -32,14 +47,24 @@ test('a drag at the edge of the crew scrolls to the people out of view', async (
   await expect(getCrewCard(page, 'Tom Berg')).toBeInViewport({ ratio: 0.95 });
 });
 
-test('an assignment that conflicts with one from another device asks before it replaces it', async ({ page, signIn, signInToApi, queryDatabase }) => {
+test('an assignment that conflicts with one from another device asks before it replaces it', async ({
+  page,
+  signIn,
+  signInToApi,
+  queryDatabase,
+}) => {
   await signIn('supervisor');
   await openAssignments(page);
   await getUnassignedJob(page, 'WO-1061').click();
   const otherDevice = await signInToApi('supervisor');
-  const { data } = await otherDevice.client.GET('/workorders', { params: { query: { search: 'WO-1061' } } });
+  const { data } = await otherDevice.client.GET('/workorders', {
+    params: { query: { search: 'WO-1061' } },
+  });
   const { id: woId, rowstamp } = data!.items[0]!;
-  await otherDevice.sendChanges({ kind: 'workOrder.assign', payload: { woId, rowstamp, assignedTo: 'lee' } });
+  await otherDevice.sendChanges({
+    kind: 'workOrder.assign',
+    payload: { woId, rowstamp, assignedTo: 'lee' },
+  });
 
   await page.getByRole('dialog').getByRole('button', { name: 'Tom Berg' }).click();
   await expect(page.getByRole('heading', { name: 'Changed by another user' })).toBeVisible();

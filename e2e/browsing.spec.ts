@@ -57,17 +57,38 @@ const START_CENTERS = [
   },
   {
     role: 'supervisor',
-    portletTitles: ['Backlog by priority', 'Planned work on time', 'Mean time to repair', 'Waiting for approval', 'Unassigned work'],
+    portletTitles: [
+      'Backlog by priority',
+      'Planned work on time',
+      'Mean time to repair',
+      'Waiting for approval',
+      'Unassigned work',
+    ],
     tile: 'Purchase orders',
-    modules: ['Work orders', 'Inventory', 'Counts', 'Routes', 'Audits', 'Assets', 'Map', 'Assignments', 'Requisitions', 'Purchase orders'],
+    modules: [
+      'Work orders',
+      'Inventory',
+      'Counts',
+      'Routes',
+      'Audits',
+      'Assets',
+      'Map',
+      'Assignments',
+      'Requisitions',
+      'Purchase orders',
+    ],
   },
 ] as const;
 
 for (const { role, portletTitles, tile, modules } of START_CENTERS) {
-  test(`acceptance check 1: a fresh install shows the ${role}'s portlets and only their modules`, async ({ page, signIn }) => {
+  test(`acceptance check 1: a fresh install shows the ${role}'s portlets and only their modules`, async ({
+    page,
+    signIn,
+  }) => {
     await signIn(role);
 
-    for (const title of portletTitles) await expect(page.getByText(title, { exact: true })).toBeVisible();
+    for (const title of portletTitles)
+      await expect(page.getByText(title, { exact: true })).toBeVisible();
     await expect(page.getByLabel('Modules').getByRole('button')).toHaveText([...modules]);
 
     const countTile = getButton(page, new RegExp(`^${tile}: `));

@@ -2,7 +2,14 @@ import { acceptOfflineInvitation, getButton, openTab } from './steps/navigation'
 import { addRequisitionItem, approveDocument, openDocument } from './steps/purchasing';
 import { expect, test } from './support/test';
 
-test("a clerk's requisition, raised offline, is numbered by Sync and approved by the supervisor", async ({ page, signIn, cutNetwork, restoreNetwork, restartApp, queryDatabase }) => {
+test("a clerk's requisition, raised offline, is numbered by Sync and approved by the supervisor", async ({
+  page,
+  signIn,
+  cutNetwork,
+  restoreNetwork,
+  restartApp,
+  queryDatabase,
+}) => {
   await signIn('clerk');
   await acceptOfflineInvitation(page);
   await cutNetwork();
@@ -26,10 +33,18 @@ test("a clerk's requisition, raised offline, is numbered by Sync and approved by
   await openDocument(page, 'PR-1011');
   await approveDocument(page);
 
-  expect(await queryDatabase("select status, total, requested_by from requisitions where prnum = 'PR-1011'")).toEqual([{ status: 'APPR', total: '150.00', requested_by: 'chris' }]);
+  expect(
+    await queryDatabase(
+      "select status, total, requested_by from requisitions where prnum = 'PR-1011'",
+    ),
+  ).toEqual([{ status: 'APPR', total: '150.00', requested_by: 'chris' }]);
 });
 
-test('the supervisor approves a purchase order only within the approval limit', async ({ page, signIn, queryDatabase }) => {
+test('the supervisor approves a purchase order only within the approval limit', async ({
+  page,
+  signIn,
+  queryDatabase,
+}) => {
   await signIn('supervisor');
   await getButton(page, 'Purchase orders: 3').click();
   await openDocument(page, 'PO-2006');
@@ -40,5 +55,7 @@ test('the supervisor approves a purchase order only within the approval limit', 
   await openDocument(page, 'PO-2008');
   await approveDocument(page);
 
-  expect(await queryDatabase("select status from purchase_orders where ponum = 'PO-2008'")).toEqual([{ status: 'APPR' }]);
+  expect(await queryDatabase("select status from purchase_orders where ponum = 'PO-2008'")).toEqual(
+    [{ status: 'APPR' }],
+  );
 });

@@ -1,4 +1,10 @@
-import { getCrewCard, getUnassignedJob, movePointer, openAssignments, startJobDrag } from '../steps/assignments';
+import {
+  getCrewCard,
+  getUnassignedJob,
+  movePointer,
+  openAssignments,
+  startJobDrag,
+} from '../steps/assignments';
 import { getButton, openTab } from '../steps/navigation';
 import { test } from '../support/screenshotTest';
 
@@ -36,7 +42,12 @@ test('the assignment manager', async ({ page, signIn, capture }) => {
   await capture('drag');
 });
 
-test('the assignment manager without work or crew', async ({ page, signIn, queryDatabase, capture }) => {
+test('the assignment manager without work or crew', async ({
+  page,
+  signIn,
+  queryDatabase,
+  capture,
+}) => {
   await queryDatabase("update work_orders set assigned_to = 'tom' where assigned_to is null");
   await queryDatabase('update users set is_disabled = true where craft is not null');
   await signIn('supervisor');

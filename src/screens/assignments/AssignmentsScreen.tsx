@@ -80,10 +80,7 @@ export function AssignmentsScreen(): ReactElement {
 
   const count = list.totalCount;
   return (
-    <Screen
-      title={t('assignments.title')}
-      layout="fill"
-    >
+    <Screen title={t('assignments.title')} layout="fill">
       <View style={styles.days}>
         <DaySelector date={date} onChange={setSelectedDate} />
       </View>
@@ -92,7 +89,10 @@ export function AssignmentsScreen(): ReactElement {
         <View style={isWide ? styles.wideWork : styles.work}>
           <Column gap="sm" style={styles.workHeader}>
             <SectionLabel
- action={{ label: t(isSearching ? 'assignments.closeSearch' : 'assignments.openSearch'), onPress: () => setSearch(isSearching ? null : '') }}
+              action={{
+                label: t(isSearching ? 'assignments.closeSearch' : 'assignments.openSearch'),
+                onPress: () => setSearch(isSearching ? null : ''),
+              }}
               title={
                 count === undefined
                   ? t('assignments.unassigned')

@@ -13,9 +13,15 @@ function PreviewLine({ label, hours }: { label: string; hours: number | null }):
   return (
     <Row>
       <Column isFlexible>
-        <AppText variant="caption" numberOfLines={1}>{label}</AppText>
+        <AppText variant="caption" numberOfLines={1}>
+          {label}
+        </AppText>
       </Column>
-      {hours !== null && <AppText variant="caption" color="muted">{formatHours(hours)}</AppText>}
+      {hours !== null && (
+        <AppText variant="caption" color="muted">
+          {formatHours(hours)}
+        </AppText>
+      )}
     </Row>
   );
 }
@@ -27,11 +33,20 @@ export function DayPreview({ availability }: { availability: Availability }): Re
   const hiddenCount = workOrders.length - MAX_JOB_COUNT;
   return (
     <Column gap="xs">
-      {absentHours > 0 && <PreviewLine label={absenceReason ?? t('assignments.availability.absent')} hours={absentHours} />}
-      {workOrders.slice(0, MAX_JOB_COUNT).map(({ id, description, estimatedHours }) => <PreviewLine key={id} label={description} hours={estimatedHours} />)}
+      {absentHours > 0 && (
+        <PreviewLine
+          label={absenceReason ?? t('assignments.availability.absent')}
+          hours={absentHours}
+        />
+      )}
+      {workOrders.slice(0, MAX_JOB_COUNT).map(({ id, description, estimatedHours }) => (
+        <PreviewLine key={id} label={description} hours={estimatedHours} />
+      ))}
       {(hiddenCount > 0 || workOrders.length === 0) && (
         <AppText variant="caption" color="muted">
-          {hiddenCount > 0 ? t('assignments.moreJobs', { count: hiddenCount }) : t('assignments.person.noWork')}
+          {hiddenCount > 0
+            ? t('assignments.moreJobs', { count: hiddenCount })
+            : t('assignments.person.noWork')}
         </AppText>
       )}
     </Column>

@@ -54,7 +54,7 @@ function computeSiteWorkCounts(context: UserContext): Promise<PortletContent> {
   return computeCounts(context, [
     { label: 'To approve', tone: 'neutral', filter: { status: 'WAPPR' } },
     { label: 'Overdue', tone: 'danger', filter: { status: OPEN_STATUSES, dueTo: yesterday } },
-    { label: 'Unassigned', tone: 'warning', filter: UNASSIGNED_WORK_FILTER },
+    { label: 'To assign', tone: 'warning', filter: UNASSIGNED_WORK_FILTER },
   ]);
 }
 

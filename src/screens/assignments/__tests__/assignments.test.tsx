@@ -49,7 +49,9 @@ async function openBoard(device: TestDevice) {
 async function assignByTapping(wonum: RegExp, name: string) {
   await pressButton(wonum);
   const sheetRow = await waitFor(() => {
-    const row = screen.getAllByRole('button', { name }).find(({ props }) => !props.accessibilityLabel);
+    const row = screen
+      .getAllByRole('button', { name })
+      .find(({ props }) => !props.accessibilityLabel);
     if (!row) throw new Error(`The sheet has no row named "${name}"`);
     return row;
   });

@@ -10,7 +10,7 @@ it.each([
   ['technician.myWorkCounts', 'Need parts', ['PARTS']],
   ['supervisor.siteWorkCounts', 'To approve', ['NEW']],
   ['supervisor.siteWorkCounts', 'Overdue', ['LATE', 'UNASSIGNED']],
-  ['supervisor.siteWorkCounts', 'Unassigned', ['UNASSIGNED']],
+  ['supervisor.siteWorkCounts', 'To assign', ['UNASSIGNED']],
 ])('%s: "%s" counts and opens %j', async (portletId, label, wonums) => {
   const user = await createUser(['technician', 'supervisor']);
   const assignedTo = user.username;
