@@ -4,8 +4,9 @@ import { codeSchema, dateSchema, idSchema } from '../../http/schemas.js';
 import { loadPeople } from '../reference/people.js';
 import { BusinessRuleError } from '../sync/errors.js';
 import { defineHandler, rowstampSchema, type BatchContext } from '../sync/handler.js';
-import { assertEditable, workOrderLock } from '../workOrders/handlers/workOrderLock.js';
+import { workOrderLock } from '../workOrders/handlers/workOrderLock.js';
 import { workOrderRecordType } from '../workOrders/record.js';
+import { assertEditable } from '../workOrders/statusRules.js';
 
 async function getAssigneeName(context: BatchContext, username: string): Promise<string> {
   const assignee = (await context.loadOnce(loadPeople)).find(

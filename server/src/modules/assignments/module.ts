@@ -14,6 +14,7 @@ import type { ServerModule } from '../serverModule.js';
 import { summaryFields } from '../workOrders/list.js';
 import { workOrderRecordType } from '../workOrders/record.js';
 import { workOrderSummarySchema, type WorkOrderSummary } from '../workOrders/schemas.js';
+import { OPEN_STATUSES } from '../workOrders/statusRules.js';
 import { assignWorkOrderHandler } from './assignWorkOrder.js';
 import { crewMemberRecordType, crewMemberSchema, loadCrew } from './crew.js';
 
@@ -95,7 +96,7 @@ const siteWorkScope = defineTableScope({
   table: workOrders,
   buildCondition: ({ site }) =>
     or(
-      inArray(workOrders.status, ['WAPPR', 'APPR', 'WMATL', 'INPRG']),
+      inArray(workOrders.status, OPEN_STATUSES),
       and(gte(workOrders.scheduledDate, getSiteDate(site)), usesCrewHours),
     ),
 });

@@ -7,6 +7,7 @@ import { ApiError } from '../../http/errors.js';
 import { idSchema } from '../../http/schemas.js';
 import { FORBIDDEN_MESSAGE, hasGrant } from '../auth/grants.js';
 import type { SessionUser } from '../auth/sessionUser.js';
+import { describeStatus, isFinalAt } from '../workOrders/statusRules.js';
 import type { OwnerType, Upload } from './schemas.js';
 
 const ASSET_GRANTS = { read: 'assets.read', attach: 'assets.photograph' } as const;
@@ -48,5 +49,22 @@ export async function assertOwnerExists(
   const condition = and(eq(table.siteId, siteId), eq(keyColumn, ownerId));
   if (!isWellFormed || (await database.$count(table, condition)) === 0) {
     throw new ApiError(404, 'notFound', 'The record that this file belongs to was not found.');
+  }
+}
+
+/** A closed or cancelled work order accepts only a file that was made before that. */
+export async function assertOwnerAcceptsFile(
+  database: Database,
+  { ownerType, ownerId }: Upload,
+  createdAt: string,
+): Promise<void> {
+  if (ownerType !== 'workorder') return;
+  const [workOrder] = await database.select().from(workOrders).where(eq(workOrders.id, ownerId));
+  if (workOrder && isFinalAt(workOrder, createdAt)) {
+    throw new ApiError(
+      422,
+      'invalidStatus',
+      `${describeStatus(workOrder)}, so it does not accept new attachments.`,
+    );
   }
 }

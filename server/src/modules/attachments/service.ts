@@ -7,7 +7,7 @@ import type { AppDependencies } from '../../http/router.js';
 import type { UserContext } from '../auth/sessionUser.js';
 import { inspectFile } from './inspectFile.js';
 import { openMedia, storeMedia } from './mediaStorage.js';
-import { assertOwnerExists, assertOwnerGrant, OWNERS } from './owners.js';
+import { assertOwnerAcceptsFile, assertOwnerExists, assertOwnerGrant, OWNERS } from './owners.js';
 import type { Attachment, OwnerType, Upload } from './schemas.js';
 
 type MediaContext = Pick<AppDependencies, 'database' | 'mediaDirectory'>;
@@ -28,23 +28,26 @@ function getOwnerType({ woId, assetnum }: typeof attachments.$inferSelect): Owne
   return assetnum === null ? 'location' : 'asset';
 }
 
-/**
- * Stores `upload` once, however often it is sent, and returns its `remoteId`. A closed or cancelled
- * work order accepts it too, because a device may have held it since before that.
- */
+/** Stores `upload` once, however often it is sent, and returns its `remoteId`. */
 export async function createAttachment(
   { database, mediaDirectory }: MediaContext,
   { siteId, username }: Author,
   upload: Upload,
 ): Promise<string> {
   const { ownerType, ownerId, localId, signerName, lat, lon } = upload;
+  const now = new Date();
+  const createdAt = clamp(upload.createdAt ?? now, { start: 0, end: now }).toISOString();
   await assertOwnerExists(database, siteId, upload);
+  const isResend = (await database.$count(attachments, eq(attachments.localId, localId))) > 0;
+  // An administrator may add documents to imported history, which is closed.
+  if (username !== null && !isResend) await assertOwnerAcceptsFile(database, upload, createdAt);
+
   const { content, mime, fileName } = await inspectFile(upload.file);
 
   // The content is stored first, so that no row ever refers to a missing file.
   const contentHash = await storeMedia(mediaDirectory, content);
   const ownerField = OWNERS[ownerType].field;
-  const now = new Date();
+
   await database
     .insert(attachments)
     .values({
@@ -60,7 +63,7 @@ export async function createAttachment(
       lat,
       lon,
       createdBy: username,
-      createdAt: clamp(upload.createdAt ?? now, { start: 0, end: now }).toISOString(),
+      createdAt,
     })
     .onConflictDoNothing({ target: attachments.localId });
 

@@ -6,6 +6,7 @@ import { assets, locations } from '../../database/schema/assets.js';
 import { workOrders } from '../../database/schema/workOrders.js';
 import { hasGrant, type Grant } from '../auth/grants.js';
 import type { SessionUser, UserContext } from '../auth/sessionUser.js';
+import { OPEN_STATUSES } from '../workOrders/statusRules.js';
 import type {
   MapBounds,
   MapCell,
@@ -33,7 +34,7 @@ const LAYER_SOURCES: Record<MapLayer, LayerSource> = {
     table: workOrders,
     id: workOrders.id,
     code: workOrders.wonum,
-    condition: inArray(workOrders.status, ['WAPPR', 'APPR', 'WMATL', 'INPRG']),
+    condition: inArray(workOrders.status, OPEN_STATUSES),
   },
   asset: { grant: 'assets.read', table: assets, id: assets.assetnum, code: assets.assetnum },
   location: {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, it } from 'vitest';
+import { eq } from 'drizzle-orm';
+import { describe, expect, it } from 'vitest';
 
 import {
   createAsset,
@@ -9,7 +10,8 @@ import {
   createUser,
   createWorkOrder,
 } from '../../../../test/factories.js';
-import { app, getJson, postForm, type TestClient } from '../../../../test/testServer.js';
+import { app, database, getJson, postForm, type TestClient } from '../../../../test/testServer.js';
+import { workOrders } from '../../../database/schema/workOrders.js';
 
 const JPEG = Buffer.from('ffd8ffe000104a46494600010100000100010000ffd9', 'hex');
 const PNG = Buffer.from(
@@ -31,7 +33,7 @@ function downloadFile({ token }: TestClient, remoteId: string) {
   return app.request(`/attachments/${remoteId}`, { headers: { Authorization: `Bearer ${token}` } });
 }
 
-async function createJob(values: Parameters<typeof createWorkOrder>[0] = {}) {
+async function createOwner(values: Parameters<typeof createWorkOrder>[0] = {}) {
   const technician = await createUser('technician');
   const { id } = await createWorkOrder(values);
   return {
@@ -44,7 +46,7 @@ async function createJob(values: Parameters<typeof createWorkOrder>[0] = {}) {
 }
 
 it('lists a photo on its work order, with its author, time and position', async () => {
-  const { attachFile, getRecord } = await createJob();
+  const { attachFile, getRecord } = await createOwner();
 
   const { body } = await attachFile({
     lat: '41.5',
@@ -67,7 +69,7 @@ it('lists a photo on its work order, with its author, time and position', async 
 });
 
 it('lists a PNG with a signer as a signature', async () => {
-  const { attachFile, getRecord } = await createJob();
+  const { attachFile, getRecord } = await createOwner();
 
   await attachFile({ file: new File([PNG], 'signature.png'), signerName: 'Łucja Nowak' });
 
@@ -77,7 +79,7 @@ it('lists a PNG with a signer as a signature', async () => {
 });
 
 it('returns the uploaded bytes', async () => {
-  const { technician, attachFile } = await createJob();
+  const { technician, attachFile } = await createOwner();
   const { body } = await attachFile();
 
   const response = await downloadFile(technician, body.remoteId);
@@ -87,7 +89,7 @@ it('returns the uploaded bytes', async () => {
 });
 
 it('changes the recordVersion of the owner and leaves its rowstamp', async () => {
-  const { attachFile, getRecord } = await createJob();
+  const { attachFile, getRecord } = await createOwner();
   const before = await getRecord();
 
   await attachFile();
@@ -98,7 +100,7 @@ it('changes the recordVersion of the owner and leaves its rowstamp', async () =>
 });
 
 it('stores one attachment when a localId is sent twice at once', async () => {
-  const { attachFile, getRecord } = await createJob();
+  const { attachFile, getRecord } = await createOwner();
   const localId = randomUUID();
 
   const [first, second] = await Promise.all([attachFile({ localId }), attachFile({ localId })]);
@@ -108,7 +110,7 @@ it('stores one attachment when a localId is sent twice at once', async () => {
 });
 
 it('refuses a different file under a used localId', async () => {
-  const { attachFile } = await createJob();
+  const { attachFile } = await createOwner();
   const localId = randomUUID();
   await attachFile({ localId });
 
@@ -118,7 +120,7 @@ it('refuses a different file under a used localId', async () => {
 });
 
 it('takes the type from the content', async () => {
-  const { attachFile, getRecord } = await createJob();
+  const { attachFile, getRecord } = await createOwner();
 
   await attachFile({ file: new File([PNG], 'page.html', { type: 'text/html' }) });
 
@@ -130,7 +132,7 @@ it('takes the type from the content', async () => {
 it.each(['<html>Not a photo</html>', ''])(
   'refuses the content "%s" named as a photo',
   async (content) => {
-    const { attachFile } = await createJob();
+    const { attachFile } = await createOwner();
 
     const response = await attachFile({
       file: new File([content], 'seal.jpg', { type: 'image/jpeg' }),
@@ -145,7 +147,7 @@ it.each([
   [25 * MEGABYTE + 1, 413],
   [27 * MEGABYTE, 413],
 ])('answers a file of %i bytes with %i', async (byteCount, expectedStatus) => {
-  const { attachFile } = await createJob();
+  const { attachFile } = await createOwner();
 
   const response = await attachFile({
     file: new File([Buffer.concat([JPEG], byteCount)], 'large.jpg'),
@@ -159,7 +161,7 @@ it.each([
   ['two\r\nlines.jpg', 'attachment; filename="twolines.jpg"'],
   ['Łożysko.jpg', `attachment; filename="?o?ysko.jpg"; filename*=UTF-8''%C5%81o%C5%BCysko.jpg`],
 ])('sends the name %j safely in the header', async (fileName, expectedHeader) => {
-  const { technician, attachFile } = await createJob();
+  const { technician, attachFile } = await createOwner();
   const { body } = await attachFile({ file: new File([JPEG], fileName) });
 
   const response = await downloadFile(technician, body.remoteId);
@@ -170,14 +172,14 @@ it.each([
 it.each<Record<string, string>>([{ lat: '91' }, { lon: '' }, { localId: '7' }, { file: 'text' }])(
   'refuses the field %j',
   async (fields) => {
-    const { attachFile } = await createJob();
+    const { attachFile } = await createOwner();
 
     expect((await attachFile(fields)).status).toBe(400);
   },
 );
 
 it('dates a photo from a fast clock at the time of the server', async () => {
-  const { attachFile, getRecord } = await createJob();
+  const { attachFile, getRecord } = await createOwner();
 
   await attachFile({ createdAt: '2999-01-01T00:00:00Z' });
 
@@ -185,10 +187,31 @@ it('dates a photo from a fast clock at the time of the server', async () => {
   expect(Date.parse(createdAt)).toBeLessThanOrEqual(Date.now());
 });
 
-it('accepts a photo that arrives after the work order was closed', async () => {
-  const { attachFile } = await createJob({ status: 'CLOSE' });
+describe.each(['CLOSE', 'CAN'] as const)('a work order in %s', (status) => {
+  const changedAt = '2024-05-01T12:00:00Z';
 
-  expect((await attachFile()).status).toBe(200);
+  it('accepts a photo that was taken earlier', async () => {
+    const { attachFile } = await createOwner({ status, changedAt });
+
+    expect((await attachFile({ createdAt: '2024-05-01T13:59:00+02:00' })).status).toBe(200);
+  });
+
+  it('refuses a photo that was taken later', async () => {
+    const { attachFile } = await createOwner({ status, changedAt });
+
+    const response = await attachFile({ createdAt: '2024-05-01T12:01:00Z' });
+
+    expect(response).toMatchObject({ status: 422, body: { code: 'invalidStatus' } });
+  });
+
+  it('confirms the resend of a photo that it already has', async () => {
+    const { ownerId, attachFile } = await createOwner();
+    const localId = randomUUID();
+    const { body } = await attachFile({ localId });
+    await database.update(workOrders).set({ status, changedAt }).where(eq(workOrders.id, ownerId));
+
+    expect((await attachFile({ localId })).body).toEqual(body);
+  });
 });
 
 it('lets an auditor photograph an asset', async () => {
@@ -214,13 +237,13 @@ it('lets an auditor photograph a location', async () => {
 });
 
 it('answers 404 for a work order ID that is not a UUID', async () => {
-  const { attachFile } = await createJob();
+  const { attachFile } = await createOwner();
 
   expect((await attachFile({ ownerId: 'WO-1042' })).status).toBe(404);
 });
 
 it('refuses both directions to a user without the grants of the owner', async () => {
-  const { ownerId, attachFile } = await createJob();
+  const { ownerId, attachFile } = await createOwner();
   const { body } = await attachFile();
   const auditor = await createUser('auditor');
 
@@ -229,7 +252,7 @@ it('refuses both directions to a user without the grants of the owner', async ()
 });
 
 it('hides the owner and its files from another site', async () => {
-  const { ownerId, attachFile } = await createJob();
+  const { ownerId, attachFile } = await createOwner();
   const { body } = await attachFile();
   const supervisor = await createUser('supervisor', { siteId: (await createSite()).siteId });
 

@@ -2,8 +2,9 @@ import { z } from '@hono/zod-openapi';
 
 import { idSchema } from '../../../http/schemas.js';
 import { defineHandler } from '../../sync/handler.js';
-import { assertAcceptsActuals, workOrderLock } from '../../workOrders/handlers/workOrderLock.js';
+import { workOrderLock } from '../../workOrders/handlers/workOrderLock.js';
 import { workOrderRecordType } from '../../workOrders/record.js';
+import { assertAcceptsActuals } from '../../workOrders/statusRules.js';
 import { LedgerEntry } from './LedgerEntry.js';
 import { getBinLocks, getSourceBalance } from './locks.js';
 import { movedItemShape, sourceShape } from './payloads.js';

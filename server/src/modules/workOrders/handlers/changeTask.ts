@@ -7,7 +7,8 @@ import { BusinessRuleError } from '../../sync/errors.js';
 import { defineHandler, type TransactionHandler } from '../../sync/handler.js';
 import { workOrderRecordType } from '../record.js';
 import type { WorkOrderStatus } from '../schemas.js';
-import { assertEditable, workOrderLock } from './workOrderLock.js';
+import { assertEditable } from '../statusRules.js';
+import { workOrderLock } from './workOrderLock.js';
 
 function defineTaskHandler(kind: string, status: WorkOrderStatus): TransactionHandler {
   return defineHandler({

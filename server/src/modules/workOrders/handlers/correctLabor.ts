@@ -6,8 +6,9 @@ import { idSchema, instantSchema } from '../../../http/schemas.js';
 import { BusinessRuleError } from '../../sync/errors.js';
 import { defineHandler, type BatchContext } from '../../sync/handler.js';
 import { workOrderRecordType } from '../record.js';
+import { assertAcceptsActuals } from '../statusRules.js';
 import { hoursSchema } from './createLabor.js';
-import { assertAcceptsActuals, workOrderLock } from './workOrderLock.js';
+import { workOrderLock } from './workOrderLock.js';
 
 const entryKeySchema = z.object({
   woId: idSchema,

@@ -6,7 +6,8 @@ import { loadPeople } from '../../reference/people.js';
 import { BusinessRuleError } from '../../sync/errors.js';
 import { defineHandler } from '../../sync/handler.js';
 import { workOrderRecordType } from '../record.js';
-import { assertAcceptsActuals, workOrderLock } from './workOrderLock.js';
+import { assertAcceptsActuals } from '../statusRules.js';
+import { workOrderLock } from './workOrderLock.js';
 
 const HOURS_RANGE_MESSAGE = 'Must be more than 0 and at most 24.';
 

@@ -3,7 +3,8 @@ import { z } from '@hono/zod-openapi';
 import { createTextSchema, idSchema } from '../../../http/schemas.js';
 import { defineHandler } from '../../sync/handler.js';
 import { workOrderRecordType } from '../record.js';
-import { assertEditable, workOrderLock } from './workOrderLock.js';
+import { assertEditable, isFinalAt } from '../statusRules.js';
+import { workOrderLock } from './workOrderLock.js';
 
 /** A note is a history entry whose `memo` is the text. */
 export const createNoteHandler = defineHandler({
@@ -17,7 +18,7 @@ export const createNoteHandler = defineHandler({
   async apply(context, { payload: { woId, text }, occurredAt }) {
     const workOrder = await context.rows.get(workOrderLock, woId);
     // A note that was written before the work order was closed or cancelled may sync late.
-    if (occurredAt >= workOrder.changedAt) assertEditable(workOrder);
+    if (isFinalAt(workOrder, occurredAt)) assertEditable(workOrder);
     return [{ recordType: workOrderRecordType, id: woId, memo: text }];
   },
 });

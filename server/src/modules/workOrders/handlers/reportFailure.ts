@@ -6,7 +6,8 @@ import { loadFailureCodes } from '../../reference/failureCodes.js';
 import { BusinessRuleError } from '../../sync/errors.js';
 import { defineHandler } from '../../sync/handler.js';
 import { workOrderRecordType } from '../record.js';
-import { assertEditable, workOrderLock } from './workOrderLock.js';
+import { assertEditable } from '../statusRules.js';
+import { workOrderLock } from './workOrderLock.js';
 
 export const reportFailureHandler = defineHandler({
   kind: 'workOrder.reportFailure',

@@ -3,8 +3,9 @@ import { z } from '@hono/zod-openapi';
 import { idSchema, latitudeSchema, longitudeSchema } from '../../../http/schemas.js';
 import { defineHandler, rowstampSchema } from '../../sync/handler.js';
 import { workOrderRecordType } from '../record.js';
+import { assertEditable } from '../statusRules.js';
 import { editableFieldsSchema, getAssetLocks } from './editableFields.js';
-import { assertEditable, workOrderLock } from './workOrderLock.js';
+import { workOrderLock } from './workOrderLock.js';
 
 const changedFieldsSchema = editableFieldsSchema
   .extend({
