@@ -38,3 +38,17 @@ CREATE TRIGGER renew_routes AFTER UPDATE ON assets FOR EACH ROW
 WHEN ((NEW.description, NEW.barcode, NEW.location)
   IS DISTINCT FROM (OLD.description, OLD.barcode, OLD.location))
 EXECUTE FUNCTION renew_routes_of_asset();
+--> statement-breakpoint
+
+-- An inspection's JSON holds the description and unit of each meter that was read in it.
+CREATE FUNCTION renew_inspections_of_meter() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE inspections SET record_version = get_transaction_version()
+  WHERE id IN (SELECT inspection_id FROM meter_readings WHERE meter_id = NEW.id);
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+
+CREATE TRIGGER renew_inspections AFTER UPDATE ON meters FOR EACH ROW
+WHEN ((NEW.description, NEW.unit) IS DISTINCT FROM (OLD.description, OLD.unit))
+EXECUTE FUNCTION renew_inspections_of_meter();

@@ -3,9 +3,12 @@ import { range } from 'es-toolkit';
 import { expect, it } from 'vitest';
 
 import { createSite, createUser, testSite } from '../../../../test/factories.js';
+import { buildReadingTransaction, createMeter } from '../../../../test/meters.js';
 import { createRoute, startInspection } from '../../../../test/routes.js';
+import { postSyncBatch } from '../../../../test/sync.js';
 import { database, getJson } from '../../../../test/testServer.js';
 import { assets } from '../../../database/schema/assets.js';
+import { meters } from '../../../database/schema/meters.js';
 import { inspections, routeStops } from '../../../database/schema/routes.js';
 
 it('finds a route by search, with its stops and questions', async () => {
@@ -29,6 +32,21 @@ it('renews the recordVersion of a route when the asset at a stop is renamed', as
     .where(eq(assets.siteId, testSite.siteId));
 
   const after = await getJson(technician, '/routes/RT-1');
+  expect(after.body.recordVersion).not.toBe(before.body.recordVersion);
+});
+
+it('renews the recordVersion of an inspection when a meter that it read is renamed', async () => {
+  await createRoute();
+  const meter = await createMeter({ assetnum: 'P-1' });
+  const { technician, inspectionId } = await startInspection();
+  await postSyncBatch(technician, [
+    buildReadingTransaction(meter, { value: '12', inspectionId, seq: 1 }),
+  ]);
+  const before = await getJson(technician, `/inspections/${inspectionId}`);
+
+  await database.update(meters).set({ description: 'Motor hours' }).where(eq(meters.id, meter.id));
+
+  const after = await getJson(technician, `/inspections/${inspectionId}`);
   expect(after.body.recordVersion).not.toBe(before.body.recordVersion);
 });
 
