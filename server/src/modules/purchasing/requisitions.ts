@@ -1,4 +1,4 @@
-import { and, eq, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, or, sql, type SQL } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 
 import { buildSearchCondition, isAnyOf } from '../../database/queries.js';
@@ -34,7 +34,13 @@ const summaryFields = {
   requestedByName: selectDisplayName(requisitions.requestedBy),
 };
 
-/** A draft is visible to its requester only. */
+/** A cancelled draft also has the status `CAN`, but only a rejection has a reason. */
+const isSubmitted = or(
+  inArray(requisitions.status, ['WAPPR', 'APPR']),
+  isNotNull(requisitions.rejectionReason),
+);
+
+/** A requisition that was never submitted is visible to its requester only. */
 export function buildRequisitionCondition(
   user: SessionUser,
   { status, mine, search }: RequisitionQuery = {},
@@ -42,7 +48,7 @@ export function buildRequisitionCondition(
   const isOwn = eq(requisitions.requestedBy, user.username);
   return and(
     eq(requisitions.siteId, user.siteId),
-    mine ? isOwn : or(isOwn, ne(requisitions.status, 'draft')),
+    mine ? isOwn : or(isOwn, isSubmitted),
     status && eq(requisitions.status, status),
     buildSearchCondition(requisitions.searchText, search),
   );

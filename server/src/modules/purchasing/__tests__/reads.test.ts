@@ -45,6 +45,16 @@ it("answers 404 for another user's draft", async () => {
   expect((await getJson(await createUser('supervisor'), `/requisitions/${id}`)).status).toBe(404);
 });
 
+it("lists another user's rejected requisition, but not a cancelled draft", async () => {
+  const clerk = await createUser('clerk');
+  const rejected = await createRequisition(clerk, { status: 'CAN', rejectionReason: 'In stock' });
+  await createRequisition(clerk, { status: 'CAN' });
+
+  const { body } = await getJson(await createUser('supervisor'), '/requisitions');
+
+  expect(body.items).toMatchObject([{ id: rejected.id }]);
+});
+
 it('finds purchase orders by vendor', async () => {
   await createPurchaseOrder({ ponum: 'PO-1', vendor: 'Łódź Pumps' });
   await createPurchaseOrder({ ponum: 'PO-2' });
