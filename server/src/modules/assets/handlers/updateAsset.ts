@@ -4,8 +4,8 @@ import { uniqBy } from 'es-toolkit';
 import { codeSchema, createTextSchema } from '../../../http/schemas.js';
 import { defineHandler, rowstampSchema } from '../../sync/handler.js';
 import { assetRecordType } from '../assetRecords.js';
-import { assertClassified } from '../classifications.js';
 import { attributeSchema } from '../schemas.js';
+import { assertValidAttributes } from './attributeRules.js';
 import { assertCompletePosition, editableFieldsSchema } from './editableFields.js';
 import { assetLock } from './locks.js';
 
@@ -43,7 +43,7 @@ export const updateAssetHandler = defineHandler({
     const changedAsset = { ...asset, ...changedFields };
     assertCompletePosition(changedAsset);
     if ('classification' in changedFields || 'attributes' in changedFields) {
-      await assertClassified(context, changedAsset);
+      await assertValidAttributes(context, changedAsset);
     }
 
     const { newRowstamp } = await context.rows.update(assetLock, assetnum, {

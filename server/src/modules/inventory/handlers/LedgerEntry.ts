@@ -7,7 +7,8 @@ import type { RecordChange } from '../../sync/BatchHistory.js';
 import { BusinessRuleError } from '../../sync/errors.js';
 import type { BatchContext } from '../../sync/handler.js';
 import { movementRecordType } from '../movements.js';
-import { balanceLock, getBinChanges, type BalanceRow } from './locks.js';
+import { getBinChanges } from './bins.js';
+import { balanceLock, type BalanceRow } from './locks.js';
 
 type Line = Pick<typeof inventoryMovements.$inferInsert, 'type' | 'qty' | 'woId' | 'issueLocalId'>;
 

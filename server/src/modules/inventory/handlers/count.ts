@@ -9,7 +9,8 @@ import {
 } from '../../../database/schema/inventory.js';
 import { codeSchema } from '../../../http/schemas.js';
 import { defineHandler } from '../../sync/handler.js';
-import { balanceLock, getBinChanges, getBinLocks, getSourceBalance } from './locks.js';
+import { getBinChanges, getSourceBalance } from './bins.js';
+import { balanceLock, getBinLocks } from './locks.js';
 import { countedQuantitySchema, sourceShape } from './payloads.js';
 
 /** Returns the net quantity of the bin's movements that are dated after `count`. */

@@ -5,8 +5,9 @@ import { defineHandler } from '../../sync/handler.js';
 import { workOrderLock } from '../../workOrders/handlers/workOrderLock.js';
 import { workOrderRecordType } from '../../workOrders/record.js';
 import { assertAcceptsActuals } from '../../workOrders/statusRules.js';
+import { getSourceBalance } from './bins.js';
 import { LedgerEntry } from './LedgerEntry.js';
-import { getBinLocks, getSourceBalance } from './locks.js';
+import { getBinLocks } from './locks.js';
 import { movedItemShape, sourceShape } from './payloads.js';
 
 export const issueHandler = defineHandler({

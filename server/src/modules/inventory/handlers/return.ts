@@ -11,8 +11,9 @@ import { workOrderLock } from '../../workOrders/handlers/workOrderLock.js';
 import { workOrderRecordType } from '../../workOrders/record.js';
 import { assertAcceptsActuals } from '../../workOrders/statusRules.js';
 import { movementRecordType, returnableQty } from '../movements.js';
+import { ensureDestinationBalance } from './bins.js';
 import { LedgerEntry } from './LedgerEntry.js';
-import { ensureDestinationBalance, getBinLocks } from './locks.js';
+import { getBinLocks } from './locks.js';
 import { destinationShape, movedItemShape } from './payloads.js';
 
 const payloadSchema = z.object({

@@ -2,8 +2,9 @@ import { z } from '@hono/zod-openapi';
 
 import { BusinessRuleError } from '../../sync/errors.js';
 import { defineHandler } from '../../sync/handler.js';
+import { ensureDestinationBalance, getSourceBalance } from './bins.js';
 import { LedgerEntry } from './LedgerEntry.js';
-import { ensureDestinationBalance, getBinLocks, getSourceBalance } from './locks.js';
+import { getBinLocks } from './locks.js';
 import { destinationShape, movedItemShape, sourceShape } from './payloads.js';
 
 export const transferHandler = defineHandler({
