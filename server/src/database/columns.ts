@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { customType, doublePrecision, integer, numeric, uuid } from 'drizzle-orm/pg-core';
 
 /** An identifier such as `wonum`. It compares bytewise, as it does in SQLite on the device. */
@@ -20,7 +21,15 @@ export const recordColumns = () => ({
 
 export const INITIAL_ROWSTAMP = 1;
 
-/** Counts the changes to a row's own fields. Needs `CALL track_rowstamp`. */
-export const rowstamp = () => integer().notNull().default(INITIAL_ROWSTAMP);
+/** The columns of a table whose rows users edit. Needs `CALL track_rowstamp`. */
+export const changeColumns = () => ({
+  /** Counts the changes to the row's own fields. */
+  rowstamp: integer().notNull().default(INITIAL_ROWSTAMP),
+  /** The username behind the last of those changes; `null` for an import. */
+  changedBy: code(),
+  changedAt: instant()
+    .notNull()
+    .default(sql`now()`),
+});
 
 export const coordinateColumns = () => ({ lat: doublePrecision(), lon: doublePrecision() });

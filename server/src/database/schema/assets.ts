@@ -15,7 +15,7 @@ import {
   type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
 
-import { code, coordinateColumns, instant, recordColumns, rowstamp } from '../columns.js';
+import { changeColumns, code, coordinateColumns, instant, recordColumns } from '../columns.js';
 import { siteReference, users } from './security.js';
 
 export const OPERATING_STATUSES = ['OPERATING', 'NOT READY', 'DECOMMISSIONED'] as const;
@@ -66,12 +66,7 @@ const sharedColumns = () => ({
   barcode: code(),
   status: text({ enum: OPERATING_STATUSES }).notNull().default('OPERATING'),
   ...coordinateColumns(),
-  rowstamp: rowstamp(),
-  /** The username behind the last change to the row's own fields; `null` for an import. */
-  changedBy: code(),
-  changedAt: instant()
-    .notNull()
-    .default(sql`now()`),
+  ...changeColumns(),
 });
 
 export const classifications = pgTable(

@@ -15,7 +15,7 @@ import {
   type PgTableExtraConfigValue,
 } from 'drizzle-orm/pg-core';
 
-import { code, decimal, instant, recordColumns, rowstamp } from '../columns.js';
+import { changeColumns, code, decimal, instant, recordColumns } from '../columns.js';
 import { items } from './inventory.js';
 import { siteReference, users } from './security.js';
 import { workOrders } from './workOrders.js';
@@ -36,12 +36,7 @@ const documentColumns = () => ({
   total: decimal().notNull().default(0),
   /** Distinguishes a rejected document from a cancelled one. Both have the status `CAN`. */
   rejectionReason: text(),
-  rowstamp: rowstamp(),
-  /** The username behind the last change; `null` for an import. */
-  changedBy: code(),
-  changedAt: instant()
-    .notNull()
-    .default(sql`now()`),
+  ...changeColumns(),
 });
 
 const lineColumns = () => ({

@@ -17,7 +17,14 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import type { Grant } from '../../modules/auth/grants.js';
-import { code, coordinateColumns, decimal, instant, recordColumns, rowstamp } from '../columns.js';
+import {
+  changeColumns,
+  code,
+  coordinateColumns,
+  decimal,
+  instant,
+  recordColumns,
+} from '../columns.js';
 import { assets, locations } from './assets.js';
 import { siteReference, users } from './security.js';
 
@@ -72,12 +79,7 @@ export const workOrders = pgTable(
     startedAt: instant(),
     finishedAt: instant(),
     ...coordinateColumns(),
-    rowstamp: rowstamp(),
-    /** The username behind the last change to the row's own fields; `null` for an import. */
-    changedBy: code(),
-    changedAt: instant()
-      .notNull()
-      .default(sql`now()`),
+    ...changeColumns(),
     // Triggers maintain these three, so that one index serves search.
     assetDescription: text(),
     locationDescription: text(),

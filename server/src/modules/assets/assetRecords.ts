@@ -8,6 +8,7 @@ import { loadAttachments } from '../attachments/loadAttachments.js';
 import type { SessionUser, UserContext } from '../auth/sessionUser.js';
 import { loadHistory } from '../records/history.js';
 import { groupByParent, type RecordType } from '../records/recordType.js';
+import { selectVersionFields } from '../records/versionFields.js';
 import {
   assetSchema,
   type Asset,
@@ -15,11 +16,7 @@ import {
   type AssetSummary,
   type AuditOutcome,
 } from './schemas.js';
-import {
-  selectDetailFields,
-  selectLocationDescription,
-  selectSummaryFields,
-} from './sharedFields.js';
+import { selectLocationDescription, selectSummaryFields } from './sharedFields.js';
 
 const sortOrder: SortOrder = { keys: [assets.assetnum], direction: 'asc' };
 
@@ -79,7 +76,8 @@ async function loadAssets(context: UserContext, assetnums: string[]): Promise<As
   const rows = await database
     .select({
       ...summaryFields,
-      ...selectDetailFields(assets, user),
+      ...selectVersionFields(assets, user),
+      rowId: assets.id,
       manufacturer: assets.manufacturer,
       model: assets.model,
       attributes: assets.attributes,

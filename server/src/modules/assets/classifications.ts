@@ -3,9 +3,10 @@ import { and, eq } from 'drizzle-orm';
 import { buildSearchCondition, isAnyOf } from '../../database/queries.js';
 import { buildClassificationSearchText, classifications } from '../../database/schema/assets.js';
 import { fetchPage, type Page, type SortOrder } from '../../http/paging.js';
+import type { SearchQuery } from '../../http/querySchemas.js';
 import type { SessionUser, UserContext } from '../auth/sessionUser.js';
 import { selectRecordVersion, type RecordType } from '../records/recordType.js';
-import { classificationSchema, type Classification, type SearchQuery } from './schemas.js';
+import { classificationSchema, type Classification } from './schemas.js';
 
 const sortOrder: SortOrder = { keys: [classifications.classification], direction: 'asc' };
 

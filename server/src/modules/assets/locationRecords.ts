@@ -8,6 +8,7 @@ import { loadAttachments } from '../attachments/loadAttachments.js';
 import type { SessionUser, UserContext } from '../auth/sessionUser.js';
 import { loadHistory } from '../records/history.js';
 import type { RecordType } from '../records/recordType.js';
+import { selectVersionFields } from '../records/versionFields.js';
 import {
   locationSchema,
   type AuditOutcome,
@@ -15,11 +16,7 @@ import {
   type LocationQuery,
   type LocationSummary,
 } from './schemas.js';
-import {
-  selectDetailFields,
-  selectLocationDescription,
-  selectSummaryFields,
-} from './sharedFields.js';
+import { selectLocationDescription, selectSummaryFields } from './sharedFields.js';
 
 const SORT_ORDERS: Record<NonNullable<LocationQuery['sort']>, SortOrder> = {
   location: { keys: [locations.location], direction: 'asc' },
@@ -70,7 +67,7 @@ export function listLocations(
 async function loadLocations(context: UserContext, codes: string[]): Promise<Location[]> {
   const { database, user } = context;
   const rows = await database
-    .select({ ...summaryFields, ...selectDetailFields(locations, user) })
+    .select({ ...summaryFields, ...selectVersionFields(locations, user), rowId: locations.id })
     .from(locations)
     .where(and(eq(locations.siteId, user.siteId), isAnyOf(locations.location, codes)));
   const rowIds = rows.map(({ rowId }) => rowId);

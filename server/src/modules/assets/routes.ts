@@ -1,6 +1,7 @@
 import { createRoute, z } from '@hono/zod-openapi';
 
 import { createPageSchema } from '../../http/paging.js';
+import { searchQuerySchema } from '../../http/querySchemas.js';
 import { createRouter } from '../../http/router.js';
 import { codeSchema, describeResponses } from '../../http/schemas.js';
 import { requireGrant } from '../auth/requireGrant.js';
@@ -16,7 +17,6 @@ import {
   locationQuerySchema,
   locationSchema,
   locationSummarySchema,
-  searchQuerySchema,
 } from './schemas.js';
 
 const readAccess = { method: 'get', ...requireGrant('assets.read') } as const;

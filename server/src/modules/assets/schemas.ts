@@ -1,7 +1,7 @@
 import { z } from '@hono/zod-openapi';
 
 import { ATTRIBUTE_TYPES, auditOutcome, OPERATING_STATUSES } from '../../database/schema/assets.js';
-import { pageQuerySchema } from '../../http/paging.js';
+import { searchQuerySchema } from '../../http/querySchemas.js';
 import {
   booleanParamSchema,
   codeSchema,
@@ -12,6 +12,7 @@ import {
 } from '../../http/schemas.js';
 import { attachmentSchema } from '../attachments/schemas.js';
 import { createHistoryEntrySchema } from '../records/history.js';
+import { versionShape } from '../records/versionFields.js';
 
 export const operatingStatusSchema = z.enum(OPERATING_STATUSES).openapi('OperatingStatus');
 
@@ -33,9 +34,7 @@ const summaryShape = {
 };
 
 const detailShape = {
-  recordVersion: z.string(),
-  changedByName: z.string().nullable(),
-  changedAt: instantSchema,
+  ...versionShape,
   attachments: z.array(attachmentSchema),
   history: z.array(createHistoryEntrySchema(auditOutcomeSchema).openapi('AssetHistoryEntry')),
 };
@@ -115,11 +114,6 @@ export const classificationSchema = z
   })
   .openapi('Classification');
 export type Classification = z.infer<typeof classificationSchema>;
-
-export const searchQuerySchema = pageQuerySchema.extend({
-  search: createTextSchema(200).optional(),
-});
-export type SearchQuery = z.infer<typeof searchQuerySchema>;
 
 const statusListSchema = createCommaListSchema(operatingStatusSchema);
 

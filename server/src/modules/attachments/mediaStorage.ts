@@ -8,9 +8,13 @@ function getMediaPath(mediaDirectory: string, contentHash: string): string {
   return path.join(mediaDirectory, contentHash.slice(0, 2), contentHash);
 }
 
+export function hashContent(content: Uint8Array): string {
+  return createHash('sha256').update(content).digest('hex');
+}
+
 /** Stores `content` under its SHA-256 hash, which it returns. No user's text becomes a path. */
 export async function storeMedia(mediaDirectory: string, content: Uint8Array): Promise<string> {
-  const contentHash = createHash('sha256').update(content).digest('hex');
+  const contentHash = hashContent(content);
   const mediaPath = getMediaPath(mediaDirectory, contentHash);
   const partialPath = `${mediaPath}.${randomUUID()}.partial`;
   await mkdir(path.dirname(mediaPath), { recursive: true });

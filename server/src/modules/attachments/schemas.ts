@@ -1,6 +1,7 @@
 import { z } from '@hono/zod-openapi';
 
 import { attachmentCategory } from '../../database/schema/attachments.js';
+import { latitudeParamSchema, longitudeParamSchema } from '../../http/querySchemas.js';
 import { codeSchema, createTextSchema, idSchema, instantSchema } from '../../http/schemas.js';
 
 const ownerTypeSchema = z.enum(['workorder', 'asset', 'location']).openapi('AttachmentOwnerType');
@@ -27,16 +28,6 @@ export type Attachment = z.infer<typeof attachmentSchema>;
 
 export const MAX_FILE_MEGABYTES = 25;
 
-/** A form field is text, and `Number('')` is 0, which would be a valid coordinate. */
-function createDegreesSchema(maxDegrees: number): z.ZodType<number, string> {
-  return z
-    .string()
-    .trim()
-    .min(1)
-    .pipe(z.coerce.number<string>().min(-maxDegrees).max(maxDegrees))
-    .openapi({ type: 'number' });
-}
-
 export const uploadSchema = z.object({
   file: z
     .instanceof(File, { error: 'Expected a file' })
@@ -44,8 +35,8 @@ export const uploadSchema = z.object({
   ownerType: ownerTypeSchema,
   ownerId: codeSchema.describe('The id of a work order, an assetnum or a location'),
   localId: idSchema,
-  lat: createDegreesSchema(90).optional(),
-  lon: createDegreesSchema(180).optional(),
+  lat: latitudeParamSchema.optional(),
+  lon: longitudeParamSchema.optional(),
   createdAt: instantSchema.optional(),
   signerName: createTextSchema(100).trim().min(1).optional().describe('Marks a PNG as a signature'),
 });

@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { tz } from '@date-fns/tz';
 import { z } from '@hono/zod-openapi';
-import { addDays, format } from 'date-fns';
 
 import { insertRows } from '../../database/queries.js';
 import { auditOutcome, auditResults, audits } from '../../database/schema/assets.js';
@@ -14,6 +12,7 @@ import {
   latitudeSchema,
   longitudeSchema,
 } from '../../http/schemas.js';
+import { getSiteDate } from '../../siteDates.js';
 import { assetRecordType } from '../assets/assetRecords.js';
 import { assetLock, locationLock, type AssetRow } from '../assets/handlers/locks.js';
 import { locationRecordType } from '../assets/locationRecords.js';
@@ -132,12 +131,9 @@ export const finishAuditHandler = defineHandler({
     // An audit that syncs after a newer one is kept, but no longer describes the present.
     if (lastAuditedAt && lastAuditedAt > finishedAt) return changes;
 
-    const dueDate = addDays(finishedAt, AUDIT_INTERVAL_DAYS, {
-      in: tz(context.user.site.timeZone),
-    });
     await context.rows.update(locationLock, location, {
       lastAuditedAt: finishedAt,
-      auditDueDate: format(dueDate, 'yyyy-MM-dd'),
+      auditDueDate: getSiteDate(context.user.site, AUDIT_INTERVAL_DAYS, finishedAt),
       recordVersion: randomUUID(),
     });
     for (const finding of findings.filter(({ asset }) => asset.location === location)) {

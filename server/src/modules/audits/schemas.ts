@@ -1,7 +1,8 @@
 import { z } from '@hono/zod-openapi';
 
+import { searchQuerySchema } from '../../http/querySchemas.js';
 import { codeSchema, instantSchema } from '../../http/schemas.js';
-import { auditOutcomeSchema, searchQuerySchema } from '../assets/schemas.js';
+import { auditOutcomeSchema } from '../assets/schemas.js';
 
 export const auditSummarySchema = z
   .object({

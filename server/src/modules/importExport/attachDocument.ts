@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { basename } from 'node:path';
 
@@ -7,6 +7,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Database } from '../../database/client.js';
 import { attachments } from '../../database/schema/attachments.js';
 import { InputError } from '../administration/errors.js';
+import { hashContent } from '../attachments/mediaStorage.js';
 import { OWNERS } from '../attachments/owners.js';
 import type { OwnerType } from '../attachments/schemas.js';
 import { createAttachment } from '../attachments/service.js';
@@ -46,7 +47,7 @@ export async function attachDocument(
   const isSameAttachment = and(
     eq(attachments.siteId, siteId),
     eq(attachments[OWNERS[ownerType].field], ownerId),
-    eq(attachments.contentHash, createHash('sha256').update(content).digest('hex')),
+    eq(attachments.contentHash, hashContent(content)),
   );
   if ((await database.$count(attachments, isSameAttachment)) > 0) return false;
 

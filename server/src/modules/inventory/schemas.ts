@@ -2,6 +2,7 @@ import { z } from '@hono/zod-openapi';
 
 import { COUNT_STATUSES, movementType, STOCK_STATUSES } from '../../database/schema/inventory.js';
 import { pageQuerySchema } from '../../http/paging.js';
+import { searchQuerySchema } from '../../http/querySchemas.js';
 import {
   booleanParamSchema,
   codeSchema,
@@ -105,8 +106,8 @@ export const materialSchema = z
   .openapi('Material', { description: 'An issue to a work order' });
 export type Material = z.infer<typeof materialSchema>;
 
-export const itemQuerySchema = pageQuerySchema
-  .extend({ stockStatus: stockStatusSchema, search: createTextSchema(200) })
+export const itemQuerySchema = searchQuerySchema
+  .extend({ stockStatus: stockStatusSchema })
   .partial();
 export type ItemQuery = z.infer<typeof itemQuerySchema>;
 
@@ -115,7 +116,7 @@ const utcInstantSchema = z.iso
   .datetime()
   .refine((text) => !text.startsWith('0000'), 'Invalid year');
 
-export const balanceQuerySchema = pageQuerySchema
+export const balanceQuerySchema = searchQuerySchema
   .extend({
     itemnum: codeSchema,
     storeroom: codeSchema,
@@ -124,7 +125,6 @@ export const balanceQuerySchema = pageQuerySchema
     countStatus: createCommaListSchema(countStatusSchema),
     countedSince: utcInstantSchema,
     uncountedSince: utcInstantSchema,
-    search: createTextSchema(200),
   })
   .partial();
 export type BalanceQuery = z.infer<typeof balanceQuerySchema>;

@@ -1,5 +1,6 @@
 import { z } from '@hono/zod-openapi';
 
+import { latitudeParamSchema, longitudeParamSchema } from '../../http/querySchemas.js';
 import { createCommaListSchema } from '../../http/schemas.js';
 
 const layerSchema = z.enum(['workOrder', 'asset', 'location']).openapi('MapLayer');
@@ -31,17 +32,6 @@ export const mapCellSchema = z
   })
   .openapi('MapCell', { description: 'The records of one layer in one square of a grid' });
 export type MapCell = z.infer<typeof mapCellSchema>;
-
-function createDegreesSchema(limit: number): z.ZodType<number> {
-  return z.coerce
-    .number()
-    .min(-limit)
-    .max(limit)
-    .openapi({ type: 'number', param: { required: true } });
-}
-
-const latitudeParamSchema = createDegreesSchema(90);
-const longitudeParamSchema = createDegreesSchema(180);
 
 export const viewportQuerySchema = z.object({
   layers: createCommaListSchema(layerSchema),

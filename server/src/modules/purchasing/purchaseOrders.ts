@@ -8,13 +8,13 @@ import { fetchPage, type Page } from '../../http/paging.js';
 import type { SessionUser, UserContext } from '../auth/sessionUser.js';
 import { loadHistory } from '../records/history.js';
 import { groupByParent, type RecordType } from '../records/recordType.js';
+import { selectVersionFields } from '../records/versionFields.js';
 import {
   purchaseOrderSchema,
   type PurchaseOrder,
   type PurchaseOrderQuery,
   type PurchaseOrderSummary,
 } from './schemas.js';
-import { selectVersionFields } from './sharedFields.js';
 
 const summaryFields = pick(purchaseOrders, [
   'id',
@@ -63,7 +63,6 @@ async function loadPurchaseOrders(
     .select({
       ...summaryFields,
       ...selectVersionFields(purchaseOrders, user),
-      changedAt: purchaseOrders.changedAt,
     })
     .from(purchaseOrders)
     .where(and(buildPurchaseOrderCondition(user), isAnyOf(purchaseOrders.id, ids)));

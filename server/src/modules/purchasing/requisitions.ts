@@ -9,13 +9,13 @@ import { selectDisplayName } from '../auth/displayName.js';
 import type { SessionUser, UserContext } from '../auth/sessionUser.js';
 import { loadHistory } from '../records/history.js';
 import { groupByParent, type RecordType } from '../records/recordType.js';
+import { selectVersionFields } from '../records/versionFields.js';
 import {
   requisitionSchema,
   type Requisition,
   type RequisitionQuery,
   type RequisitionSummary,
 } from './schemas.js';
-import { selectVersionFields } from './sharedFields.js';
 
 const summaryFields = {
   ...pick(requisitions, [
@@ -78,7 +78,6 @@ async function loadRequisitions(
     .select({
       ...summaryFields,
       ...selectVersionFields(requisitions, user),
-      changedAt: requisitions.changedAt,
     })
     .from(requisitions)
     .where(and(buildRequisitionCondition(user), isAnyOf(requisitions.id, ids)));

@@ -1,14 +1,10 @@
 import { z } from '@hono/zod-openapi';
 
 import { purchaseOrderStatus, requisitionStatus } from '../../database/schema/purchasing.js';
-import { pageQuerySchema } from '../../http/paging.js';
-import {
-  booleanParamSchema,
-  createTextSchema,
-  dateSchema,
-  instantSchema,
-} from '../../http/schemas.js';
+import { searchQuerySchema } from '../../http/querySchemas.js';
+import { booleanParamSchema, dateSchema, instantSchema } from '../../http/schemas.js';
 import { createHistoryEntrySchema } from '../records/history.js';
+import { versionShape } from '../records/versionFields.js';
 
 const requisitionStatusSchema = z.enum(requisitionStatus.enumValues).openapi('RequisitionStatus');
 const purchaseOrderStatusSchema = z
@@ -20,13 +16,6 @@ const summaryShape = {
   description: z.string(),
   total: z.number().describe("In the site's currency"),
   rejectionReason: z.string().nullable(),
-};
-
-const detailShape = {
-  recordVersion: z.string(),
-  rowstamp: z.string(),
-  changedByName: z.string().nullable(),
-  changedAt: instantSchema,
 };
 
 const lineShape = {
@@ -57,7 +46,7 @@ const requisitionLineSchema = z
 export const requisitionSchema = z
   .object({
     ...requisitionSummarySchema.shape,
-    ...detailShape,
+    ...versionShape,
     lines: z.array(requisitionLineSchema),
     history: z.array(createHistoryEntrySchema(requisitionStatusSchema)),
   })
@@ -79,7 +68,7 @@ export type PurchaseOrderSummary = z.infer<typeof purchaseOrderSummarySchema>;
 export const purchaseOrderSchema = z
   .object({
     ...purchaseOrderSummarySchema.shape,
-    ...detailShape,
+    ...versionShape,
     lines: z.array(z.object({ ...lineShape, unitCost: z.number() }).openapi('PurchaseOrderLine')),
     history: z.array(createHistoryEntrySchema(purchaseOrderStatusSchema)),
   })
@@ -101,14 +90,12 @@ export const approvalLimitSchema = z
   .openapi('ApprovalLimit');
 export type ApprovalLimit = z.infer<typeof approvalLimitSchema>;
 
-const searchSchema = createTextSchema(200);
-
-export const requisitionQuerySchema = pageQuerySchema
-  .extend({ status: requisitionStatusSchema, mine: booleanParamSchema, search: searchSchema })
+export const requisitionQuerySchema = searchQuerySchema
+  .extend({ status: requisitionStatusSchema, mine: booleanParamSchema })
   .partial();
 export type RequisitionQuery = z.infer<typeof requisitionQuerySchema>;
 
-export const purchaseOrderQuerySchema = pageQuerySchema
-  .extend({ status: purchaseOrderStatusSchema, search: searchSchema })
+export const purchaseOrderQuerySchema = searchQuerySchema
+  .extend({ status: purchaseOrderStatusSchema })
   .partial();
 export type PurchaseOrderQuery = z.infer<typeof purchaseOrderQuerySchema>;

@@ -4,16 +4,13 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 import { buildSearchCondition } from '../../database/queries.js';
 import { inspections, routes } from '../../database/schema/routes.js';
 import { pageQuerySchema, type Page } from '../../http/paging.js';
-import { booleanParamSchema, codeSchema, createTextSchema } from '../../http/schemas.js';
+import type { SearchQuery } from '../../http/querySchemas.js';
+import { booleanParamSchema, codeSchema } from '../../http/schemas.js';
 import type { UserContext } from '../auth/sessionUser.js';
 import { fetchRecordPage } from '../records/recordPage.js';
 import { inspectionRecordType } from './inspectionRecord.js';
 import { routeRecordType } from './routeRecord.js';
 import type { Inspection, Route } from './schemas.js';
-
-export const routeQuerySchema = pageQuerySchema.extend({
-  search: createTextSchema(200).optional(),
-});
 
 export const inspectionQuerySchema = pageQuerySchema
   .extend({ routeId: codeSchema, performedBy: codeSchema, unfinished: booleanParamSchema })
@@ -22,10 +19,7 @@ export const inspectionQuerySchema = pageQuerySchema
 const routeSearchText = sql`
   lower(${routes.routeId} collate "und-x-icu" || ' ' || ${routes.description})`;
 
-export function listRoutes(
-  context: UserContext,
-  query: z.infer<typeof routeQuerySchema>,
-): Promise<Page<Route>> {
+export function listRoutes(context: UserContext, query: SearchQuery): Promise<Page<Route>> {
   return fetchRecordPage(
     context,
     {

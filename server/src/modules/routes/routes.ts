@@ -1,12 +1,13 @@
 import { createRoute, z } from '@hono/zod-openapi';
 
 import { createPageSchema } from '../../http/paging.js';
+import { searchQuerySchema } from '../../http/querySchemas.js';
 import { createRouter } from '../../http/router.js';
 import { codeSchema, describeResponses, idParamsSchema } from '../../http/schemas.js';
 import { requireGrant } from '../auth/requireGrant.js';
 import { getRecord } from '../records/recordType.js';
 import { inspectionRecordType } from './inspectionRecord.js';
-import { inspectionQuerySchema, listInspections, listRoutes, routeQuerySchema } from './lists.js';
+import { inspectionQuerySchema, listInspections, listRoutes } from './lists.js';
 import { routeRecordType } from './routeRecord.js';
 import { inspectionSchema, routeSchema } from './schemas.js';
 
@@ -14,7 +15,7 @@ const routeListRoute = createRoute({
   method: 'get',
   path: '/routes',
   ...requireGrant('routes.read'),
-  request: { query: routeQuerySchema },
+  request: { query: searchQuerySchema },
   responses: describeResponses(createPageSchema(routeSchema), 'A page of inspection routes'),
 });
 

@@ -12,11 +12,11 @@ import {
   workOrderTasks,
 } from '../../database/schema/workOrders.js';
 import { loadAttachments } from '../attachments/loadAttachments.js';
-import { selectDisplayName } from '../auth/displayName.js';
 import type { UserContext } from '../auth/sessionUser.js';
 import { hasMaterials, loadMaterials, loadPlannedMaterials } from '../inventory/materials.js';
 import { loadHistory } from '../records/history.js';
-import { groupByParent, selectRecordVersion, type RecordType } from '../records/recordType.js';
+import { groupByParent, type RecordType } from '../records/recordType.js';
+import { selectVersionFields } from '../records/versionFields.js';
 import { summaryFields } from './list.js';
 import { workOrderSchema, type WorkOrder, type WorkOrderStatus } from './schemas.js';
 import { loadDefaultTransitions } from './workflow.js';
@@ -74,9 +74,7 @@ async function loadWorkOrders(context: UserContext, ids: string[]): Promise<Work
       ...summaryFields,
       longDescription: workOrders.longDescription,
       startedAt: workOrders.startedAt,
-      changedAt: workOrders.changedAt,
-      recordVersion: selectRecordVersion(workOrders, user),
-      changedByName: selectDisplayName(workOrders.changedBy),
+      ...selectVersionFields(workOrders, user),
       canCancel: sql<boolean>`not (${hasActuals})`,
       problemCode: failureReports.problemCode,
       causeCode: failureReports.causeCode,

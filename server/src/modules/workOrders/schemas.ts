@@ -1,12 +1,11 @@
 import { z } from '@hono/zod-openapi';
 
 import { safetyItemType, workOrderStatus, workType } from '../../database/schema/workOrders.js';
-import { pageQuerySchema } from '../../http/paging.js';
+import { searchQuerySchema } from '../../http/querySchemas.js';
 import {
   booleanParamSchema,
   codeSchema,
   createCommaListSchema,
-  createTextSchema,
   dateSchema,
   idSchema,
   instantSchema,
@@ -14,6 +13,7 @@ import {
 import { attachmentSchema } from '../attachments/schemas.js';
 import { materialSchema, plannedMaterialSchema } from '../inventory/schemas.js';
 import { createHistoryEntrySchema } from '../records/history.js';
+import { versionShape } from '../records/versionFields.js';
 
 export const statusSchema = z.enum(workOrderStatus.enumValues).openapi('WorkOrderStatus');
 export type WorkOrderStatus = z.infer<typeof statusSchema>;
@@ -94,11 +94,9 @@ const failureReportSchema = z
 export const workOrderSchema = z
   .object({
     ...workOrderSummarySchema.shape,
-    recordVersion: z.string(),
+    ...versionShape,
     longDescription: z.string().nullable(),
     startedAt: instantSchema.nullable(),
-    changedByName: z.string().nullable(),
-    changedAt: instantSchema,
     failureReport: failureReportSchema,
     tasks: z.array(taskSchema),
     safetyItems: z.array(safetyItemSchema),
@@ -115,7 +113,7 @@ export type WorkOrder = z.infer<typeof workOrderSchema>;
 const sortSchema = z.enum(['priority', 'due', 'newest']).openapi('WorkOrderSort');
 export type WorkOrderSort = z.infer<typeof sortSchema>;
 
-export const workOrderQuerySchema = pageQuerySchema
+export const workOrderQuerySchema = searchQuerySchema
   .extend({
     status: createCommaListSchema(statusSchema),
     priority: createCommaListSchema(z.coerce.number().pipe(prioritySchema)),
@@ -128,7 +126,6 @@ export const workOrderQuerySchema = pageQuerySchema
     parentWoId: idSchema,
     dueFrom: dateSchema,
     dueTo: dateSchema,
-    search: createTextSchema(200),
     sort: sortSchema,
   })
   .partial();

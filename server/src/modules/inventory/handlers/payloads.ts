@@ -16,10 +16,9 @@ export const countedQuantitySchema = z
   )
   .overwrite((qty) => round(qty, 2));
 
-export const movedItemShape = {
-  itemnum: codeSchema,
-  qty: countedQuantitySchema.positive('Must be more than 0.'),
-};
+export const quantitySchema = countedQuantitySchema.positive('Must be more than 0.');
+
+export const movedItemShape = { itemnum: codeSchema, qty: quantitySchema };
 
 export const sourceShape = { fromStoreroom: codeSchema, fromBin: codeSchema };
 

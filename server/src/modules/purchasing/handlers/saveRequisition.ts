@@ -6,6 +6,7 @@ import { insertRows } from '../../../database/queries.js';
 import { requisitionLines, requisitions } from '../../../database/schema/purchasing.js';
 import { codeSchema, createTextSchema, dateSchema, idSchema } from '../../../http/schemas.js';
 import { itemLock } from '../../inventory/handlers/locks.js';
+import { quantitySchema } from '../../inventory/handlers/payloads.js';
 import { defineHandler, rowstampSchema, type BatchContext } from '../../sync/handler.js';
 import type { LockRequest } from '../../sync/LockedRows.js';
 import { workOrderLock } from '../../workOrders/handlers/workOrderLock.js';
@@ -16,7 +17,7 @@ const MAX_LINE_COUNT = 100;
 
 const lineSchema = z.object({
   itemnum: codeSchema,
-  qty: z.number().positive().max(999_999).multipleOf(0.01),
+  qty: quantitySchema,
   requiredDate: dateSchema,
 });
 
@@ -47,11 +48,14 @@ async function buildLineRows(context: BatchContext, { prId, lines }: Content): P
 }
 
 /** Multiplies integer hundredths, so that half a cent rounds up as it does in PostgreSQL. */
+function calculateLineCents({ qty, unitCost }: LineRow): number {
+  const qtyHundredths = Math.round(qty * 100);
+  const unitCents = Math.round((unitCost ?? 0) * 100);
+  return Math.round((qtyHundredths * unitCents) / 100);
+}
+
 function calculateTotal(lines: LineRow[]): number {
-  const cents = sumBy(lines, ({ qty, unitCost }) =>
-    Math.round((Math.round(qty * 100) * Math.round((unitCost ?? 0) * 100)) / 100),
-  );
-  return cents / 100;
+  return sumBy(lines, calculateLineCents) / 100;
 }
 
 export const createRequisitionHandler = defineHandler({
