@@ -48,8 +48,29 @@ describe('dates', () => {
     );
   });
 
-  it('refuses a hyphenated date whose two-digit year could be first or last', async () => {
-    expect((await importColumn('dueDate', ['24-03-15'])).errors).toContain('ymd for 2024-03-15');
+  it.each(['26/03/31', '26.03.31', '26-03-31'])(
+    'refuses %s, whose year could be first or last',
+    async (cell) => {
+      expect((await importColumn('dueDate', [cell])).errors).toContain(
+        'Add --date-order dmy for 2031-03-26, or --date-order ymd for 2026-03-31.',
+      );
+    },
+  );
+
+  it('reads a two-digit year as last when another value of the column shows that', async () => {
+    const { values } = await importColumn('dueDate', ['26/03/31', '25/03/2031']);
+
+    expect(values).toEqual(['2031-03-26', '2031-03-25']);
+  });
+
+  it('reads a two-digit year as first by --date-order', async () => {
+    const { values } = await importColumn('dueDate', ['26/03/31'], '--date-order', 'ymd');
+
+    expect(values).toEqual(['2026-03-31']);
+  });
+
+  it('does not take a day that its month lacks for a year', async () => {
+    expect((await importColumn('dueDate', ['31/04/26'])).errors).toContain('is not a date.');
   });
 
   it('reads an ambiguous date by --date-order', async () => {

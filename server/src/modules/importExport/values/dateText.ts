@@ -51,7 +51,9 @@ export function splitDateTime(text: string): { dateText: string; time?: TimeOfDa
 function getFormats(text: string, order: DateOrder): string[] {
   if (/^\d{8}$/.test(text)) return ['yyyyMMdd'];
   if (/^\d{4} \d/.test(text)) return ['yyyy M d'];
-  return /\p{L}/u.test(text) ? UNAMBIGUOUS_FORMATS : NUMERIC_FORMATS[order];
+  if (/\p{L}/u.test(text)) return UNAMBIGUOUS_FORMATS;
+  // date-fns would take the single digit of "3/3/26" for a year.
+  return order === 'ymd' && /^\d /.test(text) ? [] : NUMERIC_FORMATS[order];
 }
 
 /** Returns the date as `yyyy-MM-dd`. `order` matters only if the text does not show its own. */

@@ -12,10 +12,13 @@ function getDateCellText(cell: Cell): string {
   return getCellText(cell instanceof Date ? new Date(Math.round(+cell / 1000) * 1000) : cell);
 }
 
-function getCandidateOrders(dateTexts: string[]): readonly DateOrder[] {
-  // Only with hyphens is a two-digit year commonly written first.
-  const canStartWithYear = dateTexts.some((text) => /^\d\d-\d\d-\d\d$/.test(text));
-  return canStartWithYear ? DATE_ORDERS : ['dmy', 'mdy'];
+/**
+ * Reads a date whose order no option gives. A leading two-digit year makes "26/03/31" ambiguous, but
+ * never settles a column, because the mistyped "31/04/26" would then turn every other date around.
+ */
+function readUnorderedDate(dateText: string, order: DateOrder): string | undefined {
+  if (order === 'ymd' && readDate(dateText, 'dmy') === undefined) return undefined;
+  return readDate(dateText, order);
 }
 
 function createDateTimeParser(
@@ -27,10 +30,10 @@ function createDateTimeParser(
   const dateTexts = cells.map((cell) => splitDateTime(getDateCellText(cell)).dateText);
   const parseDate = createNotationParser(
     {
-      candidates: options.dateOrder ? [options.dateOrder] : getCandidateOrders(dateTexts),
+      candidates: options.dateOrder ? [options.dateOrder] : DATE_ORDERS,
       optionName: '--date-order',
       expectation: `a date${options.dateOrder ? ` in the order ${options.dateOrder}` : ''}. Write it as 2026-03-31 or 2026-03-31 14:30`,
-      readText: readDate,
+      readText: options.dateOrder ? readDate : readUnorderedDate,
     },
     dateTexts,
   );

@@ -24,9 +24,9 @@ export function createNotationParser<Notation extends string, Result extends str
   let decidingText = '';
   for (const text of new Set(texts)) {
     if (notations.length === 1) break;
-    const fitting = notations.filter((notation) => readText(text, notation) !== undefined);
-    if (fitting.length > 0 && fitting.length < notations.length) {
-      notations = fitting;
+    const validNotations = notations.filter((notation) => readText(text, notation) !== undefined);
+    if (validNotations.length > 0 && validNotations.length < notations.length) {
+      notations = validNotations;
       decidingText = text;
     }
   }
