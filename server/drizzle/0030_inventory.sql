@@ -1,15 +1,36 @@
 CALL track_record_version('storerooms');
 CALL track_record_version('items');
 CALL track_record_version('inventory_balances');
+-- open_inventory_balances renews the item of an inserted balance.
 CALL track_child_table('inventory_balances', 'items',
-  'parent.site_id = child.site_id AND parent.itemnum = child.itemnum');
+  'parent.site_id = child.site_id AND parent.itemnum = child.itemnum', 'UPDATE OR DELETE');
 CALL track_child_table('inventory_movements', 'work_orders', 'parent.id = child.wo_id');
 CALL track_child_table('planned_materials', 'work_orders', 'parent.id = child.wo_id');
 --> statement-breakpoint
 CREATE TRIGGER renew_shared_version AFTER UPDATE ON storerooms
 FOR EACH ROW WHEN (NEW.description <> OLD.description) EXECUTE FUNCTION renew_shared_version();
 --> statement-breakpoint
--- The only writer of current_bal and total_bal, so each equals the sum of its movements.
+-- Posts the current_bal of each new bin to the ledger, with two statements however many bins there are.
+CREATE FUNCTION open_inventory_balances() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  transaction_version uuid := get_transaction_version();
+BEGIN
+  INSERT INTO inventory_movements (site_id, itemnum, storeroom, bin, type, qty)
+  SELECT site_id, itemnum, storeroom, bin, 'opening', current_bal
+  FROM new_balances WHERE current_bal <> 0;
+
+  UPDATE items SET total_bal = total_bal + opened.qty, record_version = transaction_version
+  FROM (SELECT site_id, itemnum, sum(current_bal) AS qty FROM new_balances GROUP BY site_id, itemnum) opened
+  WHERE (items.site_id, items.itemnum) = (opened.site_id, opened.itemnum);
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+
+CREATE TRIGGER open_balances AFTER INSERT ON inventory_balances
+REFERENCING NEW TABLE AS new_balances FOR EACH STATEMENT EXECUTE FUNCTION open_inventory_balances();
+--> statement-breakpoint
+
+-- Nothing else changes a bin's current_bal, so it equals the sum of the bin's movements.
 CREATE FUNCTION apply_inventory_movement() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
   new_balance numeric;
@@ -33,8 +54,9 @@ BEGIN
   RETURN NULL;
 END $$;
 --> statement-breakpoint
+-- A movement that open_inventory_balances inserts is already in the balance.
 CREATE TRIGGER apply_movement AFTER INSERT ON inventory_movements
-FOR EACH ROW EXECUTE FUNCTION apply_inventory_movement();
+FOR EACH ROW WHEN (pg_trigger_depth() = 0) EXECUTE FUNCTION apply_inventory_movement();
 --> statement-breakpoint
 CREATE FUNCTION reject_ledger_bypass() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
@@ -45,8 +67,6 @@ END $$;
 --> statement-breakpoint
 CREATE TRIGGER reject_change BEFORE UPDATE OR DELETE ON inventory_movements
 FOR EACH ROW WHEN (pg_trigger_depth() = 0) EXECUTE FUNCTION reject_ledger_bypass();
-CREATE TRIGGER reject_initial_balance BEFORE INSERT ON inventory_balances
-FOR EACH ROW WHEN (NEW.current_bal <> 0) EXECUTE FUNCTION reject_ledger_bypass();
 CREATE TRIGGER reject_balance_change BEFORE UPDATE ON inventory_balances
 FOR EACH ROW WHEN (pg_trigger_depth() = 0 AND NEW.current_bal <> OLD.current_bal)
 EXECUTE FUNCTION reject_ledger_bypass();

@@ -37,8 +37,24 @@ BEGIN
   RETURN NULL;
 END $$;
 --> statement-breakpoint
-CREATE TRIGGER renew_containing_locations AFTER INSERT OR DELETE OR UPDATE OF location ON assets
+CREATE TRIGGER renew_containing_locations AFTER DELETE OR UPDATE OF location ON assets
 FOR EACH ROW EXECUTE FUNCTION renew_containing_locations();
+--> statement-breakpoint
+
+-- Only imports insert assets, so one statement renews the locations of a whole batch.
+CREATE FUNCTION renew_locations_of_new_assets() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  transaction_version uuid := get_transaction_version();
+BEGIN
+  UPDATE locations SET record_version = transaction_version
+  WHERE (site_id, location) IN (SELECT site_id, location FROM new_assets)
+    AND record_version <> transaction_version;
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+
+CREATE TRIGGER renew_locations AFTER INSERT ON assets
+REFERENCING NEW TABLE AS new_assets FOR EACH STATEMENT EXECUTE FUNCTION renew_locations_of_new_assets();
 --> statement-breakpoint
 CREATE TRIGGER renew_containing_locations
 AFTER INSERT OR DELETE OR UPDATE OF parent_location ON locations

@@ -112,7 +112,7 @@ export const inventoryBalances = pgTable(
       .generatedAlwaysAs(
         sql`regexp_replace(regexp_replace(bin, '([0-9]+)', '00000\\1', 'g'), '0*([0-9]{6,})', '\\1', 'g')`,
       ),
-    /** The sum of the bin's movements. Only the trigger on `inventory_movements` may change it. */
+    /** The sum of the bin's movements. A new row's value is posted as one; only a movement changes it. */
     currentBal: decimal().notNull().default(0),
     countLocalId: uuid(),
     physicalCount: decimal(),

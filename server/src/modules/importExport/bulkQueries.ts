@@ -26,18 +26,21 @@ function buildInput(table: PgTable, keyNames: string[], rows: Row[]): { input: S
   };
 }
 
-/** Sets only the columns that each row has, so that a concurrent change to another one survives. */
+/** Sets only the columns that each row has. Returns the number of rows that matched a key. */
 export async function updateRows(
   database: Database,
   table: PgTable,
   keyNames: string[],
   rows: Row[],
-): Promise<void> {
+): Promise<number> {
+  let matchedCount = 0;
   for (const group of Object.values(groupBy(rows, (row) => Object.keys(row).join()))) {
     const { input, join } = buildInput(table, keyNames, group);
     const values = mapValues(omit(group[0] ?? {}, keyNames), (_value, key) => selectInput(key));
-    await database.update(table).set(values).from(input).where(join);
+    const { rowCount } = await database.update(table).set(values).from(input).where(join);
+    matchedCount += rowCount ?? 0;
   }
+  return matchedCount;
 }
 
 export async function deleteRowsByKey(

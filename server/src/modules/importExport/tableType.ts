@@ -6,6 +6,7 @@ import { partition, pick } from 'es-toolkit';
 
 import { insertRows } from '../../database/queries.js';
 import { deleteRowsByKey, updateRows } from './bulkQueries.js';
+import { ConcurrentChangeError } from './ConcurrentChangeError.js';
 import type { ImportContext, SiteContext } from './context.js';
 import { getKeyFieldNames, type Change, type ImportType, type Row } from './importType.js';
 import { saveInBatches } from './saveInBatches.js';
@@ -75,30 +76,48 @@ async function addIds(context: SiteContext, mapping: TableMapping, rows: Row[]):
   }
 }
 
+/** Returns the columns to write for `change`, with the columns `keyNames` that identify its row. */
+function getColumnValues(mapping: TableMapping, change: Change, keyNames: string[]): Row {
+  const changedNames = change.changedFields.map((name) => getColumnName(mapping, name));
+  return {
+    ...pick(change.row, [...keyNames, ...changedNames]),
+    ...mapping.getExtraValues?.(change),
+  };
+}
+
+async function insertRecords(
+  { database }: SiteContext,
+  mapping: TableMapping,
+  changes: Change[],
+): Promise<void> {
+  const rows = changes.map((change) => getColumnValues(mapping, change, ['id', 'siteId']));
+  await insertRows(database, mapping.table, rows);
+}
+
+/** Matches each row by the `rowstamp` that was loaded too, so that no user's change is overwritten. */
+async function updateRecords(
+  { database }: SiteContext,
+  mapping: TableMapping,
+  changes: Change[],
+): Promise<void> {
+  const keyNames = getPrimaryKeyNames(mapping);
+  if ('rowstamp' in mapping.table) keyNames.push('rowstamp');
+  const rows = changes.map((change) => getColumnValues(mapping, change, keyNames));
+  const updatedCount = await updateRows(database, mapping.table, keyNames, rows);
+  if (updatedCount < rows.length) throw new ConcurrentChangeError();
+}
+
 async function saveChanges(
   context: ImportContext,
   mapping: TableMapping,
   changes: Change[],
 ): Promise<void> {
-  const { database } = context;
-  const keyNames = getPrimaryKeyNames(mapping);
-  const getValues = (change: Change): Row => {
-    const changedNames = change.changedFields.map((name) => getColumnName(mapping, name));
-    return {
-      ...pick(change.row, [...keyNames, ...(change.storedRow ? [] : ['siteId']), ...changedNames]),
-      ...mapping.getExtraValues?.(change),
-    };
-  };
-  await addIds(
-    context,
-    mapping,
-    changes.map(({ row }) => row),
-  );
-
+  const rows = changes.map(({ row }) => row);
+  await addIds(context, mapping, rows);
   await saveInBatches(context, mapping.table, changes, async (batch) => {
     const [creations, updates] = partition(batch, ({ storedRow }) => !storedRow);
-    await insertRows(database, mapping.table, creations.map(getValues));
-    await updateRows(database, mapping.table, keyNames, updates.map(getValues));
+    await insertRecords(context, mapping, creations);
+    await updateRecords(context, mapping, updates);
   });
 }
 

@@ -5,6 +5,7 @@ import { pick } from 'es-toolkit';
 import { assets, locations } from '../../../database/schema/assets.js';
 import { workOrders, workOrderStatus } from '../../../database/schema/workOrders.js';
 import { hasActuals } from '../../workOrders/record.js';
+import { FINAL_STATUSES } from '../../workOrders/statusRules.js';
 import type { SiteContext } from '../context.js';
 import type { Change } from '../importType.js';
 import { defineTableType } from '../tableType.js';
@@ -82,6 +83,10 @@ function isNumberCollision({ values, storedRow, changedFields }: Change<WorkOrde
   return ['description', 'assetnum', 'reportedAt'].some((name) => changedFields.includes(name));
 }
 
+function isStillFinal({ row, storedRow }: Change): boolean {
+  return FINAL_STATUSES.some((status) => status === storedRow?.status && status === row.status);
+}
+
 export const workOrdersType = defineTableType<WorkOrderRow>({
   name: 'workorders',
   description: 'Open work orders and history',
@@ -91,7 +96,8 @@ export const workOrdersType = defineTableType<WorkOrderRow>({
     { fieldName: 'parentWonum', columnName: 'parentWoId', reference: workOrderReference },
   ],
   extraSelection: { hasActuals, hasAppStatus: selectHasAppStatus(workOrders.id) },
-  getExtraValues: getChangeStamp,
+  // The `changedAt` of a closed work order decides which notes and labor may still sync.
+  getExtraValues: (change) => (isStillFinal(change) ? {} : getChangeStamp()),
 
   async createRowAdjuster(context) {
     const resolveLocation = await createLocationResolver(context);

@@ -2,33 +2,18 @@ import { randomUUID } from 'node:crypto';
 
 import { sql } from 'drizzle-orm';
 import { range } from 'es-toolkit';
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
 import { createUser, createWorkOrder } from '../../../../test/factories.js';
+import { lockWorkOrder, waitForBlockedQueries } from '../../../../test/locks.js';
 import { postSyncBatch } from '../../../../test/sync.js';
-import { database, postJson } from '../../../../test/testServer.js';
+import { postJson } from '../../../../test/testServer.js';
 import {
   buildLaborTransaction,
   buildStatusTransaction,
   getWorkOrder,
 } from '../../../../test/workOrders.js';
 import { createLaborHandler } from '../../workOrders/handlers/createLabor.js';
-
-/** Locks `workOrder` on another connection, and returns the function that unlocks it. */
-async function lockWorkOrder(workOrder: { id: string }) {
-  const client = await database.$client.connect();
-  onTestFinished(() => client.release(true));
-  await client.query('begin');
-  await client.query('select from work_orders where id = $1 for update', [workOrder.id]);
-  return () => client.query('rollback');
-}
-
-async function waitForBlockedQueries(expectedCount: number) {
-  const isBlocked = sql`datname = current_database() and wait_event_type = 'Lock'`;
-  await expect
-    .poll(async () => database.$count(sql`pg_stat_activity`, isBlocked), { timeout: 10_000 })
-    .toBe(expectedCount);
-}
 
 it('applies twenty concurrent sends of one batch once', async () => {
   const technician = await createUser('technician');
