@@ -475,7 +475,7 @@ CREATE TABLE "record_history" (
 	"local_id" uuid NOT NULL,
 	"kind" text NOT NULL,
 	"at" timestamp (3) with time zone NOT NULL,
-	"user_id" uuid NOT NULL,
+	"user_id" uuid,
 	"device_id" text,
 	"rowstamp" integer,
 	"status" text,

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { bigint, index, integer, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant } from '../columns.js';
-import { userReference } from './security.js';
+import { userReference, users } from './security.js';
 
 export interface RecordKey {
   type: string;
@@ -58,7 +58,8 @@ export const recordHistory = pgTable(
     localId: uuid().notNull(),
     kind: text().notNull(),
     at: instant().notNull(),
-    userId: userReference(),
+    /** `null` for an import. */
+    userId: uuid().references(() => users.id),
     deviceId: text(),
     /** The rowstamp that the change produced; `null` if it left the record's own fields. */
     rowstamp: integer(),

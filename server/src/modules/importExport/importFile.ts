@@ -25,9 +25,10 @@ async function applyFile(context: ImportContext, type: ImportType): Promise<void
   assertKeyColumns(source, fields, defaults);
   const parsedRows = await parseRows(context, fields, source);
   const plan = await planChanges(context, { type, parsedRows, storedRows, defaults });
-  const changes = hierarchy
-    ? sortByDepth(report, hierarchy, plan.changes, storedRows)
-    : plan.changes;
+  const { omittedRows } = plan;
+  const allChanges =
+    type.expandChanges?.(context, plan.changes, { storedRows, omittedRows }) ?? plan.changes;
+  const changes = hierarchy ? sortByDepth(report, hierarchy, allChanges, storedRows) : allChanges;
   for (const change of changes) {
     type.checkRow?.(change, (...problem) => report.addProblem(change.line, ...problem), context);
   }

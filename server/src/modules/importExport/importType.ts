@@ -31,6 +31,12 @@ export interface Change<TypeRow = Row> {
   changedFields: string[];
 }
 
+export interface StoredRecords<TypeRow> {
+  storedRows: TypeRow[];
+  /** The `storedRows` that the file does not list. */
+  omittedRows: TypeRow[];
+}
+
 export type ProblemCollector = (fieldName: string, message: string) => void;
 
 interface RowAdjuster<TypeRow> {
@@ -47,6 +53,12 @@ export interface ImportType<TypeRow = Row> {
   fields: Record<string, Field>;
   loadRows(context: SiteContext): Promise<TypeRow[]>;
   createRowAdjuster?(context: ImportContext): RowAdjuster<TypeRow> | Promise<RowAdjuster<TypeRow>>;
+  /** Returns `changes` with the changes that they cause, such as to records that the file omits. */
+  expandChanges?(
+    context: ImportContext,
+    changes: Change<TypeRow>[],
+    stored: StoredRecords<TypeRow>,
+  ): Change<TypeRow>[];
   /** Checks the rules that need only the changed row. */
   checkRow?(change: Change<TypeRow>, addProblem: ProblemCollector, context: SiteContext): void;
   /** Checks the rules that need other records, and adds each problem to `context.report`. */

@@ -17,6 +17,8 @@ export interface ImportInput {
 export interface ImportPlan {
   changes: Change[];
   deletedRows: Row[];
+  /** The stored rows that the file does not list. */
+  omittedRows: Row[];
 }
 
 /** Returns `value` as a file would hold it, since the app may store text that a file trims. */
@@ -101,7 +103,8 @@ export async function planChanges(context: ImportContext, input: ImportInput): P
   const storedRowsByKey = new Map(input.storedRows.map((row) => [buildKey(row), row]));
   const firstRowsByKey = new Map<string, ParsedRow>();
   const adjuster = await type.createRowAdjuster?.(context);
-  const plan: ImportPlan = { changes: [], deletedRows: [] };
+  const changes: Change[] = [];
+  const deletedRows: Row[] = [];
 
   for (const parsedRow of input.parsedRows.filter(({ isValid }) => isValid)) {
     const { line, values } = parsedRow;
@@ -114,7 +117,7 @@ export async function planChanges(context: ImportContext, input: ImportInput): P
     }
     if (values.delete ?? defaults.delete) {
       firstRowsByKey.set(key, parsedRow);
-      if (storedRow) plan.deletedRows.push(storedRow);
+      if (storedRow) deletedRows.push(storedRow);
       counts[storedRow ? 'deleted' : 'unchanged'] += 1;
       continue;
     }
@@ -130,8 +133,11 @@ export async function planChanges(context: ImportContext, input: ImportInput): P
       counts.unchanged += 1;
     } else {
       counts[storedRow ? 'updated' : 'created'] += 1;
-      plan.changes.push({ line, values, row, storedRow, changedFields });
+      changes.push({ line, values, row, storedRow, changedFields });
     }
   }
-  return plan;
+  const omittedRows = [...storedRowsByKey].flatMap(([key, row]) =>
+    firstRowsByKey.has(key) ? [] : [row],
+  );
+  return { changes, deletedRows, omittedRows };
 }

@@ -8,6 +8,9 @@ import { recordHistory } from '../../database/schema/sync.js';
 import { instantSchema } from '../../http/schemas.js';
 import { groupByParent } from './recordType.js';
 
+/** The `userName` of a change that no user made. */
+const IMPORT_AUTHOR_NAME = 'Data import';
+
 interface HistoryEntry<Status> {
   localId: string;
   kind: string;
@@ -42,12 +45,12 @@ export async function loadHistory<Status extends string>(
       localId: recordHistory.localId,
       kind: recordHistory.kind,
       at: recordHistory.at,
-      userName: users.displayName,
+      userName: sql<string>`coalesce(${users.displayName}, ${IMPORT_AUTHOR_NAME})`,
       status: sql<Status | null>`${recordHistory.status}`,
       memo: recordHistory.memo,
     })
     .from(recordHistory)
-    .innerJoin(users, eq(users.id, recordHistory.userId))
+    .leftJoin(users, eq(users.id, recordHistory.userId))
     .where(and(eq(recordHistory.recordType, recordType), isAnyOf(recordHistory.recordId, ids)))
     .orderBy(recordHistory.at, recordHistory.sequence);
   return groupByParent(rows);

@@ -1,8 +1,10 @@
 import { assets, classifications, locations } from '../../../database/schema/assets.js';
-import type { Field } from '../importType.js';
+import type { AssetRow } from '../../assets/handlers/locks.js';
+import type { Field, ImportType } from '../importType.js';
 import { defineTableType } from '../tableType.js';
 import { createEnumType } from '../values/choices.js';
 import { barcodeType, createTextType } from '../values/text.js';
+import { checkDestinations, expandMoves, saveMoveHistory } from './assetMoves.js';
 import {
   assetField,
   classificationField,
@@ -53,7 +55,7 @@ export const classificationsType = defineTableType({
   },
 });
 
-export const assetsType = defineTableType({
+const assetTableType = defineTableType<AssetRow>({
   name: 'assets',
   description: 'Assets and their hierarchy',
   table: assets,
@@ -79,3 +81,13 @@ export const assetsType = defineTableType({
     ...(changedFields.includes('location') && { missingSince: null }),
   }),
 });
+
+export const assetsType: ImportType<AssetRow> = {
+  ...assetTableType,
+  expandChanges: expandMoves,
+  checkChanges: checkDestinations,
+  async saveChanges(context, changes) {
+    await assetTableType.saveChanges(context, changes);
+    await saveMoveHistory(context, changes);
+  },
+};
