@@ -15,10 +15,16 @@ BEGIN
   RETURN NEW;
 END $$;
 --> statement-breakpoint
-CREATE FUNCTION increment_rowstamp() RETURNS trigger LANGUAGE plpgsql AS $$
+-- Random, because a counter would repeat the rowstamps that devices saw before a restore from
+-- backup. A new row has rowstamp 1.
+CREATE FUNCTION generate_rowstamp() RETURNS integer LANGUAGE sql AS $$
+  SELECT 2 + floor(random() * 2147483645)::integer
+$$;
+--> statement-breakpoint
+CREATE FUNCTION assign_rowstamp() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   IF NEW.record_version = OLD.record_version AND NEW IS DISTINCT FROM OLD THEN
-    NEW.rowstamp := OLD.rowstamp + 1;
+    NEW.rowstamp := generate_rowstamp();
   END IF;
   RETURN NEW;
 END $$;
@@ -31,13 +37,13 @@ BEGIN
      FOR EACH ROW EXECUTE FUNCTION renew_record_version()', record_table);
 END $$;
 --> statement-breakpoint
--- Increments rowstamp when a statement changes a row's own fields. An update that another trigger
+-- Replaces rowstamp when a statement changes a row's own fields. An update that another trigger
 -- makes, or that sets record_version itself, concerns derived data and leaves rowstamp.
 CREATE PROCEDURE track_rowstamp(record_table regclass) LANGUAGE plpgsql AS $$
 BEGIN
   EXECUTE format(
-    'CREATE TRIGGER increment_rowstamp BEFORE UPDATE ON %s
-     FOR EACH ROW WHEN (pg_trigger_depth() = 0) EXECUTE FUNCTION increment_rowstamp()',
+    'CREATE TRIGGER assign_rowstamp BEFORE UPDATE ON %s
+     FOR EACH ROW WHEN (pg_trigger_depth() = 0) EXECUTE FUNCTION assign_rowstamp()',
     record_table);
 END $$;
 --> statement-breakpoint

@@ -8,12 +8,12 @@ CALL track_rowstamp('purchase_orders');
 CALL track_child_table('record_history', 'purchase_orders',
   $$child.record_type = 'purchaseOrder' AND parent.id = child.record_id$$);
 --> statement-breakpoint
--- The lines are what an approver agrees to, so a change to them increments the order's rowstamp.
+-- The lines are what an approver agrees to, so a change to them replaces the order's rowstamp.
 CREATE FUNCTION update_purchase_order_total() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   IF NEW IS DISTINCT FROM OLD THEN
     UPDATE purchase_orders SET
-      rowstamp = rowstamp + 1,
+      rowstamp = generate_rowstamp(),
       changed_by = NULL,
       changed_at = now(),
       total = (

@@ -63,6 +63,8 @@ export const recordHistory = pgTable(
     deviceId: text(),
     /** The rowstamp that the change produced; `null` if it left the record's own fields. */
     rowstamp: integer(),
+    /** The rowstamp that `rowstamp` replaced. */
+    previousRowstamp: integer(),
     status: text(),
     memo: text(),
   },

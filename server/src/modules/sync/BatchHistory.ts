@@ -6,6 +6,7 @@ import { recordHistory } from '../../database/schema/sync.js';
 import type { UserContext } from '../auth/sessionUser.js';
 import type { RecordType } from '../records/recordType.js';
 import { BusinessRuleError } from './errors.js';
+import type { LockedRows } from './LockedRows.js';
 
 type HistoryRow = typeof recordHistory.$inferInsert;
 
@@ -29,11 +30,12 @@ function buildChangeKey(change: Pick<HistoryRow, 'recordType' | 'recordId' | 'ro
 /** Collects the history entries of one batch, and knows which rowstamps its device produced. */
 export class BatchHistory {
   private readonly newRows: HistoryRow[] = [];
-  private readonly ownChangeKeys = new Set<string>();
+  private readonly ownChanges = new Map<string, Pick<HistoryRow, 'previousRowstamp'>>();
 
   constructor(
     private readonly context: UserContext,
     private readonly deviceId: string,
+    private readonly rows: LockedRows,
   ) {}
 
   /** Loads the changes that this device made to `recordIds` in earlier batches. */
@@ -43,6 +45,7 @@ export class BatchHistory {
         recordType: recordHistory.recordType,
         recordId: recordHistory.recordId,
         rowstamp: recordHistory.rowstamp,
+        previousRowstamp: recordHistory.previousRowstamp,
       })
       .from(recordHistory)
       .where(
@@ -53,7 +56,7 @@ export class BatchHistory {
           isNotNull(recordHistory.rowstamp),
         ),
       );
-    for (const change of changes) this.ownChangeKeys.add(buildChangeKey(change));
+    for (const change of changes) this.ownChanges.set(buildChangeKey(change), change);
   }
 
   /** Rejects with `conflict` unless this device made every change to `row` since `seenRowstamp`. */
@@ -63,14 +66,17 @@ export class BatchHistory {
     seenRowstamp: string | null,
   ): void {
     const expectedRowstamp = seenRowstamp ?? String(INITIAL_ROWSTAMP);
-    for (let rowstamp = row.rowstamp; String(rowstamp) !== expectedRowstamp; rowstamp -= 1) {
-      if (!this.ownChangeKeys.has(buildChangeKey({ recordType, recordId: row.id, rowstamp }))) {
-        throw new BusinessRuleError('conflict', 'Changed by another user', {
-          type: recordType,
-          id: row.naturalKey ?? row.id,
-        });
-      }
+    // The loop also visits the values that it adds, and so walks back through this device's changes.
+    const acceptedRowstamps = new Set([row.rowstamp]);
+    for (const rowstamp of acceptedRowstamps) {
+      if (String(rowstamp) === expectedRowstamp) return;
+      const change = this.ownChanges.get(buildChangeKey({ recordType, recordId: row.id, rowstamp }));
+      if (change?.previousRowstamp) acceptedRowstamps.add(change.previousRowstamp);
     }
+    throw new BusinessRuleError('conflict', 'Changed by another user', {
+      type: recordType,
+      id: row.naturalKey ?? row.id,
+    });
   }
 
   addEntry(
@@ -80,6 +86,7 @@ export class BatchHistory {
     const row: HistoryRow = {
       ...transaction,
       rowstamp,
+      previousRowstamp: rowstamp ? this.rows.getPreviousRowstamp(id, rowstamp) : null,
       status,
       memo,
       recordType: recordType.name,
@@ -88,7 +95,7 @@ export class BatchHistory {
       deviceId: this.deviceId,
     };
     this.newRows.push(row);
-    if (row.rowstamp) this.ownChangeKeys.add(buildChangeKey(row));
+    if (row.rowstamp) this.ownChanges.set(buildChangeKey(row), row);
   }
 
   saveEntries(): Promise<void> {

@@ -26,6 +26,7 @@ export interface LockRequest {
 /** The rows of the user's site that a batch has locked, as its transactions have left them. */
 export class LockedRows {
   private readonly rowsByLock = new Map<RowLock, Map<string, Row>>();
+  private readonly previousRowstamps = new Map<string, number>();
 
   constructor(
     private readonly context: UserContext,
@@ -73,7 +74,14 @@ export class LockedRows {
     const row: Row = await this.get(lock, key);
     const rowstamp = await this.writer.updateRow(lock.table, { ...values, id: row.id });
     this.getCache(lock).set(key, { ...row, ...omitBy<Row>(values, isUndefined), rowstamp });
-    return { newRowstamp: rowstamp === row.rowstamp ? null : rowstamp };
+    if (rowstamp === null || rowstamp === row.rowstamp) return { newRowstamp: null };
+    this.previousRowstamps.set(`${String(row.id)}/${rowstamp}`, Number(row.rowstamp));
+    return { newRowstamp: rowstamp };
+  }
+
+  /** Returns the rowstamp that the row with `id` had before `update` gave it `newRowstamp`. */
+  getPreviousRowstamp(id: string, newRowstamp: number): number | undefined {
+    return this.previousRowstamps.get(`${id}/${newRowstamp}`);
   }
 
   /** Discards the cached rows of `lock`. Call it after changing its table without `update`. */

@@ -39,6 +39,15 @@ async function loadIdempotencyRecords(
   return new Map(records.map((record) => [record.localId, record]));
 }
 
+function hashPayload({ kind, payload }: UncheckedTransaction): string {
+  try {
+    return hashJson([kind, payload]);
+  } catch {
+    // Serializing parsed JSON fails only by overflowing the stack.
+    throw new BusinessRuleError('invalidPayload', 'This change is nested too deeply.');
+  }
+}
+
 async function applyTransaction(
   context: BatchContext,
   { localId, kind, createdAt, handler, payload }: ParsedTransaction,
@@ -76,7 +85,7 @@ export async function applyTransactions(
 
   for (const { transaction, parsed } of items) {
     try {
-      const payloadHash = hashJson([transaction.kind, transaction.payload]);
+      const payloadHash = hashPayload(transaction);
       const previous = appliedByLocalId.get(transaction.localId.toLowerCase());
       if (previous?.payloadHash === payloadHash) continue;
       if (previous) {

@@ -17,7 +17,7 @@ export async function createBatchContext(
 ): Promise<BatchContext> {
   const writer = new RowWriter(context.database);
   const rows = new LockedRows(context, writer);
-  const history = new BatchHistory(context, deviceId);
+  const history = new BatchHistory(context, deviceId, rows);
   await history.loadOwnChanges(await rows.lockAll(lockRequests));
 
   const validInterval = { start: 0, end: Date.now() };
