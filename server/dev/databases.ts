@@ -9,7 +9,7 @@ const SETTING_ADVICE =
   'set DATABASE_URL in the environment or in server/.env (see server/.env.example).';
 
 export function loadDevConfig(): Config {
-  return loadConfig({ DATABASE_URL: DEFAULT_DATABASE_URL });
+  return loadConfig({ DATABASE_URL: DEFAULT_DATABASE_URL, LOG_LEVEL: 'warn' });
 }
 
 export function getDatabaseName(databaseUrl: string): string {

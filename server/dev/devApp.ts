@@ -4,6 +4,7 @@ import { cors } from 'hono/cors';
 import { z } from 'zod';
 
 import { createApp } from '../src/app.js';
+import type { DatabasePool } from '../src/database/client.js';
 import { ApiError, createErrorHandler } from '../src/http/errors.js';
 import type { AppDependencies } from '../src/http/router.js';
 import { codeSchema, describeValidationError } from '../src/http/schemas.js';
@@ -20,7 +21,7 @@ async function parseBody<Body>(request: HonoRequest, schema: z.ZodType<Body>): P
 }
 
 /** Wraps the real app in CORS for the browser preview, the control routes and fault injection. */
-export function createDevApp(dependencies: AppDependencies): Hono<{ Bindings: HttpBindings }> {
+export function createDevApp(dependencies: AppDependencies & { database: DatabasePool }): Hono<{ Bindings: HttpBindings }> {
   const app = createApp(dependencies);
   const faultSettings = faultSettingsSchema.parse({ fault: null });
   const devApp = new Hono<{ Bindings: HttpBindings }>();

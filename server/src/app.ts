@@ -2,25 +2,37 @@ import type { MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import { except } from 'hono/combine';
 import { compress } from 'hono/compress';
+import { cors } from 'hono/cors';
+import { requestId } from 'hono/request-id';
+import { secureHeaders } from 'hono/secure-headers';
 
+import type { Config } from './config.js';
+import type { DatabasePool } from './database/client.js';
+import { getClientAddress } from './http/clientAddress.js';
 import { ApiError, createErrorHandler } from './http/errors.js';
+import { logRequest } from './http/logging.js';
 import { createRouter, type AppDependencies, type Router } from './http/router.js';
 import { MAX_FILE_MEGABYTES } from './modules/attachments/schemas.js';
+import { LoginLimiter } from './modules/auth/LoginLimiter.js';
 import { authRouter } from './modules/auth/routes.js';
 import { healthRouter } from './modules/health/routes.js';
 import { offlineRouter } from './modules/offline/routes.js';
 import { moduleRouters } from './modules/registry.js';
 import { syncRouter } from './modules/sync/routes.js';
 
+const UNIT_BYTES = { KB: 1024, MB: 1024 * 1024 };
 const MAX_BODY_MEGABYTES = 10;
+/** A login body is parsed before the caller is known. */
+const MAX_AUTH_BODY_KILOBYTES = 16;
+const EXPOSED_HEADERS = ['Content-Disposition', 'ETag', 'Retry-After', 'X-Request-Id'];
 const UPLOAD_PATH = '/attachments';
 const MULTIPART_OVERHEAD_BYTES = 64 * 1024;
 
-function createBodyLimit(megabytes: number, overheadBytes = 0): MiddlewareHandler {
+function createBodyLimit(size: number, unit: keyof typeof UNIT_BYTES, overheadBytes = 0): MiddlewareHandler {
   return bodyLimit({
-    maxSize: megabytes * 1024 * 1024 + overheadBytes,
+    maxSize: size * UNIT_BYTES[unit] + overheadBytes,
     onError: () => {
-      throw new ApiError(413, 'bodyTooLarge', `The request is larger than ${megabytes} MB.`);
+      throw new ApiError(413, 'bodyTooLarge', `The request is larger than ${size} ${unit}.`);
     },
   });
 }
@@ -38,19 +50,35 @@ export function createApiRouter(): Router {
   return api;
 }
 
-export function createApp({ database, logger, mediaDirectory }: AppDependencies): Router {
+export function createApp(
+  { database, logger, mediaDirectory }: AppDependencies & { database: DatabasePool },
+  { corsOrigins = [], trustedProxyCount = 0 }: Partial<Config> = {},
+): Router {
+  const loginLimiter = new LoginLimiter(database.$client);
   const app = createRouter();
+  app.use(requestId());
   app.use(async (context, next) => {
     context.set('database', database);
-    context.set('logger', logger);
+    context.set('logger', logger.child({ requestId: context.var.requestId }));
     context.set('mediaDirectory', mediaDirectory);
+    context.set('loginLimiter', loginLimiter);
+    context.set('clientAddress', getClientAddress(context, trustedProxyCount));
     // Responses are per user and devices are shared, so no HTTP cache may keep one.
     context.header('Cache-Control', 'no-store');
     await next();
   });
+  app.use(logRequest);
+  app.use(
+    secureHeaders({
+      contentSecurityPolicy: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+      xFrameOptions: 'DENY',
+    }),
+  );
+  if (corsOrigins.length > 0) app.use(cors({ origin: corsOrigins, exposeHeaders: EXPOSED_HEADERS }));
   app.use(compress());
-  app.use(except(UPLOAD_PATH, createBodyLimit(MAX_BODY_MEGABYTES)));
-  app.use(UPLOAD_PATH, createBodyLimit(MAX_FILE_MEGABYTES, MULTIPART_OVERHEAD_BYTES));
+  app.use('/auth/*', createBodyLimit(MAX_AUTH_BODY_KILOBYTES, 'KB'));
+  app.use(except(UPLOAD_PATH, createBodyLimit(MAX_BODY_MEGABYTES, 'MB')));
+  app.use(UPLOAD_PATH, createBodyLimit(MAX_FILE_MEGABYTES, 'MB', MULTIPART_OVERHEAD_BYTES));
   app.route('/', createApiRouter());
   app.notFound((context) =>
     context.json({ code: 'notFound', message: 'The server has no such address.' }, 404),

@@ -1,21 +1,21 @@
-import { serve } from '@hono/node-server';
-import { pino } from 'pino';
-
-import { createApp } from './app.js';
+import { describeError } from './cli/describeError.js';
 import { loadConfig } from './config.js';
-import { openDatabase } from './database/client.js';
-import { migrateDatabase } from './database/migrate.js';
+import { createLogger } from './http/logging.js';
+import { startServer } from './server.js';
 
-const config = loadConfig();
-const logger = pino({ level: config.logLevel });
+try {
+  const config = loadConfig();
+  const logger = createLogger(config.logLevel);
+  const { port, stop } = await startServer(config, logger);
+  // The listeners stay, because under `npm start` both npm and the terminal send the signal.
+  const stopSignal = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+  logger.info({ address: config.listenAddress, port }, 'Listening');
 
-await migrateDatabase(config.databaseUrl);
-const app = createApp({
-  database: openDatabase(config.databaseUrl, logger),
-  logger,
-  mediaDirectory: config.mediaDirectory,
-});
-
-serve({ fetch: app.fetch, port: config.port }, ({ port }) => {
-  logger.info({ port }, 'Listening');
-});
+  await stopSignal;
+  logger.info('Stopping');
+  await stop();
+  logger.info('Stopped');
+} catch (error) {
+  console.error(describeError(error));
+  process.exit(1);
+}

@@ -44,8 +44,11 @@ it('answers malformed JSON with a JSON error', async () => {
   expect(await response.json()).toMatchObject({ code: 'invalidRequest' });
 });
 
-it('refuses a body above 10 MB with a JSON error', async () => {
-  const response = await postJson(null, '/auth/login', 'x'.repeat(11_000_000));
+it.each([
+  ['/sync', 11_000_000],
+  ['/auth/login', 17_000],
+])('refuses a body to %s of %i bytes with a JSON error', async (path, byteCount) => {
+  const response = await postJson(null, path, 'x'.repeat(byteCount));
 
   expect(response).toMatchObject({ status: 413, body: { code: 'bodyTooLarge' } });
 });

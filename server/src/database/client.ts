@@ -4,17 +4,49 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 const MAX_CONNECTION_COUNT = 10;
-const CONNECTION_TIMEOUT_MS = 10_000;
+const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
+
+/** TCP keep-alive fails a query whose database host vanished without closing the connection. */
+export const CONNECTION_OPTIONS: pg.ClientConfig = {
+  connectionTimeoutMillis: 10_000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+};
 
 /** A connection pool or an open transaction. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
+export type DatabasePool = Database & { $client: pg.Pool };
+
+/**
+ * Drizzle's `transaction` never releases a pooled connection on which BEGIN fails, so restarts of
+ * PostgreSQL would exhaust the pool. This one manages the connection itself.
+ */
+function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
+  const databasesByClient = new WeakMap<pg.PoolClient, Database>();
+  return async (run, config) => {
+    const client = await pool.connect();
+    try {
+      const database = databasesByClient.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
+      databasesByClient.set(client, database);
+      return await database.transaction(run, config);
+    } finally {
+      client.release();
+    }
+  };
+}
+
 /** Opens a connection pool. `database.$client.end()` closes it. */
-export function openDatabase(databaseUrl: string, logger: Logger): Database & { $client: pg.Pool } {
+export function openDatabase(
+  databaseUrl: string,
+  logger: Logger,
+  poolOptions: pg.PoolConfig = {},
+): DatabasePool {
   const pool = new pg.Pool({
+    ...CONNECTION_OPTIONS,
     connectionString: databaseUrl,
     max: MAX_CONNECTION_COUNT,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    ...poolOptions,
   });
   // An `error` event without a listener would end the process when PostgreSQL restarts.
   const logConnectionError = (error: Error): void => {
@@ -22,5 +54,8 @@ export function openDatabase(databaseUrl: string, logger: Logger): Database & { 
   };
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
-  return drizzle(pool, { casing: 'snake_case' });
+
+  const database: DatabasePool = drizzle(pool, DRIZZLE_OPTIONS);
+  database.transaction = createTransactionRunner(pool);
+  return database;
 }

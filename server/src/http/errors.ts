@@ -11,6 +11,7 @@ export class ApiError extends Error {
     readonly status: ContentfulStatusCode,
     readonly code: string,
     message: string,
+    readonly headers: Record<string, string> = {},
   ) {
     super(message);
   }
@@ -19,13 +20,14 @@ export class ApiError extends Error {
 export function createErrorHandler(logger: Logger): ErrorHandler {
   return (error, context) => {
     if (error instanceof ApiError) {
-      return context.json({ code: error.code, message: error.message }, error.status);
+      return context.json({ code: error.code, message: error.message }, error.status, error.headers);
     }
     if (error instanceof HTTPException && error.status < 500) {
       return context.json({ code: 'invalidRequest', message: error.message }, error.status);
     }
     const { method, path } = context.req;
-    logger.error({ err: unwrapQueryError(error), method, path }, 'Request failed');
+    const requestId = context.get('requestId');
+    logger.error({ err: unwrapQueryError(error), requestId, method, path }, 'Request failed');
     return context.json(
       { code: 'internalError', message: 'The server had a problem. Try again.' },
       500,

@@ -2,6 +2,7 @@ import { OpenAPIHono } from '@hono/zod-openapi';
 import type { Logger } from 'pino';
 
 import type { Database } from '../database/client.js';
+import type { LoginLimiter } from '../modules/auth/LoginLimiter.js';
 import type { SessionUser } from '../modules/auth/sessionUser.js';
 import { ApiError } from './errors.js';
 import { describeValidationError } from './schemas.js';
@@ -14,7 +15,7 @@ export interface AppDependencies {
 
 export interface AppEnvironment {
   /** `user` is set on the routes that are declared with `requireGrant`. */
-  Variables: AppDependencies & { user: SessionUser };
+  Variables: AppDependencies & { user: SessionUser; clientAddress: string; loginLimiter: LoginLimiter };
 }
 
 export type Router = OpenAPIHono<AppEnvironment>;

@@ -1,8 +1,10 @@
 import { sql } from 'drizzle-orm';
 import {
+  bigint,
   boolean,
   check,
   index,
+  integer,
   pgTable,
   primaryKey,
   text,
@@ -83,3 +85,10 @@ export const sessions = pgTable(
   { tokenHash: code().primaryKey(), userId: userReference(), expiresAt: instant().notNull() },
   (table) => [index('sessions_user').on(table.userId)],
 );
+
+/** The store of `LoginLimiter`. rate-limiter-flexible requires these columns, in this order. */
+export const loginCounters = pgTable('login_counters', {
+  key: code().primaryKey(),
+  points: integer().notNull().default(0),
+  expire: bigint({ mode: 'number' }),
+});

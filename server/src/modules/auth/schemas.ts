@@ -1,12 +1,18 @@
 import { z } from '@hono/zod-openapi';
 
 import { createTextSchema, instantSchema } from '../../http/schemas.js';
+import { newPasswordSchema } from '../administration/schemas.js';
 import { GRANTS, SECURITY_APPS } from './grants.js';
 
 export const credentialsSchema = z
   .object({ username: createTextSchema(100).trim().toLowerCase(), password: z.string().max(1000) })
   .openapi('Credentials');
 export type Credentials = z.infer<typeof credentialsSchema>;
+
+export const passwordChangeSchema = z
+  .object({ currentPassword: credentialsSchema.shape.password, newPassword: newPasswordSchema })
+  .openapi('PasswordChange');
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
 
 const profileShape = {
   expiresAt: instantSchema,
@@ -28,5 +34,6 @@ const profileShape = {
 export const sessionProfileSchema = z.object(profileShape).openapi('SessionProfile');
 export type SessionProfile = z.infer<typeof sessionProfileSchema>;
 
-export const sessionSchema = z.object({ token: z.string(), ...profileShape }).openapi('Session');
+export const sessionSchema = z.object({
+ token: z.string(), mustChangePassword: z.boolean().describe('If set, the token can only change the password or log out'), ...profileShape }).openapi('Session');
 export type Session = z.infer<typeof sessionSchema>;

@@ -14,6 +14,7 @@ export interface SessionUser {
   siteId: string;
   site: SessionProfile['site'];
   grants: Grant[];
+  mustChangePassword: boolean;
   session: { tokenHash: string; expiresAt: string };
   /** A hash of what a record's JSON depends on besides its own rows. Part of `recordVersion`. */
   versionSalt: string;
@@ -40,6 +41,7 @@ export async function getSessionUser(database: Database, token: string): Promise
       displayName: users.displayName,
       siteId: users.siteId,
       site: sites,
+      mustChangePassword: users.mustChangePassword,
       grants: sql<Grant[]>`array${grantsQuery}`,
       session: { tokenHash: sessions.tokenHash, expiresAt: sessions.expiresAt },
     })

@@ -1,13 +1,17 @@
 import { eq } from 'drizzle-orm';
+import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
 import { createUser, testSite } from '../../../../test/factories.js';
+import { waitForBlockedQuery } from '../../../../test/instances.js';
 import { database, getJson, postJson } from '../../../../test/testServer.js';
 import { sessions } from '../../../database/schema/security.js';
+import { setPassword } from '../../administration/users.js';
 import { GRANTS } from '../grants.js';
 import { hashPassword } from '../service.js';
 
 const PASSWORD = 'correct horse';
+const NEW_PASSWORD = 'battery staple';
 
 async function createAccount(values = {}) {
   return createUser('technician', { passwordHash: await hashPassword(PASSWORD), ...values });
@@ -21,8 +25,9 @@ describe('login', () => {
   it('returns a token for the same profile as /auth/session', async () => {
     const { id, username } = await createAccount();
 
-    const { token, ...profile } = (await postLogin(username)).body;
+    const { token, mustChangePassword, ...profile } = (await postLogin(username)).body;
 
+    expect(mustChangePassword).toBe(false);
     expect(profile).toMatchObject({ siteId: testSite.siteId, user: { id, username } });
     expect((await getJson({ token }, '/auth/session')).body).toEqual(profile);
   });
@@ -53,8 +58,85 @@ describe('login', () => {
     },
   );
 
+  it('says when to try again after 10 failures, for an unknown user too', async () => {
+    await Promise.all(range(10).map(() => postLogin('stranger')));
+
+    const { status, body, headers } = await postLogin('stranger');
+
+    expect([status, body.message]).toEqual([429, 'Too many failed attempts. Try again in 15 minutes.']);
+    expect(Number(headers.get('Retry-After'))).toBeGreaterThan(14 * 60);
+  });
+
+  it('gives no token for a password that is reset during the login', async () => {
+    const { username } = await createAccount();
+
+    const { login } = await database.transaction(async (transaction) => {
+      await setPassword(transaction, username, { password: NEW_PASSWORD, mustChangePassword: true });
+      const pendingLogin = postLogin(username);
+      await waitForBlockedQuery();
+      return { login: pendingLogin };
+    });
+
+    expect((await login).status).toBe(401);
+  });
+
   it('hashes passwords with Argon2id', async () => {
     expect(await hashPassword(PASSWORD)).toMatch(/^\$argon2id\$/);
+  });
+});
+
+describe('a password change', () => {
+  function postChange(client: { token: string }, values = {}) {
+    const change = { currentPassword: PASSWORD, newPassword: NEW_PASSWORD, ...values };
+    return postJson(client, '/auth/password', change);
+  }
+
+  it('replaces the password', async () => {
+    const account = await createAccount();
+
+    await postChange(account);
+
+    expect((await postLogin(account.username, PASSWORD)).status).toBe(401);
+    expect((await postLogin(account.username, NEW_PASSWORD)).status).toBe(200);
+  });
+
+  it('revokes every token but the one that it returns', async () => {
+    const account = await createAccount();
+    const otherDevice = (await postLogin(account.username)).body;
+
+    const session = (await postChange(account)).body;
+
+    expect((await getJson(account, '/auth/session')).status).toBe(401);
+    expect((await getJson(otherDevice, '/auth/session')).status).toBe(401);
+    expect((await getJson(session, '/auth/session')).status).toBe(200);
+  });
+
+  it('lifts the restriction of a temporary password', async () => {
+    const { username } = await createAccount({ mustChangePassword: true });
+    const temporarySession = (await postLogin(username)).body;
+
+    const session = (await postChange(temporarySession)).body;
+
+    expect([temporarySession.mustChangePassword, session.mustChangePassword]).toEqual([true, false]);
+    expect((await getJson(session, '/workorders')).status).toBe(200);
+  });
+
+  it.each([
+    [{ currentPassword: 'wrong' }, 'incorrectPassword'],
+    [{ newPassword: PASSWORD }, 'passwordUnchanged'],
+    [{ newPassword: 'too short' }, 'invalidRequest'],
+  ])('refuses %o with %s, and keeps the session', async (values, expectedCode) => {
+    const account = await createAccount();
+
+    expect((await postChange(account, values)).body.code).toBe(expectedCode);
+    expect((await getJson(account, '/auth/session')).status).toBe(200);
+  });
+
+  it('is limited like a login', async () => {
+    const account = await createAccount();
+    await Promise.all(range(10).map(() => postChange(account, { currentPassword: 'wrong' })));
+
+    expect((await postChange(account)).status).toBe(429);
   });
 });
 

@@ -1,0 +1,84 @@
+import { range } from 'es-toolkit';
+import { beforeAll, expect, it, onTestFinished } from 'vitest';
+
+import {
+  holdLock,
+  spawnInstance,
+  startDatabaseProxy,
+  startInstance,
+  waitForBlockedQuery,
+  waitUntil,
+} from '../../test/instances.js';
+import { LoadDevice } from '../../test/LoadDevice.js';
+import { database } from '../../test/testServer.js';
+
+const DEVICES_PER_INSTANCE = 4;
+
+// Makes the COMMIT of every batch wait while a test holds advisory lock 1.
+beforeAll(async () => {
+  await database.$client.query(`
+    create function wait_for_test() returns trigger language plpgsql as
+      'begin perform pg_advisory_xact_lock_shared(1); return null; end';
+    create constraint trigger wait_for_test after insert on sync_batches
+      initially deferred for each row execute function wait_for_test()`);
+});
+
+function waitForIncrease(devices: LoadDevice[], counter: 'confirmedCount' | 'failureCount') {
+  const initialCounts = devices.map((device) => device[counter]);
+  return waitUntil(() => devices.every((device, index) => device[counter] > initialCounts[index]! + 1));
+}
+
+function terminateBackends(applicationName: string) {
+  return database.$client.query(
+    `select pg_terminate_backend(pid) from pg_stat_activity
+     where datname = current_database() and application_name = $1`,
+    [applicationName],
+  );
+}
+
+it.each([
+  ['before', 'lock table applied_transactions in share mode'],
+  ['during', 'select pg_advisory_xact_lock(1)'],
+])(
+  'applies each change once when an instance, and then PostgreSQL, fails %s a commit',
+  { timeout: 90_000 },
+  async (_timing, lockStatement) => {
+    const proxy = await startDatabaseProxy();
+    const first = await spawnInstance(proxy.buildUrl('first'));
+    const second = await startInstance({ databaseUrl: proxy.buildUrl('second') });
+    const devices = await Promise.all(
+      range(DEVICES_PER_INSTANCE).flatMap((index) => [
+        LoadDevice.create([first.url, second.url], index % 2 === 0),
+        LoadDevice.create([second.url, first.url], index % 2 === 0),
+      ]),
+    );
+    const load = new AbortController();
+    onTestFinished(() => load.abort());
+    const sending = Promise.all(devices.map((device) => device.sendBatches(load.signal)));
+    await waitForIncrease(devices, 'confirmedCount');
+
+    const releaseFirstLock = await holdLock(lockStatement);
+    await waitForBlockedQuery('first');
+    await first.kill();
+    releaseFirstLock();
+    await waitForIncrease(devices, 'confirmedCount');
+
+    const releaseSecondLock = await holdLock(lockStatement);
+    await waitForBlockedQuery('second');
+    proxy.interrupt();
+    releaseSecondLock();
+    await terminateBackends('second');
+    await waitForIncrease(devices, 'failureCount');
+    proxy.resume();
+    await waitForIncrease(devices, 'confirmedCount');
+    load.abort();
+    await sending;
+
+    for (const device of devices) {
+      expect(await device.countAppliedChanges()).toEqual({
+        laborCount: device.confirmedCount,
+        issueCount: device.confirmedCount,
+      });
+    }
+  },
+);

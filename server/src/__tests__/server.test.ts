@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
+
+import { afterEach, describe, expect, it, vi } from 'vitest';
+
+import { loadDevConfig } from '../../dev/databases.js';
+import { createUser, createWorkOrder } from '../../test/factories.js';
+import {
+  holdLock,
+  postToInstance,
+  startDatabaseProxy,
+  startInstance,
+  waitForBlockedQuery,
+} from '../../test/instances.js';
+import { buildLaborTransaction } from '../../test/workOrders.js';
+
+describe('configuration', () => {
+  afterEach(() => vi.unstubAllEnvs());
+
+  it.each([
+    ['DATABASE_URL', 'mysql://keyway:secret@localhost/keyway'],
+    ['PORT', '70000'],
+    ['LISTEN_ADDRESS', 'everywhere'],
+    ['LOG_LEVEL', 'verbose'],
+    ['TRUSTED_PROXY_COUNT', 'true'],
+    ['CORS_ORIGINS', '*'],
+  ])('names an invalid %s without repeating its value', (name, value) => {
+    vi.stubEnv(name, value);
+
+    expect(loadDevConfig).toThrow(name);
+    expect(loadDevConfig).not.toThrow(value);
+  });
+
+  it('uses the default for an empty setting', () => {
+    for (const name of ['PORT', 'LISTEN_ADDRESS', 'CORS_ORIGINS']) vi.stubEnv(name, '');
+
+    expect(loadDevConfig()).toMatchObject({ port: 4000, listenAddress: '127.0.0.1', corsOrigins: [] });
+  });
+});
+
+it('does not start without a writable media directory', async () => {
+  const mediaDirectory = join(import.meta.filename, 'media');
+
+  await expect(startInstance({ mediaDirectory })).rejects.toThrow('MEDIA_DIRECTORY');
+});
+
+it('fails /health for as long as PostgreSQL is unavailable', async () => {
+  const proxy = await startDatabaseProxy();
+  const { url } = await startInstance({ databaseUrl: proxy.buildUrl('health') });
+
+  proxy.interrupt();
+  expect((await fetch(`${url}/health`)).status).toBe(503);
+  proxy.resume();
+  expect((await fetch(`${url}/health`)).status).toBe(200);
+});
+
+it('finishes a batch in progress, and refuses new connections, when it stops', async () => {
+  const technician = await createUser('technician');
+  const transactions = [buildLaborTransaction(await createWorkOrder())];
+  const { url, stop } = await startInstance();
+  const releaseLock = await holdLock('lock table applied_transactions in share mode');
+  const response = postToInstance(technician, `${url}/sync`, { batchId: randomUUID(), transactions });
+  await waitForBlockedQuery();
+
+  const stopping = stop();
+  await expect(fetch(`${url}/health`)).rejects.toThrow('fetch failed');
+  releaseLock();
+  await stopping;
+
+  expect(await (await response).json()).toMatchObject({ ok: true });
+});

@@ -1,0 +1,69 @@
+import { once } from 'node:events';
+import { access, constants, mkdir } from 'node:fs/promises';
+import { createServer, type Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import { getRequestListener } from '@hono/node-server';
+import type { Logger } from 'pino';
+
+import { createApp } from './app.js';
+import type { Config } from './config.js';
+import { openDatabase } from './database/client.js';
+import { migrateDatabase } from './database/migrate.js';
+
+/** Longer than a proxy's idle timeout, so that no proxy sends a request on a closing connection. */
+const KEEP_ALIVE_TIMEOUT_MS = 125_000;
+/** Lets the largest batch arrive over a link of 10 kB/s. */
+const REQUEST_TIMEOUT_MS = 20 * 60_000;
+/** Releases the locks of an instance that froze or lost its network in the middle of a batch. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+const IDLE_CHECK_INTERVAL_MS = 50;
+
+interface RunningServer {
+  port: number;
+  /** Refuses new connections, finishes the requests in progress, and closes the database. */
+  stop: () => Promise<void>;
+}
+
+async function closeHttpServer(server: Server): Promise<void> {
+  // `close` would wait for a keep-alive connection that becomes idle after the call.
+  const idleTimer = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  const timeoutTimer = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+  await once(server.close(), 'close');
+  clearInterval(idleTimer);
+  clearTimeout(timeoutTimer);
+}
+
+/** Checks the media directory, migrates the database, and listens. */
+export async function startServer(config: Config, logger: Logger): Promise<RunningServer> {
+  const { databaseUrl, mediaDirectory } = config;
+  try {
+    await mkdir(mediaDirectory, { recursive: true });
+    await access(mediaDirectory, constants.W_OK);
+  } catch (error) {
+    throw new Error(`MEDIA_DIRECTORY ${mediaDirectory} is not a writable directory.`, {
+      cause: error,
+    });
+  }
+  await migrateDatabase(databaseUrl);
+
+  const database = openDatabase(databaseUrl, logger, {
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+  });
+  const app = createApp({ database, logger, mediaDirectory }, config);
+  const handleRequest = getRequestListener(app.fetch);
+  const server = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, requestTimeout: REQUEST_TIMEOUT_MS },
+    (request, response) => void handleRequest(request, response),
+  );
+  await once(server.listen(config.port, config.listenAddress), 'listening');
+
+  return {
+    port: (server.address() as AddressInfo).port,
+    stop: async () => {
+      await closeHttpServer(server);
+      await database.$client.end();
+    },
+  };
+}
