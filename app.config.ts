@@ -6,6 +6,7 @@ import { version } from './package.json';
 const APPLICATION_ID = 'app.keyway.field';
 const BRAND_COLOR = '#0C2A3A';
 
+const buildNumber = process.env.BUILD_NUMBER ?? '1';
 const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
 
 /** Android infers these from the permissions, which would exclude laptops and some handhelds. */
@@ -38,6 +39,7 @@ const config: ExpoConfig = {
   backgroundColor: BRAND_COLOR,
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
@@ -46,6 +48,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: Number(buildNumber),
     // A restored copy of the offline store would give two devices the same `deviceId` and queue.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },

@@ -29,13 +29,17 @@ export class FakeServer {
   readonly batches = new BatchProcessor(this.records);
   /** The method and path of every request, such as `GET /health`. */
   readonly requestLog: string[] = [];
-  /** The users who can sign in, each with `FAKE_PASSWORD`. */
+  /** The users who can sign in, each with `password`. */
   profiles: SessionProfile[] = [buildProfile()];
+  password = FAKE_PASSWORD;
+  mustChangePassword = false;
   /** A test can replace any of these. */
   readonly routes: FakeRoutes = {
     ...offlineRoutes,
     'GET /auth/session': ({ profile }) => createJsonResponse(profile),
     'POST /auth/logout': () => new Response(null, { status: 204 }),
+    'POST /auth/password': ({ body, profile }) =>
+      this.handlePasswordChange(body as Schemas['PasswordChange'], profile),
     'POST /sync': ({ body, profile }) => this.batches.applyBatch(body as Batch, profile),
     'POST /sync/resolve': ({ body }) => this.batches.resolveBatch((body as Batch).batchId),
   };
@@ -116,12 +120,30 @@ export class FakeServer {
 
   private handleLogin({ username, password }: Record<string, string>): Response {
     const profile = this.findProfile(username);
-    if (!profile || password !== FAKE_PASSWORD) {
+    if (!profile || password !== this.password) {
       return createErrorResponse(401, 'invalidCredentials', 'Wrong username or password.');
     }
+    return this.createSessionResponse(profile);
+  }
+
+  private handlePasswordChange(
+    change: Schemas['PasswordChange'],
+    profile: SessionProfile,
+  ): Response {
+    if (change.currentPassword !== this.password) {
+      return createErrorResponse(422, 'incorrectPassword', 'Wrong password.');
+    }
+    this.password = change.newPassword;
+    this.mustChangePassword = false;
+    this.expireTokens();
+    return this.createSessionResponse(profile);
+  }
+
+  private createSessionResponse(profile: SessionProfile): Response {
+    const { mustChangePassword } = this;
     const token = randomUUID();
     this.usernamesByToken.set(token, profile.user.username);
-    return createJsonResponse<Schemas['Session']>({ ...profile, token });
+    return createJsonResponse<Schemas['Session']>({ ...profile, token, mustChangePassword });
   }
 
   private findProfile(username: string | undefined): SessionProfile | undefined {

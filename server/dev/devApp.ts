@@ -21,7 +21,9 @@ async function parseBody<Body>(request: HonoRequest, schema: z.ZodType<Body>): P
 }
 
 /** Wraps the real app in CORS for the browser preview, the control routes and fault injection. */
-export function createDevApp(dependencies: AppDependencies & { database: DatabasePool }): Hono<{ Bindings: HttpBindings }> {
+export function createDevApp(
+  dependencies: AppDependencies & { database: DatabasePool },
+): Hono<{ Bindings: HttpBindings }> {
   const app = createApp(dependencies);
   const faultSettings = faultSettingsSchema.parse({ fault: null });
   const devApp = new Hono<{ Bindings: HttpBindings }>();

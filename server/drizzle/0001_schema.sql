@@ -419,6 +419,12 @@ CREATE TABLE "group_grants" (
 	CONSTRAINT "group_grants_group_id_grant_pk" PRIMARY KEY("group_id","grant")
 );
 --> statement-breakpoint
+CREATE TABLE "login_counters" (
+	"key" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
 CREATE TABLE "security_groups" (
 	"group_id" text COLLATE "C" PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -478,6 +484,7 @@ CREATE TABLE "record_history" (
 	"user_id" uuid,
 	"device_id" text,
 	"rowstamp" integer,
+	"previous_rowstamp" integer,
 	"status" text,
 	"memo" text
 );

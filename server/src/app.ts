@@ -28,7 +28,11 @@ const EXPOSED_HEADERS = ['Content-Disposition', 'ETag', 'Retry-After', 'X-Reques
 const UPLOAD_PATH = '/attachments';
 const MULTIPART_OVERHEAD_BYTES = 64 * 1024;
 
-function createBodyLimit(size: number, unit: keyof typeof UNIT_BYTES, overheadBytes = 0): MiddlewareHandler {
+function createBodyLimit(
+  size: number,
+  unit: keyof typeof UNIT_BYTES,
+  overheadBytes = 0,
+): MiddlewareHandler {
   return bodyLimit({
     maxSize: size * UNIT_BYTES[unit] + overheadBytes,
     onError: () => {
@@ -74,7 +78,8 @@ export function createApp(
       xFrameOptions: 'DENY',
     }),
   );
-  if (corsOrigins.length > 0) app.use(cors({ origin: corsOrigins, exposeHeaders: EXPOSED_HEADERS }));
+  if (corsOrigins.length > 0)
+    app.use(cors({ origin: corsOrigins, exposeHeaders: EXPOSED_HEADERS }));
   app.use(compress());
   app.use('/auth/*', createBodyLimit(MAX_AUTH_BODY_KILOBYTES, 'KB'));
   app.use(except(UPLOAD_PATH, createBodyLimit(MAX_BODY_MEGABYTES, 'MB')));

@@ -5,13 +5,17 @@ import { useStore } from 'zustand';
 import { OverlayProvider } from '../components/overlays/OverlayProvider';
 import { UserServicesContext, useServices } from '../hooks/useServices';
 import { useTheme } from '../hooks/useTheme';
+import { ChoosePasswordScreen } from '../screens/auth/ChoosePasswordScreen';
 import { ServerSetupScreen } from '../screens/auth/ServerSetupScreen';
 import { SessionExpiredSheet } from '../screens/auth/SessionExpiredSheet';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { SignedInNavigator } from './SignedInNavigator';
 
 function SignedOutScreen(): ReactElement {
-  const serverUrl = useStore(useServices().settings.store, (settings) => settings.serverUrl);
+  const { auth, settings } = useServices();
+  const serverUrl = useStore(settings.store, (state) => state.serverUrl);
+  const temporarySignIn = useStore(auth.store, (state) => state.temporarySignIn);
+  if (temporarySignIn) return <ChoosePasswordScreen signIn={temporarySignIn} />;
   return serverUrl === null ? <ServerSetupScreen /> : <SignInScreen serverUrl={serverUrl} />;
 }
 

@@ -6,6 +6,7 @@ import { SyncScreen } from '../screens/sync/SyncScreen';
 import { ScanScreen } from '../screens/scan/ScanScreen';
 import { workOrderRoutes, type WorkOrderParamList } from './routes/workOrderRoutes';
 import type { RouteScreens, TabName } from './types';
+import { accountRoutes, type AccountParamList } from './routes/accountRoutes';
 import { assetRoutes, type AssetParamList } from './routes/assetRoutes';
 import { inventoryRoutes, type InventoryParamList } from './routes/inventoryRoutes';
 import { inspectionRoutes, type InspectionParamList } from './routes/inspectionRoutes';
@@ -14,7 +15,8 @@ import { assignmentRoutes, type AssignmentParamList } from './routes/assignmentR
 import { attachmentRoutes, type AttachmentParamList } from './routes/attachmentRoutes';
 import { reportRoutes, type ReportParamList } from './routes/reportRoutes';
 
-export type ModuleParamList = AssetParamList &
+export type ModuleParamList = AccountParamList &
+  AssetParamList &
   InventoryParamList &
   InspectionParamList &
   PurchasingParamList &
@@ -25,6 +27,7 @@ export type ModuleParamList = AssetParamList &
 
 /** All modules share one stack, so any screen can open any other. */
 export const ROUTE_SCREENS: RouteScreens<ModuleParamList> = {
+  ...accountRoutes,
   ...assetRoutes,
   ...inventoryRoutes,
   ...inspectionRoutes,

@@ -25,7 +25,9 @@ beforeAll(async () => {
 
 function waitForIncrease(devices: LoadDevice[], counter: 'confirmedCount' | 'failureCount') {
   const initialCounts = devices.map((device) => device[counter]);
-  return waitUntil(() => devices.every((device, index) => device[counter] > initialCounts[index]! + 1));
+  return waitUntil(() =>
+    devices.every((device, index) => device[counter] > initialCounts[index]! + 1),
+  );
 }
 
 function terminateBackends(applicationName: string) {

@@ -35,7 +35,11 @@ function checkMalformedInputs<Input extends object>(
     for (const [path, value] of entries) set(input, path, copyValue(value));
     return check(input);
   });
-  return fc.assert(property, { seed: SEED, numRuns: fields.length * RUNS_PER_FIELD, unbiased: true });
+  return fc.assert(property, {
+    seed: SEED,
+    numRuns: fields.length * RUNS_PER_FIELD,
+    unbiased: true,
+  });
 }
 
 const routeCases = ROUTE_CASES.map((routeCase) => ({
@@ -84,7 +88,10 @@ describe.each(routeCases.filter(({ input }) => input.json ?? input.form))(
     ])('refuses %s', async (_name, contentType, body) => {
       const supervisor = await createSiteRecords();
 
-      const response = await sendRequest(supervisor, route, { ...input, raw: { contentType, body } });
+      const response = await sendRequest(supervisor, route, {
+        ...input,
+        raw: { contentType, body },
+      });
 
       expect(response.text).toContain('invalidRequest');
     });

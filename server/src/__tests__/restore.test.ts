@@ -38,7 +38,11 @@ it("keeps a change queued on a lost copy from overwriting another user's change"
   const { technician, workOrder, lostCopy } = await loseStatusChange();
   await postSyncBatch(await createUser('supervisor'), [buildStatusTransaction(workOrder, 'WMATL')]);
 
-  const response = await postSyncBatch(technician, [buildStatusTransaction(lostCopy, 'COMP')], PHONE);
+  const response = await postSyncBatch(
+    technician,
+    [buildStatusTransaction(lostCopy, 'COMP')],
+    PHONE,
+  );
 
   expect(response.firstError).toMatchObject({
     code: 'conflict',

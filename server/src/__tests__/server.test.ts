@@ -34,7 +34,11 @@ describe('configuration', () => {
   it('uses the default for an empty setting', () => {
     for (const name of ['PORT', 'LISTEN_ADDRESS', 'CORS_ORIGINS']) vi.stubEnv(name, '');
 
-    expect(loadDevConfig()).toMatchObject({ port: 4000, listenAddress: '127.0.0.1', corsOrigins: [] });
+    expect(loadDevConfig()).toMatchObject({
+      port: 4000,
+      listenAddress: '127.0.0.1',
+      corsOrigins: [],
+    });
   });
 });
 
@@ -59,7 +63,10 @@ it('finishes a batch in progress, and refuses new connections, when it stops', a
   const transactions = [buildLaborTransaction(await createWorkOrder())];
   const { url, stop } = await startInstance();
   const releaseLock = await holdLock('lock table applied_transactions in share mode');
-  const response = postToInstance(technician, `${url}/sync`, { batchId: randomUUID(), transactions });
+  const response = postToInstance(technician, `${url}/sync`, {
+    batchId: randomUUID(),
+    transactions,
+  });
   await waitForBlockedQuery();
 
   const stopping = stop();

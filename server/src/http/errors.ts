@@ -20,7 +20,11 @@ export class ApiError extends Error {
 export function createErrorHandler(logger: Logger): ErrorHandler {
   return (error, context) => {
     if (error instanceof ApiError) {
-      return context.json({ code: error.code, message: error.message }, error.status, error.headers);
+      return context.json(
+        { code: error.code, message: error.message },
+        error.status,
+        error.headers,
+      );
     }
     if (error instanceof HTTPException && error.status < 500) {
       return context.json({ code: 'invalidRequest', message: error.message }, error.status);

@@ -15,7 +15,11 @@ export interface AppDependencies {
 
 export interface AppEnvironment {
   /** `user` is set on the routes that are declared with `requireGrant`. */
-  Variables: AppDependencies & { user: SessionUser; clientAddress: string; loginLimiter: LoginLimiter };
+  Variables: AppDependencies & {
+    user: SessionUser;
+    clientAddress: string;
+    loginLimiter: LoginLimiter;
+  };
 }
 
 export type Router = OpenAPIHono<AppEnvironment>;

@@ -27,7 +27,11 @@ const cursor = fc
     boundary: fc.array(fc.oneof(text, instant, recordKey), { maxLength: 4 }),
   })
   .map((value) => Buffer.from(JSON.stringify(value)).toString('base64url'));
-const anyType = fc.oneof(fc.constantFrom(undefined, null, true, [], {}, 1e308), text, fc.jsonValue());
+const anyType = fc.oneof(
+  fc.constantFrom(undefined, null, true, [], {}, 1e308),
+  text,
+  fc.jsonValue(),
+);
 
 const VALUES_BY_FORMAT: Record<string, fc.Arbitrary<unknown>> = {
   date,

@@ -83,14 +83,18 @@ export const createSiteRecords = once(async () => {
   const labor = buildTransaction('labor.create', { woId, hours: 1, startAt: INSTANT });
   const issue = buildTransaction('inventory.issue', { ...STOCK_SOURCE, qty: 2, woId });
   const count = buildTransaction('inventory.count', { ...STOCK_SOURCE, qty: 8 });
-  const { firstError } = await postSyncBatch(supervisor, [
-    { ...labor, localId: KEYS.laborLocalId },
-    { ...issue, localId: KEYS.issueLocalId },
-    { ...count, localId: KEYS.countLocalId },
-    buildTransaction('audit.finish', { ...AUDIT, auditId: KEYS.auditId }),
-    buildTransaction('inspection.start', { inspectionId, routeId }),
-    buildTransaction('inspection.skipStop', { inspectionId, seq: 1, reason: 'Locked' }),
-  ], { batchId: KEYS.batchId });
+  const { firstError } = await postSyncBatch(
+    supervisor,
+    [
+      { ...labor, localId: KEYS.laborLocalId },
+      { ...issue, localId: KEYS.issueLocalId },
+      { ...count, localId: KEYS.countLocalId },
+      buildTransaction('audit.finish', { ...AUDIT, auditId: KEYS.auditId }),
+      buildTransaction('inspection.start', { inspectionId, routeId }),
+      buildTransaction('inspection.skipStop', { inspectionId, seq: 1, reason: 'Locked' }),
+    ],
+    { batchId: KEYS.batchId },
+  );
   expect(firstError).toBeUndefined();
   return supervisor;
 });

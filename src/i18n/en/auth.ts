@@ -11,6 +11,7 @@ export const auth = {
     version: 'Version {{version}}',
     required: 'Enter the server address.',
     invalid: 'Enter an address such as keyway.example.com.',
+    httpsOnly: 'Keyway connects only over a secure (HTTPS) connection.',
     httpsRequired: 'The address must start with https://.',
     unreachable: 'No Keyway server answered. Check the address and your connection.',
   },
@@ -31,5 +32,30 @@ export const auth = {
   expired: {
     title: 'Sign in again',
     message: 'Your session has expired. Your unsent changes and this screen are kept.',
+  },
+  newPassword: {
+    label: 'New password',
+    hint: 'At least {{minLength}} characters. A few words work well.',
+    tooShort: 'Use at least {{minLength}} characters.',
+    repeat: 'Repeat new password',
+    mismatch: 'The two passwords are not the same.',
+  },
+  choosePassword: {
+    title: 'Choose a password',
+    subtitle: 'The one you were given is temporary. Replace it with one that only you know.',
+    afterReset: 'Your password was reset. Your unsent changes and this screen are kept.',
+    save: 'Save and continue',
+    cancel: 'Back to sign-in',
+  },
+  changePassword: {
+    title: 'Change password',
+    current: 'Current password',
+    save: 'Save password',
+    saved: 'Password changed',
+    noticeTitle: 'You stay signed in here',
+    noticeMessage: 'Your other devices will ask for the new password. Unsent work is kept.',
+    offlineTitle: 'You are working offline',
+    offlineAdvice: 'Changing your password needs a connection.',
+    goOnline: 'Go online',
   },
 } as const;

@@ -42,6 +42,7 @@ export function ServerSetupScreen(): ReactElement {
         name="address"
         label={t('auth.server.address')}
         placeholder={t('auth.server.placeholder')}
+        hint={adapters.isHttpsRequired ? t('auth.server.httpsOnly') : undefined}
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}

@@ -9,6 +9,7 @@ import { Sheet } from '../../components/overlays/Sheet';
 import { useOfflineReadiness } from '../../hooks/useConnectionStatus';
 import { useProfile } from '../../hooks/useProfile';
 import { useServices, useUserServices } from '../../hooks/useServices';
+import { ChoosePasswordSheet } from './ChoosePasswordSheet';
 import { PasswordField } from './PasswordField';
 import { useSignInForm } from './useSignInForm';
 
@@ -40,7 +41,12 @@ function SignInAgainSheet(): ReactElement {
       footer={buttons}
     >
       <AppText color="muted">{t('auth.expired.message')}</AppText>
-      <PasswordField form={form} submit={submit} />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label={t('auth.password')}
+        onSubmitEditing={submit}
+      />
       <FormError message={errorMessage} />
     </Sheet>
   );
@@ -57,5 +63,7 @@ export function SessionExpiredSheet(): ReactElement | null {
     connectionStore,
     (state) => state.isReachable || state.mode === 'online',
   );
+  const temporarySignIn = useStore(useServices().auth.store, (state) => state.temporarySignIn);
+  if (temporarySignIn) return <ChoosePasswordSheet signIn={temporarySignIn} />;
   return isSignInDue && isServerInUse ? <SignInAgainSheet /> : null;
 }

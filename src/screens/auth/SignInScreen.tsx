@@ -31,7 +31,12 @@ export function SignInScreen({ serverUrl }: { serverUrl: string }): ReactElement
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <PasswordField form={form} submit={submit} />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label={t('auth.password')}
+        onSubmitEditing={submit}
+      />
       <FormError message={errorMessage} />
       <Column gap="xs">
         <Button label={t('auth.signIn')} isLoading={isSubmitting} onPress={submit} />

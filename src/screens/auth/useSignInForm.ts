@@ -1,23 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { TFunction } from 'i18next';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { ApiError, ConnectionError } from '../../api/errors';
 import type { Schemas } from '../../api/types';
 import { useServices } from '../../hooks/useServices';
+import { describeAuthError } from './describeAuthError';
 
-export interface SignInForm {
+interface SignInForm {
   form: UseFormReturn<Schemas['Credentials']>;
   submit: () => Promise<void>;
   isSubmitting: boolean;
   errorMessage: string | undefined;
-}
-
-function describeSignInError(error: unknown, t: TFunction): string {
-  if (error instanceof ApiError) return error.message;
-  return t(error instanceof ConnectionError ? 'auth.unreachable' : 'auth.deviceError');
 }
 
 export function useSignInForm(initialUsername = ''): SignInForm {
@@ -38,7 +32,7 @@ export function useSignInForm(initialUsername = ''): SignInForm {
     try {
       await auth.signIn(username, password);
     } catch (error) {
-      form.setError('root', { message: describeSignInError(error, t) });
+      form.setError('root', { message: describeAuthError(error, t) });
     }
   }
 

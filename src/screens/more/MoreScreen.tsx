@@ -1,3 +1,4 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Server from 'lucide-react-native/icons/server';
 import type { ReactElement } from 'react';
@@ -13,6 +14,7 @@ import { Column, Row } from '../../components/layout/Flex';
 import { Screen } from '../../components/layout/Screen';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useConnectionStatus } from '../../hooks/useConnectionStatus';
 import { useConfirm } from '../../hooks/useOverlays';
 import { useProfile } from '../../hooks/useProfile';
@@ -32,6 +34,7 @@ export function MoreScreen(): ReactElement {
   const uploadCount = useUnsentUploadCount();
   const { modules } = useModules();
   const openModule = useOpenModule();
+  const navigation = useAppNavigation();
   const confirm = useConfirm();
   const message = t('more.unsentWork', { count: queuedCount + uploadCount });
 
@@ -93,6 +96,11 @@ export function MoreScreen(): ReactElement {
         <DetailRow label={t('more.appVersion')} value={adapters.appVersion} />
       </ListCard>
       <ListCard>
+        <ListRow
+          icon={KeyRound}
+          title={t('auth.changePassword.title')}
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
         <ListRow icon={Server} title={t('auth.changeServer')} onPress={changeServer} />
         <ListRow icon={LogOut} tone="danger" title={t('auth.signOut')} onPress={signOut} />
       </ListCard>

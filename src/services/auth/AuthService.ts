@@ -1,22 +1,37 @@
-import { noop } from 'es-toolkit';
+import { noop, omit } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
 import { ApiClient } from '../../api/ApiClient';
-import type { SessionProfile } from '../../api/types';
+import type { Schemas, SessionProfile } from '../../api/types';
 import type { AppContext } from '../context';
 import { createUserServices, type UserServices } from '../createUserServices';
 import { findServer, type ServerInfo } from './findServer';
+
+/** A sign-in whose token can only change the password. It is never stored. */
+export interface TemporarySignIn {
+  token: string;
+  password: string;
+}
 
 export interface AuthState {
   /** `false` until `restoreSession` has finished. */
   isRestored: boolean;
   /** `null` while nobody is signed in. */
   userServices: UserServices | null;
+  temporarySignIn: TemporarySignIn | null;
+}
+
+function hasToken(body: Record<string, unknown>): boolean {
+  return typeof body.token === 'string';
 }
 
 /** Chooses the server, signs users in and out, and opens and closes their services. */
 export class AuthService {
-  readonly store = createStore<AuthState>(() => ({ isRestored: false, userServices: null }));
+  readonly store = createStore<AuthState>(() => ({
+    isRestored: false,
+    userServices: null,
+    temporarySignIn: null,
+  }));
 
   constructor(private readonly context: AppContext) {}
 
@@ -44,20 +59,35 @@ export class AuthService {
     await this.context.settings.update(server ?? { serverUrl: null, serverVersion: null });
   }
 
-  /** For the user who is already signed in, this only renews the session. */
+  /**
+   * For the user who is already signed in, this only renews the session. A temporary password sets
+   * `temporarySignIn` instead, and `changePassword` completes the sign-in.
+   */
   async signIn(username: string, password: string): Promise<void> {
-    const { token, ...profile } = await this.createApiClient(null).fetchData(
+    const session = await this.createApiClient(null).fetchData(
       (client) => client.POST('/auth/login', { body: { username: username.trim(), password } }),
-      { isExpectedBody: (body) => typeof body.token === 'string' },
+      { isExpectedBody: hasToken },
     );
-    const sessionStore = this.store.getState().userServices?.sessionStore;
-    const isRenewal = sessionStore?.getState().profile.user.id === profile.user.id;
+    if (session.mustChangePassword) {
+      this.store.setState({ temporarySignIn: { token: session.token, password } });
+    } else {
+      await this.startSession(session);
+    }
+  }
 
-    if (!isRenewal) await this.signOut();
-    await this.context.tokens.saveToken(token);
-    await this.context.settings.update({ profile });
-    if (isRenewal) sessionStore.setState({ profile, isExpired: false, isSignInPostponed: false });
-    else await this.openUserServices(profile);
+  /** The server revokes every token of the user, so this continues with the session it returns. */
+  async changePassword(body: Schemas['PasswordChange']): Promise<void> {
+    const { temporarySignIn } = this.store.getState();
+    const token = temporarySignIn?.token ?? (await this.context.tokens.getToken());
+    const session = await this.createApiClient(token).fetchData(
+      (client) => client.POST('/auth/password', { body }),
+      { isExpectedBody: hasToken },
+    );
+    await this.startSession(session);
+  }
+
+  cancelTemporarySignIn(): void {
+    this.store.setState({ temporarySignIn: null });
   }
 
   /** Leaves the user's database, with their unsent work, on the device. */
@@ -76,6 +106,19 @@ export class AuthService {
     const { userServices } = this.store.getState();
     this.store.setState({ userServices: null });
     await userServices?.close();
+  }
+
+  private async startSession(session: Schemas['Session']): Promise<void> {
+    const profile = omit(session, ['token', 'mustChangePassword']);
+    const sessionStore = this.store.getState().userServices?.sessionStore;
+    const isRenewal = sessionStore?.getState().profile.user.id === profile.user.id;
+
+    if (!isRenewal) await this.signOut();
+    await this.context.tokens.saveToken(session.token);
+    await this.context.settings.update({ profile });
+    if (isRenewal) sessionStore.setState({ profile, isExpired: false, isSignInPostponed: false });
+    else await this.openUserServices(profile);
+    this.store.setState({ temporarySignIn: null });
   }
 
   private async openUserServices(profile: SessionProfile): Promise<void> {

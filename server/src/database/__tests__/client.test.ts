@@ -15,7 +15,8 @@ function openSingleConnectionPool(url: string) {
 
 it('replaces a pooled connection that is lost before BEGIN', async () => {
   const database = openSingleConnectionPool(databaseUrl);
-  const runTransaction = () => database.transaction((transaction) => transaction.execute(sql`select 1`));
+  const runTransaction = () =>
+    database.transaction((transaction) => transaction.execute(sql`select 1`));
   database.$client.once('acquire', (client) => void client.end());
   await expect(runTransaction()).rejects.toThrow('begin');
 

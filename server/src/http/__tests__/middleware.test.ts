@@ -33,7 +33,9 @@ describe('the request log', () => {
     const { token, username } = await createUser('technician');
     const { sendRequest, logEntries } = createLoggedApp();
 
-    const response = await sendRequest('/workorders?search=pump', { Authorization: `Bearer ${token}` });
+    const response = await sendRequest('/workorders?search=pump', {
+      Authorization: `Bearer ${token}`,
+    });
 
     const requestId = response.headers.get('X-Request-Id');
     expect(logEntries).toMatchObject([

@@ -3,7 +3,12 @@ import { createRoute, z } from '@hono/zod-openapi';
 import { createRouter } from '../../http/router.js';
 import { describeBody, describeResponses } from '../../http/schemas.js';
 import { requireGrant, requireToken } from './requireGrant.js';
-import { credentialsSchema, passwordChangeSchema, sessionProfileSchema, sessionSchema } from './schemas.js';
+import {
+  credentialsSchema,
+  passwordChangeSchema,
+  sessionProfileSchema,
+  sessionSchema,
+} from './schemas.js';
 import { buildSessionProfile, changePassword, logIn, logOut } from './service.js';
 
 const loginRoute = createRoute({

@@ -34,6 +34,13 @@ const profileShape = {
 export const sessionProfileSchema = z.object(profileShape).openapi('SessionProfile');
 export type SessionProfile = z.infer<typeof sessionProfileSchema>;
 
-export const sessionSchema = z.object({
- token: z.string(), mustChangePassword: z.boolean().describe('If set, the token can only change the password or log out'), ...profileShape }).openapi('Session');
+export const sessionSchema = z
+  .object({
+    token: z.string(),
+    mustChangePassword: z
+      .boolean()
+      .describe('If set, the token can only change the password or log out'),
+    ...profileShape,
+  })
+  .openapi('Session');
 export type Session = z.infer<typeof sessionSchema>;

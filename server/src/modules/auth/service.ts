@@ -116,7 +116,11 @@ export function changePassword(
   const refusal = new ApiError(422, 'incorrectPassword', 'This is not your current password.');
   return runWithAccount(context, credentials, refusal, async (transaction, userId) => {
     if (newPassword === currentPassword) {
-      throw new ApiError(422, 'passwordUnchanged', 'Choose a password other than your current one.');
+      throw new ApiError(
+        422,
+        'passwordUnchanged',
+        'Choose a password other than your current one.',
+      );
     }
     await transaction
       .update(users)

@@ -70,7 +70,9 @@ export class BatchHistory {
     const acceptedRowstamps = new Set([row.rowstamp]);
     for (const rowstamp of acceptedRowstamps) {
       if (String(rowstamp) === expectedRowstamp) return;
-      const change = this.ownChanges.get(buildChangeKey({ recordType, recordId: row.id, rowstamp }));
+      const change = this.ownChanges.get(
+        buildChangeKey({ recordType, recordId: row.id, rowstamp }),
+      );
       if (change?.previousRowstamp) acceptedRowstamps.add(change.previousRowstamp);
     }
     throw new BusinessRuleError('conflict', 'Changed by another user', {

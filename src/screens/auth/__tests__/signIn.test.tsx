@@ -39,6 +39,15 @@ describe('Server setup', () => {
     expect(screen.queryByRole('button', { name: 'Continue' })).toBeNull();
   });
 
+  it('says that a release build needs HTTPS', async () => {
+    const device = createDevice(new FakeServer());
+    Object.assign(device.adapters, { isHttpsRequired: true });
+
+    await renderApp(device);
+
+    expect(await screen.findByText(/only over a secure \(HTTPS\) connection/)).toBeVisible();
+  });
+
   it.each([
     [' ', 'Enter the server address.'],
     ['what?', 'Enter an address such as keyway.example.com.'],

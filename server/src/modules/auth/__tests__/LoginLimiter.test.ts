@@ -20,7 +20,10 @@ function failLogin(username: string, address = PLANT_ADDRESS) {
     .catch((error: ApiError) => error.status);
 }
 
-function failLogins(count: number, fail: (index: number) => Promise<number> = () => failLogin('kim')) {
+function failLogins(
+  count: number,
+  fail: (index: number) => Promise<number> = () => failLogin('kim'),
+) {
   return Promise.all(range(count).map(fail));
 }
 

@@ -63,7 +63,10 @@ describe('login', () => {
 
     const { status, body, headers } = await postLogin('stranger');
 
-    expect([status, body.message]).toEqual([429, 'Too many failed attempts. Try again in 15 minutes.']);
+    expect([status, body.message]).toEqual([
+      429,
+      'Too many failed attempts. Try again in 15 minutes.',
+    ]);
     expect(Number(headers.get('Retry-After'))).toBeGreaterThan(14 * 60);
   });
 
@@ -71,7 +74,10 @@ describe('login', () => {
     const { username } = await createAccount();
 
     const { login } = await database.transaction(async (transaction) => {
-      await setPassword(transaction, username, { password: NEW_PASSWORD, mustChangePassword: true });
+      await setPassword(transaction, username, {
+        password: NEW_PASSWORD,
+        mustChangePassword: true,
+      });
       const pendingLogin = postLogin(username);
       await waitForBlockedQuery();
       return { login: pendingLogin };
@@ -117,7 +123,10 @@ describe('a password change', () => {
 
     const session = (await postChange(temporarySession)).body;
 
-    expect([temporarySession.mustChangePassword, session.mustChangePassword]).toEqual([true, false]);
+    expect([temporarySession.mustChangePassword, session.mustChangePassword]).toEqual([
+      true,
+      false,
+    ]);
     expect((await getJson(session, '/workorders')).status).toBe(200);
   });
 

@@ -1,0 +1,72 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { FormScreen } from '../../components/forms/FormScreen';
+import { Screen } from '../../components/layout/Screen';
+import { NoticeCard } from '../../components/NoticeCard';
+import { StateView } from '../../components/StateView';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useToast } from '../../hooks/useOverlays';
+import { useUserServices } from '../../hooks/useServices';
+import { NewPasswordFields } from './NewPasswordFields';
+import { PasswordField } from './PasswordField';
+import { usePasswordForm } from './usePasswordForm';
+
+export function ChangePasswordScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { connection, connectionStore } = useUserServices();
+  const isWorkingOffline = useStore(connectionStore, (state) => state.isWorkingOffline);
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+  const { form, savePassword, errorMessage } = usePasswordForm();
+
+  function confirmChange(): void {
+    showToast({ message: t('auth.changePassword.saved') });
+    navigation.goBack();
+  }
+
+  if (isWorkingOffline) {
+    return (
+      <Screen title={t('auth.changePassword.title')}>
+        <StateView
+          icon={CloudOff}
+          title={t('auth.changePassword.offlineTitle')}
+          advice={t('auth.changePassword.offlineAdvice')}
+          action={{
+            label: t('auth.changePassword.goOnline'),
+            onPress: () => connection.dispatchEvent('workOfflineEnded'),
+          }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <FormScreen
+      title={t('auth.changePassword.title')}
+      form={form}
+      submitLabel={t('auth.changePassword.save')}
+      onSubmit={savePassword}
+      onSaved={confirmChange}
+      errorMessage={errorMessage}
+    >
+      <PasswordField
+        control={form.control}
+        name="currentPassword"
+        label={t('auth.changePassword.current')}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('newPassword')}
+      />
+      <NewPasswordFields form={form} />
+      <NoticeCard
+        tone="info"
+        icon={Smartphone}
+        title={t('auth.changePassword.noticeTitle')}
+        message={t('auth.changePassword.noticeMessage')}
+      />
+    </FormScreen>
+  );
+}
