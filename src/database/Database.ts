@@ -7,9 +7,14 @@ import bundledMigrations from './migrations/migrations';
 
 export type QueryRunner = SqliteRemoteDatabase;
 
-// With `synchronous = FULL`, a committed change also survives a loss of power.
-const CONNECTION_SETTINGS =
-  'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON;';
+// With `synchronous = FULL`, a committed change also survives a loss of power. The page cache
+// (16 MB) and the checkpoint interval (32 MB) hold the index pages that a download keeps changing.
+const CONNECTION_SETTINGS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA foreign_keys = ON;
+  PRAGMA cache_size = -16000;
+  PRAGMA wal_autocheckpoint = 8000;`;
 
 /** One user's SQLite file. It has one connection, so a mutex keeps transactions from overlapping. */
 export class Database {

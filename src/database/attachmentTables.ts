@@ -2,7 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 
 import type { Attachment, Upload } from '../domain/attachments/types';
 import type { QueryRunner } from './Database';
-import { downloadedFiles, manifestEntries, records, uploads } from './schema';
+import { downloadedFiles, HAS_ATTACHMENTS, manifestEntries, records, uploads } from './schema';
 
 export type DownloadedFile = typeof downloadedFiles.$inferSelect;
 
@@ -49,9 +49,11 @@ export async function deleteDownloadedFile(runner: QueryRunner, localId: string)
 export async function selectWorkOrderDocuments(runner: QueryRunner): Promise<Attachment[]> {
   const rows = await runner.values<[string]>(sql`
     select attachment.value
-    from ${manifestEntries} cross join ${records} using (type, id),
+    from ${records} indexed by records_with_attachments
+      cross join ${manifestEntries} using (type, id),
       json_each(${records.data}, '$.attachments') as attachment
-    where ${manifestEntries.type} = 'workOrder' and ${manifestEntries.dataset} = 'workorders'
+    where ${records.type} = 'workOrder' and ${HAS_ATTACHMENTS}
+      and ${manifestEntries.dataset} = 'workorders'
       and attachment.value ->> 'category' = 'document'`);
   return rows.map(([json]) => JSON.parse(json) as Attachment);
 }

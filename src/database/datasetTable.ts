@@ -61,7 +61,7 @@ export async function replaceManifest(
   await updateDataset(runner, name, { manifestEtag: etag, recordCount: entries.length });
 }
 
-/** Returns the manifest entries whose record is missing or has another version. */
+/** Returns the manifest entries whose record is missing or has another version, in manifest order. */
 export function selectOutdatedReferences(
   runner: QueryRunner,
   name: DatasetName,
@@ -75,7 +75,8 @@ export function selectOutdatedReferences(
         eq(manifestEntries.dataset, name),
         sql`${records.recordVersion} is not ${manifestEntries.recordVersion}`,
       ),
-    );
+    )
+    .orderBy(sql`${manifestEntries}.rowid`);
 }
 
 export async function measureDatasetByteCount(

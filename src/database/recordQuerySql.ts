@@ -2,11 +2,16 @@ import { and, inArray, sql, type SQL } from 'drizzle-orm';
 
 import type { Condition, RecordQuery, SortKey } from '../domain/records/recordQuery';
 import { getSearchTerms } from '../domain/records/searchText';
+import { findIndexName, getFieldTerm, getOrderTerms } from './recordIndexes';
 import { records } from './schema';
 
-/** Inlines `field`, because an expression with a bound parameter does not match an index. */
 export function buildFieldSql(field: string): SQL {
-  return sql`${records.data} ->> ${field}`.inlineParams();
+  return sql.raw(getFieldTerm(field));
+}
+
+export function buildFromSql(query: RecordQuery, purpose: 'rows' | 'count'): SQL {
+  const indexName = findIndexName(query, purpose);
+  return indexName ? sql`${records} indexed by ${sql.identifier(indexName)}` : sql`${records}`;
 }
 
 /** SQLite reads a JSON boolean as 0 or 1. */
@@ -34,19 +39,19 @@ function buildConditionSql(condition: Condition): SQL {
   }
 }
 
+/** GLOB scans a quarter faster than `instr`. Brackets make its wildcards literal. */
+function buildSearchSql(term: string): SQL {
+  return sql`${records.searchText} glob ${`*${term.replace(/[*?[]/g, '[$&]')}*`}`;
+}
+
 export function buildWhereSql({ type, conditions, search }: RecordQuery): SQL | undefined {
   return and(
     sql`${records.type} = ${type}`.inlineParams(),
+    ...getSearchTerms(search).map(buildSearchSql),
     ...conditions.map(buildConditionSql),
-    ...getSearchTerms(search).map((term) => sql`instr(${records.searchText}, ${term}) > 0`),
   );
 }
 
 export function buildOrderBySql(orderBy: SortKey[]): SQL[] {
-  const terms = orderBy.flatMap(({ field, isDescending, isNullable }) => {
-    const value = buildFieldSql(field);
-    const term = isDescending ? sql`${value} desc` : value;
-    return isNullable ? [sql`${value} is null`, term] : [term];
-  });
-  return [...terms, sql`${records.id}`];
+  return getOrderTerms(orderBy).map(sql.raw);
 }

@@ -1,10 +1,13 @@
-import { sql } from 'drizzle-orm';
-import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { sql, type SQL } from 'drizzle-orm';
+import { blob, index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { DatasetName, SyncRecord, Transaction } from '../api/types';
+import type { DatasetName, Transaction } from '../api/types';
 import type { Upload } from '../domain/attachments/types';
 import type { RecordType } from '../domain/records/recordKeys';
 import type { TransactionError, TransactionKind } from '../domain/transactions/types';
+import { RECORD_INDEXES } from './recordIndexes';
+
+export const HAS_ATTACHMENTS = sql`data -> 'attachments' <> '[]'`;
 
 /** Unmodified server copies of every record type. */
 export const records = sqliteTable(
@@ -14,29 +17,22 @@ export const records = sqliteTable(
     id: text().notNull(),
     recordVersion: text('record_version').notNull(),
     searchText: text('search_text').notNull(),
-    data: text({ mode: 'json' }).$type<SyncRecord['data']>().notNull(),
+    /** The results of `getScanCodes`: a record's number, and its bar code if that differs. */
+    firstCode: text('first_code'),
+    secondCode: text('second_code'),
+    /** JSONB, from which SQLite reads a field without parsing the record. */
+    data: blob().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.type, table.id] }),
-    // SQLite uses an expression index only for the same expression: see `buildFieldSql`.
-    index('work_orders_by_priority')
-      .on(
-        table.type,
-        sql`data ->> 'priority'`,
-        sql`data ->> 'dueDate' is null`,
-        sql`data ->> 'dueDate'`,
-        sql`data ->> 'wonum'`,
-        table.id,
-        sql`data ->> 'status'`,
-        sql`data ->> 'assignedTo'`,
-      )
-      .where(sql`type = 'workOrder'`),
-    index('assets_by_location')
-      .on(table.type, sql`data ->> 'location'`, table.id)
-      .where(sql`type = 'asset'`),
-    index('assets_by_parent')
-      .on(table.type, sql`data ->> 'parentAssetnum'`, table.id)
-      .where(sql`type = 'asset'`),
+    ...RECORD_INDEXES.map(({ name, terms, where }) =>
+      index(name)
+        .on(...(terms.map(sql.raw) as [SQL, ...SQL[]]))
+        .where(sql.raw(where)),
+    ),
+    index('records_by_first_code').on(table.firstCode).where(sql`first_code is not null`),
+    index('records_by_second_code').on(table.secondCode).where(sql`second_code is not null`),
+    index('records_with_attachments').on(table.type).where(HAS_ATTACHMENTS),
     index('assets_by_position')
       .on(
         table.type,

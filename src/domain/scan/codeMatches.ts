@@ -1,14 +1,14 @@
-import { isString } from 'es-toolkit';
+import { isString, uniq } from 'es-toolkit';
 
 import type { Schemas, SyncRecord } from '../../api/types';
 import type { RecordOf, RecordType } from '../records/recordKeys';
-import { matchesCode } from './codes';
+import { normalizeCode } from './codes';
 
 export type MatchType = Schemas['CodeMatch']['type'];
 export type CodeMatch<Type extends MatchType = MatchType> = Schemas['CodeMatch'] & { type: Type };
 
-/** The fields that hold a code, as in the server's lookup. */
-export const CODE_FIELDS: { [Type in RecordType]?: (keyof RecordOf<Type> & string)[] } = {
+/** The fields that hold a code, as in the server's lookup. SQLite indexes two for each record. */
+const CODE_FIELDS: { [Type in RecordType]?: (keyof RecordOf<Type> & string)[] } = {
   workOrder: ['wonum'],
   workOrderSummary: ['wonum'],
   asset: ['assetnum', 'barcode'],
@@ -38,11 +38,16 @@ function buildMatch({ type, data }: SyncRecord): CodeMatch | null {
   }
 }
 
+/** Returns the distinct codes of `record`, normalized. */
+export function getScanCodes({ type, data }: SyncRecord): string[] {
+  const values: Record<string, unknown> = data;
+  const codes = CODE_FIELDS[type]?.map((field) => values[field]).filter(isString) ?? [];
+  return uniq(codes.filter(Boolean).map(normalizeCode));
+}
+
 /** Returns what the server's lookup returns for `record`, or `null` if it does not have `code`. */
 export function findCodeMatch(record: SyncRecord, code: string): CodeMatch | null {
-  const values: Record<string, unknown> = record.data;
-  const codes = CODE_FIELDS[record.type]?.map((field) => values[field]).filter(isString) ?? [];
-  return matchesCode(code, ...codes) ? buildMatch(record) : null;
+  return getScanCodes(record).includes(normalizeCode(code)) ? buildMatch(record) : null;
 }
 
 export function getMatchKey(match: CodeMatch): string {

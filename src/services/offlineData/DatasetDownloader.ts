@@ -2,7 +2,7 @@ import { chunk, sumBy } from 'es-toolkit';
 
 import { hasStatus } from '../../api/errors';
 import type { DatasetName } from '../../api/types';
-import { REQUEST_TIMEOUT_MS } from '../../constants/config';
+import { CONCURRENT_CHUNK_COUNT, DOWNLOAD_CHUNK_SIZE, REQUEST_TIMEOUT_MS } from '../../constants/config';
 import {
   deleteDataset,
   measureDatasetByteCount,
@@ -16,8 +16,6 @@ import type { UserContext } from '../context';
 import type { RecordStorage } from '../records/RecordStorage';
 import type { SyncService } from '../sync/SyncService';
 
-const CHUNK_SIZE = 500;
-const CONCURRENT_CHUNK_COUNT = 3;
 const TIMEOUT_MS_PER_RECORD = 100;
 /** The size of a manifest is not known before it arrives. */
 const MANIFEST_TIMEOUT_MS = 5 * 60_000;
@@ -63,6 +61,8 @@ export class DatasetDownloader {
       };
       reportProgress(0);
       await this.fetchOutdatedRecords(plan, reportProgress, signal);
+      // The last chunks may have arrived before the abort, and a paused data set must stay incomplete.
+      if (signal.aborted) throw new Error(`The download of "${plan.name}" was aborted`);
       await this.markComplete(plan);
     }
     await this.storage.deleteUnusedRecords(appliedBatchCount);
@@ -103,7 +103,7 @@ export class DatasetDownloader {
     onStored: (recordCount: number) => void,
     signal: AbortSignal,
   ): Promise<void> {
-    const pendingChunks = chunk(outdatedReferences, CHUNK_SIZE);
+    const pendingChunks = chunk(outdatedReferences, DOWNLOAD_CHUNK_SIZE);
     const runWorker = async (): Promise<void> => {
       for (let references = pendingChunks.shift(); references; references = pendingChunks.shift()) {
         await this.fetchChunk(name, references, signal);

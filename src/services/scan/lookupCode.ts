@@ -1,7 +1,7 @@
 import { uniqBy } from 'es-toolkit';
 
 import type { SyncRecord } from '../../api/types';
-import { selectCodeCandidates } from '../../database/selectCodeCandidates';
+import { selectRecordsByCode } from '../../database/recordTable';
 import { createRecordMap } from '../../domain/records/recordKeys';
 import {
   findCodeMatch,
@@ -29,7 +29,7 @@ async function loadMatches(
   { database, queueStore }: UserServices,
   code: string,
 ): Promise<CodeMatch[]> {
-  const candidates = await database.runQuery((runner) => selectCodeCandidates(runner, code));
+  const candidates = await database.runQuery((runner) => selectRecordsByCode(runner, code));
   const records = new Map([
     ...createRecordMap(candidates),
     ...queueStore.getState().pendingRecords,

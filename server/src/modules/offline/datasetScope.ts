@@ -41,6 +41,11 @@ interface TableScopeDefinition extends ScopeDefinition {
   table: PgTable & { id: PgColumn; siteId: PgColumn; recordVersion: PgColumn };
   /** The column that is the records' `id`, if that is not `table.id`. */
   naturalKey?: PgColumn;
+  /**
+   * The order of the manifest, in which a device stores the records. Its indexes are cheapest to
+   * extend in an order close to their own. Default: the records' `id`.
+   */
+  orderBy?: PgColumn;
   /** Narrows the rows of the user's site. `partitionKeys` is `undefined` for all partitions. */
   buildCondition?: (user: SessionUser, partitionKeys?: string[]) => SQL | undefined;
 }
@@ -49,6 +54,7 @@ interface TableScopeDefinition extends ScopeDefinition {
 export function defineTableScope({
   table,
   naturalKey,
+  orderBy,
   buildCondition,
   ...definition
 }: TableScopeDefinition): DatasetScope {
@@ -73,7 +79,8 @@ export function defineTableScope({
       return database
         .select({ id, recordVersion: selectRecordVersion(table, user) })
         .from(table)
-        .where(buildScopeCondition(user, partitionKeys));
+        .where(buildScopeCondition(user, partitionKeys))
+        .orderBy(orderBy ?? keyColumn);
     },
     async loadRecords(context, ids) {
       const validIds = ids.filter((candidate) => keySchema.safeParse(candidate).success);

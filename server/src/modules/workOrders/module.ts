@@ -19,6 +19,7 @@ const ownWorkScope = defineTableScope({
   grant: 'workorders.read',
   recordType: workOrderRecordType,
   table: workOrders,
+  orderBy: workOrders.reportedAt,
   buildCondition: buildOwnWorkCondition,
 });
 

@@ -68,7 +68,7 @@ describe('an interrupted download of 20,000 records', () => {
 
     expect(getReadiness(device)).toBe('ready');
     expect(await countStoredWorkOrders(device)).toBe(20_000);
-    expect(server.countRequests(CHUNK_REQUEST)).toBeLessThanOrEqual(20);
+    expect(server.countRequests(CHUNK_REQUEST)).toBeLessThanOrEqual(10);
   });
 });
 

@@ -1,0 +1,56 @@
+import { drizzle } from 'drizzle-orm/sqlite-proxy';
+
+import { createSqliteAdapter } from '../../../dev/testing/createSqliteAdapter';
+import { buildWorkOrderQuery, type WorkOrderFilter } from '../../domain/workOrders/listQuery';
+import { OPEN_STATUSES } from '../../domain/workOrders/statusRules';
+import { Database, type QueryRunner } from '../Database';
+import { countRecords, selectRecordsByCode, selectRecordsByQuery } from '../recordTable';
+
+async function explainQuery(runQuery: (runner: QueryRunner) => Promise<unknown>) {
+  const connection = await createSqliteAdapter().openDatabase('test.db');
+  await Database.open({ openDatabase: async () => connection }, 'dana');
+  const steps: string[] = [];
+  await runQuery(
+    drizzle(async (sql, parameters) => {
+      const rows = await connection.executeStatement(`explain query plan ${sql}`, parameters);
+      steps.push(...rows.map((row) => String(row.at(-1))));
+      return { rows: [] };
+    }),
+  );
+  return steps.join('\n');
+}
+
+function buildQuery(filter: WorkOrderFilter) {
+  return buildWorkOrderQuery({ mine: true, status: OPEN_STATUSES, ...filter }, 'dana');
+}
+
+it.each(['priority', 'due', 'newest'] as const)(
+  'reads work orders by %s without sorting them',
+  async (sort) => {
+    const query = buildQuery({ sort, priority: [1, 2], search: 'pump' });
+
+    const plan = await explainQuery((runner) => selectRecordsByQuery(runner, query));
+
+    expect(plan).toMatch(/^\w+ records USING (COVERING )?INDEX work_order_sort_.*$/);
+  },
+);
+
+it('counts only the work orders that have the listed statuses', async () => {
+  const plan = await explainQuery((runner) => countRecords(runner, buildQuery({})));
+
+  expect(plan).toMatch(/^SEARCH records USING (COVERING )?INDEX work_order_count /);
+});
+
+it('seeks the work orders of one asset', async () => {
+  const query = buildQuery({ assetnum: 'P-102' });
+
+  const plan = await explainQuery((runner) => selectRecordsByQuery(runner, query));
+
+  expect(plan).toMatch(/^SEARCH records USING INDEX work_order_lookup_assetnum /);
+});
+
+it('seeks a scanned code', async () => {
+  const plan = await explainQuery((runner) => selectRecordsByCode(runner, 'P-102'));
+
+  expect(plan).toMatch(/^MULTI-INDEX OR/);
+});
