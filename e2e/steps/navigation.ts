@@ -9,7 +9,7 @@ export function openTab(page: Page, name: string | RegExp): Promise<void> {
 }
 
 /** Downloads every data set from the Start Center's invitation. */
-export async function acceptOfflineInvitation(page: Page): Promise<void> {
+export async function acceptOfflineInvitation(page: Page, timeoutMs = 60_000): Promise<void> {
   await getButton(page, 'Download').click();
-  await page.getByText('Offline data is ready').waitFor({ timeout: 60_000 });
+  await page.getByText('Offline data is ready').waitFor({ timeout: timeoutMs });
 }

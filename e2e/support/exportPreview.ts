@@ -1,7 +1,12 @@
 import { execFile } from 'node:child_process';
+import { once } from 'node:events';
 import { existsSync, writeFileSync } from 'node:fs';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 import { promisify } from 'node:util';
+
+import sirv from 'sirv';
 
 import { hashFiles } from '../../scripts/hashFiles';
 import { ROOT_DIRECTORY } from './paths';
@@ -30,4 +35,12 @@ export async function exportPreview(): Promise<string> {
     writeFileSync(stampPath, '');
   }
   return OUTPUT_DIRECTORY;
+}
+
+export async function servePreview(directory: string): Promise<{ url: string; close(): void }> {
+  // With `maxAge`, a restart of the app reuses the browser's compiled bundle.
+  const server = createServer(sirv(directory, { maxAge: 3600 }));
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const { port } = server.address() as AddressInfo;
+  return { url: `http://127.0.0.1:${port}`, close: () => server.close() };
 }

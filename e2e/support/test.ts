@@ -6,7 +6,8 @@ import { expect, type ConsoleMessage } from '@playwright/test';
 import which from 'which';
 
 import type { DeviceConditions } from '../../dev/preview/deviceConditions';
-import { getAccount, type Role } from './accounts';
+import { signInAs } from '../steps/signIn';
+import type { Role } from './accounts';
 import { serverTest } from './serverTest';
 import { VARIANTS } from './variants';
 
@@ -61,22 +62,7 @@ export const test = serverTest.extend<AppFixtures>({
     expect(problems, 'page errors and console warnings').toEqual([]);
   },
 
-  signIn: ({ page }, provide) =>
-    provide(async (role) => {
-      const { username, password } = getAccount(role);
-      const testButton = page.getByRole('button', { name: 'Test', exact: true });
-      const usernameField = page.getByLabel('Username', { exact: true });
-
-      await testButton.or(usernameField).waitFor();
-      if (await testButton.isVisible()) {
-        await testButton.click();
-        await page.getByRole('button', { name: 'Continue' }).click();
-      }
-      await usernameField.fill(username);
-      await page.getByLabel('Password', { exact: true }).fill(password);
-      await page.getByRole('button', { name: 'Sign in' }).click();
-      await page.getByRole('tab', { name: 'Home' }).waitFor();
-    }),
+  signIn: ({ page }, provide) => provide((role) => signInAs(page, role)),
 
   setDeviceConditions: ({ page }, provide) =>
     provide((conditions) =>

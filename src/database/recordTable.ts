@@ -92,7 +92,10 @@ export async function selectRecordsByQuery(
 }
 
 export async function countRecords(runner: QueryRunner, query: RecordQuery): Promise<number> {
-  const [row] = await runner.select({ count: count() }).from(buildFromSql(query, 'count')).where(buildWhereSql(query));
+  const [row] = await runner
+    .select({ count: count() })
+    .from(buildFromSql(query, 'count'))
+    .where(buildWhereSql(query));
   return row?.count ?? 0;
 }
 
@@ -104,5 +107,7 @@ export async function deleteUnlistedRecords(
   // With `order by`, SQLite merges the two primary keys in one pass.
   const isUnlisted = sql`(type, id) in (
     select type, id from ${records} except select type, id from ${manifestEntries} order by 1, 2)`;
-  await runner.delete(records).where(and(isUnlisted, not(buildReferenceFilter(retainedReferences))));
+  await runner
+    .delete(records)
+    .where(and(isUnlisted, not(buildReferenceFilter(retainedReferences))));
 }

@@ -30,8 +30,12 @@ export const records = sqliteTable(
         .on(...(terms.map(sql.raw) as [SQL, ...SQL[]]))
         .where(sql.raw(where)),
     ),
-    index('records_by_first_code').on(table.firstCode).where(sql`first_code is not null`),
-    index('records_by_second_code').on(table.secondCode).where(sql`second_code is not null`),
+    index('records_by_first_code')
+      .on(table.firstCode)
+      .where(sql`first_code is not null`),
+    index('records_by_second_code')
+      .on(table.secondCode)
+      .where(sql`second_code is not null`),
     index('records_with_attachments').on(table.type).where(HAS_ATTACHMENTS),
     index('assets_by_position')
       .on(

@@ -21,7 +21,11 @@ function searchWorkOrders(search: string) {
 }
 
 it('returns a record exactly as it was stored', async () => {
-  const workOrder = buildWorkOrder({ description: 'Ł "3\\4"\n🔧', lat: 41.688912345678, lon: -1e-7 });
+  const workOrder = buildWorkOrder({
+    description: 'Ł "3\\4"\n🔧',
+    lat: 41.688912345678,
+    lon: -1e-7,
+  });
 
   await storeWorkOrder(workOrder);
 

@@ -2,7 +2,11 @@ import { chunk, sumBy } from 'es-toolkit';
 
 import { hasStatus } from '../../api/errors';
 import type { DatasetName } from '../../api/types';
-import { CONCURRENT_CHUNK_COUNT, DOWNLOAD_CHUNK_SIZE, REQUEST_TIMEOUT_MS } from '../../constants/config';
+import {
+  CONCURRENT_CHUNK_COUNT,
+  DOWNLOAD_CHUNK_SIZE,
+  REQUEST_TIMEOUT_MS,
+} from '../../constants/config';
 import {
   deleteDataset,
   measureDatasetByteCount,

@@ -81,8 +81,8 @@ export const inventoryScopes: DatasetScope[] = [
     ...storeroomsDataset,
     recordType: workOrderSummaryRecordType,
     table: workOrders,
-  orderBy: workOrders.reportedAt,
-  buildCondition: () => inArray(workOrders.status, ['APPR', 'WMATL', 'INPRG']),
+    orderBy: workOrders.reportedAt,
+    buildCondition: () => inArray(workOrders.status, ['APPR', 'WMATL', 'INPRG']),
   }),
   // Planned parts can be issued, and issued parts returned, without downloading a storeroom.
   defineTableScope({
