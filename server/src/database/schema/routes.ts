@@ -6,7 +6,7 @@ import {
   foreignKey,
   index,
   integer,
-  json,
+  jsonb,
   pgEnum,
   pgTable,
   primaryKey,
@@ -158,7 +158,7 @@ export const inspectionStops = pgTable(
     status: stopStatus().notNull().default('pending'),
     recordedAt: instant(),
     skipReason: text(),
-    answers: json().$type<Answer[]>().notNull().default([]),
+    answers: jsonb().$type<Answer[]>().notNull().default([]),
     ...coordinateColumns(),
   },
   (table) => [

@@ -5,7 +5,7 @@ import { expect, it } from 'vitest';
 import { createSite, createUser } from '../../../../test/factories.js';
 import { buildReadingTransaction, createMeter } from '../../../../test/meters.js';
 import { createRoute, startInspection } from '../../../../test/routes.js';
-import { postSyncBatch } from '../../../../test/sync.js';
+import { buildTransaction, postSyncBatch } from '../../../../test/sync.js';
 
 const QUESTIONS = {
   passFail: { type: 'passFail' as const },
@@ -172,4 +172,22 @@ it('does not start a route of another site', async () => {
   await createRoute([], (await createSite()).siteId);
 
   expect((await startInspection()).response.firstError.code).toBe('notFound');
+});
+
+it('accepts a second result for a stop that has the time of the first', async () => {
+  await createRoute([QUESTIONS.passFail]);
+  const { technician, inspectionId } = await startInspection();
+  const transactions = ['pass', 'fail'].map((value) => ({
+    ...buildTransaction('inspection.completeStop', {
+      inspectionId,
+      routeId: 'RT-1',
+      seq: 1,
+      answers: [{ questionId: 1, value }],
+    }),
+    createdAt: '2026-03-01T08:00:00.000Z',
+  }));
+
+  const response = await postSyncBatch(technician, transactions);
+
+  expect(response.records?.[0].data.stops).toMatchObject([{ answers: [{ value: 'fail' }] }]);
 });
