@@ -29,6 +29,21 @@ const updateAssetReducer: TransactionReducer<'asset.update'> = {
   },
 };
 
+/** Returns `assetnum` and those of `descendants` that no other move has detached from it since. */
+function getCurrentSubtree(
+  assetnum: string,
+  descendants: string[],
+  { getRecord }: ReducerContext,
+): string[] {
+  const subtree = new Set([assetnum]);
+  // `descendants` lists each parent before its children.
+  for (const id of descendants) {
+    const asset = getRecord('asset', id);
+    if (!asset || (asset.parentAssetnum && subtree.has(asset.parentAssetnum))) subtree.add(id);
+  }
+  return [...subtree];
+}
+
 // The `assetCount` of the two locations is not predicted. It follows with the next refresh.
 const moveAssetReducer: TransactionReducer<'asset.move'> = {
   getReferences: ({ assetnum, location, descendants = [] }) => [
@@ -42,7 +57,7 @@ const moveAssetReducer: TransactionReducer<'asset.move'> = {
     if (getRecord('asset', assetnum)?.location === location) return [];
     const toDescription = getRecord('location', location)?.description ?? location;
 
-    return [assetnum, ...descendants].flatMap((id): SyncRecord[] => {
+    return getCurrentSubtree(assetnum, descendants, context).flatMap((id): SyncRecord[] => {
       const asset = getRecord('asset', id);
       if (!asset || asset.location === location) return [];
       const origin = { fromLocation: asset.location, fromDescription: asset.locationDescription };
