@@ -6,7 +6,7 @@ import { ALL_STATUSES } from '../workOrders/statusRules';
 export const CREW_QUERY: RecordQueryOf<'crewMember'> = {
   type: 'crewMember',
   conditions: [],
-  orderBy: [],
+  orderBy: [{ field: 'displayName' }],
 };
 
 /** Selects the rows of `GET /assignments`: the work that takes up the crew's hours on `date`. */
