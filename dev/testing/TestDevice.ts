@@ -70,8 +70,15 @@ export class TestDevice {
 
   async restartApp(): Promise<void> {
     await this.stopApp();
-    this.services = createServices(this.adapters);
-    await this.services.auth.restoreSession();
+    await this.startApp();
+  }
+
+  /** Like `restartApp`, but the old process writes nothing more, as when the system kills it. */
+  async killAndRestartApp(): Promise<void> {
+    this.sqlite.abandonConnections();
+    // Stops the timers and listeners. The rest of the shutdown blocks on its abandoned connection.
+    void this.stopApp();
+    await this.startApp();
   }
 
   setForeground(isForeground: boolean): void {
@@ -81,5 +88,10 @@ export class TestDevice {
 
   emitNetworkChange(): void {
     for (const listener of this.networkListeners) listener();
+  }
+
+  private async startApp(): Promise<void> {
+    this.services = createServices(this.adapters);
+    await this.services.auth.restoreSession();
   }
 }

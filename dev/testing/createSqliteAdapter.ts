@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import LibsqlDatabase from 'libsql';
 
 import type { SqliteAdapter, SqlValue } from '../../src/platform/coreAdapters';
@@ -5,17 +6,27 @@ import type { SqliteAdapter, SqlValue } from '../../src/platform/coreAdapters';
 export interface TestSqliteAdapter extends SqliteAdapter {
   /** While set, every statement that adds or changes a row fails as it does on a full disk. */
   isDiskFull: boolean;
+  /** Rolls back open transactions. No later statement on the current connections runs or returns. */
+  abandonConnections(): void;
 }
 
 /** Real SQLite in memory. A file outlives its connections, so a test can restart the app on it. */
 export function createSqliteAdapter(): TestSqliteAdapter {
   const databases = new Map<string, LibsqlDatabase.Database>();
+  let processIndex = 0;
 
   const adapter: TestSqliteAdapter = {
     isDiskFull: false,
+    abandonConnections() {
+      processIndex += 1;
+      for (const database of databases.values()) {
+        if (database.inTransaction) database.exec('ROLLBACK');
+      }
+    },
     async openDatabase(fileName) {
       const database = databases.get(fileName) ?? new LibsqlDatabase(':memory:');
       databases.set(fileName, database);
+      const ownerProcessIndex = processIndex;
       let isClosed = false;
 
       function assertUsable(sql: string): void {
@@ -27,10 +38,12 @@ export function createSqliteAdapter(): TestSqliteAdapter {
 
       return {
         async executeScript(sql) {
+          if (processIndex !== ownerProcessIndex) return new Promise(noop);
           assertUsable(sql);
           database.exec(sql);
         },
         async executeStatement(sql, parameters) {
+          if (processIndex !== ownerProcessIndex) return new Promise(noop);
           assertUsable(sql);
           const statement = database.prepare(sql);
           if (statement.columns().length > 0)

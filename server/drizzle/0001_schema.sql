@@ -354,7 +354,7 @@ CREATE TABLE "inspection_stops" (
 	"status" "stop_status" DEFAULT 'pending' NOT NULL,
 	"recorded_at" timestamp (3) with time zone,
 	"skip_reason" text,
-	"answers" json DEFAULT '[]'::json NOT NULL,
+	"answers" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"lat" double precision,
 	"lon" double precision,
 	CONSTRAINT "inspection_stops_inspection_id_seq_pk" PRIMARY KEY("inspection_id","seq"),

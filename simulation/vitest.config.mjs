@@ -1,0 +1,18 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  plugins: [
+    {
+      // The app imports its SQLite migrations as strings.
+      name: 'sql-as-text',
+      transform: (source, filePath) =>
+        filePath.endsWith('.sql') ? `export default ${JSON.stringify(source)};` : undefined,
+    },
+  ],
+  test: {
+    include: ['simulation/*.test.ts'],
+    globalSetup: 'simulation/support/globalSetup.ts',
+    testTimeout: 300_000,
+    hookTimeout: 300_000,
+  },
+});
