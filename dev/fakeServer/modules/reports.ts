@@ -9,6 +9,6 @@ export const reportsModule: FakeModule = {
     'GET /reports/{reportId}': ({ query }) =>
       query.binPrefix === OVERSIZED_BIN_PREFIX
         ? createErrorResponse(422, 'tooManyRows', 'Too many rows. Choose fewer bins.')
-        : new Response(`%PDF ${JSON.stringify(query)}`),
+        : new Response(`${JSON.stringify(query)}%%EOF`),
   },
 };

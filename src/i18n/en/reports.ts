@@ -61,7 +61,7 @@ export const reports = {
   },
   mail: {
     body: 'Attached: {{description}}\nRun by {{userName}} at {{siteName}} on {{date}}.',
-    unavailableTitle: 'No mail account on this device',
+    unavailableTitle: 'No mail account',
     unavailableMessage:
       'Add an account in the device’s mail app, or share the report with another app.',
     shareInstead: 'Share instead',

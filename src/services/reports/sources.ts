@@ -4,7 +4,12 @@ import type { Report, ReportRequest } from '../../domain/reports/types';
 
 /** Covers a work order report with its photos, about 14 MB, at 1 Mbit/s. */
 const REPORT_TIMEOUT_MS = 120_000;
-const PDF_SIGNATURE = '%PDF';
+const TRAILER_BYTE_COUNT = 16;
+
+/** On Android, expo/fetch resolves with a truncated body when the connection drops midway. */
+function isCompletePdf(content: Uint8Array): boolean {
+  return String.fromCharCode(...content.subarray(-TRAILER_BYTE_COUNT)).includes('%%EOF');
+}
 
 export async function fetchReports(api: ApiClient, signal: AbortSignal): Promise<Report[]> {
   return (await api.fetchData((client) => client.GET('/reports'), { signal })).items;
@@ -25,8 +30,8 @@ export async function fetchReportPdf(
     { timeoutMs: REPORT_TIMEOUT_MS },
   );
   const content = new Uint8Array(body);
-  if (String.fromCharCode(...content.subarray(0, PDF_SIGNATURE.length)) !== PDF_SIGNATURE) {
-    throw new ConnectionError(`The response for reportId "${reportId}" is not a PDF`);
+  if (!isCompletePdf(content)) {
+    throw new ConnectionError(`The response for reportId "${reportId}" is not a complete PDF`);
   }
   return content;
 }

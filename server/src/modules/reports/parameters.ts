@@ -80,8 +80,8 @@ export const labelSheetParameter: ParameterDefinition = {
   label: 'Label sheet',
   getDefaultValue: getDefaultPaperSize,
   loadOptions: () => [
-    { value: 'LETTER', label: 'Letter, 14 labels of 4 × 1⅓ in' },
-    { value: 'A4', label: 'A4, 14 labels of 99.1 × 38.1 mm' },
+    { value: 'LETTER', label: 'Letter, 4 × 1⅓ in' },
+    { value: 'A4', label: 'A4, 99.1 × 38.1 mm' },
   ],
 };
 

@@ -25,7 +25,7 @@ async function submitForm({ user, adapters }: TestDevice) {
   await screen.findByTestId('pdf-view');
   const report = user.storedValues.getValue<SavedReport[]>(SAVED_REPORTS_KEY)![0]!;
   const content = new TextDecoder().decode(await adapters.files.readFile(report.path));
-  return { ...report, receivedQuery: JSON.parse(content.replace('%PDF', '')) as unknown };
+  return { ...report, receivedQuery: JSON.parse(content.replace('%%EOF', '')) as unknown };
 }
 
 it('runs with the default values', async () => {

@@ -142,7 +142,7 @@ async function loadBlocks(context: ReportContext, query: ReportQuery): Promise<B
 export const auditSummaryReport: ReportDefinition = {
   reportId: 'auditSummary',
   name: 'Audit summary',
-  description: 'Assets found, moved and missing at each location',
+  description: 'Assets found, moved and missing',
   app: 'assets',
   grant: 'reports.audits',
   parameters: [createPeriodParameter(AUDIT_INTERVAL_DAYS), locationParameter],

@@ -91,7 +91,7 @@ function buildBlocks({ user, formatter }: ReportContext, rows: WorkOrderSummary[
 export const backlogReport: ReportDefinition = {
   reportId: 'backlog',
   name: 'Work backlog',
-  description: 'Open work by priority, with due dates and estimated hours',
+  description: 'Open work by priority and due date',
   app: 'workorders',
   grant: 'reports.workOrders',
   parameters: [

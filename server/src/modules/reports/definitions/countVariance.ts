@@ -76,7 +76,7 @@ function buildBlocks(formatter: SiteFormatter, rows: StockRow[]): Block[] {
 export const countVarianceReport: ReportDefinition = {
   reportId: 'countVariance',
   name: 'Count variance',
-  description: 'Physical counts against the balances on record',
+  description: 'Counted stock against the record',
   app: 'inventory',
   grant: 'reports.inventory',
   parameters: [

@@ -167,7 +167,7 @@ function buildBlocks(formatter: SiteFormatter, records: Inspection[]): Block[] {
 export const inspectionsReport: ReportDefinition = {
   reportId: 'inspections',
   name: 'Inspection results',
-  description: 'Readings, answers and failed checks from each route',
+  description: 'Findings, readings and answers',
   app: 'assets',
   grant: 'reports.inspections',
   parameters: [

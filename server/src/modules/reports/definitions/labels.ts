@@ -13,7 +13,7 @@ import { assertRowLimit } from '../rows.js';
 export const assetLabelsReport: ReportDefinition = {
   reportId: 'assetLabels',
   name: 'Asset labels',
-  description: 'Sheets of bar code labels for assets',
+  description: 'Bar code label sheets for assets',
   app: 'assets',
   grant: 'reports.assetLabels',
   parameters: [
@@ -50,7 +50,7 @@ export const assetLabelsReport: ReportDefinition = {
 export const binLabelsReport: ReportDefinition = {
   reportId: 'binLabels',
   name: 'Bin labels',
-  description: 'Sheets of bar code labels for storeroom bins',
+  description: 'Bar code label sheets for bins',
   app: 'inventory',
   grant: 'reports.binLabels',
   parameters: [...binParameters, labelSheetParameter],

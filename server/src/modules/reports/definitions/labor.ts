@@ -107,7 +107,7 @@ function buildBlocks({ formatter }: ReportContext, rows: LaborRow[]): Block[] {
 export const laborReport: ReportDefinition = {
   reportId: 'labor',
   name: 'Labor by person',
-  description: 'The hours that each person logged, job by job',
+  description: 'Hours logged, job by job',
   app: 'workorders',
   grant: 'reports.workOrders',
   parameters: [createPeriodParameter(7), personParameter],

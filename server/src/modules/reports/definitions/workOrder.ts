@@ -88,7 +88,7 @@ async function loadBlocks(context: ReportContext, workOrder: WorkOrder): Promise
 export const workOrderReport: ReportDefinition = {
   reportId: 'workOrder',
   name: 'Work order report',
-  description: 'One job with its tasks, labor, materials, photos and signature',
+  description: 'One job, from tasks to signature',
   app: 'workorders',
   grant: 'reports.workOrders',
   parameters: [{ name: 'woId', type: 'workOrder', label: 'Work order', isRequired: true }],
