@@ -41,19 +41,19 @@ const START_CENTERS = [
     role: 'technician',
     portletTitles: ['Planned work on time', 'Up next'],
     tile: 'Overdue',
-    modules: ['Work orders', 'Inventory', 'Routes', 'Assets', 'Map', 'Requisitions'],
+    modules: ['Work orders', 'Inventory', 'Routes', 'Assets', 'Map', 'Requisitions', 'Reports'],
   },
   {
     role: 'clerk',
     portletTitles: ['My requisitions', 'Running low', 'Counts to review'],
     tile: 'Drafts',
-    modules: ['Inventory', 'Counts', 'Requisitions', 'Purchase orders'],
+    modules: ['Inventory', 'Counts', 'Requisitions', 'Purchase orders', 'Reports'],
   },
   {
     role: 'auditor',
     portletTitles: ['Locations due', 'Missing assets'],
     tile: 'Missing',
-    modules: ['Audits', 'Assets', 'Map'],
+    modules: ['Audits', 'Assets', 'Map', 'Reports'],
   },
   {
     role: 'supervisor',
@@ -76,6 +76,7 @@ const START_CENTERS = [
       'Assignments',
       'Requisitions',
       'Purchase orders',
+      'Reports',
     ],
   },
 ] as const;
