@@ -103,12 +103,14 @@ test('acceptance check 2: 300 assigned work orders load in pages of 50', async (
   page,
   signIn,
 }) => {
+  await signIn('technician');
+  // The Start Center makes its own request for the job in progress.
+  await page.getByRole('heading', { name: 'Working now' }).waitFor();
   const pageSizes: Promise<number>[] = [];
   page.on('response', (response) => {
     if (new URL(response.url()).pathname !== '/workorders') return;
     pageSizes.push(response.json().then(({ items }) => items.length));
   });
-  await signIn('technician');
   await openTab(page, 'Work');
 
   const wonums = await collectWonums(getWorkOrderList(page), 300, 1);
@@ -150,11 +152,12 @@ test('acceptance check 3: without offline data, a cut network brings no offer to
 }) => {
   await signIn('technician');
   await openTab(page, 'Work');
-  const firstRow = getWorkOrderList(page).getByRole('button').first();
-  await firstRow.waitFor();
+  // The Start Center has already loaded the first row, WO-1042, which is in progress.
+  const row = getWorkOrderList(page).getByText('WO-1038');
+  await row.waitFor();
 
   await cutNetwork();
-  await firstRow.click();
+  await row.click();
 
   await expect(
     page.getByRole('heading', { name: 'Server unreachable; offline data not prepared' }),
