@@ -26,9 +26,9 @@ export function formatNotices({ headersByField, notices }: ImportReport): string
   return [`Read columns: ${matches.join(', ')}.`, ...[...notices].map(formatNotice)];
 }
 
-export function formatProblems({ problems }: ImportReport, showsAll = false): string {
+export function formatProblems({ problems }: ImportReport, shouldShowAll = false): string {
   const shownProblems = Object.values(groupBy(problems, ({ column }) => column ?? '')).flatMap(
-    (group) => (showsAll ? group : group.slice(0, MAX_PROBLEMS_PER_COLUMN)),
+    (group) => (shouldShowAll ? group : group.slice(0, MAX_PROBLEMS_PER_COLUMN)),
   );
   const advice =
     shownProblems.length < problems.length ? ' Add --all-errors to list them all.' : '';

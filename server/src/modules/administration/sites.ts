@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { Database } from '../../database/client.js';
@@ -8,22 +9,24 @@ import { identifierSchema, nameSchema } from './schemas.js';
 
 export type Site = typeof sites.$inferSelect;
 
-const timeZoneSchema = z.string().transform((timeZone, context) => {
-  try {
-    // Intl also accepts abbreviations, and takes "BST" for Bangladesh.
-    if (/\/|^UTC$/i.test(timeZone)) {
-      return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
-    }
-  } catch (error) {
-    if (!(error instanceof RangeError)) throw error;
-  }
-  context.addIssue(`"${timeZone}" is not an IANA time zone, such as America/Chicago.`);
-  return z.NEVER;
-});
+function getCanonicalTimeZone(timeZone: string): string {
+  return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+}
+
+/** Intl also accepts abbreviations, and takes "BST" for Bangladesh. */
+function isIanaTimeZone(timeZone: string): boolean {
+  const [error] = attempt(() => getCanonicalTimeZone(timeZone));
+  return error === null && /\/|^UTC$/i.test(timeZone);
+}
 
 const settingsSchema = z.object({
   name: nameSchema,
-  timeZone: timeZoneSchema,
+  timeZone: z
+    .string()
+    .refine(isIanaTimeZone, {
+      error: ({ input }) => `"${String(input)}" is not an IANA time zone, such as America/Chicago.`,
+    })
+    .transform(getCanonicalTimeZone),
   currency: z
     .string()
     .toUpperCase()

@@ -28,6 +28,7 @@ export interface Change<TypeRow = Row> {
   row: TypeRow;
   /** `undefined` for a new record. */
   storedRow: TypeRow | undefined;
+  /** For a new record, the fields that have a value. */
   changedFields: string[];
 }
 

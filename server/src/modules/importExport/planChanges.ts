@@ -1,75 +1,23 @@
-import { isEqual, isNil } from 'es-toolkit';
-
 import type { ImportContext } from './context.js';
-import { normalizeText } from './files/table.js';
 import { getKeyFieldNames } from './importType.js';
-import type { Change, Field, ImportType, Row } from './importType.js';
+import type { Change, ImportType, Row } from './importType.js';
 import type { ParsedRow } from './parseRows.js';
+import { RowMerger } from './RowMerger.js';
+import { isSameValue } from './values/isSameValue.js';
 import { normalizeCode } from './values/text.js';
 
-export interface ImportInput {
+interface ImportInput {
   type: ImportType;
   parsedRows: ParsedRow[];
   storedRows: Row[];
   defaults: Row;
 }
 
-export interface ImportPlan {
+interface ImportPlan {
   changes: Change[];
   deletedRows: Row[];
   /** The stored rows that the file does not list. */
   omittedRows: Row[];
-}
-
-/** Returns `value` as a file would hold it, since the app may store text that a file trims. */
-function normalizeValue(value: unknown): unknown {
-  return typeof value === 'string' ? normalizeText(value) || null : (value ?? null);
-}
-
-function isSameValue(first: unknown, second: unknown): boolean {
-  return first === second || isEqual(normalizeValue(first), normalizeValue(second));
-}
-
-function getDefaultValue(context: ImportContext, { defaultValue }: Field, values: Row): unknown {
-  return typeof defaultValue === 'function' ? defaultValue(values, context) : defaultValue;
-}
-
-/** Applies the row's values to `storedRow`. A default fills only what would stay empty. */
-function mergeRow(
-  context: ImportContext,
-  { type, defaults }: ImportInput,
-  { line, values }: ParsedRow,
-  storedRow: Row | undefined,
-): Row | undefined {
-  const { report } = context;
-  const row = { ...storedRow };
-  let isComplete = true;
-  for (const [name, field] of Object.entries(type.fields)) {
-    if (field.isKey && storedRow) continue;
-    const isCleared = values[name] === null && field.defaultValue === undefined;
-    const storedValue = isCleared ? null : storedRow?.[name];
-    row[name] =
-      values[name] ??
-      storedValue ??
-      defaults[name] ??
-      getDefaultValue(context, field, values) ??
-      null;
-
-    if (row[name] === null && (field.isKey || field.isRequired)) {
-      const advice = report.headersByField.has(name) ? 'Fill it in' : `Add --map ${name}=<column>`;
-      report.addProblem(
-        line,
-        name,
-        `A value is required. ${advice}, or add --default ${name}=<value>.`,
-      );
-      isComplete = false;
-    } else if (isCleared && !isSameValue(row[name], storedRow?.[name] ?? row[name])) {
-      report.addNotice(`A blank cell clears the stored ${name}.`, line);
-    } else if (isNil(values[name]) && !isSameValue(row[name], defaults[name] ?? row[name])) {
-      report.addNotice(`The stored ${name} stays, because --default never replaces a value.`, line);
-    }
-  }
-  return isComplete ? row : undefined;
 }
 
 function checkRepeatedRow(
@@ -94,6 +42,7 @@ function checkRepeatedRow(
 export async function planChanges(context: ImportContext, input: ImportInput): Promise<ImportPlan> {
   const { type, defaults } = input;
   const { counts } = context.report;
+  const fieldNames = Object.keys(type.fields);
   const keyNames = getKeyFieldNames(type);
   const buildKey = (row: Row): string =>
     keyNames
@@ -102,6 +51,7 @@ export async function planChanges(context: ImportContext, input: ImportInput): P
       .join('\0');
   const storedRowsByKey = new Map(input.storedRows.map((row) => [buildKey(row), row]));
   const firstRowsByKey = new Map<string, ParsedRow>();
+  const merger = new RowMerger(context, type, defaults);
   const adjuster = await type.createRowAdjuster?.(context);
   const changes: Change[] = [];
   const deletedRows: Row[] = [];
@@ -121,13 +71,13 @@ export async function planChanges(context: ImportContext, input: ImportInput): P
       counts[storedRow ? 'deleted' : 'unchanged'] += 1;
       continue;
     }
-    const mergedRow = mergeRow(context, input, parsedRow, storedRow);
+    const mergedRow = merger.mergeRow(parsedRow, storedRow);
     if (!mergedRow) continue;
     firstRowsByKey.set(key, parsedRow);
 
     const row = adjuster?.adjustRow({ line, values, row: mergedRow, storedRow }) ?? mergedRow;
-    const changedFields = Object.keys(type.fields).filter(
-      (name) => !storedRow || !isSameValue(row[name], storedRow[name]),
+    const changedFields = fieldNames.filter((name) =>
+      storedRow ? !isSameValue(row[name], storedRow[name]) : row[name] !== null,
     );
     if (changedFields.length === 0) {
       counts.unchanged += 1;

@@ -48,7 +48,7 @@ export function createReferenceType(reference: Reference): ValueType {
       const sharedName = new InvalidValue('is the name of several records. Use the code.');
 
       const codes = new Map<string, string | InvalidValue>();
-      for (const { code, name } of records) {
+      for (const { code, name } of reference.name ? records : []) {
         codes.set(normalizeCode(name), codes.has(normalizeCode(name)) ? sharedName : code);
       }
       for (const { code } of records) codes.set(normalizeCode(code), code);
