@@ -8,9 +8,18 @@ import { describeHeader } from './HeaderMatcher.js';
 import type { Row } from './importType.js';
 import type { Source } from './readSource.js';
 import { normalizeCode } from './values/text.js';
-import { getCellText, InvalidValue, isBlankMarker, type CellParser } from './values/valueType.js';
+import {
+  getCellText,
+  InvalidValue,
+  isBlankMarker,
+  isFormulaError,
+  type CellParser,
+} from './values/valueType.js';
 
 const MAX_QUOTED_LENGTH = 60;
+const FORMULA_ERROR = new InvalidValue(
+  'is a formula error. Correct the formula or empty the cell.',
+);
 
 export interface ParsedRow {
   line: number;
@@ -80,13 +89,14 @@ export function assertKeyColumns(source: Source, fields: NamedField[], defaults:
   }
 }
 
-function storeValue(
+function storeCell(
   { report }: ImportContext,
   row: ParsedRow,
   { name, isKey }: NamedField,
   cell: Cell,
-  value: ReturnType<CellParser>,
+  parseCell: CellParser,
 ): void {
+  const value = isFormulaError(cell) ? FORMULA_ERROR : parseCell(cell);
   if (!(value instanceof InvalidValue)) {
     row.values[name] = value;
   } else if (isBlankMarker(cell) && !isKey) {
@@ -119,7 +129,7 @@ export async function parseRows(
     for (const [rowIndex, row] of rows.entries()) {
       const cell = cells[rowIndex];
       if (cell === null) row.values[field.name] = null;
-      if (isNotNil(cell)) storeValue(context, row, field, cell, parseCell(cell));
+      if (isNotNil(cell)) storeCell(context, row, field, cell, parseCell);
     }
   }
   return rows;

@@ -1,3 +1,4 @@
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 import writeXlsxFile, { type Row } from 'write-excel-file/node';
 
@@ -16,6 +17,15 @@ async function importWorkbook(type: string, sheets: Record<string, Row[]>, ...op
   );
   const file = writeInputFile(await workbook.toBuffer(), 'workbook.xlsx');
   return runCommand(['import', type, file, '--site', testSite.siteId, ...options]);
+}
+
+/** write-excel-file has no error cells, so this replaces the XML of cell B2 with Excel's for one. */
+async function createWorkbookWithError(rows: Row[], errorCode: string) {
+  const parts = unzipSync(await writeXlsxFile(rows).toBuffer());
+  const sheetPath = 'xl/worksheets/sheet1.xml';
+  const errorCell = `<c r="B2" s="0" t="e"><f>Prices!B2</f><v>${errorCode}</v></c>`;
+  const sheet = strFromU8(parts[sheetPath]!).replace(/<c r="B2".*?<\/c>/, errorCell);
+  return Buffer.from(zipSync({ ...parts, [sheetPath]: strToU8(sheet) }));
 }
 
 describe('CSV', () => {
@@ -67,6 +77,12 @@ describe('CSV', () => {
     expect(errors).toContain('Line 2: a quoted cell is not closed correctly.');
   });
 
+  it('refuses a formula error in a text column', async () => {
+    const { errors } = await importCsv('items', ['Item,Name', 'B-1,#VALUE!']);
+
+    expect(errors).toContain('Line 2, column "Name": "#VALUE!" is a formula error.');
+  });
+
   it('refuses an empty file', async () => {
     expect(await importCsv('items', [])).toMatchObject({
       exitCode: 1,
@@ -96,6 +112,19 @@ describe('XLSX', () => {
     expect(await exportRecords('workorders')).toMatchObject([
       { wonum: '1001', dueDate: '2024-02-01', dueTime: '14:30', estimatedHours: '1.25' },
     ]);
+  });
+
+  it.each(['#REF!', '#N/A', '#DIV/0!', '#NAME?'])('refuses a cell with %s', async (errorCode) => {
+    await importCsv('items', [CLEAN_FILE]);
+    const rows = [
+      ['Item', 'Cost'],
+      ['B-1', 0],
+    ];
+    const file = writeInputFile(await createWorkbookWithError(rows, errorCode), 'prices.xlsx');
+
+    const { errors } = await runCommand(`import items ${file} --site ${testSite.siteId}`);
+
+    expect(errors).toContain(`Line 2, column "Cost": "${errorCode}" is a formula error.`);
   });
 
   it('skips a sheet of notes', async () => {

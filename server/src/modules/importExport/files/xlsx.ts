@@ -1,4 +1,5 @@
-import readXlsxFile from 'read-excel-file/node';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import readXlsxFile, { type Sheet } from 'read-excel-file/node';
 import writeXlsxFile from 'write-excel-file/node';
 
 import { InputError } from '../../administration/errors.js';
@@ -8,15 +9,34 @@ import type { HeaderScorer, OutputRow, TableRow } from './table.js';
 const COLUMN_WIDTH = 22;
 const MIN_HEADER_SCORE = 2;
 
+/** The start of a cell element, and its attribute `t="e"`, which marks a formula error. */
+const ERROR_CELL_PATTERN = /(<(?:\w+:)?c\b[^>]*\s)t=["']e["']/g;
+
+/** Retypes each error cell as text, such as "#REF!", because read-excel-file reads it as blank. */
+function convertErrorCellsToText(workbook: Buffer): Buffer {
+  const parts = unzipSync(workbook);
+  for (const [path, content] of Object.entries(parts)) {
+    if (!path.endsWith('.xml')) continue;
+    parts[path] = strToU8(strFromU8(content).replace(ERROR_CELL_PATTERN, '$1t="str"'));
+  }
+  return Buffer.from(zipSync(parts, { level: 0 }));
+}
+
+async function readSheets(workbook: Buffer): Promise<Sheet[]> {
+  try {
+    return await readXlsxFile(convertErrorCellsToText(workbook));
+  } catch {
+    throw new InputError('The file is not a readable workbook. Save it as .xlsx, unencrypted.');
+  }
+}
+
 /** Reads the sheet whose name or number is `sheetName`, or else the only sheet with a header. */
 export async function parseXlsx(
   bytes: Buffer,
   scoreHeader: HeaderScorer,
   sheetName?: string,
 ): Promise<TableRow[]> {
-  const sheets = await readXlsxFile(bytes).catch(() => {
-    throw new InputError('The file is not a readable workbook. Save it as .xlsx, unencrypted.');
-  });
+  const sheets = await readSheets(bytes);
   const hasHeader = (rows: TableRow['cells'][]): boolean =>
     rows.slice(0, HEADER_SEARCH_ROW_COUNT).some((cells) => scoreHeader(cells) >= MIN_HEADER_SCORE);
   const [match, ...otherMatches] = sheets.filter(({ sheet, data }, index) =>

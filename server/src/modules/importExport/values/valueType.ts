@@ -22,7 +22,12 @@ export interface ValueType {
 
 /** Whether `cell` is one of the ways in which people and database tools write "no value". */
 export function isBlankMarker(cell: Cell): boolean {
-  return /^(null|none|nan|#?n\/a|\\N|[-–—]+)$/i.test(getCellText(cell));
+  return /^(null|none|nan|n\/a|\\N|[-–—]+)$/i.test(getCellText(cell));
+}
+
+/** Whether `cell` is what a spreadsheet shows for a formula that failed. */
+export function isFormulaError(cell: Cell): boolean {
+  return typeof cell === 'string' && /^#(N\/A|NAME\?|DIV\/0!|GETTING_DATA|[A-Z]+!)$/.test(cell);
 }
 
 export function getCellText(cell: Cell): string {
