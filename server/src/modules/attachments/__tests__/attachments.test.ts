@@ -242,20 +242,24 @@ it('answers 404 for a work order ID that is not a UUID', async () => {
   expect((await attachFile({ ownerId: 'WO-1042' })).status).toBe(404);
 });
 
-it('refuses both directions to a user without the grants of the owner', async () => {
-  const { ownerId, attachFile } = await createOwner();
-  const { body } = await attachFile();
-  const auditor = await createUser('auditor');
+describe.each([
+  ['a user without the grants of the owner', 403, () => createUser('auditor')],
+  [
+    'a user of another site',
+    404,
+    async () => createUser('supervisor', { siteId: (await createSite()).siteId }),
+  ],
+])('%s', (_description, expectedStatus, createClient) => {
+  it(`gets ${expectedStatus} for an upload`, async () => {
+    const { ownerId } = await createOwner();
 
-  expect((await uploadFile(auditor, { ownerId })).status).toBe(403);
-  expect((await downloadFile(auditor, body.remoteId)).status).toBe(403);
-});
+    expect((await uploadFile(await createClient(), { ownerId })).status).toBe(expectedStatus);
+  });
 
-it('hides the owner and its files from another site', async () => {
-  const { ownerId, attachFile } = await createOwner();
-  const { body } = await attachFile();
-  const supervisor = await createUser('supervisor', { siteId: (await createSite()).siteId });
+  it(`gets ${expectedStatus} for a download`, async () => {
+    const { attachFile } = await createOwner();
+    const { body } = await attachFile();
 
-  expect((await uploadFile(supervisor, { ownerId })).status).toBe(404);
-  expect((await downloadFile(supervisor, body.remoteId)).status).toBe(404);
+    expect((await downloadFile(await createClient(), body.remoteId)).status).toBe(expectedStatus);
+  });
 });

@@ -28,7 +28,7 @@ async function listManifestIds(client: TestClient, path: string, type: string) {
     .sort();
 }
 
-async function createPlannedJob() {
+async function createWorkOrderWithPlannedItem() {
   const technician = await createUser('technician');
   const workOrder = await createWorkOrder({ assignedTo: technician.username });
   const { siteId, itemnum } = await createItem();
@@ -81,7 +81,7 @@ describe('items', () => {
   });
 
   it('renew the work orders that plan them when their description changes', async () => {
-    const { technician, workOrder, itemnum } = await createPlannedJob();
+    const { technician, workOrder, itemnum } = await createWorkOrderWithPlannedItem();
     const before = await getWorkOrder(technician, workOrder);
 
     await database
@@ -170,7 +170,7 @@ describe('the storerooms data set', () => {
 });
 
 it('includes the planned items of a technician in the workorders data set', async () => {
-  const { technician, itemnum } = await createPlannedJob();
+  const { technician, itemnum } = await createWorkOrderWithPlannedItem();
   await createItem();
 
   expect(await listManifestIds(technician, '/offline/workorders', 'item')).toEqual([itemnum]);

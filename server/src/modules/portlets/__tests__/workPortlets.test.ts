@@ -63,7 +63,7 @@ it('lists the work that waits for approval, most urgent first', async () => {
 });
 
 it('computes the share of planned work finished by its due date for each of 8 weeks', async () => {
-  const createFinishedJob = (dueDay: number, finishedDay: number) =>
+  const createFinishedWorkOrder = (dueDay: number, finishedDay: number) =>
     createWorkOrder({
       workType: 'PM',
       status: 'COMP',
@@ -71,9 +71,9 @@ it('computes the share of planned work finished by its due date for each of 8 we
       finishedAt: `${getSiteDate(testSite, finishedDay)}T23:59:00Z`,
     });
   const yesterday = getSiteDate(testSite, -1);
-  await createFinishedJob(-8, -9);
-  await createFinishedJob(-7, -7);
-  await createFinishedJob(-3, -2);
+  await createFinishedWorkOrder(-8, -9);
+  await createFinishedWorkOrder(-7, -7);
+  await createFinishedWorkOrder(-3, -2);
   await createWorkOrder({ workType: 'INSP', dueDate: yesterday });
   await createWorkOrder({ workType: 'PM', dueDate: yesterday, status: 'CAN' });
   await createWorkOrder({ workType: 'CM', dueDate: yesterday });

@@ -22,33 +22,45 @@ function buildUpdate(prId: unknown, payload: object = {}) {
   return buildTransaction('requisition.update', { ...CONTENT, prId, rowstamp: '1', ...payload });
 }
 
-it('numbers a new requisition, and prices its lines from the catalog', async () => {
+async function saveNewRequisition(payload: object = {}) {
   const technician = await createUser('technician');
-  const { id: woId, wonum } = await createWorkOrder();
-  const creation = buildCreation({ woId, temporaryPrnum: 'PR-NEW-1' });
-
+  const creation = buildCreation(payload);
   await postSyncBatch(technician, [creation]);
+  return getRequisition(technician, creation.payload.prId);
+}
 
-  expect(await getRequisition(technician, creation.payload.prId)).toMatchObject({
-    prnum: expect.stringMatching(/^PR-\d{4}$/),
-    status: 'WAPPR',
-    wonum,
+it('replaces the temporary number of a new requisition', async () => {
+  const { prnum } = await saveNewRequisition({ temporaryPrnum: 'PR-NEW-1' });
+
+  expect(prnum).toMatch(/^PR-\d{4}$/);
+});
+
+it('submits a requisition for a work order', async () => {
+  const { id: woId, wonum } = await createWorkOrder();
+
+  expect(await saveNewRequisition({ woId })).toMatchObject({ status: 'WAPPR', wonum });
+});
+
+it('prices the lines from the catalog', async () => {
+  expect(await saveNewRequisition()).toMatchObject({
     total: 25,
     lines: [{ ...LINE, description: 'Ball bearing', issueUnit: 'each', unitCost: 12.5 }],
   });
 });
 
-it('rounds half a cent up, and leaves an item without a cost out of the total', async () => {
+it('rounds half a cent up', async () => {
   await createItem({ itemnum: 'WIRE', unitCost: 2.01 });
+
+  const { total } = await saveNewRequisition({ lines: [{ ...LINE, itemnum: 'WIRE', qty: 0.5 }] });
+
+  expect(total).toBe(1.01);
+});
+
+it('leaves an item without a cost out of the total', async () => {
   await createItem({ itemnum: 'UNPRICED' });
-  const lines = [
-    { ...LINE, itemnum: 'WIRE', qty: 0.5 },
-    { ...LINE, itemnum: 'UNPRICED', qty: 0.07 },
-  ];
+  const lines = [LINE, { ...LINE, itemnum: 'UNPRICED', qty: 0.07 }];
 
-  const { records } = await postSyncBatch(await createUser('clerk'), [buildCreation({ lines })]);
-
-  expect(records).toMatchObject([{ data: { total: 1.01 } }]);
+  expect((await saveNewRequisition({ lines })).total).toBe(25);
 });
 
 it.each([

@@ -98,11 +98,17 @@ it.each(['/routes', '/inspections', '/offline/routes'])(
   },
 );
 
-it('answers 404 for the route and the inspection of another site', async () => {
+it('answers 404 for a route of another site', async () => {
+  await createRoute();
+  const supervisor = await createUser('supervisor', { siteId: (await createSite()).siteId });
+
+  expect((await getJson(supervisor, '/routes/RT-1')).status).toBe(404);
+});
+
+it('answers 404 for an inspection of another site', async () => {
   await createRoute();
   const { inspectionId } = await startInspection();
   const supervisor = await createUser('supervisor', { siteId: (await createSite()).siteId });
 
-  expect((await getJson(supervisor, '/routes/RT-1')).status).toBe(404);
   expect((await getJson(supervisor, `/inspections/${inspectionId}`)).status).toBe(404);
 });
