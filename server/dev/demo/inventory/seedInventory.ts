@@ -14,7 +14,7 @@ import { workOrders } from '../../../src/database/schema/workOrders.js';
 import { getDemoInstant, MAIN_SITE, type DemoContext } from '../demoContext.js';
 import { createDemoId, type Random } from '../random.js';
 import { DEMO_ITEMS, DEMO_STOREROOMS } from './catalog.js';
-import { JOB_MATERIALS } from './jobMaterials.js';
+import { MATERIAL_PLANS } from './materialPlans.js';
 
 type MovementRow = typeof inventoryMovements.$inferInsert;
 type Bin = Pick<MovementRow, 'siteId' | 'itemnum' | 'storeroom' | 'bin'>;
@@ -22,7 +22,7 @@ type Bin = Pick<MovementRow, 'siteId' | 'itemnum' | 'storeroom' | 'bin'>;
 const { siteId } = MAIN_SITE;
 const OPENING_DAY_OFFSET = -400;
 
-/** The balances that tests, docs and the jobs that wait on parts rely on. */
+/** The balances that tests, docs and the work orders that wait on parts rely on. */
 const FIXED_BALANCES: Record<string, number> = {
   'BRG-6205': 10,
   'BLT-A38': 22,
@@ -65,16 +65,16 @@ function pickBalance(reorderPoint: number, random: Random): number {
   return random.getInteger(reorderPoint + 1, reorderPoint * 4);
 }
 
-/** Plans the materials of every job, and returns the issues of the jobs that are finished. */
+/** Plans the materials of every work order, and returns the issues of the finished ones. */
 async function seedPlannedMaterials({ database }: DemoContext): Promise<MovementRow[]> {
-  const jobs = await database
+  const workOrderRows = await database
     .select()
     .from(workOrders)
     .where(eq(workOrders.siteId, siteId))
     .orderBy(workOrders.wonum);
-  const lines = jobs.flatMap((job) =>
-    Object.entries(JOB_MATERIALS[job.description] ?? {}).map(([itemnum, qty]) => ({
-      job,
+  const lines = workOrderRows.flatMap((workOrder) =>
+    Object.entries(MATERIAL_PLANS[workOrder.description] ?? {}).map(([itemnum, qty]) => ({
+      workOrder,
       itemnum,
       qty,
     })),
@@ -82,12 +82,17 @@ async function seedPlannedMaterials({ database }: DemoContext): Promise<Movement
   await insertRows(
     database,
     plannedMaterials,
-    lines.map(({ job, itemnum, qty }) => ({ woId: job.id, siteId, itemnum, qty })),
+    lines.map(({ workOrder, itemnum, qty }) => ({ woId: workOrder.id, siteId, itemnum, qty })),
   );
-  return lines.flatMap(({ job, itemnum, qty }): MovementRow[] => {
-    if (!job.finishedAt) return [];
-    const localId = createDemoId(`issue/${job.wonum}/${itemnum}`);
-    const event = { localId, occurredAt: job.finishedAt, enteredBy: job.assignedTo, woId: job.id };
+  return lines.flatMap(({ workOrder, itemnum, qty }): MovementRow[] => {
+    if (!workOrder.finishedAt) return [];
+    const localId = createDemoId(`issue/${workOrder.wonum}/${itemnum}`);
+    const event = {
+      localId,
+      occurredAt: workOrder.finishedAt,
+      enteredBy: workOrder.assignedTo,
+      woId: workOrder.id,
+    };
     return [{ ...getMainBin(itemnum), ...event, type: 'issue', qty: -qty }];
   });
 }

@@ -11,7 +11,7 @@ import type { WorkOrderStatus } from '../../../src/modules/workOrders/schemas.js
 import { getDemoDate, getDemoInstant, MAIN_SITE } from '../demoContext.js';
 import { getDemoUserId } from '../people/seedPeople.js';
 import { createDemoId, type Random } from '../random.js';
-import type { ScheduledJob } from './assetJobs.js';
+import type { ScheduledWorkOrder } from './assetJobPlans.js';
 
 interface WorkOrderRows {
   workOrder: typeof workOrders.$inferInsert;
@@ -29,7 +29,7 @@ interface StatusChange {
 }
 
 function listStatusChanges(
-  { asset, status, assignedTo, reportedDay, startedAt }: ScheduledJob,
+  { asset, status, assignedTo, reportedDay, startedAt }: ScheduledWorkOrder,
   actualHours: number,
 ): StatusChange[] {
   if (status === 'WAPPR') return [];
@@ -57,9 +57,12 @@ function listStatusChanges(
   return changes;
 }
 
-function buildSafetyPlan(woId: string, { plan, job }: ScheduledJob): WorkOrderRows['safetyPlan'] {
+function buildSafetyPlan(
+  woId: string,
+  { plan, jobPlan }: ScheduledWorkOrder,
+): WorkOrderRows['safetyPlan'] {
   // Predictive work measures running equipment.
-  const lockouts = job.workType === 'PDM' && plan.craft === 'Mechanic' ? [] : plan.lockouts;
+  const lockouts = jobPlan.workType === 'PDM' && plan.craft === 'Mechanic' ? [] : plan.lockouts;
   return [
     ...plan.hazards.map((text) => ({ type: 'hazard' as const, text })),
     ...plan.precautions.map((text) => ({ type: 'precaution' as const, text })),
@@ -70,25 +73,25 @@ function buildSafetyPlan(woId: string, { plan, job }: ScheduledJob): WorkOrderRo
 export function buildRows(
   random: Random,
   wonum: string,
-  scheduledJob: ScheduledJob,
+  scheduledWorkOrder: ScheduledWorkOrder,
 ): WorkOrderRows {
-  const { asset, job, assignedTo, startedAt, completedTaskCount = 0 } = scheduledJob;
-  const { tasks, ...jobFields } = job;
+  const { asset, jobPlan, assignedTo, startedAt, completedTaskCount = 0 } = scheduledWorkOrder;
+  const { tasks, ...jobPlanFields } = jobPlan;
   const woId = createDemoId(`workOrder/${wonum}`);
-  const hours = job.estimatedHours + random.pickItem([-0.25, 0, 0, 0.25, 0.5]);
-  const changes = listStatusChanges(scheduledJob, hours);
-  const reportedAt = getDemoInstant(scheduledJob.reportedDay, 6 + 8 * random.getFraction());
+  const hours = jobPlan.estimatedHours + random.pickItem([-0.25, 0, 0, 0.25, 0.5]);
+  const changes = listStatusChanges(scheduledWorkOrder, hours);
+  const reportedAt = getDemoInstant(scheduledWorkOrder.reportedDay, 6 + 8 * random.getFraction());
   const finishedAt = changes.find(({ status }) => status === 'COMP')?.at;
-  const dueDate = getDemoDate(scheduledJob.dueDay);
+  const dueDate = getDemoDate(scheduledWorkOrder.dueDay);
 
   return {
     workOrder: {
-      ...jobFields,
+      ...jobPlanFields,
       id: woId,
       siteId: asset.siteId,
       wonum,
-      status: scheduledJob.status,
-      priority: scheduledJob.priority,
+      status: scheduledWorkOrder.status,
+      priority: scheduledWorkOrder.priority,
       assetnum: asset.assetnum,
       location: asset.location,
       lat: asset.lat,
@@ -96,7 +99,7 @@ export function buildRows(
       assignedTo,
       reportedAt,
       dueDate,
-      dueTime: scheduledJob.dueTime,
+      dueTime: scheduledWorkOrder.dueTime,
       scheduledDate: assignedTo ? dueDate : null,
       startedAt,
       finishedAt,
@@ -109,7 +112,7 @@ export function buildRows(
       description,
       status: index < completedTaskCount ? 'COMP' : 'APPR',
     })),
-    safetyPlan: buildSafetyPlan(woId, scheduledJob),
+    safetyPlan: buildSafetyPlan(woId, scheduledWorkOrder),
     labor:
       assignedTo && startedAt && finishedAt
         ? [

@@ -6,7 +6,7 @@ export const ELECTRICAL_PLANS = {
     hazards: ['480 V at the terminal box'],
     precautions: ['Prove the circuit dead before touching it', 'Wear arc-rated clothing'],
     lockouts: ['Lock out the breaker and the space heater supply'],
-    jobs: [
+    jobPlans: [
       {
         description: 'Test winding insulation',
         workType: 'PDM',
@@ -43,7 +43,7 @@ export const ELECTRICAL_PLANS = {
     hazards: ['Arc flash', '480 V bus'],
     precautions: ['Wear category 2 arc-rated clothing', 'Work with a second qualified person'],
     lockouts: ['Lock out the feeder breaker before opening a bucket'],
-    jobs: [
+    jobPlans: [
       {
         description: 'Infrared scan of connections',
         workType: 'PDM',
@@ -65,7 +65,7 @@ export const ELECTRICAL_PLANS = {
     hazards: ['Formazin standard irritates the skin'],
     precautions: ['Wear nitrile gloves', 'Put the output on hold so that no alarm is raised'],
     lockouts: [],
-    jobs: [
+    jobPlans: [
       {
         description: 'Calibrate turbidity analyzer',
         workType: 'PM',
@@ -95,7 +95,7 @@ export const ELECTRICAL_PLANS = {
     hazards: ['Chemical dosing follows this signal'],
     precautions: ['Ask the control room to dose manually'],
     lockouts: [],
-    jobs: [
+    jobPlans: [
       {
         description: 'Verify flow meter',
         workType: 'PM',

@@ -9,11 +9,11 @@ export interface JobPlan {
   tasks: string[];
 }
 
-/** The jobs done on one type of equipment, and the safety plan that they share. */
+/** The job plans of one type of equipment, and the safety plan that they share. */
 export interface MaintenancePlan {
   craft: Craft;
   hazards: string[];
   precautions: string[];
   lockouts: string[];
-  jobs: JobPlan[];
+  jobPlans: JobPlan[];
 }

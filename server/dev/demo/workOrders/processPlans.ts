@@ -6,7 +6,7 @@ export const PROCESS_PLANS = {
     hazards: ['Moving baskets can start automatically', 'Open channel with fast water'],
     precautions: ['Wear a life vest and tie off'],
     lockouts: ['Lock out the screen drive and the wash water valve'],
-    jobs: [
+    jobPlans: [
       {
         description: 'Lubricate screen chain',
         workType: 'PM',
@@ -43,7 +43,7 @@ export const PROCESS_PLANS = {
     hazards: ['Rotating shaft', 'Open basin'],
     precautions: ['Keep the guard rails in place', 'Wear a life vest at the basin edge'],
     lockouts: ['Lock out the mixer at its local disconnect'],
-    jobs: [
+    jobPlans: [
       {
         description: 'Change gearbox oil',
         workType: 'PM',
@@ -80,7 +80,7 @@ export const PROCESS_PLANS = {
     hazards: ['Slow-moving rake with high torque', 'Wet walkway over open water'],
     precautions: ['Wear a life vest on the bridge'],
     lockouts: ['Lock out the rake drive at the bridge disconnect'],
-    jobs: [
+    jobPlans: [
       {
         description: 'Grease clarifier drive',
         workType: 'PM',
@@ -113,7 +113,7 @@ export const PROCESS_PLANS = {
     hazards: ['Confined space', 'A backwash can start automatically'],
     precautions: ['Get an entry permit and post an attendant', 'Disinfect boots and tools'],
     lockouts: ['Lock the inlet, backwash and air scour valves shut'],
-    jobs: [
+    jobPlans: [
       {
         description: 'Measure filter media depth',
         workType: 'INSP',
@@ -154,7 +154,7 @@ export const PROCESS_PLANS = {
     hazards: ['The actuator can move on a remote signal'],
     precautions: ['Tell the control room and switch to local', 'Keep hands clear of the linkage'],
     lockouts: [],
-    jobs: [
+    jobPlans: [
       {
         description: 'Exercise valve and actuator',
         workType: 'PM',

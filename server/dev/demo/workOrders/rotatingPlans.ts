@@ -10,7 +10,7 @@ export const ROTATING_PLANS = {
       'Wear safety glasses and cut-resistant gloves',
     ],
     lockouts: ['Lock out the motor breaker and try the start button'],
-    jobs: [
+    jobPlans: [
       {
         description: 'Grease pump bearings',
         workType: 'PM',
@@ -93,7 +93,7 @@ export const ROTATING_PLANS = {
       'Test the nearest eyewash',
     ],
     lockouts: ['Unplug the pump and lock the chemical supply valve shut'],
-    jobs: [
+    jobPlans: [
       {
         description: 'Verify dosing rate',
         workType: 'PM',
@@ -137,7 +137,7 @@ export const ROTATING_PLANS = {
     hazards: ['Hot casing and discharge pipe', 'Noise above 95 dB'],
     precautions: ['Let the casing cool for 30 minutes', 'Wear hearing protection'],
     lockouts: ['Lock out the blower breaker and close the discharge valve'],
-    jobs: [
+    jobPlans: [
       {
         description: 'Change blower oil',
         workType: 'PM',

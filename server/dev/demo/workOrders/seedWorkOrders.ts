@@ -12,21 +12,27 @@ import {
 import type { DemoContext } from '../demoContext.js';
 import { buildRows } from './buildRows.js';
 import { buildFailureReports, buildNotes } from './findings.js';
-import { scheduleFixedJobs } from './fixedJobs.js';
-import { scheduleGeneratedJobs } from './generatedJobs.js';
+import { scheduleFixedWorkOrders } from './fixedWorkOrders.js';
+import { scheduleGeneratedWorkOrders } from './generatedWorkOrders.js';
 
 const FIRST_NUMBER = 1001;
 
 export async function seedWorkOrders({ database, random }: DemoContext): Promise<void> {
-  const fixedJobs = scheduleFixedJobs();
-  const generatedJobs = sortBy(scheduleGeneratedJobs(random, fixedJobs), ['reportedDay']);
+  const fixedWorkOrders = scheduleFixedWorkOrders();
+  const generatedWorkOrders = sortBy(scheduleGeneratedWorkOrders(random, fixedWorkOrders), [
+    'reportedDay',
+  ]);
   const unusedWonums = difference(
-    range(fixedJobs.length + generatedJobs.length).map((index) => `WO-${FIRST_NUMBER + index}`),
-    fixedJobs.map(({ wonum }) => wonum),
+    range(fixedWorkOrders.length + generatedWorkOrders.length).map(
+      (index) => `WO-${FIRST_NUMBER + index}`,
+    ),
+    fixedWorkOrders.map(({ wonum }) => wonum),
   );
   const rows = [
-    ...fixedJobs.map((job) => buildRows(random, job.wonum, job)),
-    ...zipWith(unusedWonums, generatedJobs, (wonum, job) => buildRows(random, wonum, job)),
+    ...fixedWorkOrders.map((workOrder) => buildRows(random, workOrder.wonum, workOrder)),
+    ...zipWith(unusedWonums, generatedWorkOrders, (wonum, workOrder) =>
+      buildRows(random, wonum, workOrder),
+    ),
   ];
 
   const workOrderRows = rows.map(({ workOrder }) => workOrder);

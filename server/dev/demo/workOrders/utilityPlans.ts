@@ -6,7 +6,7 @@ export const UTILITY_PLANS = {
     hazards: ['Suspended load', 'Work at height'],
     precautions: ['Rope off the floor below', 'Wear a harness on the platform'],
     lockouts: [],
-    jobs: [
+    jobPlans: [
       {
         description: 'Inspect hoist chain',
         workType: 'INSP',
@@ -32,7 +32,7 @@ export const UTILITY_PLANS = {
     hazards: ['The fan coasts after it is switched off'],
     precautions: ['Wear a dust mask'],
     lockouts: ['Lock out the fan at its disconnect'],
-    jobs: [
+    jobPlans: [
       {
         description: 'Replace air filters',
         workType: 'PM',
@@ -57,7 +57,7 @@ export const UTILITY_PLANS = {
       'Wear hearing protection',
     ],
     lockouts: [],
-    jobs: [
+    jobPlans: [
       {
         description: 'Check coolant and batteries',
         workType: 'PM',

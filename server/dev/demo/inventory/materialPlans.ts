@@ -1,5 +1,5 @@
 /** The planned quantity of each item, by the description of the work order. */
-export const JOB_MATERIALS: Record<string, Record<string, number>> = {
+export const MATERIAL_PLANS: Record<string, Record<string, number>> = {
   'Replace mechanical seal': { 'SEAL-45': 1, 'SLV-45': 1, 'ORG-226': 2 },
   'Blower bearing running hot': { 'BRG-6309': 2, 'LIP-45': 2 },
   'Grease pump bearings': { 'GRS-EP2': 1 },

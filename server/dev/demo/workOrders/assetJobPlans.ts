@@ -6,14 +6,14 @@ import { PROCESS_PLANS } from './processPlans.js';
 import { ROTATING_PLANS } from './rotatingPlans.js';
 import { UTILITY_PLANS } from './utilityPlans.js';
 
-export interface AssetJob {
+export interface AssetJobPlan {
   asset: DemoAsset;
   plan: MaintenancePlan;
-  job: JobPlan;
+  jobPlan: JobPlan;
 }
 
-/** One occurrence of a job. Days are offsets from today. */
-export interface ScheduledJob extends AssetJob {
+/** One occurrence of a job plan. Days are offsets from today. */
+export interface ScheduledWorkOrder extends AssetJobPlan {
   status: WorkOrderStatus;
   priority: number;
   assignedTo: string | null;
@@ -31,8 +31,8 @@ const PLANS: Record<EquipmentType, MaintenancePlan> = {
   ...ELECTRICAL_PLANS,
 };
 
-/** Every job that fits each asset. */
-export const ASSET_JOBS: AssetJob[] = DEMO_ASSETS.flatMap((asset) => {
+/** Every job plan that fits each asset. */
+export const ASSET_JOB_PLANS: AssetJobPlan[] = DEMO_ASSETS.flatMap((asset) => {
   const plan = PLANS[asset.equipmentType];
-  return plan.jobs.map((job) => ({ asset, plan, job }));
+  return plan.jobPlans.map((jobPlan) => ({ asset, plan, jobPlan }));
 });
