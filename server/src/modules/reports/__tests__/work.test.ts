@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { mkdir, rm } from 'node:fs/promises';
 
 import { createCanvas } from '@napi-rs/canvas';
 import { describe, expect, it } from 'vitest';
@@ -13,13 +14,13 @@ import {
 import { buildIssue, buildReturn, createBalance, createItem } from '../../../../test/inventory.js';
 import { countImages, getReport } from '../../../../test/reports.js';
 import { postSyncBatch } from '../../../../test/sync.js';
-import { database, postForm } from '../../../../test/testServer.js';
+import { database, mediaDirectory, postForm } from '../../../../test/testServer.js';
 import { buildLaborTransaction, buildStatusTransaction } from '../../../../test/workOrders.js';
 import { workOrderTasks } from '../../../database/schema/workOrders.js';
 import { getSiteDate } from '../../../siteDates.js';
 
 describe('work order report', () => {
-  async function createJob() {
+  async function createReportFixture() {
     const technician = await createUser('technician');
     const workOrder = await createWorkOrder();
     const owner = { ownerType: 'workorder', ownerId: workOrder.id };
@@ -32,56 +33,69 @@ describe('work order report', () => {
         localId: randomUUID(),
       });
     };
-    const getJobReport = () => getReport(technician, 'workOrder', { woId: workOrder.id });
-    return { technician, workOrder, uploadImage, getJobReport };
+    const getWorkOrderReport = () => getReport(technician, 'workOrder', { woId: workOrder.id });
+    return { technician, workOrder, uploadImage, getWorkOrderReport };
   }
 
   it('marks the tasks that are done', async () => {
-    const { workOrder, getJobReport } = await createJob();
+    const { workOrder, getWorkOrderReport } = await createReportFixture();
     await database.insert(workOrderTasks).values([
       { woId: workOrder.id, taskId: 10, description: 'Drain', status: 'COMP' },
       { woId: workOrder.id, taskId: 20, description: 'Reseal' },
     ]);
 
-    expect((await getJobReport()).text).toContain('1 Drain ✓ Done 2 Reseal Open');
+    expect((await getWorkOrderReport()).text).toContain('1 Drain ✓ Done 2 Reseal Open');
   });
 
   it('costs the materials net of returns', async () => {
-    const { technician, workOrder, getJobReport } = await createJob();
+    const { technician, workOrder, getWorkOrderReport } = await createReportFixture();
     const { itemnum } = await createItem({ unitCost: 12.5 });
     const issue = buildIssue(await createBalance({ itemnum }), workOrder, 3);
     await postSyncBatch(technician, [issue, buildReturn(issue, 1)]);
 
-    expect((await getJobReport()).text).toContain('1 returned 2 each $12.50 $25.00 Total $25.00');
+    expect((await getWorkOrderReport()).text).toContain(
+      '1 returned 2 each $12.50 $25.00 Total $25.00',
+    );
   });
 
   it('prints the completion note', async () => {
-    const { technician, workOrder, getJobReport } = await createJob();
+    const { technician, workOrder, getWorkOrderReport } = await createReportFixture();
     await postSyncBatch(technician, [
       buildStatusTransaction(workOrder, 'COMP', { memo: 'No leaks.' }),
     ]);
 
-    expect((await getJobReport()).text).toMatch(/Notes Robin Vale · .* · Completed No leaks\./);
+    expect((await getWorkOrderReport()).text).toMatch(
+      /Notes Robin Vale · .* · Completed No leaks\./,
+    );
   });
 
   it('embeds the photo and the signature', async () => {
-    const { uploadImage, getJobReport } = await createJob();
+    const { uploadImage, getWorkOrderReport } = await createReportFixture();
     await uploadImage(await createCanvas(400, 300).encode('jpeg'));
     await uploadImage(await createCanvas(400, 200).encode('png'), { signerName: 'Jo Client' });
 
-    const { pages, text } = await getJobReport();
+    const { pages, text } = await getWorkOrderReport();
 
     expect(await countImages(pages)).toBe(2);
     expect(text).toContain('Signed by Jo Client');
   });
 
-  it('prints a notice in place of a corrupt image', async () => {
-    const { uploadImage, getJobReport } = await createJob();
+  it('prints a notice for an image whose file is missing', async () => {
+    const { uploadImage, getWorkOrderReport } = await createReportFixture();
+    await uploadImage(await createCanvas(400, 300).encode('jpeg'));
+    await rm(mediaDirectory, { recursive: true });
+    await mkdir(mediaDirectory);
+
+    expect((await getWorkOrderReport()).text).toContain('This picture could not be printed.');
+  });
+
+  it('prints a notice for a corrupt image', async () => {
+    const { uploadImage, getWorkOrderReport } = await createReportFixture();
     const png = await createCanvas(400, 200).encode('png');
     const dataOffset = png.indexOf('IDAT') + 4;
     await uploadImage(png.fill(0xff, dataOffset, dataOffset + 8), { signerName: 'Jo Client' });
 
-    expect((await getJobReport()).text).toContain('This picture could not be printed.');
+    expect((await getWorkOrderReport()).text).toContain('This picture could not be printed.');
   });
 });
 

@@ -15,6 +15,16 @@ const SECTIONS = {
   signature: { title: 'Sign-off', height: 90, maxByteCount: 2 * 1024 * 1024 },
 };
 
+/** Returns no bytes for an unreadable file, so that the report prints a notice in its position. */
+async function readImage(mediaDirectory: string, contentHash: string): Promise<Buffer> {
+  try {
+    const file = await openMedia(mediaDirectory, contentHash);
+    return Buffer.from(await file.arrayBuffer());
+  } catch {
+    return Buffer.alloc(0);
+  }
+}
+
 async function loadImageBlock(
   { mediaDirectory, formatter }: ReportContext,
   allRows: ImageRow[],
@@ -27,10 +37,10 @@ async function loadImageBlock(
   for (const { byteCount, contentHash, signerName, authorName, createdAt } of rows) {
     if (images.length > 0 && totalByteCount + byteCount > maxByteCount) break;
     totalByteCount += byteCount;
-    const file = await openMedia(mediaDirectory, contentHash);
+
     const credit = signerName ? `Signed by ${signerName}` : authorName;
     images.push({
-      content: Buffer.from(await file.arrayBuffer()),
+      content: await readImage(mediaDirectory, contentHash),
       caption: joinDetails(credit, formatter.formatDateTime(createdAt)),
     });
   }
