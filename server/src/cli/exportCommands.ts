@@ -3,6 +3,7 @@ import { resolve } from 'node:path';
 
 import type { Command } from 'commander';
 
+import { formatCount } from '../formatNumbers.js';
 import { InputError } from '../modules/administration/errors.js';
 import { exportRows } from '../modules/importExport/exportRows.js';
 import { getInputFields, type NamedField } from '../modules/importExport/fieldOptions.js';
@@ -11,7 +12,7 @@ import type { OutputRow } from '../modules/importExport/files/table.js';
 import { writeTableFile } from '../modules/importExport/files/tableFile.js';
 import type { ImportType } from '../modules/importExport/importType.js';
 import { runWithDatabase, type CliContext } from './context.js';
-import { formatCount, formatTable } from './format.js';
+import { formatTable } from './formatTable.js';
 import { createTypeArgument, IMPORT_TYPES } from './importTypeArgument.js';
 
 interface Destination {

@@ -1,7 +1,8 @@
 import { groupBy, sortBy } from 'es-toolkit';
 
+import { formatCount, formatNumber } from '../formatNumbers.js';
 import type { ImportReport, Problem } from '../modules/importExport/ImportReport.js';
-import { formatCount, formatNumber, formatTable } from './format.js';
+import { formatTable } from './formatTable.js';
 
 const MAX_PROBLEMS_PER_COLUMN = 20;
 const MAX_LINES_PER_NOTICE = 5;

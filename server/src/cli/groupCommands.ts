@@ -13,7 +13,7 @@ import {
 } from '../modules/administration/groups.js';
 import { GRANTS } from '../modules/auth/grants.js';
 import { assertAnyOption, runInTransaction, runWithDatabase, type CliContext } from './context.js';
-import { formatTable } from './format.js';
+import { formatTable } from './formatTable.js';
 
 const APPROVAL_LIMIT_OPTION = [
   '--approval-limit <amount>',

@@ -2,13 +2,13 @@ import { resolve } from 'node:path';
 
 import { Option, type Command } from 'commander';
 
+import { formatNumber } from '../formatNumbers.js';
 import { InputError } from '../modules/administration/errors.js';
 import { DATE_ORDERS, DECIMAL_SEPARATORS } from '../modules/importExport/context.js';
 import type { ImportContext, ImportOptions } from '../modules/importExport/context.js';
 import { importFile } from '../modules/importExport/importFile.js';
 import type { ImportType } from '../modules/importExport/importType.js';
 import { runWithDatabase, type CliContext } from './context.js';
-import { formatNumber } from './format.js';
 import { formatCounts, formatNotices, formatPasswords, formatProblems } from './formatReport.js';
 import { createTypeArgument } from './importTypeArgument.js';
 

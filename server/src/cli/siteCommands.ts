@@ -7,7 +7,7 @@ import {
   type SiteSettings,
 } from '../modules/administration/sites.js';
 import { assertAnyOption, runInTransaction, runWithDatabase, type CliContext } from './context.js';
-import { formatTable } from './format.js';
+import { formatTable } from './formatTable.js';
 
 type SiteOptions = Omit<SiteSettings, 'allowsNegativeBalances'> & {
   negativeBalances?: 'allow' | 'refuse';

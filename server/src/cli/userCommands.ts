@@ -12,7 +12,7 @@ import {
   type UserSettings,
 } from '../modules/administration/users.js';
 import { assertAnyOption, runInTransaction, runWithDatabase, type CliContext } from './context.js';
-import { formatTable } from './format.js';
+import { formatTable } from './formatTable.js';
 
 interface UserOptions {
   site: string;

@@ -22,7 +22,7 @@ export function buildPeriodCondition(
 }
 
 /** Matches `location` and every location under it. */
-export function buildLocationCondition(
+export function buildLocationTreeCondition(
   { siteId }: SessionUser,
   column: PgColumn,
   location: string | undefined,

@@ -1,6 +1,7 @@
 import { tz } from '@date-fns/tz';
 import { format, parseISO } from 'date-fns';
 
+import { formatNumber } from '../../formatNumbers.js';
 import type { SessionUser } from '../auth/sessionUser.js';
 import type { Figure, Tone } from './content.js';
 
@@ -14,7 +15,6 @@ export interface SiteFormatter {
 
 export const PRIORITY_NAMES = ['Emergency', 'High', 'Medium', 'Low', 'Planned'];
 
-const numberFormat = new Intl.NumberFormat('en', { maximumFractionDigits: 2 });
 const hoursFormat = new Intl.NumberFormat('en', {
   minimumFractionDigits: 2,
   maximumFractionDigits: 2,
@@ -34,17 +34,9 @@ export function createSiteFormatter({ timeZone, currency }: SessionUser['site'])
   };
 }
 
-export function formatNumber(value: number): string {
-  return numberFormat.format(value);
-}
-
 /** Always has two decimals, so that a column aligns. */
 export function formatHours(hours: number): string {
   return hoursFormat.format(hours);
-}
-
-export function formatCount(count: number, noun: string): string {
-  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 export function formatPriority(priority: number): string {

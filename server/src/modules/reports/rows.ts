@@ -1,8 +1,8 @@
 import { sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Database } from '../../database/client.js';
+import { formatNumber } from '../../formatNumbers.js';
 import { ApiError } from '../../http/errors.js';
-import { formatNumber } from './format.js';
 
 const MAX_ROW_COUNT = 2000;
 

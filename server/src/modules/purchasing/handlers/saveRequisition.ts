@@ -1,10 +1,11 @@
 import { z } from '@hono/zod-openapi';
 import { eq } from 'drizzle-orm';
-import { sumBy } from 'es-toolkit';
+import { round, sumBy } from 'es-toolkit';
 
 import { insertRows } from '../../../database/queries.js';
 import { requisitionLines, requisitions } from '../../../database/schema/purchasing.js';
 import { codeSchema, createTextSchema, dateSchema, idSchema } from '../../../http/schemas.js';
+import { calculateValue } from '../../inventory/calculateValue.js';
 import { itemLock } from '../../inventory/handlers/locks.js';
 import { quantitySchema } from '../../inventory/handlers/payloads.js';
 import { defineHandler, rowstampSchema, type BatchContext } from '../../sync/handler.js';
@@ -47,15 +48,9 @@ async function buildLineRows(context: BatchContext, { prId, lines }: Content): P
   return lineRows;
 }
 
-/** Multiplies integer hundredths, so that half a cent rounds up as it does in PostgreSQL. */
-function calculateLineCents({ qty, unitCost }: LineRow): number {
-  const qtyHundredths = Math.round(qty * 100);
-  const unitCents = Math.round((unitCost ?? 0) * 100);
-  return Math.round((qtyHundredths * unitCents) / 100);
-}
-
 function calculateTotal(lines: LineRow[]): number {
-  return sumBy(lines, calculateLineCents) / 100;
+  const total = sumBy(lines, ({ qty, unitCost }) => calculateValue(qty, unitCost) ?? 0);
+  return round(total, 2);
 }
 
 export const createRequisitionHandler = defineHandler({

@@ -3,12 +3,13 @@ import { sumBy } from 'es-toolkit';
 
 import { isAnyOf } from '../../../database/queries.js';
 import { auditResults, audits } from '../../../database/schema/assets.js';
+import { formatCount, formatNumber } from '../../../formatNumbers.js';
 import { AUDIT_INTERVAL_DAYS } from '../../audits/finishAudit.js';
 import { selectDisplayName } from '../../auth/displayName.js';
 import { groupByParent } from '../../records/recordType.js';
-import { buildLocationCondition, buildPeriodCondition } from '../conditions.js';
+import { buildLocationTreeCondition, buildPeriodCondition } from '../conditions.js';
 import type { Block, Cell, Column, Tone } from '../content.js';
-import { buildCountFigure, formatCount, formatNumber, joinDetails } from '../format.js';
+import { buildCountFigure, joinDetails } from '../format.js';
 import { createPeriodParameter, locationParameter } from '../parameters.js';
 import type { ReportContext, ReportDefinition } from '../reportDefinition.js';
 import { assertRowCount, assertRowLimit } from '../rows.js';
@@ -50,7 +51,7 @@ async function loadAudits(
       and(
         eq(audits.siteId, user.siteId),
         buildPeriodCondition(user, audits.finishedAt, period),
-        buildLocationCondition(user, audits.location, location),
+        buildLocationTreeCondition(user, audits.location, location),
       ),
     );
   await assertRowLimit(database, rows, NARROWING_ADVICE);

@@ -2,15 +2,16 @@ import { and } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
 
 import { workOrders } from '../../../database/schema/workOrders.js';
+import { formatCount } from '../../../formatNumbers.js';
 import { getSiteDate } from '../../../siteDates.js';
 import { buildWorkOrderCondition, summaryFields } from '../../workOrders/list.js';
 import type { WorkOrderSummary } from '../../workOrders/schemas.js';
+import { OPEN_STATUSES } from '../../workOrders/statusRules.js';
 import { STATUS_LABELS } from '../../workOrders/workflow.js';
-import { buildLocationCondition } from '../conditions.js';
+import { buildLocationTreeCondition } from '../conditions.js';
 import type { Block, Cell, Column } from '../content.js';
 import {
   buildCountFigure,
-  formatCount,
   formatHours,
   formatPriority,
   joinDetails,
@@ -35,7 +36,7 @@ async function loadOpenWork(
   { priority, person, location, overdueOnly }: ReportQuery,
 ): Promise<WorkOrderSummary[]> {
   const isSelected = buildWorkOrderCondition(user, {
-    status: ['WAPPR', 'APPR', 'WMATL', 'INPRG'],
+    status: OPEN_STATUSES,
     priority: priority ? [priority] : undefined,
     assignedTo: person,
     dueTo: overdueOnly ? getSiteDate(user.site, -1) : undefined,
@@ -43,7 +44,7 @@ async function loadOpenWork(
   const rows = database
     .select(summaryFields)
     .from(workOrders)
-    .where(and(isSelected, buildLocationCondition(user, workOrders.location, location)));
+    .where(and(isSelected, buildLocationTreeCondition(user, workOrders.location, location)));
   await assertRowLimit(database, rows, 'Choose a priority, a person or a location.');
   return rows.orderBy(workOrders.priority, workOrders.dueDate, workOrders.wonum);
 }

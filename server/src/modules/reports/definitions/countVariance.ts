@@ -2,13 +2,15 @@ import { and, ne } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
 
 import { inventoryBalances as balances } from '../../../database/schema/inventory.js';
+import { formatCount, formatNumber } from '../../../formatNumbers.js';
+import { calculateValue } from '../../inventory/calculateValue.js';
 import { buildBinCondition, buildPeriodCondition } from '../conditions.js';
 import type { Block, Cell, Column } from '../content.js';
-import { buildCountFigure, formatCount, formatNumber, type SiteFormatter } from '../format.js';
+import { buildCountFigure, type SiteFormatter } from '../format.js';
 import { binParameters, createPeriodParameter } from '../parameters.js';
 import type { ReportDefinition } from '../reportDefinition.js';
 import { groupRows } from '../rows.js';
-import { calculateValue, loadStock, type StockRow } from './stock.js';
+import { loadStock, type StockRow } from './stock.js';
 
 const COLUMNS: Column[] = [
   { title: 'Bin', width: 10 },

@@ -2,12 +2,13 @@ import { and, eq } from 'drizzle-orm';
 import { orderBy, uniq } from 'es-toolkit';
 
 import { inspections, inspectionStops } from '../../../database/schema/routes.js';
+import { formatCount } from '../../../formatNumbers.js';
 import { inspectionRecordType } from '../../routes/inspectionRecord.js';
 import { routeRecordType } from '../../routes/routeRecord.js';
 import type { Answer, Inspection } from '../../routes/schemas.js';
 import { buildPeriodCondition } from '../conditions.js';
 import type { Block, Cell, Column, StyledCell, TableBlock } from '../content.js';
-import { buildCountFigure, formatCount, joinDetails, type SiteFormatter } from '../format.js';
+import { buildCountFigure, joinDetails, type SiteFormatter } from '../format.js';
 import { createPeriodParameter } from '../parameters.js';
 import type { ReportContext, ReportDefinition } from '../reportDefinition.js';
 import { assertRowCount, assertRowLimit } from '../rows.js';

@@ -4,7 +4,7 @@ import { assets } from '../../../database/schema/assets.js';
 import { inventoryBalances as balances } from '../../../database/schema/inventory.js';
 import { assetRecordType } from '../../assets/assetRecords.js';
 import { selectBinLabel, selectItemLabel } from '../../inventory/labelFields.js';
-import { buildBinCondition, buildLocationCondition } from '../conditions.js';
+import { buildBinCondition, buildLocationTreeCondition } from '../conditions.js';
 import { joinDetails } from '../format.js';
 import { binParameters, labelSheetParameter, locationParameter } from '../parameters.js';
 import type { ReportDefinition } from '../reportDefinition.js';
@@ -39,7 +39,7 @@ export const assetLabelsReport: ReportDefinition = {
         and(
           eq(assets.siteId, user.siteId),
           assetnum ? eq(assets.assetnum, assetnum) : ne(assets.status, 'DECOMMISSIONED'),
-          buildLocationCondition(user, assets.location, location),
+          buildLocationTreeCondition(user, assets.location, location),
         ),
       );
     await assertRowLimit(database, labels, 'Choose a smaller location.');

@@ -3,9 +3,10 @@ import { sumBy, uniqBy } from 'es-toolkit';
 
 import { users } from '../../../database/schema/security.js';
 import { laborEntries, workOrders } from '../../../database/schema/workOrders.js';
+import { formatNumber } from '../../../formatNumbers.js';
 import { buildPeriodCondition } from '../conditions.js';
 import type { Block, Cell, Column } from '../content.js';
-import { buildCountFigure, formatHours, formatNumber } from '../format.js';
+import { buildCountFigure, formatHours } from '../format.js';
 import { createPeriodParameter, personParameter } from '../parameters.js';
 import type { ReportContext, ReportDefinition } from '../reportDefinition.js';
 import { assertRowLimit, groupRows } from '../rows.js';

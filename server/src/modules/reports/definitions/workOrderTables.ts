@@ -3,11 +3,12 @@ import { sumBy } from 'es-toolkit';
 
 import { isAnyOf } from '../../../database/queries.js';
 import { items } from '../../../database/schema/inventory.js';
+import { formatNumber } from '../../../formatNumbers.js';
+import { calculateValue } from '../../inventory/calculateValue.js';
 import type { WorkOrder } from '../../workOrders/schemas.js';
 import type { Cell, Figure, TableBlock } from '../content.js';
-import { formatHours, formatNumber, joinDetails } from '../format.js';
+import { formatHours, joinDetails } from '../format.js';
 import type { ReportContext } from '../reportDefinition.js';
-import { calculateValue } from './stock.js';
 
 interface Section {
   /** The table's total, for the top of the report. */

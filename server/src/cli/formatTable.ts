@@ -9,12 +9,3 @@ export function formatTable(header: string[], rows: string[][]): string {
     .map((line) => line.trimEnd())
     .join('\n');
 }
-
-export function formatNumber(value: number): string {
-  return value.toLocaleString('en-US');
-}
-
-/** Returns `count` with `noun`, as in "1 row" or "4,249 rows". */
-export function formatCount(count: number, noun: string): string {
-  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
-}
