@@ -541,6 +541,7 @@ CREATE TABLE "work_orders" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"record_version" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"site_id" text COLLATE "C" NOT NULL,
+	"search_text" text DEFAULT '' NOT NULL,
 	"wonum" text COLLATE "C" NOT NULL,
 	"description" text NOT NULL,
 	"long_description" text,
@@ -566,7 +567,6 @@ CREATE TABLE "work_orders" (
 	"changed_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"asset_description" text,
 	"location_description" text,
-	"search_text" text DEFAULT '' NOT NULL,
 	CONSTRAINT "work_orders_site_wonum" UNIQUE("site_id","wonum"),
 	CONSTRAINT "work_orders_priority_range" CHECK ("work_orders"."priority" between 1 and 5),
 	CONSTRAINT "work_orders_due_time_format" CHECK ("work_orders"."due_time" ~ '^([01][0-9]|2[0-3]):[0-5][0-9]$')
@@ -707,12 +707,14 @@ CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement
 CREATE INDEX "record_history_record" ON "record_history" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "labor_entries_work_order" ON "labor_entries" USING btree ("wo_id");--> statement-breakpoint
 CREATE INDEX "work_orders_by_priority" ON "work_orders" USING btree ("site_id","priority",coalesce("due_date", 'infinity'::date),"wonum");--> statement-breakpoint
-CREATE INDEX "work_orders_by_due" ON "work_orders" USING btree ("site_id",coalesce("due_date", 'infinity'::date),"priority","wonum");--> statement-breakpoint
+CREATE INDEX "work_orders_by_due" ON "work_orders" USING btree ("site_id",coalesce("due_date", 'infinity'::date),"priority","wonum","due_date","status","work_type","finished_at");--> statement-breakpoint
+CREATE INDEX "work_orders_current_by_priority" ON "work_orders" USING btree ("site_id","priority",coalesce("due_date", 'infinity'::date),"wonum") WHERE "work_orders"."status" not in ('CLOSE', 'CAN');--> statement-breakpoint
+CREATE INDEX "work_orders_current_by_due" ON "work_orders" USING btree ("site_id",coalesce("due_date", 'infinity'::date),"priority","wonum") WHERE "work_orders"."status" not in ('CLOSE', 'CAN');--> statement-breakpoint
 CREATE INDEX "work_orders_by_newest" ON "work_orders" USING btree ("site_id","reported_at","wonum");--> statement-breakpoint
 CREATE INDEX "work_orders_assignee" ON "work_orders" USING btree ("site_id","assigned_to","status");--> statement-breakpoint
 CREATE INDEX "work_orders_reporter" ON "work_orders" USING btree ("site_id","reported_by","status") WHERE "work_orders"."reported_by" is not null;--> statement-breakpoint
 CREATE INDEX "work_orders_serial_number" ON "work_orders" USING btree ("site_id",(substring(upper("wonum") from '^WO-([0-9]+)$')::numeric));--> statement-breakpoint
-CREATE INDEX "work_orders_status" ON "work_orders" USING btree ("site_id","status");--> statement-breakpoint
+CREATE INDEX "work_orders_status" ON "work_orders" USING btree ("site_id","status","priority","work_type","due_date");--> statement-breakpoint
 CREATE INDEX "work_orders_asset" ON "work_orders" USING btree ("site_id","assetnum");--> statement-breakpoint
 CREATE INDEX "work_orders_location" ON "work_orders" USING btree ("site_id","location");--> statement-breakpoint
 CREATE INDEX "work_orders_parent" ON "work_orders" USING btree ("parent_wo_id") WHERE "work_orders"."parent_wo_id" is not null;--> statement-breakpoint

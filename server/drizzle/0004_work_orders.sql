@@ -3,8 +3,6 @@ CALL track_rowstamp('work_orders');
 CALL track_child_table('work_order_tasks', 'work_orders', 'parent.id = child.wo_id');
 CALL track_child_table('safety_items', 'work_orders', 'parent.id = child.wo_id');
 CALL track_child_table('labor_entries', 'work_orders', 'parent.id = child.wo_id');
-CALL track_child_table('record_history', 'work_orders',
-  $$child.record_type = 'workOrder' AND parent.id = child.record_id$$);
 --> statement-breakpoint
 CREATE TRIGGER renew_shared_version AFTER INSERT OR UPDATE OR DELETE ON workflow_transitions
 FOR EACH ROW EXECUTE FUNCTION renew_shared_version();

@@ -1,9 +1,5 @@
 CALL track_record_version('classifications');
 CALL track_record_version('audits');
-CALL track_child_table('record_history', 'assets',
-  $$child.record_type = 'asset' AND parent.id = child.record_id$$);
-CALL track_child_table('record_history', 'locations',
-  $$child.record_type = 'location' AND parent.id = child.record_id$$);
 --> statement-breakpoint
 -- The record of an asset or a sublocation embeds the description of its location.
 CREATE FUNCTION renew_location_contents() RETURNS trigger LANGUAGE plpgsql AS $$

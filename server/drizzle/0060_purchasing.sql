@@ -1,12 +1,8 @@
 CALL track_record_version('requisitions');
 CALL track_rowstamp('requisitions');
 CALL track_child_table('requisition_lines', 'requisitions', 'parent.id = child.pr_id');
-CALL track_child_table('record_history', 'requisitions',
-  $$child.record_type = 'requisition' AND parent.id = child.record_id$$);
 CALL track_record_version('purchase_orders');
 CALL track_rowstamp('purchase_orders');
-CALL track_child_table('record_history', 'purchase_orders',
-  $$child.record_type = 'purchaseOrder' AND parent.id = child.record_id$$);
 --> statement-breakpoint
 -- The lines are what an approver agrees to, so a change to them replaces the order's rowstamp.
 CREATE FUNCTION update_purchase_order_total() RETURNS trigger LANGUAGE plpgsql AS $$

@@ -50,6 +50,8 @@ export async function startServer(config: Config, logger: Logger): Promise<Runni
 
   const database = openDatabase(databaseUrl, logger, {
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    // Compiling a query takes longer than running any query of a request.
+    options: '-c jit=off',
   });
   const app = createApp({ database, logger, mediaDirectory }, config);
   const handleRequest = getRequestListener(app.fetch);

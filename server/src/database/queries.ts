@@ -14,7 +14,7 @@ import pg from 'pg';
 import type { Database } from './client.js';
 
 /** Like `inArray`, but with one parameter however many `values` there are. */
-export function isAnyOf(column: SQLWrapper, values: readonly (string | number)[]): SQL {
+export function isAnyOf(column: SQLWrapper, values: readonly (string | number)[] | SQL): SQL {
   return sql`${column} = any(${sql.param(values)})`;
 }
 

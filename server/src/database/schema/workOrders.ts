@@ -56,6 +56,8 @@ export const workOrders = pgTable(
   {
     ...recordColumns(),
     siteId: siteReference(),
+    /** Set by a trigger. It comes early, because a scan decodes each row up to this column. */
+    searchText: text().notNull().default(''),
     wonum: code().notNull(),
     description: text().notNull(),
     longDescription: text(),
@@ -80,13 +82,15 @@ export const workOrders = pgTable(
     finishedAt: instant(),
     ...coordinateColumns(),
     ...changeColumns(),
-    // Triggers maintain these three, so that one index serves search.
+    // Triggers copy these two, so that `searchText` includes them.
     assetDescription: text(),
     locationDescription: text(),
-    searchText: text().notNull().default(''),
   },
   (table) => {
     const dueDateKey = buildDueDateKey(table.dueDate);
+    const priorityOrder = [table.priority, dueDateKey, table.wonum];
+    const dueOrder = [dueDateKey, table.priority, table.wonum];
+    const isCurrent = sql`${table.status} not in ('CLOSE', 'CAN')`;
     return [
       unique('work_orders_site_wonum').on(table.siteId, table.wonum),
       foreignKey({
@@ -109,15 +113,37 @@ export const workOrders = pgTable(
         'work_orders_due_time_format',
         sql`${table.dueTime} ~ '^([01][0-9]|2[0-3]):[0-5][0-9]$'`,
       ),
-      index('work_orders_by_priority').on(table.siteId, table.priority, dueDateKey, table.wonum),
-      index('work_orders_by_due').on(table.siteId, dueDateKey, table.priority, table.wonum),
+      index('work_orders_by_priority').on(table.siteId, ...priorityOrder),
+      // With the last four columns, the on-time KPI reads only this index.
+      index('work_orders_by_due').on(
+        table.siteId,
+        ...dueOrder,
+        table.dueDate,
+        table.status,
+        table.workType,
+        table.finishedAt,
+      ),
+      // In these two orders, years of history would precede the first open work order.
+      index('work_orders_current_by_priority')
+        .on(table.siteId, ...priorityOrder)
+        .where(isCurrent),
+      index('work_orders_current_by_due')
+        .on(table.siteId, ...dueOrder)
+        .where(isCurrent),
       index('work_orders_by_newest').on(table.siteId, table.reportedAt, table.wonum),
       index('work_orders_assignee').on(table.siteId, table.assignedTo, table.status),
       index('work_orders_reporter')
         .on(table.siteId, table.reportedBy, table.status)
         .where(sql`${table.reportedBy} is not null`),
       index('work_orders_serial_number').on(table.siteId, buildSerialNumber(table.wonum)),
-      index('work_orders_status').on(table.siteId, table.status),
+      // Counts any combination of the list's broad filters without reading the table.
+      index('work_orders_status').on(
+        table.siteId,
+        table.status,
+        table.priority,
+        table.workType,
+        table.dueDate,
+      ),
       index('work_orders_asset').on(table.siteId, table.assetnum),
       index('work_orders_location').on(table.siteId, table.location),
       index('work_orders_parent')

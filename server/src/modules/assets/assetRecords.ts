@@ -1,13 +1,13 @@
 import { and, eq, inArray, isNotNull, type SQL } from 'drizzle-orm';
 
-import type { Database } from '../../database/client.js';
+import { definePreparedQuery } from '../../database/preparedQuery.js';
 import { buildSearchCondition, isAnyOf } from '../../database/queries.js';
 import { assetMoves, assets, buildAssetSearchText } from '../../database/schema/assets.js';
 import { fetchPage, type Page, type SortOrder } from '../../http/paging.js';
 import { loadAttachments } from '../attachments/loadAttachments.js';
 import type { SessionUser, UserContext } from '../auth/sessionUser.js';
 import { loadHistory } from '../records/history.js';
-import { groupByParent, type RecordType } from '../records/recordType.js';
+import { defineChildLoader, type RecordType } from '../records/recordType.js';
 import { selectVersionFields } from '../records/versionFields.js';
 import {
   assetSchema,
@@ -51,12 +51,9 @@ export function listAssets(
   return fetchPage(database, { table: assets, fields: summaryFields, where, sortOrder }, query);
 }
 
-async function loadMoves(
-  database: Database,
-  assetIds: string[],
-): Promise<Map<string, Asset['moves']>> {
+const loadMoves = defineChildLoader((database, assetIds) => {
   const { assetId, localId, fromLocation, fromDescription, toLocation, toDescription } = assetMoves;
-  const rows = await database
+  return database
     .select({
       parentId: assetId,
       localId,
@@ -68,22 +65,27 @@ async function loadMoves(
     .from(assetMoves)
     .where(isAnyOf(assetId, assetIds))
     .orderBy(assetMoves.sequence);
-  return groupByParent(rows);
-}
+});
+
+const selectAssets = definePreparedQuery(
+  ['siteId', 'versionSalt', 'assetnums'],
+  (database, { siteId, versionSalt, assetnums }) =>
+    database
+      .select({
+        ...summaryFields,
+        ...selectVersionFields(assets, { versionSalt }),
+        rowId: assets.id,
+        manufacturer: assets.manufacturer,
+        model: assets.model,
+        attributes: assets.attributes,
+      })
+      .from(assets)
+      .where(and(eq(assets.siteId, siteId), isAnyOf(assets.assetnum, assetnums))),
+);
 
 async function loadAssets(context: UserContext, assetnums: string[]): Promise<Asset[]> {
   const { database, user } = context;
-  const rows = await database
-    .select({
-      ...summaryFields,
-      ...selectVersionFields(assets, user),
-      rowId: assets.id,
-      manufacturer: assets.manufacturer,
-      model: assets.model,
-      attributes: assets.attributes,
-    })
-    .from(assets)
-    .where(and(eq(assets.siteId, user.siteId), isAnyOf(assets.assetnum, assetnums)));
+  const rows = await selectAssets(database, { ...user, assetnums });
   const rowIds = rows.map(({ rowId }) => rowId);
   const moves = await loadMoves(database, rowIds);
   const history = await loadHistory<AuditOutcome>(database, assetRecordType.name, rowIds);

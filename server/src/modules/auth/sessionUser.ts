@@ -1,6 +1,7 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
 
 import type { Database } from '../../database/client.js';
+import { definePreparedQuery } from '../../database/preparedQuery.js';
 import { groupGrants, sessions, sites, userGroups, users } from '../../database/schema/security.js';
 import { hashJson, hashText } from '../../hash.js';
 import { ApiError } from '../../http/errors.js';
@@ -26,15 +27,14 @@ export interface UserContext {
   user: SessionUser;
 }
 
-/** Returns the user of `token`, or throws a 401 if the token is unknown, expired or revoked. */
-export async function getSessionUser(database: Database, token: string): Promise<SessionUser> {
+const selectSessionUser = definePreparedQuery(['tokenHash'], (database, { tokenHash }) => {
   const grantsQuery = database
     .selectDistinct({ grant: groupGrants.grant })
     .from(userGroups)
     .innerJoin(groupGrants, eq(groupGrants.groupId, userGroups.groupId))
     .where(eq(userGroups.userId, users.id))
     .orderBy(groupGrants.grant);
-  const [row] = await database
+  return database
     .select({
       id: users.id,
       username: users.username,
@@ -48,7 +48,12 @@ export async function getSessionUser(database: Database, token: string): Promise
     .from(sessions)
     .innerJoin(users, and(eq(users.id, sessions.userId), eq(users.isDisabled, false)))
     .innerJoin(sites, eq(sites.siteId, users.siteId))
-    .where(and(eq(sessions.tokenHash, hashText(token)), gt(sessions.expiresAt, sql`now()`)));
+    .where(and(eq(sessions.tokenHash, tokenHash), gt(sessions.expiresAt, sql`now()`)));
+});
+
+/** Returns the user of `token`, or throws a 401 if the token is unknown, expired or revoked. */
+export async function getSessionUser(database: Database, token: string): Promise<SessionUser> {
+  const [row] = await selectSessionUser(database, { tokenHash: hashText(token) });
   if (!row) throw new ApiError(401, 'unauthorized', 'Your session has expired. Sign in again.');
 
   const { sharedVersion, ...site } = row.site;

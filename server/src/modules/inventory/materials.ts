@@ -1,6 +1,5 @@
 import { and, eq, sql } from 'drizzle-orm';
 
-import type { Database } from '../../database/client.js';
 import { isAnyOf } from '../../database/queries.js';
 import {
   inventoryMovements as movements,
@@ -8,20 +7,16 @@ import {
 } from '../../database/schema/inventory.js';
 import { workOrders } from '../../database/schema/workOrders.js';
 import { selectDisplayName } from '../auth/displayName.js';
-import { groupByParent } from '../records/recordType.js';
+import { defineChildLoader } from '../records/recordType.js';
 import { selectBinLabel, selectItemLabel } from './labelFields.js';
 import { returnedQty } from './movements.js';
-import type { Material, PlannedMaterial } from './schemas.js';
 
 export const hasMaterials = sql<boolean>`
   exists (select from ${movements} where ${eq(movements.woId, workOrders.id)})`;
 
 /** Returns the issues to each work order in `woIds`, oldest first. */
-export async function loadMaterials(
-  database: Database,
-  woIds: string[],
-): Promise<Map<string, Material[]>> {
-  const rows = await database
+export const loadMaterials = defineChildLoader((database, woIds) =>
+  database
     .select({
       parentId: sql<string>`${movements.woId}`,
       localId: movements.localId,
@@ -34,15 +29,11 @@ export async function loadMaterials(
     })
     .from(movements)
     .where(and(isAnyOf(movements.woId, woIds), eq(movements.type, 'issue')))
-    .orderBy(movements.occurredAt, movements.sequence);
-  return groupByParent(rows);
-}
+    .orderBy(movements.occurredAt, movements.sequence),
+);
 
-export async function loadPlannedMaterials(
-  database: Database,
-  woIds: string[],
-): Promise<Map<string, PlannedMaterial[]>> {
-  const rows = await database
+export const loadPlannedMaterials = defineChildLoader((database, woIds) =>
+  database
     .select({
       parentId: plannedMaterials.woId,
       ...selectItemLabel(plannedMaterials),
@@ -50,6 +41,5 @@ export async function loadPlannedMaterials(
     })
     .from(plannedMaterials)
     .where(isAnyOf(plannedMaterials.woId, woIds))
-    .orderBy(plannedMaterials.itemnum);
-  return groupByParent(rows);
-}
+    .orderBy(plannedMaterials.itemnum),
+);

@@ -1,6 +1,7 @@
 import { and, asc, desc, eq, gt, lte } from 'drizzle-orm';
 
 import type { Database } from '../../database/client.js';
+import { definePreparedQuery, type PreparedQuery } from '../../database/preparedQuery.js';
 import { meterReadings, type meters } from '../../database/schema/meters.js';
 import { BusinessRuleError } from '../sync/errors.js';
 import { parseMeasurement } from './measurements.js';
@@ -19,35 +20,36 @@ function appendUnit(value: string | number, { unit }: MeterRow): string {
   return unit ? `${value} ${unit}` : String(value);
 }
 
-/** A stored reading with the same `readAt` counts as the previous one. */
-async function findNeighbor(
-  database: Database,
-  meter: MeterRow,
-  readAt: string,
-  side: 'previous' | 'next',
-): Promise<Omit<Reading, 'readAt'> | undefined> {
-  const [compare, applyDirection] = side === 'previous' ? [lte, desc] : [gt, asc];
-  const [neighbor] = await database
-    .select({ value: meterReadings.value, isRollover: meterReadings.isRollover })
-    .from(meterReadings)
-    .where(and(eq(meterReadings.meterId, meter.id), compare(meterReadings.readAt, readAt)))
-    .orderBy(applyDirection(meterReadings.readAt), applyDirection(meterReadings.sequence))
-    .limit(1);
-  return neighbor;
+function defineNeighborQuery(
+  compare: typeof gt,
+  applyDirection: typeof asc,
+): PreparedQuery<'meterId' | 'readAt', Omit<Reading, 'readAt'>[]> {
+  return definePreparedQuery(['meterId', 'readAt'], (database, { meterId, readAt }) =>
+    database
+      .select({ value: meterReadings.value, isRollover: meterReadings.isRollover })
+      .from(meterReadings)
+      .where(and(eq(meterReadings.meterId, meterId), compare(meterReadings.readAt, readAt)))
+      .orderBy(applyDirection(meterReadings.readAt), applyDirection(meterReadings.sequence))
+      .limit(1),
+  );
 }
+
+/** A stored reading with the same `readAt` counts as the previous one. */
+const selectPreviousReading = defineNeighborQuery(lte, desc);
+const selectNextReading = defineNeighborQuery(gt, asc);
 
 async function assertBetweenNeighbors(
   database: Database,
   meter: MeterRow,
   { value, readAt, isRollover }: Reading,
 ): Promise<void> {
-  const previous = await findNeighbor(database, meter, readAt, 'previous');
+  const [previous] = await selectPreviousReading(database, { meterId: meter.id, readAt });
   const isBelowPrevious = previous !== undefined && Number(value) < Number(previous.value);
   if (isBelowPrevious && !isRollover) {
     throw createReadingError(meter, `must be ${appendUnit(previous.value, meter)} or more`);
   }
 
-  const next = await findNeighbor(database, meter, readAt, 'next');
+  const [next] = await selectNextReading(database, { meterId: meter.id, readAt });
   const isBeforeRollover = next?.isRollover && !isBelowPrevious;
   if (next && Number(value) > Number(next.value) && !isBeforeRollover) {
     throw createReadingError(

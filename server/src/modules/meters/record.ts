@@ -1,19 +1,16 @@
 import { and, desc, eq } from 'drizzle-orm';
 
-import type { Database } from '../../database/client.js';
+import { definePreparedQuery } from '../../database/preparedQuery.js';
 import { isAnyOf } from '../../database/queries.js';
 import { meterReadings, meters } from '../../database/schema/meters.js';
 import { users } from '../../database/schema/security.js';
 import type { UserContext } from '../auth/sessionUser.js';
-import { groupByParent, selectRecordVersion, type RecordType } from '../records/recordType.js';
+import { defineChildLoader, selectRecordVersion, type RecordType } from '../records/recordType.js';
 import { meterSchema, type Meter } from './schemas.js';
 
 const RECENT_READING_COUNT = 30;
 
-async function loadRecentReadings(
-  database: Database,
-  meterIds: string[],
-): Promise<Map<string, Meter['readings']>> {
+const loadRecentReadings = defineChildLoader((database, meterIds) => {
   const recent = database
     .select()
     .from(meterReadings)
@@ -21,7 +18,7 @@ async function loadRecentReadings(
     .orderBy(desc(meterReadings.readAt), desc(meterReadings.sequence))
     .limit(RECENT_READING_COUNT)
     .as('recent');
-  const rows = await database
+  return database
     .select({
       parentId: meters.id,
       localId: recent.localId,
@@ -38,27 +35,32 @@ async function loadRecentReadings(
     .leftJoin(users, eq(users.username, recent.readBy))
     .where(isAnyOf(meters.id, meterIds))
     .orderBy(recent.readAt, recent.sequence);
-  return groupByParent(rows);
-}
+});
+
+const selectMeters = definePreparedQuery(
+  ['siteId', 'versionSalt', 'ids'],
+  (database, { siteId, versionSalt, ids }) =>
+    database
+      .select({
+        rowId: meters.id,
+        id: meters.meterKey,
+        recordVersion: selectRecordVersion(meters, { versionSalt }),
+        assetnum: meters.assetnum,
+        meterName: meters.meterName,
+        description: meters.description,
+        type: meters.type,
+        unit: meters.unit,
+        min: meters.min,
+        max: meters.max,
+        rolloverValue: meters.rolloverValue,
+        domainValues: meters.domainValues,
+      })
+      .from(meters)
+      .where(and(eq(meters.siteId, siteId), isAnyOf(meters.meterKey, ids))),
+);
 
 async function loadMeters({ database, user }: UserContext, ids: string[]): Promise<Meter[]> {
-  const rows = await database
-    .select({
-      rowId: meters.id,
-      id: meters.meterKey,
-      recordVersion: selectRecordVersion(meters, user),
-      assetnum: meters.assetnum,
-      meterName: meters.meterName,
-      description: meters.description,
-      type: meters.type,
-      unit: meters.unit,
-      min: meters.min,
-      max: meters.max,
-      rolloverValue: meters.rolloverValue,
-      domainValues: meters.domainValues,
-    })
-    .from(meters)
-    .where(and(eq(meters.siteId, user.siteId), isAnyOf(meters.meterKey, ids)));
+  const rows = await selectMeters(database, { ...user, ids });
   const readingsByRowId = await loadRecentReadings(
     database,
     rows.map(({ rowId }) => rowId),

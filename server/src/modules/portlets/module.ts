@@ -33,8 +33,7 @@ export function createPortletsModule(sources: PortletSource[]): ServerModule {
     name: 'portlet',
     schema: portletSchema,
     grant: null,
-    loadRecords: async (context, ids) =>
-      (await loadPortlets(context, sources)).filter(({ id }) => ids.includes(id)),
+    loadRecords: (context, ids) => loadPortlets(context, sources, ids),
   };
   const scope = defineComputedScope({
     dataset: 'reference',

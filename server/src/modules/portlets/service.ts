@@ -10,11 +10,12 @@ import type { Portlet } from './schemas.js';
 
 /**
  * Computes the permitted portlets of each of the user's groups, in display order. The group with
- * the most grants comes first, which makes its start center the default.
+ * the most grants comes first, which makes its start center the default. `ids` selects among them.
  */
 export async function loadPortlets(
   context: UserContext,
   sources: PortletSource[],
+  ids?: string[],
 ): Promise<Portlet[]> {
   const { database, user } = context;
   const grantCount = database.$count(groupGrants, eq(groupGrants.groupId, securityGroups.groupId));
@@ -37,16 +38,16 @@ export async function loadPortlets(
       startCenterPortlets.source,
     );
 
+  const permittedRows = rows.flatMap((row) => {
+    const source = sources.find(({ name }) => name === row.source);
+    return source && hasGrant(user, source.grant) ? [{ ...row, source }] : [];
+  });
+
   const portlets: Portlet[] = [];
-  for (const { source: sourceName, target, ...row } of rows) {
-    const source = sources.find(({ name }) => name === sourceName);
-    if (!source || !hasGrant(user, source.grant)) continue;
-    const portlet = {
-      id: `${row.groupId}.${sourceName}`,
-      position: portlets.length,
-      ...row,
-      ...(await source.compute(context, target)),
-    };
+  for (const [position, { source, target, ...row }] of permittedRows.entries()) {
+    const id = `${row.groupId}.${source.name}`;
+    if (ids && !ids.includes(id)) continue;
+    const portlet = { id, position, ...row, ...(await source.compute(context, target)) };
     portlets.push({ ...portlet, recordVersion: hashJson(portlet) });
   }
   return portlets;

@@ -2,6 +2,7 @@ import { z } from '@hono/zod-openapi';
 import { and, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../../database/client.js';
+import { definePreparedQuery } from '../../database/preparedQuery.js';
 import { isAnyOf } from '../../database/queries.js';
 import { users } from '../../database/schema/security.js';
 import { recordHistory } from '../../database/schema/sync.js';
@@ -33,25 +34,29 @@ export function createHistoryEntrySchema<Status>(
   });
 }
 
-/** Returns the history of each record in `ids`, oldest first. */
-export async function loadHistory<Status extends string>(
-  database: Database,
-  recordType: string,
-  ids: string[],
-): Promise<Map<string, HistoryEntry<Status>[]>> {
-  const rows = await database
+const selectEntries = definePreparedQuery(['recordType', 'ids'], (database, { recordType, ids }) =>
+  database
     .select({
       parentId: recordHistory.recordId,
       localId: recordHistory.localId,
       kind: recordHistory.kind,
       at: recordHistory.at,
       userName: sql<string>`coalesce(${users.displayName}, ${IMPORT_AUTHOR_NAME})`,
-      status: sql<Status | null>`${recordHistory.status}`,
+      status: recordHistory.status,
       memo: recordHistory.memo,
     })
     .from(recordHistory)
     .leftJoin(users, eq(users.id, recordHistory.userId))
     .where(and(eq(recordHistory.recordType, recordType), isAnyOf(recordHistory.recordId, ids)))
-    .orderBy(recordHistory.at, recordHistory.sequence);
-  return groupByParent(rows);
+    .orderBy(recordHistory.at, recordHistory.sequence),
+);
+
+/** Returns the history of each record in `ids`, oldest first. */
+export async function loadHistory<Status extends string>(
+  database: Database,
+  recordType: string,
+  ids: string[],
+): Promise<Map<string, HistoryEntry<Status>[]>> {
+  const rows = await selectEntries(database, { recordType, ids });
+  return groupByParent(rows) as Map<string, HistoryEntry<Status>[]>;
 }

@@ -3,10 +3,12 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { pascalCase } from 'es-toolkit';
 
+import type { Database } from '../../database/client.js';
+import { definePreparedQuery, type PreparableQuery } from '../../database/preparedQuery.js';
 import type { RecordKey } from '../../database/schema/sync.js';
 import { ApiError } from '../../http/errors.js';
 import type { GrantRequirement } from '../auth/grants.js';
-import type { SessionUser, UserContext } from '../auth/sessionUser.js';
+import type { UserContext } from '../auth/sessionUser.js';
 
 export interface RecordData {
   id: string;
@@ -31,7 +33,7 @@ export interface RecordType<Data extends RecordData = RecordData> {
 /** Returns the `recordVersion` of the rows of `table` as `user` sees them. */
 export function selectRecordVersion(
   table: { id: PgColumn; recordVersion: PgColumn },
-  user: SessionUser,
+  user: { versionSalt: string | SQL },
 ): SQL<string> {
   return sql`left(md5(${table.id}::text || ${table.recordVersion} || ${user.versionSalt}), 16)`;
 }
@@ -71,6 +73,16 @@ export function groupByParent<Row extends { parentId: string }>(
     childrenByParentId.set(parentId, children);
   }
   return childrenByParentId;
+}
+
+/** Defines a prepared query whose rows are grouped as by `groupByParent`. */
+export function defineChildLoader<Row extends { parentId: string }>(
+  buildQuery: (database: Database, parentIds: SQL) => PreparableQuery<Row[]>,
+): (database: Database, parentIds: string[]) => Promise<Map<string, Omit<Row, 'parentId'>[]>> {
+  const selectRows = definePreparedQuery(['parentIds'], (database, { parentIds }) =>
+    buildQuery(database, parentIds),
+  );
+  return async (database, parentIds) => groupByParent(await selectRows(database, { parentIds }));
 }
 
 export function createSyncRecordSchema(recordTypes: RecordType[]): z.ZodType<SyncRecord> {

@@ -4,7 +4,6 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import { instantSchema } from '../../http/schemas.js';
 import { selectDisplayName } from '../auth/displayName.js';
-import type { SessionUser } from '../auth/sessionUser.js';
 import { selectRecordVersion } from './recordType.js';
 
 /** A table with `recordColumns` and `changeColumns`. */
@@ -30,7 +29,7 @@ export const versionShape = {
 
 export function selectVersionFields<Table extends VersionedTable>(
   table: Table,
-  user: SessionUser,
+  user: { versionSalt: string | SQL },
 ): VersionFields<Table> {
   return {
     recordVersion: selectRecordVersion(table, user),

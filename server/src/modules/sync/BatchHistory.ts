@@ -1,6 +1,7 @@
 import { and, eq, isNotNull } from 'drizzle-orm';
 
 import { INITIAL_ROWSTAMP } from '../../database/columns.js';
+import { definePreparedQuery } from '../../database/preparedQuery.js';
 import { insertRows, isAnyOf } from '../../database/queries.js';
 import { recordHistory } from '../../database/schema/sync.js';
 import type { UserContext } from '../auth/sessionUser.js';
@@ -23,6 +24,27 @@ export interface RecordChange
   recordType: RecordType;
 }
 
+const selectDeviceChanges = definePreparedQuery(
+  ['recordIds', 'userId', 'deviceId'],
+  (database, { recordIds, userId, deviceId }) =>
+    database
+      .select({
+        recordType: recordHistory.recordType,
+        recordId: recordHistory.recordId,
+        rowstamp: recordHistory.rowstamp,
+        previousRowstamp: recordHistory.previousRowstamp,
+      })
+      .from(recordHistory)
+      .where(
+        and(
+          isAnyOf(recordHistory.recordId, recordIds),
+          eq(recordHistory.userId, userId),
+          eq(recordHistory.deviceId, deviceId),
+          isNotNull(recordHistory.rowstamp),
+        ),
+      ),
+);
+
 function buildChangeKey(change: Pick<HistoryRow, 'recordType' | 'recordId' | 'rowstamp'>): string {
   return `${change.recordType}/${change.recordId}/${change.rowstamp}`;
 }
@@ -40,22 +62,12 @@ export class BatchHistory {
 
   /** Loads the changes that this device made to `recordIds` in earlier batches. */
   async loadOwnChanges(recordIds: string[]): Promise<void> {
-    const changes = await this.context.database
-      .select({
-        recordType: recordHistory.recordType,
-        recordId: recordHistory.recordId,
-        rowstamp: recordHistory.rowstamp,
-        previousRowstamp: recordHistory.previousRowstamp,
-      })
-      .from(recordHistory)
-      .where(
-        and(
-          isAnyOf(recordHistory.recordId, recordIds),
-          eq(recordHistory.userId, this.context.user.id),
-          eq(recordHistory.deviceId, this.deviceId),
-          isNotNull(recordHistory.rowstamp),
-        ),
-      );
+    const { database, user } = this.context;
+    const changes = await selectDeviceChanges(database, {
+      recordIds,
+      userId: user.id,
+      deviceId: this.deviceId,
+    });
     for (const change of changes) this.ownChanges.set(buildChangeKey(change), change);
   }
 

@@ -1,9 +1,10 @@
 import { and, eq, getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
-import { isUndefined, omitBy, sortBy, uniq } from 'es-toolkit';
+import { isUndefined, memoize, omitBy, sortBy, uniq } from 'es-toolkit';
 
+import { definePreparedQuery } from '../../database/preparedQuery.js';
 import { isAnyOf } from '../../database/queries.js';
-import type { RowWriter } from '../../database/RowWriter.js';
+import { updateRow } from '../../database/rowWrites.js';
 import type { UserContext } from '../auth/sessionUser.js';
 import { BusinessRuleError } from './errors.js';
 
@@ -23,15 +24,23 @@ export interface LockRequest {
   key: string;
 }
 
+const getLockQuery = memoize(({ table, key }: RowLock) =>
+  definePreparedQuery(['siteId', 'keys'], (database, { siteId, keys }) =>
+    database
+      .select({ lockKey: sql<string>`${key}`, row: getTableColumns(table) })
+      .from(table)
+      .where(and(eq(table.siteId, siteId), isAnyOf(key, keys)))
+      .orderBy(table.id)
+      .for('no key update'),
+  ),
+);
+
 /** The rows of the user's site that a batch has locked, as its transactions have left them. */
 export class LockedRows {
   private readonly rowsByLock = new Map<RowLock, Map<string, Row>>();
   private readonly previousRowstamps = new Map<string, number>();
 
-  constructor(
-    private readonly context: UserContext,
-    private readonly writer: RowWriter,
-  ) {}
+  constructor(private readonly context: UserContext) {}
 
   /**
    * Locks with one query per `RowLock`, in the order of table name and row ID, so that two batches
@@ -72,7 +81,7 @@ export class LockedRows {
     values: Partial<Table['$inferSelect']>,
   ): Promise<{ newRowstamp: number | null }> {
     const row: Row = await this.get(lock, key);
-    const rowstamp = await this.writer.updateRow(lock.table, { ...values, id: row.id });
+    const rowstamp = await updateRow(this.context.database, lock.table, { ...values, id: row.id });
     this.getCache(lock).set(key, { ...row, ...omitBy<Row>(values, isUndefined), rowstamp });
     if (rowstamp === null || rowstamp === row.rowstamp) return { newRowstamp: null };
     this.previousRowstamps.set(`${String(row.id)}/${rowstamp}`, Number(row.rowstamp));
@@ -97,13 +106,7 @@ export class LockedRows {
 
   private async lockRows(lock: RowLock, keys: string[]): Promise<void> {
     const { database, user } = this.context;
-    const { table, key } = lock;
-    const results = await database
-      .select({ lockKey: sql<string>`${key}`, row: getTableColumns(table) })
-      .from(table)
-      .where(and(eq(table.siteId, user.siteId), isAnyOf(key, keys)))
-      .orderBy(table.id)
-      .for('no key update');
+    const results = await getLockQuery(lock)(database, { siteId: user.siteId, keys });
     for (const { lockKey, row } of results) this.getCache(lock).set(lockKey, row);
   }
 }

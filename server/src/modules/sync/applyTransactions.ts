@@ -1,6 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import { uniqBy } from 'es-toolkit';
 
+import { definePreparedQuery } from '../../database/preparedQuery.js';
 import { insertRows, isAnyOf } from '../../database/queries.js';
 import { appliedTransactions, type RecordKey } from '../../database/schema/sync.js';
 import { hashJson } from '../../hash.js';
@@ -25,17 +26,23 @@ export class TransactionError extends Error {
   }
 }
 
+const selectAppliedTransactions = definePreparedQuery(
+  ['userId', 'localIds'],
+  (database, { userId, localIds }) =>
+    database
+      .select()
+      .from(appliedTransactions)
+      .where(
+        and(eq(appliedTransactions.userId, userId), isAnyOf(appliedTransactions.localId, localIds)),
+      ),
+);
+
 async function loadIdempotencyRecords(
   { database, user }: UserContext,
   transactions: UncheckedTransaction[],
 ): Promise<Map<string, IdempotencyRecord>> {
   const localIds = transactions.flatMap(({ localId }) => idSchema.safeParse(localId).data ?? []);
-  const records = await database
-    .select()
-    .from(appliedTransactions)
-    .where(
-      and(eq(appliedTransactions.userId, user.id), isAnyOf(appliedTransactions.localId, localIds)),
-    );
+  const records = await selectAppliedTransactions(database, { userId: user.id, localIds });
   return new Map(records.map((record) => [record.localId, record]));
 }
 

@@ -1,7 +1,7 @@
 import { clamp } from 'date-fns';
 import { memoize } from 'es-toolkit';
 
-import { RowWriter } from '../../database/RowWriter.js';
+import { insertRow } from '../../database/rowWrites.js';
 import type { UserContext } from '../auth/sessionUser.js';
 import { BatchHistory } from './BatchHistory.js';
 import type { BatchContext } from './handler.js';
@@ -15,8 +15,7 @@ export async function createBatchContext(
   deviceId: string,
   lockRequests: LockRequest[],
 ): Promise<BatchContext> {
-  const writer = new RowWriter(context.database);
-  const rows = new LockedRows(context, writer);
+  const rows = new LockedRows(context);
   const history = new BatchHistory(context, deviceId, rows);
   await history.loadOwnChanges(await rows.lockAll(lockRequests));
 
@@ -26,7 +25,7 @@ export async function createBatchContext(
     ...context,
     rows,
     history,
-    insertRow: (table, values) => writer.insertRow(table, values),
+    insertRow: (table, values) => insertRow(context.database, table, values),
     loadOnce: <Result>(load: Loader<Result>) => loadMemoized(load) as Promise<Result>,
     clampTime: (deviceTime) => clamp(deviceTime, validInterval).toISOString(),
   };

@@ -2,7 +2,9 @@ import { and, eq, sql } from 'drizzle-orm';
 import { retry } from 'es-toolkit';
 import type { Logger } from 'pino';
 
+import { definePreparedQuery } from '../../database/preparedQuery.js';
 import { getSqlState, isDataException, unwrapQueryError } from '../../database/queries.js';
+import { insertRow } from '../../database/rowWrites.js';
 import {
   syncBatches,
   type BatchOutcome,
@@ -23,6 +25,13 @@ const DEADLOCK_RETRY_COUNT = 4;
 const CONSTRAINT_SQL_STATE_CLASS = '23';
 
 type SyncContext = UserContext & { logger: Logger };
+
+const selectOutcome = definePreparedQuery(['userId', 'batchId'], (database, { userId, batchId }) =>
+  database
+    .select({ outcome: syncBatches.outcome })
+    .from(syncBatches)
+    .where(and(eq(syncBatches.userId, userId), eq(syncBatches.batchId, batchId))),
+);
 
 function buildRejection({ localId, cause }: TransactionError, logger: Logger): Rejection {
   if (cause instanceof BusinessRuleError) {
@@ -51,13 +60,10 @@ function settleBatch(
 ): Promise<BatchOutcome> {
   return database.transaction(async (transaction) => {
     await transaction.execute(sql`select pg_advisory_xact_lock(uuid_hash_extended(${user.id}, 0))`);
-    const [stored] = await transaction
-      .select({ outcome: syncBatches.outcome })
-      .from(syncBatches)
-      .where(and(eq(syncBatches.userId, user.id), eq(syncBatches.batchId, batchId)));
+    const key = { userId: user.id, batchId };
+    const [stored] = await selectOutcome(transaction, key);
     const outcome = await decideOutcome({ database: transaction, user }, stored?.outcome);
-    if (!stored)
-      await transaction.insert(syncBatches).values({ userId: user.id, batchId, outcome });
+    if (!stored) await insertRow(transaction, syncBatches, { ...key, outcome });
     return outcome;
   });
 }

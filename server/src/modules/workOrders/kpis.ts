@@ -1,3 +1,4 @@
+import { addDays, formatISO, parseISO } from 'date-fns';
 import { and, count, gte, sql, type SQL } from 'drizzle-orm';
 import { range, round, sumBy } from 'es-toolkit';
 
@@ -38,9 +39,12 @@ async function computeTrend({ database, user }: UserContext, metric: Metric): Pr
     .where(metric.condition)
     .groupBy(sql`1`);
 
+  const today = parseISO(getSiteDate(user.site));
+  const getPeriodStart = (periodOffset: number): string =>
+    formatISO(addDays(today, periodOffset * PERIOD_DAY_COUNT), { representation: 'date' });
   const trend = range(-PERIOD_COUNT, 0).map((periodOffset) => {
-    const periodStart = getSiteDate(user.site, periodOffset * PERIOD_DAY_COUNT);
-    const nextPeriodStart = getSiteDate(user.site, (periodOffset + 1) * PERIOD_DAY_COUNT);
+    const periodStart = getPeriodStart(periodOffset);
+    const nextPeriodStart = getPeriodStart(periodOffset + 1);
     const periodDays = days.filter(({ date }) => date >= periodStart && date < nextPeriodStart);
     if (periodDays.length === 0) return { periodStart, value: null };
     const mean = sumBy(periodDays, (day) => day.sum) / sumBy(periodDays, (day) => day.rowCount);

@@ -1,3 +1,4 @@
+import { definePreparedQuery } from '../../database/preparedQuery.js';
 import { workflowTransitions } from '../../database/schema/workOrders.js';
 import { hasGrant } from '../auth/grants.js';
 import type { UserContext } from '../auth/sessionUser.js';
@@ -13,13 +14,17 @@ export const STATUS_LABELS: Record<WorkOrderStatus, string> = {
   CAN: 'Cancelled',
 };
 
-export async function loadWorkflow({
-  database,
-}: UserContext): Promise<(typeof workflowTransitions.$inferSelect)[]> {
-  return database
+const selectTransitions = definePreparedQuery([], (database) =>
+  database
     .select()
     .from(workflowTransitions)
-    .orderBy(workflowTransitions.position, workflowTransitions.toStatus);
+    .orderBy(workflowTransitions.position, workflowTransitions.toStatus),
+);
+
+export function loadWorkflow({
+  database,
+}: UserContext): Promise<(typeof workflowTransitions.$inferSelect)[]> {
+  return selectTransitions(database, {});
 }
 
 /** Returns the transitions that the user's grants allow, before any rule about one record. */

@@ -1,6 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { and, eq } from 'drizzle-orm';
 
+import { definePreparedQuery } from '../../../database/preparedQuery.js';
 import { workOrderTasks } from '../../../database/schema/workOrders.js';
 import { idSchema } from '../../../http/schemas.js';
 import { BusinessRuleError } from '../../sync/errors.js';
@@ -9,6 +10,16 @@ import { workOrderRecordType } from '../record.js';
 import type { WorkOrderStatus } from '../schemas.js';
 import { assertEditable } from '../statusRules.js';
 import { workOrderLock } from './workOrderLock.js';
+
+const updateTaskStatus = definePreparedQuery(
+  ['woId', 'taskId', 'status'],
+  (database, { woId, taskId, status }) =>
+    database
+      .update(workOrderTasks)
+      .set({ status })
+      .where(and(eq(workOrderTasks.woId, woId), eq(workOrderTasks.taskId, taskId)))
+      .returning({ description: workOrderTasks.description }),
+);
 
 function defineTaskHandler(kind: string, status: WorkOrderStatus): TransactionHandler {
   return defineHandler({
@@ -20,11 +31,7 @@ function defineTaskHandler(kind: string, status: WorkOrderStatus): TransactionHa
       const workOrder = await context.rows.get(workOrderLock, woId);
       assertEditable(workOrder);
 
-      const [task] = await context.database
-        .update(workOrderTasks)
-        .set({ status })
-        .where(and(eq(workOrderTasks.woId, woId), eq(workOrderTasks.taskId, taskId)))
-        .returning();
+      const [task] = await updateTaskStatus(context.database, { woId, taskId, status });
       if (!task) {
         throw new BusinessRuleError('notFound', `${workOrder.wonum} does not have this task.`);
       }

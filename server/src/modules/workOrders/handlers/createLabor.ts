@@ -4,7 +4,7 @@ import { laborEntries } from '../../../database/schema/workOrders.js';
 import { codeSchema, idSchema, instantSchema } from '../../../http/schemas.js';
 import { loadPeople } from '../../reference/people.js';
 import { BusinessRuleError } from '../../sync/errors.js';
-import { defineHandler } from '../../sync/handler.js';
+import { defineHandler, type BatchContext } from '../../sync/handler.js';
 import { workOrderRecordType } from '../record.js';
 import { assertAcceptsActuals } from '../statusRules.js';
 import { workOrderLock } from './workOrderLock.js';
@@ -16,6 +16,13 @@ export const hoursSchema = z
   .positive(HOURS_RANGE_MESSAGE)
   .max(24, HOURS_RANGE_MESSAGE)
   .min(0.01, 'Must be at least 0.01.');
+
+async function assertLaborCode(context: BatchContext, laborCode: string): Promise<void> {
+  const people = await context.loadOnce(loadPeople);
+  if (!people.some(({ username }) => username === laborCode)) {
+    throw new BusinessRuleError('notFound', `Nobody at this site has the labor code ${laborCode}.`);
+  }
+}
 
 export const createLaborHandler = defineHandler({
   kind: 'labor.create',
@@ -32,13 +39,7 @@ export const createLaborHandler = defineHandler({
     assertAcceptsActuals(await context.rows.get(workOrderLock, woId), occurredAt);
 
     const laborCode = payload.laborCode ?? context.user.username;
-    const people = await context.loadOnce(loadPeople);
-    if (!people.some(({ username }) => username === laborCode)) {
-      throw new BusinessRuleError(
-        'notFound',
-        `Nobody at this site has the labor code ${laborCode}.`,
-      );
-    }
+    if (laborCode !== context.user.username) await assertLaborCode(context, laborCode);
 
     const startAt = context.clampTime(payload.startAt);
     await context.insertRow(laborEntries, { localId, woId, laborCode, hours, startAt });

@@ -1,0 +1,44 @@
+import { sql, type SQL } from 'drizzle-orm';
+
+import { hashText } from '../hash.js';
+import type { Database } from './client.js';
+
+interface Statement<Result> {
+  execute(values: Record<string, unknown>): Promise<Result>;
+}
+
+export interface PreparableQuery<Result> {
+  toSQL(): { sql: string };
+  prepare(name: string): Statement<Result>;
+}
+
+/** `values` reach the driver as they are, without the conversion of a column's type. */
+export type PreparedQuery<Name extends string, Result> = (
+  database: Database,
+  values: Record<Name, unknown>,
+) => Promise<Result>;
+
+/**
+ * Defines a query that is built and planned once per connection. For a query that reads or writes a
+ * few rows by key, building and planning cost more than running.
+ */
+export function definePreparedQuery<Name extends string, Result>(
+  parameterNames: Name[],
+  buildQuery: (database: Database, parameters: Record<Name, SQL>) => PreparableQuery<Result>,
+): PreparedQuery<Name, Result> {
+  const parameters = Object.fromEntries(
+    parameterNames.map((name) => [name, sql`${sql.placeholder(name)}`]),
+  ) as Record<Name, SQL>;
+  // A Drizzle session stands for the pool or for one connection, whose transactions share it.
+  const statementsBySession = new WeakMap<object, Statement<Result>>();
+
+  return (database, values) => {
+    let statement = statementsBySession.get(database._.session);
+    if (!statement) {
+      const query = buildQuery(database, parameters);
+      statement = query.prepare(hashText(query.toSQL().sql));
+      statementsBySession.set(database._.session, statement);
+    }
+    return statement.execute(values);
+  };
+}
