@@ -47,11 +47,11 @@ BEGIN
     record_table);
 END $$;
 --> statement-breakpoint
--- Renews record_version in parent_table on each of trigger_events for a row of child_table.
--- join_condition relates the aliases "parent" and "child".
+-- Renews record_version in parent_table on each of trigger_events for a row of child_table
+-- that meets trigger_condition. join_condition relates the aliases "parent" and "child".
 CREATE PROCEDURE track_child_table(
   child_table text, parent_table text, join_condition text,
-  trigger_events text DEFAULT 'INSERT OR UPDATE OR DELETE')
+  trigger_events text DEFAULT 'INSERT OR UPDATE OR DELETE', trigger_condition text DEFAULT 'true')
 LANGUAGE plpgsql AS $$
 DECLARE
   function_name text := format('renew_%s_from_%s', parent_table, child_table);
@@ -75,7 +75,8 @@ BEGIN
   $function$, function_name, child_table, parent_table, join_condition);
   EXECUTE format(
     'CREATE TRIGGER %1$I AFTER %3$s ON %2$I
-     FOR EACH ROW EXECUTE FUNCTION %1$I()', function_name, child_table, trigger_events);
+     FOR EACH ROW WHEN (%4$s) EXECUTE FUNCTION %1$I()',
+    function_name, child_table, trigger_events, trigger_condition);
 END $$;
 --> statement-breakpoint
 -- For rarely changed data that any record may embed. Every recordVersion depends on shared_version.

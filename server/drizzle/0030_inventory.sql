@@ -4,7 +4,8 @@ CALL track_record_version('inventory_balances');
 -- open_inventory_balances renews the item of an inserted balance.
 CALL track_child_table('inventory_balances', 'items',
   'parent.site_id = child.site_id AND parent.itemnum = child.itemnum', 'UPDATE OR DELETE');
-CALL track_child_table('inventory_movements', 'work_orders', 'parent.id = child.wo_id');
+CALL track_child_table('inventory_movements', 'work_orders', 'parent.id = child.wo_id',
+  'INSERT', 'NEW.wo_id IS NOT NULL');
 CALL track_child_table('planned_materials', 'work_orders', 'parent.id = child.wo_id');
 --> statement-breakpoint
 CREATE TRIGGER renew_shared_version AFTER UPDATE ON storerooms
