@@ -5,6 +5,7 @@ const MIGRATION_ADVICE = 'Run the command "migrate" first.';
 const RETRY_ADVICE = 'Nothing was saved. Run the command again.';
 
 const ADVICE_BY_SQL_STATE: Record<string, string> = {
+  '23505': RETRY_ADVICE, // unique_violation: a user created the record during an import
   '28000': CONNECTION_ADVICE, // invalid_authorization_specification
   '28P01': CONNECTION_ADVICE, // invalid_password
   '3D000': `Create it with createdb. ${CONNECTION_ADVICE}`, // invalid_catalog_name
