@@ -43,6 +43,7 @@ const config: ExpoConfig = {
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
       NSLocalNetworkUsageDescription: 'Keyway connects to your maintenance server on this network.',
     },
   },

@@ -107,3 +107,17 @@ it('rejects a transaction with a deeply nested payload', async () => {
 
   expect(JSON.parse(response.text).firstError.code).toBe('invalidPayload');
 });
+
+it.each(['POST /sync', 'POST /offline/{dataset}/records'])(
+  '%s refuses more than 200,000 array items before validating them',
+  async (route) => {
+    const json = { records: Array(1000).fill(Array(200).fill(0)) };
+
+    const response = await sendRequest(await createSiteRecords(), route, {
+      path: { dataset: 'assets' },
+      json,
+    });
+
+    expect(response.status).toBe(413);
+  },
+);

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 
-import { afterEach, describe, expect, it, vi } from 'vitest';
+import { sql } from 'drizzle-orm';
+import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { loadDevConfig } from '../../dev/databases.js';
+import { createEmptyDatabase, databaseUrl } from '../../test/cli.js';
 import { createUser, createWorkOrder } from '../../test/factories.js';
 import {
   holdLock,
@@ -12,7 +14,11 @@ import {
   startInstance,
   waitForBlockedQuery,
 } from '../../test/instances.js';
+import { logger } from '../../test/testServer.js';
 import { buildLaborTransaction } from '../../test/workOrders.js';
+import { openDatabase } from '../database/client.js';
+import { migrateDatabase } from '../database/migrate.js';
+import { securityGroups } from '../database/schema/security.js';
 
 describe('configuration', () => {
   afterEach(() => vi.unstubAllEnvs());
@@ -75,4 +81,30 @@ it('finishes a batch in progress, and refuses new connections, when it stops', a
   await stopping;
 
   expect(await (await response).json()).toMatchObject({ ok: true });
+});
+
+describe('the database', () => {
+  function openSingleConnectionPool(url: string) {
+    const database = openDatabase(url, logger, { max: 1 });
+    onTestFinished(() => database.$client.end());
+    return database;
+  }
+
+  it('replaces a pooled connection that is lost before BEGIN', async () => {
+    const database = openSingleConnectionPool(databaseUrl);
+    const runTransaction = () =>
+      database.transaction((transaction) => transaction.execute(sql`select 1`));
+    database.$client.once('acquire', (client) => void client.end());
+    await expect(runTransaction()).rejects.toThrow('begin');
+
+    expect((await runTransaction()).rowCount).toBe(1);
+  });
+
+  it('migrates an empty database once when several instances start together', async () => {
+    const { databaseUrl: emptyUrl } = await createEmptyDatabase();
+
+    await Promise.all([emptyUrl, emptyUrl, emptyUrl].map(migrateDatabase));
+
+    expect(await openSingleConnectionPool(emptyUrl).$count(securityGroups)).toBe(4);
+  });
 });

@@ -23,7 +23,7 @@ export const INITIAL_ROWSTAMP = 1;
 
 /** The columns of a table whose rows users edit. Needs `CALL track_rowstamp`. */
 export const changeColumns = () => ({
-  /** Counts the changes to the row's own fields. */
+  /** Gets a random value when the row's own fields change. */
   rowstamp: integer().notNull().default(INITIAL_ROWSTAMP),
   /** The username behind the last of those changes; `null` for an import. */
   changedBy: code(),

@@ -35,7 +35,7 @@ export const auth = {
   },
   newPassword: {
     label: 'New password',
-    hint: 'At least {{minLength}} characters. A few words work well.',
+    hint: 'At least {{minLength}} characters.',
     tooShort: 'Use at least {{minLength}} characters.',
     repeat: 'Repeat new password',
     mismatch: 'The two passwords are not the same.',
@@ -54,7 +54,7 @@ export const auth = {
     saved: 'Password changed',
     noticeTitle: 'You stay signed in here',
     noticeMessage: 'Your other devices will ask for the new password. Unsent work is kept.',
-    offlineTitle: 'You are working offline',
+    offlineTitle: 'You are offline',
     offlineAdvice: 'Changing your password needs a connection.',
     goOnline: 'Go online',
   },

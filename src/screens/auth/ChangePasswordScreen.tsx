@@ -18,7 +18,10 @@ import { usePasswordForm } from './usePasswordForm';
 export function ChangePasswordScreen(): ReactElement {
   const { t } = useTranslation();
   const { connection, connectionStore } = useUserServices();
-  const isWorkingOffline = useStore(connectionStore, (state) => state.isWorkingOffline);
+  const isDisconnected = useStore(
+    connectionStore,
+    (state) => state.isWorkingOffline || (state.mode === 'offline' && !state.isReachable),
+  );
   const navigation = useAppNavigation();
   const showToast = useToast();
   const { form, savePassword, errorMessage } = usePasswordForm();
@@ -28,7 +31,12 @@ export function ChangePasswordScreen(): ReactElement {
     navigation.goBack();
   }
 
-  if (isWorkingOffline) {
+  function goOnline(): void {
+    connection.dispatchEvent('workOfflineEnded');
+    connection.probeNow();
+  }
+
+  if (isDisconnected) {
     return (
       <Screen title={t('auth.changePassword.title')}>
         <StateView
@@ -37,7 +45,7 @@ export function ChangePasswordScreen(): ReactElement {
           advice={t('auth.changePassword.offlineAdvice')}
           action={{
             label: t('auth.changePassword.goOnline'),
-            onPress: () => connection.dispatchEvent('workOfflineEnded'),
+            onPress: goOnline,
           }}
         />
       </Screen>

@@ -1,6 +1,7 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import { uniq } from 'es-toolkit';
 
+import { limitArrayItems } from '../../http/limitArrayItems.js';
 import { createRouter } from '../../http/router.js';
 import { codeSchema, describeBody, describeResponses } from '../../http/schemas.js';
 import { requireGrant } from '../auth/requireGrant.js';
@@ -49,10 +50,12 @@ const recordsRequestSchema = z.object({
   records: z.array(z.object(recordKeyShape).openapi('RecordKey')).max(MAX_RECORD_COUNT),
 });
 
+const authorization = requireGrant(null);
+
 const listRoute = createRoute({
   method: 'get',
   path: '/offline',
-  ...requireGrant(null),
+  ...authorization,
   responses: describeResponses(
     z.object({ items: z.array(datasetSummarySchema) }),
     'The data sets that the user may download',
@@ -62,7 +65,7 @@ const listRoute = createRoute({
 const manifestRoute = createRoute({
   method: 'get',
   path: '/offline/{dataset}',
-  ...requireGrant(null),
+  ...authorization,
   request: { params: datasetParamsSchema, query: manifestQuerySchema },
   responses: {
     ...describeResponses(manifestSchema, 'The version of every record in scope, under an ETag'),
@@ -73,7 +76,8 @@ const manifestRoute = createRoute({
 const recordsRoute = createRoute({
   method: 'post',
   path: '/offline/{dataset}/records',
-  ...requireGrant(null),
+  ...authorization,
+  middleware: [authorization.middleware, limitArrayItems] as const,
   request: { params: datasetParamsSchema, body: describeBody(recordsRequestSchema) },
   responses: describeResponses(
     z.object({ records: z.array(syncRecordSchema) }),

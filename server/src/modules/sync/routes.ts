@@ -1,5 +1,6 @@
 import { createRoute, z } from '@hono/zod-openapi';
 
+import { limitArrayItems } from '../../http/limitArrayItems.js';
 import { createRouter } from '../../http/router.js';
 import { describeBody, describeResponse, describeResponses, idSchema } from '../../http/schemas.js';
 import { requireGrant } from '../auth/requireGrant.js';
@@ -12,10 +13,13 @@ import {
 } from './schemas.js';
 import { resolveBatch, syncBatch } from './service.js';
 
+const authorization = requireGrant(null);
+
 const syncRoute = createRoute({
   method: 'post',
   path: '/sync',
-  ...requireGrant(null),
+  ...authorization,
+  middleware: [authorization.middleware, limitArrayItems] as const,
   request: { body: describeBody(syncRequestSchema) },
   responses: {
     ...describeResponses(syncSuccessSchema, 'Every transaction is applied'),
@@ -26,7 +30,7 @@ const syncRoute = createRoute({
 const resolveRoute = createRoute({
   method: 'post',
   path: '/sync/resolve',
-  ...requireGrant(null),
+  ...authorization,
   request: { body: describeBody(z.object({ batchId: idSchema })) },
   responses: describeResponses(syncResolutionSchema, 'The batch was applied, or now never will be'),
 });
