@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ColorName } from '../constants/theme';
@@ -12,11 +12,11 @@ interface IconProps {
 }
 
 /** A decorative icon. The control or text beside it carries the accessible name. */
-export function Icon({ icon: Glyph, color = 'text', size = 20 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ icon: Glyph, color = 'text', size = 20 }: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={size} />
     </View>
   );
-}
+});

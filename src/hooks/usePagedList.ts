@@ -60,6 +60,8 @@ function usePages<Row>(
       maxPages: MAX_LOADED_PAGE_COUNT,
       // A list that is opened again starts at its first row, not at the window where it was left.
       gcTime: 0,
+      // Sharing compares pages by position, so it would copy every row each time the window moves.
+      structuralSharing: false,
       enabled: isEnabled,
     },
     queryClient,

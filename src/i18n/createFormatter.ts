@@ -1,9 +1,9 @@
-import { tz } from '@date-fns/tz';
+import { tz, tzOffset } from '@date-fns/tz';
 import {
+  addMinutes,
   differenceInCalendarDays,
   differenceInMinutes,
   format,
-  isSameYear,
   parseISO,
 } from 'date-fns';
 import type { TFunction } from 'i18next';
@@ -44,18 +44,32 @@ interface FormatterOptions {
 const DATE_ONLY_LENGTH = 'yyyy-MM-dd'.length;
 const numberFormat = new Intl.NumberFormat('en', { maximumFractionDigits: 2 });
 
+/**
+ * Returns the date of `instant` in `timeZone`, as a midnight of the device. List rows call this:
+ * it makes one `Intl` call, where date arithmetic in a time zone makes dozens.
+ */
+function getSiteDay(instant: Date, timeZone: string): Date {
+  const siteTime = addMinutes(instant, tzOffset(timeZone, instant));
+  return parseISO(siteTime.toISOString().slice(0, DATE_ONLY_LENGTH));
+}
+
 export function createFormatter({ t, timeZone, getCurrentTime }: FormatterOptions): Formatter {
   const inSiteZone = { in: tz(timeZone) };
   const parseDate = (value: IsoString): Date => parseISO(value, inSiteZone);
+  const getToday = (): Date => getSiteDay(getCurrentTime(), timeZone);
+  const parseDay = (value: IsoString): Date =>
+    value.endsWith('Z')
+      ? getSiteDay(new Date(value), timeZone)
+      : parseISO(value.slice(0, DATE_ONLY_LENGTH));
   const countDaysUntil = (value: IsoString): number =>
-    differenceInCalendarDays(parseDate(value), getCurrentTime(), inSiteZone);
+    differenceInCalendarDays(parseDay(value), getToday());
   const formatNumber = (value: number): string => numberFormat.format(value);
   const formatTime = (value: IsoString): string =>
     formatDate(value, t('common.format.timePattern'));
 
   function formatDate(value: IsoString, pattern?: string): string {
-    const date = parseDate(value);
-    const patternKey = isSameYear(date, getCurrentTime(), inSiteZone)
+    const date = value.length > DATE_ONLY_LENGTH ? parseDate(value) : parseDay(value);
+    const patternKey = date.getFullYear() === getToday().getFullYear()
       ? 'datePattern'
       : 'dateWithYearPattern';
     return format(date, pattern ?? t(`common.format.${patternKey}`));

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -24,12 +24,18 @@ export function WorkOrderCard({
   isSelected,
   onPress,
 }: WorkOrderCardProps): ReactElement {
+  return (
+<Card gap="md" isSelected={isSelected} onPress={onPress} style={styles.card}><CardContent workOrder={workOrder} /></Card>);
+}
+
+/** Memoized, because a list renders all its mounted rows again whenever a page loads. */
+const CardContent = memo(function CardContent({ workOrder }: Pick<WorkOrderCardProps, 'workOrder'>): ReactElement {
   const { t } = useTranslation();
   const priority = describePriority(workOrder.priority, t);
   const assetAndLocation = joinDetails(workOrder.assetDescription, workOrder.locationDescription);
 
   return (
-    <Card gap="md" isSelected={isSelected} onPress={onPress} style={styles.card}>
+    <>
       <View style={styles.summary}>
         <Row justify="space-between" canWrap>
           <AppText variant="captionStrong" color="muted">
@@ -58,9 +64,9 @@ export function WorkOrderCard({
         <StatusBadge status={workOrder.status} />
         <DueText workOrder={workOrder} />
       </Row>
-    </Card>
+    </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: 'space-between', paddingVertical: 14 },

@@ -23,6 +23,7 @@ const siteWorkScope = defineTableScope({
   grant: 'assignments.read',
   recordType: workOrderRecordType,
   table: workOrders,
+  orderBy: workOrders.reportedAt,
   buildCondition: ({ site }) =>
     or(
       inArray(workOrders.status, OPEN_STATUSES),
