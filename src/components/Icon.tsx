@@ -12,7 +12,11 @@ interface IconProps {
 }
 
 /** A decorative icon. The control or text beside it carries the accessible name. */
-export const Icon = memo(function Icon({ icon: Glyph, color = 'text', size = 20 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'text',
+  size = 20,
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden>

@@ -69,9 +69,8 @@ export function createFormatter({ t, timeZone, getCurrentTime }: FormatterOption
 
   function formatDate(value: IsoString, pattern?: string): string {
     const date = value.length > DATE_ONLY_LENGTH ? parseDate(value) : parseDay(value);
-    const patternKey = date.getFullYear() === getToday().getFullYear()
-      ? 'datePattern'
-      : 'dateWithYearPattern';
+    const patternKey =
+      date.getFullYear() === getToday().getFullYear() ? 'datePattern' : 'dateWithYearPattern';
     return format(date, pattern ?? t(`common.format.${patternKey}`));
   }
 

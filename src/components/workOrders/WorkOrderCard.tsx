@@ -25,11 +25,16 @@ export function WorkOrderCard({
   onPress,
 }: WorkOrderCardProps): ReactElement {
   return (
-<Card gap="md" isSelected={isSelected} onPress={onPress} style={styles.card}><CardContent workOrder={workOrder} /></Card>);
+    <Card gap="md" isSelected={isSelected} onPress={onPress} style={styles.card}>
+      <CardContent workOrder={workOrder} />
+    </Card>
+  );
 }
 
 /** Memoized, because a list renders all its mounted rows again whenever a page loads. */
-const CardContent = memo(function CardContent({ workOrder }: Pick<WorkOrderCardProps, 'workOrder'>): ReactElement {
+const CardContent = memo(function CardContent({
+  workOrder,
+}: Pick<WorkOrderCardProps, 'workOrder'>): ReactElement {
   const { t } = useTranslation();
   const priority = describePriority(workOrder.priority, t);
   const assetAndLocation = joinDetails(workOrder.assetDescription, workOrder.locationDescription);

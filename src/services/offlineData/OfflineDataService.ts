@@ -72,6 +72,8 @@ export class OfflineDataService {
   /** Stops the download and keeps its records. An incomplete data set waits for the user. */
   async cancelDownload(): Promise<void> {
     const { database, log, i18n } = this.context;
+    // The query waits behind the chunks that are being stored, so the abort comes first.
+    this.controller.abort();
     await database.runQuery(pauseIncompleteDatasets);
     await this.stopDownload();
     await this.load();

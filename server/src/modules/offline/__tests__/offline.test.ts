@@ -59,7 +59,7 @@ describe('GET /offline', () => {
 
     const response = await getJson(technician, '/offline');
 
-    expect(response.body.items).toContainEqual({ dataset: 'workorders', recordCount: 1 });
+    expect(response.body.items).toContainEqual({ dataset: 'workorders', recordCount: 3 });
   });
 
   it('omits a data set that the user may not download', async () => {
@@ -80,9 +80,24 @@ describe('the manifest', () => {
     const response = await getJson(technician, MANIFEST_PATH);
 
     expect(response.body).toEqual({
-      recordCount: 1,
-      manifest: [{ type: 'workOrder', id, recordVersion }],
+      recordCount: 3,
+      manifest: [
+        { type: 'workOrder', id, recordVersion },
+        { type: 'asset', id: workOrder.assetnum, recordVersion: expect.any(String) },
+        { type: 'location', id: workOrder.location, recordVersion: expect.any(String) },
+      ],
     });
+  });
+
+  it('lists work orders oldest first', async () => {
+    const technician = await createUser('technician');
+    const assignedTo = technician.username;
+    const newer = await createWorkOrder({ assignedTo, reportedAt: '2026-02-01T00:00:00Z' });
+    const older = await createWorkOrder({ assignedTo, reportedAt: '2026-01-01T00:00:00Z' });
+
+    const response = await getJson(technician, MANIFEST_PATH);
+
+    expect(response.body.manifest).toMatchObject([{ id: older.id }, { id: newer.id }]);
   });
 
   it('is refused without the grant', async () => {
@@ -108,7 +123,10 @@ describe('the manifest', () => {
     await updateWorkOrder(workOrder, { assignedTo: null });
     const { id } = await createWorkOrder({ assignedTo: technician.username });
 
-    expect((await revalidateManifest(technician, previous)).body.manifest).toMatchObject([{ id }]);
+    expect((await revalidateManifest(technician, previous)).body.manifest).toMatchObject([
+      { id },
+      { type: 'location' },
+    ]);
   });
 
   it('of the reference data is sent again when a person joins the site', async () => {
