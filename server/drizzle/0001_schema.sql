@@ -707,7 +707,7 @@ CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement
 CREATE INDEX "record_history_record" ON "record_history" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "labor_entries_work_order" ON "labor_entries" USING btree ("wo_id");--> statement-breakpoint
 CREATE INDEX "work_orders_by_priority" ON "work_orders" USING btree ("site_id","priority",coalesce("due_date", 'infinity'::date),"wonum");--> statement-breakpoint
-CREATE INDEX "work_orders_by_due" ON "work_orders" USING btree ("site_id",coalesce("due_date", 'infinity'::date),"priority","wonum","due_date","status","work_type","finished_at");--> statement-breakpoint
+CREATE INDEX "work_orders_by_due" ON "work_orders" USING btree ("site_id",coalesce("due_date", 'infinity'::date),"priority","wonum");--> statement-breakpoint
 CREATE INDEX "work_orders_current_by_priority" ON "work_orders" USING btree ("site_id","priority",coalesce("due_date", 'infinity'::date),"wonum") WHERE "work_orders"."status" not in ('CLOSE', 'CAN');--> statement-breakpoint
 CREATE INDEX "work_orders_current_by_due" ON "work_orders" USING btree ("site_id",coalesce("due_date", 'infinity'::date),"priority","wonum") WHERE "work_orders"."status" not in ('CLOSE', 'CAN');--> statement-breakpoint
 CREATE INDEX "work_orders_by_newest" ON "work_orders" USING btree ("site_id","reported_at","wonum");--> statement-breakpoint

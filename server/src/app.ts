@@ -1,7 +1,6 @@
 import type { MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import { except } from 'hono/combine';
-import { compress } from 'hono/compress';
 import { cors } from 'hono/cors';
 import { requestId } from 'hono/request-id';
 import { secureHeaders } from 'hono/secure-headers';
@@ -80,10 +79,9 @@ export function createApp(
   );
   if (corsOrigins.length > 0)
     app.use(cors({ origin: corsOrigins, exposeHeaders: EXPOSED_HEADERS }));
-  app.use(compress());
-  app.use('/auth/*', createBodyLimit(MAX_AUTH_BODY_KILOBYTES, 'KB'));
-  app.use(except(UPLOAD_PATH, createBodyLimit(MAX_BODY_MEGABYTES, 'MB')));
-  app.use(UPLOAD_PATH, createBodyLimit(MAX_FILE_MEGABYTES, 'MB', MULTIPART_OVERHEAD_BYTES));
+  app.post('/auth/*', createBodyLimit(MAX_AUTH_BODY_KILOBYTES, 'KB'));
+  app.post('*', except(UPLOAD_PATH, createBodyLimit(MAX_BODY_MEGABYTES, 'MB')));
+  app.post(UPLOAD_PATH, createBodyLimit(MAX_FILE_MEGABYTES, 'MB', MULTIPART_OVERHEAD_BYTES));
   app.route('/', createApiRouter());
   app.notFound((context) =>
     context.json({ code: 'notFound', message: 'The server has no such address.' }, 404),

@@ -1,9 +1,10 @@
 import { once } from 'node:events';
 import { access, constants, mkdir } from 'node:fs/promises';
-import { createServer, type Server } from 'node:http';
+import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import { getRequestListener } from '@hono/node-server';
+import compression from 'compression';
 import type { Logger } from 'pino';
 
 import { createApp } from './app.js';
@@ -19,6 +20,8 @@ const REQUEST_TIMEOUT_MS = 20 * 60_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
+
+type Middleware = (request: IncomingMessage, response: ServerResponse, next: () => void) => void;
 
 interface RunningServer {
   port: number;
@@ -55,9 +58,12 @@ export async function startServer(config: Config, logger: Logger): Promise<Runni
   });
   const app = createApp({ database, logger, mediaDirectory }, config);
   const handleRequest = getRequestListener(app.fetch);
+  // Hono's `compress` pipes each response through web streams, at several times the CPU time.
+  const compressResponse = compression() as Middleware;
   const server = createServer(
     { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, requestTimeout: REQUEST_TIMEOUT_MS },
-    (request, response) => void handleRequest(request, response),
+    (request, response) =>
+      compressResponse(request, response, () => void handleRequest(request, response)),
   );
   await once(server.listen(config.port, config.listenAddress), 'listening');
 

@@ -1,9 +1,6 @@
-import { gunzipSync } from 'node:zlib';
-
-import { range } from 'es-toolkit';
 import { expect, it, vi } from 'vitest';
 
-import { createUser, createWorkOrder } from '../../test/factories.js';
+import { createUser } from '../../test/factories.js';
 import { app, database, getJson, logger, mediaDirectory, postJson } from '../../test/testServer.js';
 import { createApp } from '../app.js';
 import { openDatabase } from '../database/client.js';
@@ -66,14 +63,4 @@ it('keeps the text of an unexpected error out of the response', async () => {
     code: 'internalError',
     message: 'The server had a problem. Try again.',
   });
-});
-
-it('compresses a response for a client that accepts gzip', async () => {
-  const { token } = await createUser('technician');
-  await Promise.all(range(5).map(() => createWorkOrder()));
-  const headers = { Authorization: `Bearer ${token}`, 'Accept-Encoding': 'gzip' };
-
-  const response = await app.request('/workorders', { headers });
-
-  expect(JSON.parse(gunzipSync(await response.arrayBuffer()).toString()).totalCount).toBe(5);
 });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 
 import { sql } from 'drizzle-orm';
+import { range } from 'es-toolkit';
 import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { loadDevConfig } from '../../dev/databases.js';
@@ -107,4 +108,16 @@ describe('the database', () => {
 
     expect(await openSingleConnectionPool(emptyUrl).$count(securityGroups)).toBe(4);
   });
+});
+
+it('compresses a response for a client that accepts gzip', async () => {
+  const { url } = await startInstance();
+  const { token } = await createUser('technician');
+  await Promise.all(range(5).map(() => createWorkOrder()));
+  const headers = { Authorization: `Bearer ${token}`, 'Accept-Encoding': 'gzip' };
+
+  const response = await fetch(`${url}/workorders`, { headers });
+
+  expect(response.headers.get('Content-Encoding')).toBe('gzip');
+  expect(await response.json()).toMatchObject({ totalCount: 5 });
 });

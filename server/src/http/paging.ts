@@ -105,19 +105,19 @@ export async function fetchPage<Fields extends SelectedFields>(
     sortKey: sql`array[${sql.join(keyTexts, sql`, `)}]`,
   };
 
-  const [selectedRows, totalCount] = await Promise.all([
-    database
-      .select(selection)
-      .from(table)
-      .where(and(where, cursor ? boundaryCondition : buildOffsetCondition(source, offset)))
-      .orderBy(...keys.map(isAscending ? asc : desc))
-      .limit(limit + 1),
-    isFirstPage ? database.$count(table, where) : null,
-  ]).catch((error: unknown) => {
-    throw boundary && isDataException(error) ? createCursorError() : error;
-  });
+  const selectedRows = await database
+    .select(selection)
+    .from(table)
+    .where(and(where, cursor ? boundaryCondition : buildOffsetCondition(source, offset)))
+    .orderBy(...keys.map(isAscending ? asc : desc))
+    .limit(limit + 1)
+    .catch((error: unknown) => {
+      throw boundary && isDataException(error) ? createCursorError() : error;
+    });
 
   const hasMoreRows = selectedRows.length > limit;
+  const countRows = async (): Promise<number> =>
+    hasMoreRows ? database.$count(table, where) : selectedRows.length;
   const rows = selectedRows.slice(0, limit).map(({ sortKey, ...item }) => ({
     sortKey: sortKey as string[],
     item: item as SelectResultFields<Fields>,
@@ -128,7 +128,7 @@ export async function fetchPage<Fields extends SelectedFields>(
 
   return {
     items: rows.map(({ item }) => item),
-    totalCount,
+    totalCount: isFirstPage ? await countRows() : null,
     nextCursor: hasNextPage
       ? encodeCursor({ isBackward: false, boundary: rows.at(-1)?.sortKey ?? null })
       : null,

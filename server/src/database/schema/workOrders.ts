@@ -114,15 +114,7 @@ export const workOrders = pgTable(
         sql`${table.dueTime} ~ '^([01][0-9]|2[0-3]):[0-5][0-9]$'`,
       ),
       index('work_orders_by_priority').on(table.siteId, ...priorityOrder),
-      // With the last four columns, the on-time KPI reads only this index.
-      index('work_orders_by_due').on(
-        table.siteId,
-        ...dueOrder,
-        table.dueDate,
-        table.status,
-        table.workType,
-        table.finishedAt,
-      ),
+      index('work_orders_by_due').on(table.siteId, ...dueOrder),
       // In these two orders, years of history would precede the first open work order.
       index('work_orders_current_by_priority')
         .on(table.siteId, ...priorityOrder)

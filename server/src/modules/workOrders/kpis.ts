@@ -1,10 +1,8 @@
-import { addDays, formatISO, parseISO } from 'date-fns';
-import { and, count, gte, sql, type SQL } from 'drizzle-orm';
-import { range, round, sumBy } from 'es-toolkit';
+import { and, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
 
 import { workOrders } from '../../database/schema/workOrders.js';
 import { getSiteDate } from '../../siteDates.js';
-import type { SessionUser, UserContext } from '../auth/sessionUser.js';
+import type { UserContext } from '../auth/sessionUser.js';
 import type { PortletContent } from '../portlets/portletSource.js';
 import { buildWorkOrderCondition } from './list.js';
 
@@ -14,42 +12,34 @@ const TREND_DAY_COUNT = PERIOD_COUNT * PERIOD_DAY_COUNT;
 
 type Trend = Pick<Extract<PortletContent, { type: 'kpi' }>['payload'], 'value' | 'trend'>;
 
-interface Metric {
-  condition: SQL | undefined;
-  /** The site-local date under which a work order counts. */
-  date: SQL<string>;
-  /** What is averaged over the work orders of a period. */
-  value: SQL;
-  decimalCount: number;
-}
+/** The site-local day that a `Metric` is evaluated for. `endAt` is exclusive. */
+const day = { date: sql`days.date`, startAt: sql`days.start_at`, endAt: sql`days.end_at` };
 
-function selectFinishedDate({ site }: SessionUser): SQL<string> {
-  return sql`(${workOrders.finishedAt} at time zone ${site.timeZone})::date`;
+interface Metric {
+  /** Selects the work orders that count under `day`. */
+  condition: SQL | undefined;
+  /** An aggregate over those work orders, which is divided by their number. */
+  total: SQL;
+  decimalCount: number;
 }
 
 /** Averages `metric` over each of the weeks up to yesterday. `value` is that of the last week. */
 async function computeTrend({ database, user }: UserContext, metric: Metric): Promise<Trend> {
-  const days = await database
-    .select({
-      date: metric.date,
-      rowCount: count(),
-      sum: sql`sum(${metric.value})`.mapWith(Number),
-    })
-    .from(workOrders)
-    .where(metric.condition)
-    .groupBy(sql`1`);
-
-  const today = parseISO(getSiteDate(user.site));
-  const getPeriodStart = (periodOffset: number): string =>
-    formatISO(addDays(today, periodOffset * PERIOD_DAY_COUNT), { representation: 'date' });
-  const trend = range(-PERIOD_COUNT, 0).map((periodOffset) => {
-    const periodStart = getPeriodStart(periodOffset);
-    const nextPeriodStart = getPeriodStart(periodOffset + 1);
-    const periodDays = days.filter(({ date }) => date >= periodStart && date < nextPeriodStart);
-    if (periodDays.length === 0) return { periodStart, value: null };
-    const mean = sumBy(periodDays, (day) => day.sum) / sumBy(periodDays, (day) => day.rowCount);
-    return { periodStart, value: round(mean, metric.decimalCount) };
-  });
+  const { timeZone } = user.site;
+  const date = sql`(${getSiteDate(user.site, -TREND_DAY_COUNT)}::date + day_index)`;
+  // Materializing the days converts time zones once per day instead of once per work order.
+  const { rows: trend } = await database.execute<Trend['trend'][number]>(sql`
+    with days as materialized (
+      select day_index / ${PERIOD_DAY_COUNT} as period_index, ${date} as date,
+        ${date}::timestamp at time zone ${timeZone} as start_at,
+        (${date} + 1)::timestamp at time zone ${timeZone} as end_at
+      from generate_series(0, ${TREND_DAY_COUNT - 1}::integer) day_index)
+    select min(${day.date}) as "periodStart",
+      round(sum(total) / nullif(sum(row_count), 0), ${metric.decimalCount})::float8 as value
+    from days, lateral (
+      select count(*) as row_count, ${metric.total} as total
+      from ${workOrders} where ${metric.condition}) totals
+    group by period_index order by period_index`);
   return { value: trend.at(-1)?.value ?? null, trend };
 }
 
@@ -60,14 +50,15 @@ export async function computePlannedWorkOnTime(
 ): Promise<PortletContent> {
   const { user } = context;
   const trend = await computeTrend(context, {
-    condition: buildWorkOrderCondition(user, {
-      workType: ['PM', 'PDM', 'INSP'],
-      status: ['APPR', 'WMATL', 'INPRG', 'COMP', 'CLOSE'],
-      dueFrom: getSiteDate(user.site, -TREND_DAY_COUNT),
-      dueTo: getSiteDate(user.site, -1),
-    }),
-    date: sql`${workOrders.dueDate}`,
-    value: sql`case when ${selectFinishedDate(user)} <= ${workOrders.dueDate} then 100 else 0 end`,
+    condition: and(
+      // The index `work_orders_planned` has the same condition.
+      buildWorkOrderCondition(user, {
+        workType: ['PM', 'PDM', 'INSP'],
+        status: ['APPR', 'WMATL', 'INPRG', 'COMP', 'CLOSE'],
+      }),
+      eq(workOrders.dueDate, day.date),
+    ),
+    total: sql`100 * count(*) filter (where ${lt(workOrders.finishedAt, day.endAt)})`,
     decimalCount: 0,
   });
   return { type: 'kpi', payload: { ...trend, unit: 'percent', target, isHigherBetter: true } };
@@ -82,13 +73,12 @@ export async function computeMeanTimeToRepair(
   const trend = await computeTrend(context, {
     condition: and(
       buildWorkOrderCondition(user, { workType: ['CM', 'EM'], status: ['COMP', 'CLOSE'] }),
-      // Two more days cover any offset between the time zones of the site and the connection.
-      gte(workOrders.finishedAt, getSiteDate(user.site, -TREND_DAY_COUNT - 2)),
+      gte(workOrders.finishedAt, day.startAt),
+      lt(workOrders.finishedAt, day.endAt),
       // This also excludes work that was completed without having been started.
       gte(workOrders.finishedAt, workOrders.startedAt),
     ),
-    date: selectFinishedDate(user),
-    value: sql`extract(epoch from ${workOrders.finishedAt} - ${workOrders.startedAt}) / 3600`,
+    total: sql`extract(epoch from sum(${workOrders.finishedAt} - ${workOrders.startedAt})) / 3600`,
     decimalCount: 1,
   });
   return { type: 'kpi', payload: { ...trend, unit: 'hours', target, isHigherBetter: false } };
