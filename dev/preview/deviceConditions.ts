@@ -12,6 +12,8 @@ export interface DeviceConditions {
   /** Read once, when the app starts. */
   hasMapKey: boolean;
   hasFreeStorage: boolean;
+  /** Sets the system's text size to 150%. */
+  hasLargeText: boolean;
   cameraPermission: PermissionState;
   locationPermission: PermissionState;
 }
@@ -32,6 +34,7 @@ export const useDeviceConditions = create(
       hasMailAccount: true,
       hasMapKey: true,
       hasFreeStorage: true,
+      hasLargeText: false,
       cameraPermission: 'granted',
       locationPermission: 'granted',
     }),

@@ -7,10 +7,13 @@ import { BackHandler } from 'react-native';
 
 import { App } from '../../src/App';
 import { createPreviewAdapters } from './adapters/createPreviewAdapters';
+import { installFontScale } from './fontScale';
 import { PreviewShell } from './shell/PreviewShell';
 
 // A browser has no hardware Back, and react-native-web logs an error for each modal that asks.
 BackHandler.addEventListener = () => ({ remove: noop });
+
+installFontScale();
 
 const adapters = createPreviewAdapters();
 

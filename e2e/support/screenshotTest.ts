@@ -2,8 +2,9 @@ import path from 'node:path';
 
 import { z } from 'zod';
 
+import { findAccessibilityProblems } from './findAccessibilityProblems';
 import { ROOT_DIRECTORY } from './paths';
-import { test as appTest } from './test';
+import { expect, test as appTest } from './test';
 import { applyVariant, VARIANTS, type VariantName } from './variants';
 
 /** Long enough for a transition to end and for lists to measure themselves again. */
@@ -15,7 +16,10 @@ const variantNames = z
   .parse(process.env.VARIANTS?.split(',') ?? allVariantNames);
 
 interface ScreenshotFixtures {
-  /** Saves the current screen as `screenshots/<scenario file>/<name>.<variant>.png`. */
+  /**
+   * Saves the current screen as `screenshots/<scenario file>/<name>.<variant>.png`, and checks its
+   * roles, labels, target sizes and contrast.
+   */
   capture: (name: string) => Promise<void>;
 }
 
@@ -34,6 +38,7 @@ export const test = appTest.extend<ScreenshotFixtures>({
         await applyVariant(page, session, variantName);
         await page.waitForTimeout(LAYOUT_DELAY_MS);
         await page.screenshot({ path: path.join(outputDirectory, `${name}.${variantName}.png`) });
+        expect.soft(await findAccessibilityProblems(page), `${name}.${variantName}`).toEqual([]);
       }
       await applyVariant(page, session, 'light');
       await page.waitForTimeout(LAYOUT_DELAY_MS);
@@ -41,4 +46,4 @@ export const test = appTest.extend<ScreenshotFixtures>({
   },
 });
 
-export { expect } from '@playwright/test';
+export { expect };

@@ -6,6 +6,7 @@ const PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom
 export const VARIANTS = {
   light: { ...PHONE, colorScheme: 'light' },
   dark: { ...PHONE, colorScheme: 'dark' },
+  largeText: { ...PHONE, colorScheme: 'light' },
   small: {
     viewport: { width: 320, height: 568 },
     insets: { top: 20, bottom: 0 },
@@ -29,4 +30,8 @@ export async function applyVariant(
   await page.setViewportSize(viewport);
   await page.emulateMedia({ colorScheme });
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await page.evaluate(
+    (hasLargeText) => window.setDeviceConditions({ hasLargeText }),
+    variantName === 'largeText',
+  );
 }

@@ -20,6 +20,7 @@ const FEATURES = [
   { condition: 'hasGpsFix', label: 'GPS signal' },
   { condition: 'hasMailAccount', label: 'Mail account' },
   { condition: 'hasFreeStorage', label: 'Free storage' },
+  { condition: 'hasLargeText', label: 'Large text (150%)' },
   { condition: 'hasMapKey', label: 'Map key (after a reload)' },
 ] as const;
 
