@@ -70,7 +70,10 @@ export class ApiClient {
     this.pendingCalls.set(controller, options);
 
     try {
-      const result = await operation(this.createCallClient(token, controller.signal, options));
+      const result = await Promise.race([
+        operation(this.createCallClient(token, controller.signal, options)),
+        rejectOnAbort(controller.signal),
+      ]);
       validateResult(result, options);
       this.options.onOutcome?.('callAnswered');
       return result;
@@ -126,6 +129,13 @@ export class ApiClient {
       },
     });
   }
+}
+
+/** On Android, expo/fetch never settles the read of a complete body that follows an abort. */
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    signal.addEventListener('abort', () => reject(new Error('Request aborted')));
+  });
 }
 
 function validateResult({ data, error, response }: OperationResult, options: CallOptions): void {

@@ -9,6 +9,7 @@ import { AdaptersContext } from '../hooks/useAdapters';
 import { ServicesContext } from '../hooks/useServices';
 import type { PlatformAdapters } from '../platform/platformAdapters';
 import type { Services } from '../services/createServices';
+import { requestScannerFocus } from '../stores/scannerStore';
 import { AppearanceProvider } from './AppearanceProvider';
 import { ErrorBoundary } from './ErrorBoundary';
 import { StartupGate } from './StartupGate';
@@ -24,7 +25,11 @@ export function AppProviders({ adapters, services, children }: AppProvidersProps
     <AdaptersContext value={adapters}>
       <ServicesContext value={services}>
         <I18nextProvider i18n={services.i18n}>
-          <GestureHandlerRootView>
+          <GestureHandlerRootView
+            // A tap or a scroll can blur the hardware scanner's input.
+            onTouchEnd={requestScannerFocus}
+            onTouchCancel={requestScannerFocus}
+          >
             <SafeAreaProvider>
               <KeyboardProvider>
                 <AppearanceProvider>

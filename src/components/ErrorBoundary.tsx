@@ -1,3 +1,5 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type ReactElement, type ReactNode } from 'react';
@@ -9,9 +11,10 @@ import { StateView } from './StateView';
 
 function RecoveryScreen({ onRetry }: { onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   return (
     <Column isFlexible style={{ backgroundColor: colors.background }}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
       <StateView
         icon={TriangleAlert}
         tone="danger"
@@ -29,6 +32,11 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError
 
   static getDerivedStateFromError(): { hasError: boolean } {
     return { hasError: true };
+  }
+
+  override componentDidCatch(): void {
+    // After an error during startup, the splash screen would cover the recovery screen.
+    SplashScreen.hide();
   }
 
   override render(): ReactNode {

@@ -16,7 +16,7 @@ import { useOfflineReadiness } from '../hooks/useConnectionStatus';
 import type { ReadResult } from '../hooks/useRead';
 import { getErrorCategory, type ErrorCategory } from '../services/errors';
 import { useHiddenBanner } from './connection/ConnectionBanner';
-import { IsInModalContext } from './overlays/ModalPortal';
+import { LayerIdContext } from './overlays/ModalPortal';
 import { Skeleton } from './Skeleton';
 import { StateView } from './StateView';
 
@@ -36,7 +36,7 @@ interface ReadFallbackProps {
 function ReadErrorState({ read }: ReadFallbackProps): ReactElement {
   const { t } = useTranslation();
   const openSyncTab = useOpenSyncTab();
-  const isInModal = useContext(IsInModalContext);
+  const isInModal = useContext(LayerIdContext) !== null;
   const category = getErrorCategory(read.error);
   const isNotPrepared = useOfflineReadiness() !== 'ready' && category === 'unreachable';
   const title = isNotPrepared

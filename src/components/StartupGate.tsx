@@ -34,10 +34,7 @@ export function StartupGate({ children }: { children: ReactNode }): ReactElement
 
   useEffect(() => {
     if (isRestored) return;
-    auth.restoreSession().catch((error: unknown) => {
-      SplashScreen.hide();
-      setRestoreError(error);
-    });
+    auth.restoreSession().catch(setRestoreError);
   }, [auth, isRestored]);
 
   useEffect(() => {

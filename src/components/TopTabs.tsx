@@ -37,6 +37,7 @@ export function TopTabs<Key extends string>({
         role="tablist"
         horizontal
         showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
         {tabs.map(({ key, label }) => {

@@ -2,6 +2,7 @@ import { getFocusedRouteNameFromRoute, StackActions } from '@react-navigation/na
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 
+import { ModeAnnouncer } from '../components/connection/ModeAnnouncer';
 import { Column, Row } from '../components/layout/Flex';
 import { useWidthClass } from '../hooks/useWidthClass';
 import { NavigationRail } from './NavigationRail';
@@ -18,7 +19,8 @@ export function SignedInNavigator(): ReactElement {
   const hasRail = useWidthClass() === 'expanded';
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      // By default iOS 26 goes back on a swipe anywhere, which includes a stroke of a signature.
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       layout={({
         children,
         state: {
@@ -27,6 +29,7 @@ export function SignedInNavigator(): ReactElement {
         navigation,
       }) => (
         <Row gap="none" align="stretch" isFlexible>
+          <ModeAnnouncer />
           {hasRail && (
             <NavigationRail
               selectedName={(tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ?? 'Home'}

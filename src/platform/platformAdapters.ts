@@ -27,6 +27,8 @@ export interface PhotoCameraViewProps {
 }
 
 export interface HardwareScannerInputProps {
+  /** The input takes the keyboard focus when it mounts, and again whenever this value changes. */
+  focusRequestCount: number;
   /** Called when a scanner in keyboard mode has typed a code and Enter. */
   onScan: (code: string) => void;
 }
@@ -92,7 +94,7 @@ export interface ViewAdapters {
   PhotoCameraView: ComponentType<PhotoCameraViewProps>;
   /**
    * Invisible. While mounted it receives the keys that no text field does, without opening the
-   * soft keyboard. If several are mounted, the latest one receives them.
+   * soft keyboard. Only `HardwareScannerHost` mounts it.
    */
   HardwareScannerInput: ComponentType<HardwareScannerInputProps>;
   /** False in an Android build without a Google Maps key, where mounting `MapView` crashes. */

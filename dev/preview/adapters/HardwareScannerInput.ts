@@ -1,11 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import type { HardwareScannerInputProps } from '../../../src/platform/platformAdapters';
-import { useScannerStack } from '../../../src/platform/useScannerStack';
 
 /** Treats whatever is typed outside a text field, up to Enter, as one scan. */
 export function HardwareScannerInput({ onScan }: HardwareScannerInputProps): null {
-  const isTopmost = useScannerStack();
   const reportScan = useEffectEvent(onScan);
 
   useEffect(() => {
@@ -14,7 +12,7 @@ export function HardwareScannerInput({ onScan }: HardwareScannerInputProps): nul
     function handleKeyDown(event: KeyboardEvent): void {
       const isInTextField =
         event.target instanceof Element && event.target.matches('input, textarea');
-      if (isInTextField || event.ctrlKey || event.metaKey || !isTopmost()) return;
+      if (isInTextField || event.ctrlKey || event.metaKey) return;
 
       const code = typedText.trim();
       // A space or Enter that belongs to a scan must not also press the focused button.
@@ -30,7 +28,7 @@ export function HardwareScannerInput({ onScan }: HardwareScannerInputProps): nul
 
     window.addEventListener('keydown', handleKeyDown, { capture: true });
     return () => window.removeEventListener('keydown', handleKeyDown, { capture: true });
-  }, [isTopmost]);
+  }, []);
 
   return null;
 }

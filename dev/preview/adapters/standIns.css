@@ -183,3 +183,9 @@ button.preview-label:active {
   font: 22px var(--font-regular);
   cursor: pointer;
 }
+
+/* On a device only the keyboard focuses a button. In a browser a click does too. */
+:focus:not(:focus-visible),
+:disabled {
+  outline: none !important;
+}

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { FakeServer } from '../../../dev/fakeServer/FakeServer';
 import { buildLaborChange, buildWorkOrder } from '../../../dev/fakeServer/fixtures/workOrders';
@@ -68,4 +69,14 @@ it('points to a change that the server rejected', async () => {
   await pressButton('Sync');
 
   expect(await screen.findByRole('button', { name: 'Review' })).toBeVisible();
+});
+
+it('announces the return to Online', async () => {
+  const device = await createOfflineDevice(server);
+  await renderApp(device);
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  device.user.connection.dispatchEvent('workOfflineEnded');
+
+  await waitFor(() => expect(announce).toHaveBeenCalledWith('Connection: Online'));
 });

@@ -49,7 +49,6 @@ export function ModeIndicator(): ReactElement {
         <View style={[styles.pill, isOffline && styles.offline]}>
           <Icon {...getModeIcon(status)} size={16} />
           <AppText
-            aria-live="polite"
             variant="captionStrong"
             color={isOffline ? 'header' : 'onHeader'}
             maxFontSizeMultiplier={1.2}

@@ -10,6 +10,7 @@ import { Column, Row } from '../layout/Flex';
 import { Screen } from '../layout/Screen';
 import type { ScreenHeaderProps } from '../layout/ScreenHeader';
 import { FormError } from './FormError';
+import { SubmitFormContext } from './useSubmitOnEnter';
 
 interface FormScreenProps<Values extends FieldValues, Output> extends ScreenHeaderProps {
   form: UseFormReturn<Values, unknown, Output>;
@@ -40,10 +41,11 @@ export function FormScreen<Values extends FieldValues, Output>({
 }: FormScreenProps<Values, Output>): ReactElement {
   const navigation = useNavigation();
   const playFeedback = useHaptics();
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const liftGuard = useUnsavedChangesGuard(isDirty);
   // The button can still be tapped during the closing transition.
   const isSaved = useRef(false);
+  const canSubmit = !isSubmitDisabled && !isSubmitting;
   useOpenFormRegistration();
 
   async function saveValues(values: Output, save: typeof onSubmit): Promise<void> {
@@ -82,7 +84,9 @@ export function FormScreen<Values extends FieldValues, Output>({
   );
   return (
     <Screen {...headerProps} actionBar={actionBar}>
-      {children}
+      <SubmitFormContext value={canSubmit ? () => submitForm(onSubmit) : null}>
+        {children}
+      </SubmitFormContext>
     </Screen>
   );
 }

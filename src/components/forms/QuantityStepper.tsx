@@ -13,6 +13,7 @@ import { Icon } from '../Icon';
 import { Column, Row } from '../layout/Flex';
 import { Touchable } from '../Touchable';
 import { FieldError } from './FieldError';
+import { useSubmitOnEnter } from './useSubmitOnEnter';
 
 interface QuantityStepperProps {
   /** The accessible name. Wrap the stepper in a `Field` to show a label. */
@@ -41,6 +42,7 @@ export function QuantityStepper({
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors, isDark } = useTheme();
+  const enterKeyProps = useSubmitOnEnter();
   const quantity = parseDecimal(value) ?? 0;
 
   function addToQuantity(delta: number): void {
@@ -64,7 +66,8 @@ export function QuantityStepper({
             aria-label={label}
             value={value}
             onChangeText={onChange}
-            onSubmitEditing={onSubmit}
+            onChange={enterKeyProps.onChange}
+            onSubmitEditing={onSubmit ?? enterKeyProps.onSubmitEditing}
             inputMode="decimal"
             selectTextOnFocus
             maxFontSizeMultiplier={1.3}

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
+import { requestScannerFocus } from '../../stores/scannerStore';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { useFieldStyles } from './useFieldStyles';
@@ -54,9 +55,10 @@ export function SearchField({
     runDebounced.flush();
   }
 
-  function submitText(): void {
+  function submitText(submittedText: string): void {
     runDebounced.flush();
-    onSubmit?.(text.trim());
+    requestScannerFocus();
+    onSubmit?.(submittedText.trim());
   }
 
   return (
@@ -76,7 +78,7 @@ export function SearchField({
         autoCorrect={false}
         enterKeyHint="search"
         onChangeText={changeText}
-        onSubmitEditing={submitText}
+        onSubmitEditing={({ nativeEvent }) => submitText(nativeEvent.text)}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={styles.input}

@@ -6,6 +6,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
 import { Field, type FieldProps } from './Field';
 import { useFieldStyles } from './useFieldStyles';
+import { useSubmitOnEnter } from './useSubmitOnEnter';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   unit?: string | null;
@@ -27,6 +28,7 @@ export function TextField({
   const fieldStyles = useFieldStyles();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const enterKeyProps = useSubmitOnEnter();
   return (
     <Field label={label} hint={hint} error={error}>
       <View
@@ -38,6 +40,7 @@ export function TextField({
       >
         <TextInput
           aria-label={label}
+          accessibilityHint={error ?? hint}
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.muted}
           cursorColor={colors.accent}
@@ -55,6 +58,7 @@ export function TextField({
             Boolean(unit && inputProps.value) && styles.measurement,
             inputProps.multiline && styles.multiline,
           ]}
+          {...enterKeyProps}
           {...inputProps}
         />
         {unit ? <AppText color="muted">{unit}</AppText> : null}

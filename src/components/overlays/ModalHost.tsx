@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -9,6 +9,7 @@ import { spacing, TRANSITION_MS } from '../../constants/theme';
 import { useOverlayState } from '../../hooks/useOverlays';
 import { useTheme } from '../../hooks/useTheme';
 import { useWidthClass } from '../../hooks/useWidthClass';
+import { HardwareScannerHost } from '../scan/HardwareScannerHost';
 import { Toast, useToastLifecycle } from './Toast';
 
 /**
@@ -23,14 +24,27 @@ export function ModalHost(): ReactElement {
   const isCompact = useWidthClass() === 'compact';
   // react-native-animatable replaces a duration of 0 with its default of 1000 ms.
   const durationMs = useReducedMotion() ? 1 : TRANSITION_MS;
-  const isOpen = layers.length > 0;
+  const topLayer = layers.at(-1);
+  const isOpen = topLayer !== undefined;
   const mountedLayers = exitingLayer ? [exitingLayer] : layers;
-  const dismissTopLayer = (): void => layers.at(-1)?.onDismiss?.();
+  const dismissTopLayer = (): void => topLayer?.onDismiss?.();
   useToastLifecycle();
+
+  // The library's backdrop is an unlabeled stop for Tab and for screen readers.
+  const backdrop = (
+    <Pressable
+      aria-hidden
+      accessible={false}
+      tabIndex={-1}
+      onPress={dismissTopLayer}
+      style={[styles.container, { backgroundColor: colors.backdrop }]}
+    />
+  );
 
   return (
     <>
       {!isOpen && <Toast position="bottom" />}
+      {!isOpen && <HardwareScannerHost layerId={null} />}
       <Modal
         isVisible={isOpen}
         animationIn={isCompact ? 'slideInUp' : 'fadeIn'}
@@ -39,12 +53,11 @@ export function ModalHost(): ReactElement {
         animationOutTiming={durationMs}
         backdropTransitionInTiming={durationMs}
         backdropTransitionOutTiming={durationMs}
-        backdropColor={colors.backdrop}
+        customBackdrop={backdrop}
         backdropOpacity={0.6}
         deviceWidth={width}
         deviceHeight={height + insets.top + insets.bottom}
         statusBarTranslucent
-        onBackdropPress={dismissTopLayer}
         onBackButtonPress={dismissTopLayer}
         onModalHide={clearExitingLayer}
         style={styles.modal}
@@ -57,7 +70,7 @@ export function ModalHost(): ReactElement {
           {mountedLayers.map((layer) => (
             <View
               key={layer.id}
-              aria-hidden={layer !== layers.at(-1)}
+              aria-hidden={layer !== topLayer}
               style={[
                 styles.layer,
                 !isCompact && styles.centered,
@@ -70,6 +83,7 @@ export function ModalHost(): ReactElement {
           ))}
         </KeyboardAvoidingView>
         {isOpen && <Toast position="top" />}
+        {isOpen && <HardwareScannerHost layerId={topLayer.id} />}
       </Modal>
     </>
   );

@@ -4,7 +4,8 @@ import { Keyboard } from 'react-native';
 
 import { useOverlayState } from '../../hooks/useOverlays';
 
-export const IsInModalContext = createContext(false);
+/** The ID of the enclosing sheet, or `null` on a screen. */
+export const LayerIdContext = createContext<string | null>(null);
 
 interface ModalPortalProps {
   children: ReactNode;
@@ -28,7 +29,7 @@ export function ModalPortal({ children, onDismiss }: ModalPortalProps): null {
     const content = (
       <NavigationContext value={navigation}>
         <NavigationRouteContext value={route}>
-          <IsInModalContext value>{children}</IsInModalContext>
+          <LayerIdContext value={id}>{children}</LayerIdContext>
         </NavigationRouteContext>
       </NavigationContext>
     );

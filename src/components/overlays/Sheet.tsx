@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, sizes, spacing } from '../../constants/theme';
@@ -11,6 +11,7 @@ import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../layout/Flex';
 import { ModalPortal } from './ModalPortal';
+import { SheetScrollView } from './SheetScrollView';
 
 interface SheetProps {
   isOpen: boolean;
@@ -76,18 +77,7 @@ export function Sheet({
           </Column>
           {onClose && <IconButton icon={X} label={t('common.close')} onPress={onClose} />}
         </Row>
-        {isFullHeight ? (
-          children
-        ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            style={styles.scrollView}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-        )}
+        {isFullHeight ? children : <SheetScrollView>{children}</SheetScrollView>}
         {footer && (
           <Column gap="sm" style={styles.footer}>
             {footer}
@@ -120,7 +110,5 @@ const useStyles = createStyles(({ colors }) => ({
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
   },
-  scrollView: { flexGrow: 0 },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
   footer: { paddingTop: spacing.lg, paddingHorizontal: spacing.lg },
 }));

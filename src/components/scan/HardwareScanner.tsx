@@ -1,12 +1,24 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useContext, useEffectEvent, useLayoutEffect } from 'react';
 
-import { useAdapters } from '../../hooks/useAdapters';
+import { addScanReceiver } from '../../stores/scannerStore';
+import { LayerIdContext } from '../overlays/ModalPortal';
 import { useScanHandler, type ScanListener } from './useScanHandler';
 
-/** Invisible. Receives the codes of a hardware scanner while its screen is focused. */
-export function HardwareScanner({ onScan }: { onScan: ScanListener }): ReactElement | null {
-  const { HardwareScannerInput } = useAdapters();
-  const { submitCode } = useScanHandler(onScan);
-  return useIsFocused() ? <HardwareScannerInput onScan={submitCode} /> : null;
+/** Passes each hardware scan to `onScan` while the caller's screen or sheet is in front. */
+export function useHardwareScanner(onScan: (code: string) => void): void {
+  const isFocused = useIsFocused();
+  const layerId = useContext(LayerIdContext);
+  const reportScan = useEffectEvent(onScan);
+
+  useLayoutEffect(() => {
+    if (!isFocused) return;
+    return addScanReceiver({ layerId, onScan: (code) => reportScan(code) });
+  }, [isFocused, layerId]);
+}
+
+/** Invisible. Receives the codes of a hardware scanner, one at a time. */
+export function HardwareScanner({ onScan }: { onScan: ScanListener }): null {
+  useHardwareScanner(useScanHandler(onScan).submitCode);
+  return null;
 }

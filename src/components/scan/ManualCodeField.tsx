@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { requestScannerFocus } from '../../stores/scannerStore';
 import { TextField } from '../forms/TextField';
 import { IconButton } from '../IconButton';
 
@@ -21,14 +22,15 @@ export function ManualCodeField({ label, onSubmit }: ManualCodeFieldProps): Reac
     setIsMissing(false);
   }
 
-  function submitCode(): void {
-    if (code.trim() === '') {
+  function submitCode(text: string): void {
+    if (text.trim() === '') {
       setIsMissing(true);
       return;
     }
     Keyboard.dismiss();
+    requestScannerFocus();
     setCode('');
-    onSubmit(code);
+    onSubmit(text);
   }
 
   return (
@@ -42,13 +44,14 @@ export function ManualCodeField({ label, onSubmit }: ManualCodeFieldProps): Reac
       autoCorrect={false}
       enterKeyHint="go"
       onChangeText={changeCode}
-      onSubmitEditing={submitCode}
+      // A scanner's Enter can arrive before the render that puts its last characters in `code`.
+      onSubmitEditing={({ nativeEvent }) => submitCode(nativeEvent.text)}
       trailing={
         <IconButton
           icon={ArrowRight}
           label={t('scan.submitCode')}
           color="accent"
-          onPress={submitCode}
+          onPress={() => submitCode(code)}
         />
       }
     />

@@ -23,7 +23,7 @@ export function ScanSearchField({
   return (
     <>
       <SearchField {...fieldProps} onScan={scanner.open} />
-      {!scanner.isOpen && <HardwareScanner onScan={onScan} />}
+      <HardwareScanner onScan={onScan} />
       <ScanSheet isOpen={scanner.isOpen} onClose={scanner.close} hint={scanHint} onScan={onScan} />
     </>
   );

@@ -1,22 +1,19 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { radius } from '../../constants/theme';
 import { useAdapters } from '../../hooks/useAdapters';
+import { useIsSoftKeyboardOpen } from '../../hooks/useIsSoftKeyboardOpen';
 import { createStyles } from '../../hooks/useTheme';
 import { CameraProblem } from '../camera/CameraProblem';
 import { TorchButton } from '../camera/TorchButton';
 import { useCamera } from '../camera/useCamera';
 import { Column } from '../layout/Flex';
+import { useHardwareScanner } from './HardwareScanner';
 import { ManualCodeField } from './ManualCodeField';
 import { ScanReticle, ScanStatus } from './ScanOverlay';
 import { useScanHandler, type ScanListener } from './useScanHandler';
-
-/** With a hardware scanner attached, the system can report a keyboard that is only a toolbar. */
-const MIN_KEYBOARD_HEIGHT = 120;
 
 interface ScannerPanelProps {
   onScan: ScanListener;
@@ -30,19 +27,16 @@ interface ScannerPanelProps {
 export function ScannerPanel({ onScan, hint, isFlexible }: ScannerPanelProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { ScannerView, HardwareScannerInput } = useAdapters();
-  const isFocused = useIsFocused();
+  const { ScannerView } = useAdapters();
   const camera = useCamera();
   const { submitCode, submitFrame, activeCode } = useScanHandler(onScan);
   const isBusy = activeCode !== null;
   // A small phone has no room for the picture, the field and the keyboard.
-  const isTyping = useKeyboardState(
-    ({ isVisible, height }) => isVisible && height > MIN_KEYBOARD_HEIGHT,
-  );
+  const isTyping = useIsSoftKeyboardOpen();
+  useHardwareScanner(submitCode);
 
   return (
     <Column style={isFlexible && styles.flexible}>
-      {isFocused && <HardwareScannerInput onScan={submitCode} />}
       <View style={[styles.viewport, isTyping && styles.hidden]}>
         <CameraProblem camera={camera} advice={t('scan.camera.scanAdvice')} />
         {camera.isActive && (

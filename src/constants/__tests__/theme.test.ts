@@ -1,17 +1,5 @@
+import { calculateContrastRatio } from '../../../dev/testing/calculateContrastRatio';
 import { darkTheme, lightTheme, type ColorName, type Tone } from '../theme';
-
-function calculateLuminance(hexColor: string) {
-  const [red, green, blue] = [1, 3, 5].map((offset) => {
-    const channel = parseInt(hexColor.slice(offset, offset + 2), 16) / 255;
-    return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
-  });
-  return 0.2126 * red! + 0.7152 * green! + 0.0722 * blue!;
-}
-
-function calculateContrastRatio(foreground: string, background: string) {
-  const luminances = [foreground, background].map(calculateLuminance);
-  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
-}
 
 const TONES: Tone[] = ['accent', 'success', 'warning', 'danger', 'info', 'approved', 'neutral'];
 
@@ -33,6 +21,14 @@ const TEXT_COLOR_PAIRS: ColorPair[] = [
   ['header', 'onHeaderWarning'],
 ];
 
+const INDICATOR_COLOR_PAIRS: ColorPair[] = [
+  ['fieldBorder', 'background'],
+  ['fieldBorder', 'surface'],
+  ['focusRing', 'background'],
+  ['focusRing', 'surface'],
+  ['focusRing', 'header'],
+];
+
 describe.each([
   ['light', lightTheme],
   ['dark', darkTheme],
@@ -41,5 +37,11 @@ describe.each([
     const ratio = calculateContrastRatio(colors[foreground], colors[background]);
 
     expect(ratio).toBeGreaterThanOrEqual(4.5);
+  });
+
+  it.each(INDICATOR_COLOR_PAIRS)('has AA non-text contrast for %s on %s', (foreground, background) => {
+    const ratio = calculateContrastRatio(colors[foreground], colors[background]);
+
+    expect(ratio).toBeGreaterThanOrEqual(3);
   });
 });

@@ -1,45 +1,45 @@
-import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { AccessibilityInfo, Keyboard, StyleSheet, TextInput } from 'react-native';
 
 import type { HardwareScannerInputProps } from '../platformAdapters';
-import { useScannerStack } from '../useScannerStack';
 
-const FOCUS_INTERVAL_MS = 300;
-
-/** The text inputs of all instances, to tell them from a field that the user is typing in. */
-const scannerInputs = new WeakSet<object>();
+/** Long enough for a tapped field to report its focus, and for a sheet's window to open. */
+const FOCUS_DELAY_MS = 200;
 
 /** React Native delivers key events only to a focused text input, so this is a hidden one. */
-export function HardwareScannerInput({ onScan }: HardwareScannerInputProps): ReactElement {
+export function HardwareScannerInput({
+  focusRequestCount,
+  onScan,
+}: HardwareScannerInputProps): ReactElement {
   const inputRef = useRef<TextInput>(null);
-  const isTopmost = useScannerStack();
+  // Controlled, because the native view ignores `clear()` while it is ahead of the last render.
+  const [text, setText] = useState('');
 
   useEffect(() => {
-    const input = inputRef.current;
-    if (!input) return;
-    scannerInputs.add(input);
+    async function acquireFocus(): Promise<void> {
+      // A screen reader would follow the focus into a field that it cannot describe.
+      if (await AccessibilityInfo.isScreenReaderEnabled()) return;
+      if (!TextInput.State.currentlyFocusedInput()) inputRef.current?.focus();
+    }
 
-    const acquireFocus = (): void => {
-      const focusedInput = TextInput.State.currentlyFocusedInput();
-      const isUserTyping = focusedInput && !scannerInputs.has(focusedInput);
-      if (isTopmost() && !isUserTyping) input.focus();
+    const timer = setTimeout(acquireFocus, FOCUS_DELAY_MS);
+    const subscription = Keyboard.addListener('keyboardDidHide', acquireFocus);
+    return () => {
+      clearTimeout(timer);
+      subscription.remove();
     };
+  }, [focusRequestCount]);
 
-    acquireFocus();
-    // No event reports that another field lost focus, so the focus is polled.
-    const interval = setInterval(acquireFocus, FOCUS_INTERVAL_MS);
-    return () => clearInterval(interval);
-  }, [isTopmost]);
-
-  function submitCode(text: string): void {
-    inputRef.current?.clear();
-    const code = text.trim();
+  function submitCode(typedText: string): void {
+    setText('');
+    const code = typedText.trim();
     if (code) onScan(code);
   }
 
   return (
     <TextInput
       ref={inputRef}
+      value={text}
       style={styles.hidden}
       showSoftInputOnFocus={false}
       submitBehavior="submit"
@@ -51,6 +51,7 @@ export function HardwareScannerInput({ onScan }: HardwareScannerInputProps): Rea
       disableKeyboardShortcuts
       accessibilityElementsHidden
       importantForAccessibility="no"
+      onChangeText={setText}
       onSubmitEditing={({ nativeEvent }) => submitCode(nativeEvent.text)}
     />
   );

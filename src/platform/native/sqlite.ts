@@ -4,7 +4,8 @@ import type { SqliteAdapter, SqlValue } from '../coreAdapters';
 
 export const sqlite: SqliteAdapter = {
   async openDatabase(fileName) {
-    const database = await openDatabaseAsync(fileName);
+    // Android closes a shared connection as soon as any handle to it is garbage-collected.
+    const database = await openDatabaseAsync(fileName, { useNewConnection: true });
     return {
       executeScript: (sql) => database.execAsync(sql),
       async executeStatement(sql, parameters) {

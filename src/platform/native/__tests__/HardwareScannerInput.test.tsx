@@ -1,74 +1,98 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { TextInput } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, TextInput } from 'react-native';
 
 import { HardwareScannerInput } from '../HardwareScannerInput';
 
-let focusedInput: object | null;
+const onScan = jest.fn();
+const focus = jest.spyOn(TextInput.prototype, 'focus');
+const getFocusedInput = jest.spyOn(TextInput.State, 'currentlyFocusedInput') as jest.Mock;
+const isScreenReaderEnabled = jest.spyOn(AccessibilityInfo, 'isScreenReaderEnabled');
 
-function getScannerInputs() {
-  return screen.UNSAFE_getAllByType(TextInput).map((element) => element.instance);
+async function renderInput() {
+  render(<HardwareScannerInput focusRequestCount={0} onScan={onScan} />);
+  await jest.advanceTimersByTimeAsync(1000);
 }
 
 beforeEach(() => {
   jest.useFakeTimers();
-  focusedInput = null;
-  (jest.spyOn(TextInput.State, 'currentlyFocusedInput') as jest.Mock).mockImplementation(
-    () => focusedInput,
-  );
-  const focus = jest.spyOn(TextInput.prototype, 'focus').mockImplementation(() => {
-    focusedInput = focus.mock.contexts.at(-1);
-  });
+  jest.clearAllMocks();
+  getFocusedInput.mockReturnValue(null);
+  isScreenReaderEnabled.mockResolvedValue(false);
 });
 
 afterEach(() => jest.useRealTimers());
 
-it('takes the focus without a tap and without the soft keyboard', () => {
-  render(<HardwareScannerInput onScan={jest.fn()} />);
+it('takes the focus without a tap and without the soft keyboard', async () => {
+  await renderInput();
 
-  expect(getScannerInputs().indexOf(focusedInput)).toBe(0);
+  expect(focus).toHaveBeenCalledTimes(1);
   expect(screen.root).toHaveProp('showSoftInputOnFocus', false);
 });
 
-it('reports a code once when Enter follows it', () => {
-  const onScan = jest.fn();
-  render(<HardwareScannerInput onScan={onScan} />);
+it('reports a code once when Enter follows it', async () => {
+  await renderInput();
 
   fireEvent(screen.root, 'submitEditing', { nativeEvent: { text: 'BRG-6205' } });
 
   expect(onScan.mock.calls).toEqual([['BRG-6205']]);
 });
 
-it('ignores Enter without a code', () => {
-  const onScan = jest.fn();
-  render(<HardwareScannerInput onScan={onScan} />);
+it('is empty for the next code', async () => {
+  await renderInput();
+  fireEvent.changeText(screen.root, 'BRG-6205');
+
+  fireEvent(screen.root, 'submitEditing', { nativeEvent: { text: 'BRG-6205' } });
+
+  expect(screen.root).toHaveDisplayValue('');
+});
+
+it('ignores Enter without a code', async () => {
+  await renderInput();
 
   fireEvent(screen.root, 'submitEditing', { nativeEvent: { text: ' ' } });
 
   expect(onScan).not.toHaveBeenCalled();
 });
 
-it('waits for the user to leave a text field before it takes the focus', () => {
-  const searchField = {};
-  focusedInput = searchField;
-  render(<HardwareScannerInput onScan={jest.fn()} />);
-  jest.advanceTimersByTime(1000);
-  expect(focusedInput).toBe(searchField);
+it('leaves the focus in a text field', async () => {
+  getFocusedInput.mockReturnValue({});
 
-  focusedInput = null;
-  jest.advanceTimersByTime(1000);
+  await renderInput();
 
-  expect(getScannerInputs().indexOf(focusedInput)).toBe(0);
+  expect(focus).not.toHaveBeenCalled();
 });
 
-it('gives the focus to the later of two instances', () => {
-  render(
-    <>
-      <HardwareScannerInput onScan={jest.fn()} />
-      <HardwareScannerInput onScan={jest.fn()} />
-    </>,
-  );
+it('leaves the focus to a screen reader', async () => {
+  isScreenReaderEnabled.mockResolvedValue(true);
 
-  jest.advanceTimersByTime(1000);
+  await renderInput();
 
-  expect(getScannerInputs().indexOf(focusedInput)).toBe(1);
+  expect(focus).not.toHaveBeenCalled();
+});
+
+describe('after it has lost the focus', () => {
+  beforeEach(async () => {
+    await renderInput();
+    focus.mockClear();
+  });
+
+  it('leaves the focus wherever Tab moved it', async () => {
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(focus).not.toHaveBeenCalled();
+  });
+
+  it('takes the focus on request', async () => {
+    screen.rerender(<HardwareScannerInput focusRequestCount={1} onScan={onScan} />);
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(focus).toHaveBeenCalledTimes(1);
+  });
+
+  it('takes the focus when the soft keyboard closes', async () => {
+    DeviceEventEmitter.emit('keyboardDidHide');
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(focus).toHaveBeenCalledTimes(1);
+  });
 });
