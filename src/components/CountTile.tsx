@@ -32,7 +32,7 @@ export function CountTile({
       <AppText variant="figure" color={color} numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </AppText>
-      <AppText variant="caption" color="muted">
+      <AppText variant="caption" color="muted" maxFontSizeMultiplier={1.2}>
         {label}
       </AppText>
     </Card>

@@ -73,7 +73,7 @@ export function SearchField({
         cursorColor={colors.accent}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         maxLength={MAX_SEARCH_LENGTH}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={1.3}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

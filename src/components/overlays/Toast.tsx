@@ -64,7 +64,7 @@ export function Toast({ position }: { position: 'top' | 'bottom' }): ReactElemen
             }}
             style={styles.action}
           >
-            <AppText variant="button" color="onHeaderAccent">
+            <AppText variant="button" color="onHeaderAccent" align="right">
               {action.label}
             </AppText>
           </Touchable>
@@ -95,6 +95,7 @@ const useStyles = createStyles(({ colors }) => ({
   message: { flex: 1, paddingVertical: spacing.md },
   action: {
     minWidth: sizes.touchTarget,
+    maxWidth: '45%',
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
