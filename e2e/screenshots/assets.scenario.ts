@@ -38,7 +38,7 @@ test('assets and locations', async ({ page, signIn, capture }) => {
   await getButton(page, /^Filter pipe gallery/).waitFor();
   await capture('tree');
   await getButton(page, /^Intake station/).click();
-  await page.getByText('Screen channel').waitFor();
+  await getButton(page, /^Screen channel/).waitFor();
   await capture('location');
   await getButton(page, 'Edit').click();
   await capture('location-form');

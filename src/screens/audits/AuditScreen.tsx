@@ -104,7 +104,7 @@ function LoadedAudit({ location, assets, refreshAssets }: AuditScope): ReactElem
         onScan={camera.open}
         onRefresh={refreshAssets}
       />
-      {!camera.isOpen && <HardwareScanner onScan={handleCode} />}
+      <HardwareScanner onScan={handleCode} />
       <ScanSheet
         isContinuous
         isOpen={camera.isOpen}

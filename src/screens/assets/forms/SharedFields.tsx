@@ -11,6 +11,7 @@ import { FormTextField } from '../../../components/forms/FormTextField';
 import { SIGNED_NUMBER_KEYBOARD } from '../../../components/forms/keyboardTypes';
 import { PickerField } from '../../../components/forms/PickerField';
 import { IconButton } from '../../../components/IconButton';
+import { HardwareScanner } from '../../../components/scan/HardwareScanner';
 import { ScanSheet } from '../../../components/scan/ScanSheet';
 import { COORDINATE_DECIMAL_COUNT } from '../../../domain/map/coordinates';
 import { useDisclosure } from '../../../hooks/useDisclosure';
@@ -27,6 +28,10 @@ export function IdentityFields({ code }: { code: string }): ReactElement {
     value,
     label: t(`assets.status.${value}`),
   }));
+
+  function fillBarcode(barcode: string): void {
+    setValue('barcode', barcode, { shouldDirty: true, shouldValidate: true });
+  }
 
   return (
     <Card title={code} gap="lg">
@@ -65,12 +70,11 @@ export function IdentityFields({ code }: { code: string }): ReactElement {
           />
         }
       />
+      <HardwareScanner onScan={fillBarcode} />
       <ScanSheet
         isOpen={scanner.isOpen}
         onClose={scanner.close}
-        onScan={(barcode) =>
-          setValue('barcode', barcode, { shouldDirty: true, shouldValidate: true })
-        }
+        onScan={fillBarcode}
       />
     </Card>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '../../../components/Chip';
 import { FormTextField } from '../../../components/forms/FormTextField';
@@ -25,6 +25,7 @@ export function DestinationFields({
   item: Item;
 }): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const sheet = useDisclosure();
   const storerooms = useAllRows(STOREROOM_SOURCE).data ?? [];
   const { toStoreroom, toBin } = movement.values;
@@ -39,7 +40,7 @@ export function DestinationFields({
   return (
     <>
       <Row align="flex-start" canWrap>
-        <View style={styles.storeroom}>
+        <View style={{ flexGrow: 3, flexShrink: 1, flexBasis: 185 * fontScale }}>
           <SelectField
             label={t('inventory.form.toStoreroom')}
             valueText={storerooms.find(({ id }) => id === toStoreroom)?.description}
@@ -47,7 +48,7 @@ export function DestinationFields({
             onPress={sheet.open}
           />
         </View>
-        <View style={styles.bin}>
+        <View style={{ flexGrow: 2, flexBasis: 110 * fontScale }}>
           <FormTextField
             control={movement.form.control}
             name="toBin"
@@ -84,8 +85,3 @@ export function DestinationFields({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  storeroom: { flexGrow: 3, flexBasis: 185 },
-  bin: { flexGrow: 2, flexBasis: 110 },
-});

@@ -54,7 +54,7 @@ export function ScanField<Type extends MatchType>({
     <Column gap="sm">
       <Button variant="outline" icon={ScanBarcode} label={label} onPress={scanner.open} />
       <FieldError message={error} />
-      {!scanner.isOpen && <HardwareScanner onScan={handleCode} />}
+      <HardwareScanner onScan={handleCode} />
       <ScanSheet
         title={label}
         isOpen={scanner.isOpen}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '../../../components/Button';
+import { SubmitFormContext } from '../../../components/forms/useSubmitOnEnter';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { SkipReasonField } from '../SkipReasonField';
 
@@ -20,7 +21,7 @@ export function SkipSheet({ confirmLabel, onSkip, ...sheetProps }: SkipSheetProp
   const submitReason = handleSubmit(({ reason }) => onSkip(reason.trim()));
   return (
     <Sheet {...sheetProps} footer={<Button label={confirmLabel} onPress={submitReason} />}>
-      <SkipReasonField control={control} />
+      <SubmitFormContext value={submitReason}><SkipReasonField control={control} /></SubmitFormContext>
     </Sheet>
   );
 }

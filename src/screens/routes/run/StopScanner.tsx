@@ -46,7 +46,7 @@ export function StopScanner({ stops, isOpen, onClose, onSelect }: StopScannerPro
   }));
   return (
     <>
-      {!isOpen && <HardwareScanner onScan={handleCode} />}
+      <HardwareScanner onScan={handleCode} />
       <ScanSheet
         isOpen={isOpen}
         onClose={onClose}

@@ -1,5 +1,5 @@
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +7,9 @@ import { AssetPicker } from '../../../components/assets/AssetPicker';
 import { LocationPicker } from '../../../components/assets/LocationPicker';
 import { Card } from '../../../components/Card';
 import { SelectField } from '../../../components/forms/SelectField';
+import { HardwareScanner } from '../../../components/scan/HardwareScanner';
+import { useCodeLookup } from '../../../components/scan/useCodeLookup';
+import type { AssetSummary } from '../../../domain/assets/types';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useRecord } from '../../../hooks/useRecord';
 import { ClearableField } from './ClearableField';
@@ -22,6 +25,22 @@ export function AssetFields({ form: { control } }: { form: WorkOrderForm }): Rea
   const locationPicker = useDisclosure();
   const assetLabel = t('workOrders.form.asset');
   const locationLabel = t('workOrders.form.location');
+
+  const [assetMatch, setAssetMatch] = useState<{ id: string }>();
+  const scannedAsset = useRecord('asset', assetMatch?.id ?? null).data;
+  const lookup = useCodeLookup(['asset', 'location'], (match) =>
+    match.type === 'asset' ? setAssetMatch(match) : locationField.onChange(match.id),
+  );
+
+  function selectAsset(selected: Pick<AssetSummary, 'assetnum' | 'location'>): void {
+    assetField.onChange(selected.assetnum);
+    locationField.onChange(selected.location ?? locationField.value);
+  }
+
+  const selectScannedAsset = useEffectEvent(() => {
+    if (scannedAsset) selectAsset(scannedAsset);
+  });
+  useEffect(() => selectScannedAsset(), [assetMatch, scannedAsset?.id]);
 
   return (
     <Card gap="lg">
@@ -44,16 +63,15 @@ export function AssetFields({ form: { control } }: { form: WorkOrderForm }): Rea
       <AssetPicker
         isOpen={assetPicker.isOpen}
         onClose={assetPicker.close}
-        onSelect={(selected) => {
-          assetField.onChange(selected.assetnum);
-          locationField.onChange(selected.location ?? locationField.value);
-        }}
+        onSelect={selectAsset}
       />
       <LocationPicker
         isOpen={locationPicker.isOpen}
         onClose={locationPicker.close}
         onSelect={(selected) => locationField.onChange(selected.location)}
       />
+      <HardwareScanner onScan={lookup.handleCode} />
+      {lookup.sheet}
     </Card>
   );
 }
