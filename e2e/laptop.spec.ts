@@ -5,7 +5,8 @@ import { VARIANTS } from './support/variants';
 
 const LANDSCAPE = VARIANTS.tablet.viewport;
 const PORTRAIT = { width: LANDSCAPE.height, height: LANDSCAPE.width };
-const TYPING_DELAY_MS = 150;
+/** An Enter that follows the text at once counts as the end of a scan. */
+const ENTER_DELAY_MS = 150;
 
 test.beforeEach(async ({ page, signIn }) => {
   await page.setViewportSize(LANDSCAPE);
@@ -48,9 +49,13 @@ test('the keyboard moves a visible focus, opens a sheet and closes it', async ({
 test('Enter saves a form', async ({ page, queryDatabase }) => {
   await openWorkOrder(page, 'WO-1042');
   await getButton(page, 'Add labor').click();
+  await page.getByLabel('Hours').fill('1.37');
+  await page.waitForTimeout(ENTER_DELAY_MS);
 
-  await page.getByLabel('Hours').pressSequentially('1.37\n', { delay: TYPING_DELAY_MS });
+  await page.keyboard.press('Enter');
 
   await page.getByRole('tab', { name: 'Main' }).waitFor();
-  expect(await queryDatabase('select 1 from labor_entries where hours = $1', [1.37])).toHaveLength(1);
+  expect(await queryDatabase('select 1 from labor_entries where hours = $1', [1.37])).toHaveLength(
+    1,
+  );
 });

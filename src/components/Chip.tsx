@@ -65,7 +65,12 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  target: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  target: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
   chip: {
     minHeight: 40,
     paddingHorizontal: 14,

@@ -19,7 +19,12 @@ export function NavigationRail({ selectedName, onSelect }: TabBarProps): ReactEl
       <View style={styles.mark}>
         <Mark size={36} />
       </View>
-      <ScrollView role="tablist" alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.tabs}>
+      <ScrollView
+        role="tablist"
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.tabs}
+      >
         {tabs.map((tab) => (
           <TabButton
             key={tab.name}

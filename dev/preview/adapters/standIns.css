@@ -185,7 +185,6 @@ button.preview-label:active {
 }
 
 /* On a device only the keyboard focuses a button. In a browser a click does too. */
-:focus:not(:focus-visible),
-:disabled {
+:not(:focus-visible) {
   outline: none !important;
 }

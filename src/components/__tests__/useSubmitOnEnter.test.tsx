@@ -6,7 +6,13 @@ import { SubmitFormContext } from '../forms/useSubmitOnEnter';
 
 jest.mock('../../hooks/useIsSoftKeyboardOpen');
 
-function typeAndPressEnter({ delayMs, isSoftKeyboard }: { delayMs: number; isSoftKeyboard: boolean }) {
+function typeAndPressEnter({
+  delayMs,
+  isSoftKeyboard,
+}: {
+  delayMs: number;
+  isSoftKeyboard: boolean;
+}) {
   jest.mocked(useIsSoftKeyboardOpen).mockReturnValue(isSoftKeyboard);
   const submitForm = jest.fn();
   render(

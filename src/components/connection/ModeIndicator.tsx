@@ -63,7 +63,7 @@ export function ModeIndicator(): ReactElement {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  target: { minHeight: sizes.touchTarget, justifyContent: 'center', borderRadius: radius.pill },
   pill: {
     minHeight: 32,
     flexDirection: 'row',

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -32,11 +32,9 @@ export function ModalHost(): ReactElement {
 
   // The library's backdrop is an unlabeled stop for Tab and for screen readers.
   const backdrop = (
-    <Pressable
-      aria-hidden
-      accessible={false}
-      tabIndex={-1}
-      onPress={dismissTopLayer}
+    <View
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={dismissTopLayer}
       style={[styles.container, { backgroundColor: colors.backdrop }]}
     />
   );

@@ -39,9 +39,12 @@ describe.each([
     expect(ratio).toBeGreaterThanOrEqual(4.5);
   });
 
-  it.each(INDICATOR_COLOR_PAIRS)('has AA non-text contrast for %s on %s', (foreground, background) => {
-    const ratio = calculateContrastRatio(colors[foreground], colors[background]);
+  it.each(INDICATOR_COLOR_PAIRS)(
+    'has AA non-text contrast for %s on %s',
+    (foreground, background) => {
+      const ratio = calculateContrastRatio(colors[foreground], colors[background]);
 
-    expect(ratio).toBeGreaterThanOrEqual(3);
-  });
+      expect(ratio).toBeGreaterThanOrEqual(3);
+    },
+  );
 });

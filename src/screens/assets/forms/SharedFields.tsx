@@ -71,11 +71,7 @@ export function IdentityFields({ code }: { code: string }): ReactElement {
         }
       />
       <HardwareScanner onScan={fillBarcode} />
-      <ScanSheet
-        isOpen={scanner.isOpen}
-        onClose={scanner.close}
-        onScan={fillBarcode}
-      />
+      <ScanSheet isOpen={scanner.isOpen} onClose={scanner.close} onScan={fillBarcode} />
     </Card>
   );
 }

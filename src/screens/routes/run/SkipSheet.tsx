@@ -21,7 +21,9 @@ export function SkipSheet({ confirmLabel, onSkip, ...sheetProps }: SkipSheetProp
   const submitReason = handleSubmit(({ reason }) => onSkip(reason.trim()));
   return (
     <Sheet {...sheetProps} footer={<Button label={confirmLabel} onPress={submitReason} />}>
-      <SubmitFormContext value={submitReason}><SkipReasonField control={control} /></SubmitFormContext>
+      <SubmitFormContext value={submitReason}>
+        <SkipReasonField control={control} />
+      </SubmitFormContext>
     </Sheet>
   );
 }

@@ -60,11 +60,7 @@ export function AssetFields({ form: { control } }: { form: WorkOrderForm }): Rea
           onPress={locationPicker.open}
         />
       </ClearableField>
-      <AssetPicker
-        isOpen={assetPicker.isOpen}
-        onClose={assetPicker.close}
-        onSelect={selectAsset}
-      />
+      <AssetPicker isOpen={assetPicker.isOpen} onClose={assetPicker.close} onSelect={selectAsset} />
       <LocationPicker
         isOpen={locationPicker.isOpen}
         onClose={locationPicker.close}
