@@ -1,4 +1,5 @@
 import { FakeServer } from '../../../../dev/fakeServer/FakeServer';
+import { FAKE_PASSWORD } from '../../../../dev/fakeServer/fixtures/profile';
 import {
   buildLaborChange,
   buildWorkOrder,
@@ -147,6 +148,24 @@ describe('a refresh', () => {
 
     expect(getReadiness(device)).toBe('ready');
   });
+});
+
+it('converges on a server that was restored from a backup', async () => {
+  server.records.putRecords('workOrder', workOrder);
+  const backup = new Map(server.records.byKey);
+  const laterWorkOrder = buildWorkOrder({ id: 'later', wonum: 'WO-2' });
+  server.records.putRecords('workOrder', { ...workOrder, status: 'WMATL' }, laterWorkOrder);
+  const device = await createPreparedDevice(server);
+
+  server.records.byKey.clear();
+  for (const [key, record] of backup) server.records.byKey.set(key, record);
+  server.expireTokens();
+  await device.services.auth.signIn('dana', FAKE_PASSWORD);
+  await device.user.offlineData.refreshDatasets();
+
+  device.user.connection.dispatchEvent('workOfflineStarted');
+  const { data } = await device.user.records.loadPage(createWorkOrderListSource({}, 'dana'));
+  expect(data.items).toMatchObject([{ id: workOrder.id, status: 'APPR' }]);
 });
 
 it('keeps unsent work when the data is removed and downloaded again', async () => {
