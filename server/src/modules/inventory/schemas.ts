@@ -91,7 +91,6 @@ export type Movement = z.infer<typeof movementSchema>;
 export const plannedMaterialSchema = z
   .object({ ...itemLabelShape, qty: z.number() })
   .openapi('PlannedMaterial');
-export type PlannedMaterial = z.infer<typeof plannedMaterialSchema>;
 
 export const materialSchema = z
   .object({
@@ -104,7 +103,6 @@ export const materialSchema = z
     enteredByName: z.string().nullable(),
   })
   .openapi('Material', { description: 'An issue to a work order' });
-export type Material = z.infer<typeof materialSchema>;
 
 export const itemQuerySchema = searchQuerySchema
   .extend({ stockStatus: stockStatusSchema })
