@@ -706,6 +706,7 @@ CREATE INDEX "route_stops_location" ON "route_stops" USING btree ("site_id","loc
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "record_history_record" ON "record_history" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "labor_entries_work_order" ON "labor_entries" USING btree ("wo_id");--> statement-breakpoint
+CREATE INDEX "labor_entries_by_time" ON "labor_entries" USING btree ("start_at","labor_code");--> statement-breakpoint
 CREATE INDEX "work_orders_by_priority" ON "work_orders" USING btree ("site_id","priority",coalesce("due_date", 'infinity'::date),"wonum");--> statement-breakpoint
 CREATE INDEX "work_orders_by_due" ON "work_orders" USING btree ("site_id",coalesce("due_date", 'infinity'::date),"priority","wonum");--> statement-breakpoint
 CREATE INDEX "work_orders_current_by_priority" ON "work_orders" USING btree ("site_id","priority",coalesce("due_date", 'infinity'::date),"wonum") WHERE "work_orders"."status" not in ('CLOSE', 'CAN');--> statement-breakpoint

@@ -190,6 +190,7 @@ export const laborEntries = pgTable(
   (table) => [
     check('labor_entries_hours_range', sql`${table.hours} > 0 and ${table.hours} <= 24`),
     index('labor_entries_work_order').on(table.woId),
+    index('labor_entries_by_time').on(table.startAt, table.laborCode),
   ],
 );
 
