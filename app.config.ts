@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
+import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -25,6 +25,16 @@ const withOptionalHardware: ConfigPlugin = (expoConfig) =>
     manifestConfig.modResults.manifest['uses-feature'] = OPTIONAL_FEATURES.map((name) => ({
       $: { 'android:name': name, 'android:required': 'false' },
     }));
+    return manifestConfig;
+  });
+
+/** By default Android restarts the activity, closing any form, when a Bluetooth scanner connects. */
+const withInputDeviceChanges: ConfigPlugin = (expoConfig) =>
+  withAndroidManifest(expoConfig, (manifestConfig) => {
+    const activity = AndroidConfig.Manifest.getMainActivityOrThrow(manifestConfig.modResults);
+    const defaultChanges = activity.$['android:configChanges']?.split('|') ?? [];
+    const changes = new Set([...defaultChanges, 'navigation', 'touchscreen']);
+    activity.$['android:configChanges'] = [...changes].join('|');
     return manifestConfig;
   });
 
@@ -90,4 +100,4 @@ const config: ExpoConfig = {
   extra: { hasGoogleMapsKey: Boolean(googleMapsApiKey) },
 };
 
-export default withOptionalHardware(config);
+export default withInputDeviceChanges(withOptionalHardware(config));
