@@ -10,7 +10,7 @@ import { assertBalancesEqualLedger } from '../checks/tableChecks';
 import type { TestServer } from '../support/testServer';
 import { performAction } from './actions';
 import { Actor, createUuidSequence } from './Actor';
-import type { DeviceSetup } from './deviceSetups';
+import { WHOLE_SITE_SETUP, type DeviceSetup } from './deviceSetups';
 import { NetworkLink } from './NetworkLink';
 import type { Scenario, Step } from './scenario';
 import { Scheduler } from './Scheduler';
@@ -67,10 +67,13 @@ export class Simulation {
     const actors = setups.map((setup, index) =>
       this.createActor(setup, `${setup.role} ${index + 1}`),
     );
-    for (const actor of actors) {
+    // Online, a device can also change records that are outside its data sets.
+    const observer = this.createActor(WHOLE_SITE_SETUP, 'observer');
+    for (const actor of [observer, ...actors]) {
       await this.scheduler.completeOperation(actor.prepareDevice());
       this.monitor.model.addInitialRecords(await readStoredRecords(actor));
     }
+    await observer.device.stopApp();
     return actors;
   }
 

@@ -87,7 +87,9 @@ export const ACTIONS = {
     weight: 5,
     async perform({ actor: { services }, choose }) {
       const type = choose(['workOrder', 'item', 'asset']);
-      const { id } = choose(await readDisplayedRecords(services, type));
+      const displayedRecords = await readDisplayedRecords(services, type);
+      // A record that only a pending change creates has no version, and no server copy to read.
+      const { id } = choose(displayedRecords.filter(({ recordVersion }) => recordVersion !== ''));
       await services.records.fetchRecord(type, id);
     },
   },

@@ -6,16 +6,19 @@ export interface DeviceSetup {
   datasets: DatasetName[];
 }
 
+/** Downloads every record of a new site, except the other users' draft requisitions. */
+export const WHOLE_SITE_SETUP: DeviceSetup = {
+  role: 'supervisor',
+  datasets: ['assignments', 'storerooms', 'assets', 'routes', 'purchasing'],
+};
+
 /**
  * A device changes only what it displays, so a group with few data sets concentrates its changes
- * on few records. Each group starts with the supervisor, whose copies `ServerModel` holds.
+ * on few records.
  */
 const DEVICE_GROUPS: DeviceSetup[][] = [
   [
-    {
-      role: 'supervisor',
-      datasets: ['assignments', 'storerooms', 'assets', 'routes', 'purchasing'],
-    },
+    WHOLE_SITE_SETUP,
     { role: 'technician', datasets: ['workorders', 'purchasing'] },
     { role: 'clerk', datasets: ['storerooms', 'assets'] },
   ],
