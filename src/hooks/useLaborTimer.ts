@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import type { ValuesByKey } from '../database/storedValueTable';
 import {
   formatElapsedTime,
@@ -8,7 +6,7 @@ import {
   type LaborTimers,
 } from '../domain/workOrders/laborTimers';
 import { useCurrentTime } from './useCurrentTime';
-import { useToast } from './useOverlays';
+import { useDeviceAction } from './useDeviceAction';
 import { useUserServices } from './useServices';
 import { useStoredValue } from './useStoredValue';
 
@@ -32,19 +30,15 @@ export function useLaborTimers(): LaborTimers {
 }
 
 export function useLaborTimer(woId: string): LaborTimerControls {
-  const { t } = useTranslation();
   const { storedValues, adapters } = useUserServices();
-  const showToast = useToast();
+  const runAction = useDeviceAction();
   const applyUpdate = (update: TimerUpdate): LaborTimers =>
     update(storedValues.getValue(STORAGE_KEY) ?? {}, woId, adapters.getCurrentTime());
 
   return {
     timer: useLaborTimers()[woId],
-    updateTimer(update) {
-      storedValues
-        .setValue(STORAGE_KEY, applyUpdate(update))
-        .catch(() => showToast({ message: t('saving.storageFailed') }));
-    },
+    updateTimer: (update) =>
+      void runAction(() => storedValues.setValue(STORAGE_KEY, applyUpdate(update))),
     buildStoredValues: (update) => ({ [STORAGE_KEY]: applyUpdate(update) }),
   };
 }

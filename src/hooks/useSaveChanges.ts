@@ -1,11 +1,11 @@
-import type { TFunction } from 'i18next';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ValuesByKey } from '../database/storedValueTable';
 import { getLastChange, rebaseChanges } from '../domain/transactions/conflicts';
 import type { Change } from '../domain/transactions/types';
-import { ChangeLockedError, ChangeRejectedError, QueueFullError } from '../services/errors';
+import { ChangeRejectedError } from '../services/errors';
+import { describeSaveError } from '../services/sync/describeSaveError';
 import type { SaveOutcome } from '../services/sync/SyncService';
 import { useConfirm, useToast } from './useOverlays';
 import { useUserServices } from './useServices';
@@ -27,12 +27,6 @@ interface SaveChanges {
   isSaving: boolean;
   /** Why the last save failed, for the form to show above its intact input. */
   errorMessage: string | null;
-}
-
-export function describeSaveError(error: unknown, t: TFunction): string {
-  if (error instanceof ChangeRejectedError) return error.message;
-  if (error instanceof QueueFullError) return t('saving.queueFull');
-  return error instanceof ChangeLockedError ? t('saving.changeLocked') : t('saving.storageFailed');
 }
 
 /** How every form and one-tap action saves, in either mode. */

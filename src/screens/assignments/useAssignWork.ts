@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import type { WorkOrderSummary } from '../../api/types';
 import { projectAvailability, type Availability } from '../../domain/assignments/availability';
 import type { PayloadOf } from '../../domain/transactions/types';
+import { useDeviceAction } from '../../hooks/useDeviceAction';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToast } from '../../hooks/useOverlays';
-import { describeSaveError, useSaveChanges } from '../../hooks/useSaveChanges';
+import { useSaveChanges } from '../../hooks/useSaveChanges';
 import { useUserServices } from '../../hooks/useServices';
 
 type Payload = PayloadOf<'workOrder.assign'>;
@@ -26,6 +27,7 @@ export function useAssignWork(editedLocalId?: string): WorkAssigner {
   const { saveChanges } = useSaveChanges();
   const { formatHours } = useFormatter();
   const showToast = useToast();
+  const runAction = useDeviceAction();
   const [savingIds, setSavingIds] = useState<string[]>([]);
   // `saveChanges` ignores a call during another, and the next drop can come before the answer.
   const [mutex] = useState(() => new Mutex());
@@ -52,16 +54,12 @@ export function useAssignWork(editedLocalId?: string): WorkAssigner {
   }
 
   /** Discards the assignment if it is still in the queue, and otherwise restores the old values. */
-  async function undoAssignment(original: WorkOrderSummary): Promise<void> {
+  async function undoAssignment(original: WorkOrderSummary): Promise<string | void> {
     const { id: woId, wonum, rowstamp, assignedTo, scheduledDate } = original;
     const localId = findUnsentLocalId(woId);
-    try {
-      if (localId) await queue.discardChange(localId);
-      else if (!(await savePayload({ woId, rowstamp, assignedTo, scheduledDate }))) return;
-      showToast({ message: t('assignments.saved.undone', { wonum }) });
-    } catch (error) {
-      showToast({ tone: 'warning', message: describeSaveError(error, t) });
-    }
+    if (localId) await queue.discardChange(localId);
+    else if (!(await savePayload({ woId, rowstamp, assignedTo, scheduledDate }))) return;
+    return t('assignments.saved.undone', { wonum });
   }
 
   function reportAssignment(original: WorkOrderSummary, assignee: Availability | null): void {
@@ -77,7 +75,10 @@ export function useAssignWork(editedLocalId?: string): WorkAssigner {
       tone: freeHours < 0 ? 'warning' : 'success',
       action: editedLocalId
         ? undefined
-        : { label: t('assignments.saved.undo'), onPress: () => void undoAssignment(original) },
+        : {
+            label: t('assignments.saved.undo'),
+            onPress: () => void runAction(() => undoAssignment(original)),
+          },
     });
   }
 

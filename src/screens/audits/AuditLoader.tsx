@@ -5,6 +5,7 @@ import { ReadFallback } from '../../components/ReadFallback';
 import type { AssetSummary, Location } from '../../domain/assets/types';
 import { useAllRows } from '../../hooks/useAllRows';
 import { useRecord } from '../../hooks/useRecord';
+import { useLastValue } from '../../hooks/useRetainedValue';
 import { createAssetListSource } from '../../services/assets/sources';
 
 export interface AuditScope {
@@ -21,15 +22,15 @@ interface AuditLoaderProps {
   renderScreen: (scope: AuditScope) => ReactElement;
 }
 
+/** An open audit continues with the loaded assets when a mode switch restarts the reads. */
 export function AuditLoader({ location, title, renderScreen }: AuditLoaderProps): ReactElement {
   const locationRead = useRecord('location', location);
   const assetsRead = useAllRows(useMemo(() => createAssetListSource({ location }), [location]));
-  if (locationRead.data && assetsRead.data) {
-    return renderScreen({
-      location: locationRead.data,
-      assets: assetsRead.data,
-      refreshAssets: assetsRead.refresh,
-    });
+  const locationRecord = useLastValue(locationRead.data);
+  const assets = useLastValue(assetsRead.data);
+
+  if (locationRecord && assets) {
+    return renderScreen({ location: locationRecord, assets, refreshAssets: assetsRead.refresh });
   }
   return (
     <Screen title={title}>

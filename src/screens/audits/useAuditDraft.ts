@@ -1,10 +1,9 @@
 import { omit } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 
 import type { ValuesByKey } from '../../database/storedValueTable';
 import type { LocationSummary } from '../../domain/assets/types';
 import type { AuditDraft } from '../../domain/audits/auditDraft';
-import { useToast } from '../../hooks/useOverlays';
+import { useDeviceAction } from '../../hooks/useDeviceAction';
 import { useUserServices } from '../../hooks/useServices';
 import { useStoredValue } from '../../hooks/useStoredValue';
 
@@ -28,19 +27,12 @@ export function useAuditDrafts(): DraftsByLocation {
 
 /** The audit in progress at `location`. Each update is written to SQLite. */
 export function useAuditDraft({ id, description }: LocationSummary): AuditDraftControls {
-  const { t } = useTranslation();
   const { storedValues, adapters } = useUserServices();
-  const showToast = useToast();
+  const runAction = useDeviceAction();
   const getDrafts = (): DraftsByLocation => storedValues.getValue(STORAGE_KEY) ?? {};
 
-  async function storeDrafts(drafts: DraftsByLocation): Promise<boolean> {
-    try {
-      await storedValues.setValue(STORAGE_KEY, drafts);
-      return true;
-    } catch {
-      showToast({ message: t('saving.storageFailed'), tone: 'warning' });
-      return false;
-    }
+  function storeDrafts(drafts: DraftsByLocation): Promise<boolean> {
+    return runAction(() => storedValues.setValue(STORAGE_KEY, drafts));
   }
 
   function createDraft(): AuditDraft {

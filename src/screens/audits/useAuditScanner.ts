@@ -44,7 +44,9 @@ export function useAuditScanner(location: Location, rows: AuditRow[]): AuditScan
   const { saveChanges } = useSaveChanges();
   const { updateDraft } = useAuditDraft(location);
   const [lastResult, setLastResult] = useState<ScanResult | null>(null);
-  const lookup = useCodeLookup(['asset'], ({ id }) => handleAsset(id));
+  const lookup = useCodeLookup(['asset'], ({ id }) =>
+    handleAsset(id).catch(() => showResult('failed', id)),
+  );
 
   function showResult(type: ScanResult['type'], subject: string): void {
     playFeedback(type === 'found' || type === 'moved' ? 'success' : 'warning');
@@ -72,20 +74,25 @@ export function useAuditScanner(location: Location, rows: AuditRow[]): AuditScan
     });
   }
 
+  /** Writes the draft first: an asset that arrives without an outcome would count as missing. */
+  async function saveMove({ assetnum, rowstamp }: Asset, descendants: string[]): Promise<boolean> {
+    const assetnums = [assetnum, ...descendants];
+    if (!(await updateDraft((draft) => setOutcome(draft, assetnums, 'moved')))) return false;
+
+    const payload = { assetnum, rowstamp, location: location.id, descendants };
+    const isSaved = await saveChanges([{ kind: 'asset.move', payload }], { isOneTapAction: true });
+    if (!isSaved) await updateDraft((draft) => setOutcome(draft, assetnums, 'missing'));
+    return isSaved;
+  }
+
   async function offerMove(assetnum: string): Promise<void> {
     const { asset, descendants } = await readInCurrentMode(services, async (origin) => ({
       asset: await readTreeNode(services, { type: 'asset', id: assetnum }, origin),
       descendants: await readDescendants(services, assetnum, origin),
     }));
-    const payload = { assetnum, rowstamp: asset.rowstamp, location: location.id, descendants };
-    const isMoved =
-      canMove &&
-      (await confirmMove(asset, descendants)) &&
-      (await saveChanges([{ kind: 'asset.move', payload }], { isOneTapAction: true }));
-    if (!isMoved) return showResult('notMoved', describeAsset(asset));
-    return recordResult('moved', describeAsset(asset), (draft) =>
-      setOutcome(draft, [assetnum, ...descendants], 'moved'),
-    );
+    const isConfirmed = canMove && (await confirmMove(asset, descendants));
+    const isMoved = isConfirmed && (await saveMove(asset, descendants));
+    showResult(isMoved ? 'moved' : 'notMoved', describeAsset(asset));
   }
 
   async function handleAsset(assetnum: string): Promise<void> {

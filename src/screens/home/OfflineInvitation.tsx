@@ -13,6 +13,7 @@ import { spacing } from '../../constants/theme';
 import type { OfflineReadiness } from '../../domain/connection/offlineReadiness';
 import { useOpenSyncTab } from '../../hooks/useAppNavigation';
 import { useConnectionStatus } from '../../hooks/useConnectionStatus';
+import { useDeviceAction } from '../../hooks/useDeviceAction';
 import { useFullDownload } from '../../hooks/useFullDownload';
 import { useToast } from '../../hooks/useOverlays';
 import { useStoredValue } from '../../hooks/useStoredValue';
@@ -21,6 +22,7 @@ import { useStoredValue } from '../../hooks/useStoredValue';
 export function OfflineInvitation(): ReactElement | null {
   const { t } = useTranslation();
   const showToast = useToast();
+  const runAction = useDeviceAction();
   const openSyncTab = useOpenSyncTab();
   const { readiness, isReachable } = useConnectionStatus();
   const { downloadAllDatasets, progress, isDownloading, hasFailed } = useFullDownload();
@@ -28,7 +30,7 @@ export function OfflineInvitation(): ReactElement | null {
     'home.dismissedInvitation',
   );
 
-  async function download(): Promise<void> {
+  async function downloadOfflineData(): Promise<void> {
     if (await downloadAllDatasets()) showToast({ message: t('home.invitation.ready') });
   }
 
@@ -73,9 +75,9 @@ export function OfflineInvitation(): ReactElement | null {
           <Button
             variant="outline"
             label={t('common.notNow')}
-            onPress={() => setDismissedReadiness(readiness)}
+            onPress={() => runAction(() => setDismissedReadiness(readiness))}
           />
-          <Button isFlexible label={t('home.invitation.download')} onPress={download} />
+          <Button isFlexible label={t('home.invitation.download')} onPress={downloadOfflineData} />
         </Row>
       </Column>
     </Card>

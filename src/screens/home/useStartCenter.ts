@@ -1,6 +1,7 @@
 import { uniqBy } from 'es-toolkit';
 
 import type { Portlet } from '../../api/types';
+import { useDeviceAction } from '../../hooks/useDeviceAction';
 import { useStoredValue } from '../../hooks/useStoredValue';
 
 interface StartCenterSelection {
@@ -13,7 +14,8 @@ interface StartCenterSelection {
 
 /** Selects the start center that the user last chose, or else the server's first. */
 export function useStartCenter(allPortlets: Portlet[] = []): StartCenterSelection {
-  const [storedGroupId, selectGroup] = useStoredValue<string>('home.startCenter');
+  const runAction = useDeviceAction();
+  const [storedGroupId, storeGroupId] = useStoredValue<string>('home.startCenter');
   const startCenters = uniqBy(allPortlets, (portlet) => portlet.groupId).map((portlet) => ({
     key: portlet.groupId,
     label: portlet.groupName,
@@ -23,7 +25,7 @@ export function useStartCenter(allPortlets: Portlet[] = []): StartCenterSelectio
   return {
     startCenters,
     groupId,
-    selectGroup,
+    selectGroup: (selectedId) => void runAction(() => storeGroupId(selectedId)),
     portlets: allPortlets.filter((portlet) => portlet.groupId === groupId),
   };
 }

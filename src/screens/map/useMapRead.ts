@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { MapQuery } from '../../domain/map/mapRecords';
 import { useRead, type ReadResult } from '../../hooks/useRead';
+import { useLastValue } from '../../hooks/useRetainedValue';
 import { useUserServices } from '../../hooks/useServices';
 import type { UserServices } from '../../services/createUserServices';
 import type { ReadOrigin } from '../../services/records/queryCache';
@@ -22,7 +22,5 @@ export function useMapRead<Query extends MapQuery, Item>(
     readLocal: () => readFrom('local'),
   });
 
-  const [lastData, setLastData] = useState(read.data);
-  if (read.data && read.data !== lastData) setLastData(read.data);
-  return { ...read, data: read.data ?? lastData };
+  return { ...read, data: useLastValue(read.data) };
 }

@@ -18,6 +18,7 @@ import { useAdapters } from '../../hooks/useAdapters';
 import { useGpsStamp } from '../../hooks/usePosition';
 import { useQueuedTransaction } from '../../hooks/useQueuedTransaction';
 import { useRecord } from '../../hooks/useRecord';
+import { useLastValue } from '../../hooks/useRetainedValue';
 import { useSaveChanges } from '../../hooks/useSaveChanges';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -95,15 +96,16 @@ export function MeterReadingFormScreen({ route }: ScreenProps<'MeterReadingForm'
   const { t } = useTranslation();
   const { localId } = route.params;
   const read = useRecord('meter', getMeterId(route.params));
+  const currentMeter = useLastValue(read.data);
   const title = t(localId ? 'meters.editReading' : 'meters.enterReading');
 
-  if (!read.data) {
+  if (!currentMeter) {
     return (
       <Screen title={title}>
         <ReadFallback read={read} />
       </Screen>
     );
   }
-  const meter = localId ? getMeterBefore(read.data, localId) : read.data;
+  const meter = localId ? getMeterBefore(currentMeter, localId) : currentMeter;
   return <MeterReadingForm title={title} meter={meter} localId={localId} />;
 }

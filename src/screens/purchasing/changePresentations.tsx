@@ -32,6 +32,10 @@ const describeField: ChangePresentation<PurchasingKind>['describeField'] = (
   return { label: t('purchasing.fields.lines'), content: lineTexts.join('\n') };
 };
 
+function isRejection({ reason }: { reason?: string | null }): boolean {
+  return Boolean(reason);
+}
+
 const REQUISITION_PRESENTATION: ChangePresentation<RequisitionKind> = {
   icon: DOCUMENT_ICONS.requisition,
   openRecord: (navigation, { prId }) =>
@@ -44,22 +48,19 @@ const REQUISITION_PRESENTATION: ChangePresentation<RequisitionKind> = {
 export const purchasingPresentations: ChangePresentations<PurchasingKind> = {
   'requisition.create': REQUISITION_PRESENTATION,
   'requisition.update': REQUISITION_PRESENTATION,
-  // Only a rejection has input to edit.
   'requisition.changeStatus': {
     ...REQUISITION_PRESENTATION,
-    openEditor: (navigation, { prId: id, reason }, localId) =>
-      reason
-        ? navigation.navigate('RejectionForm', { type: 'requisition', id, localId })
-        : navigation.navigate('PurchasingDetail', { type: 'requisition', id }),
+    hasInput: isRejection,
+    openEditor: (navigation, { prId: id }, localId) =>
+      navigation.navigate('RejectionForm', { type: 'requisition', id, localId }),
   },
   'purchaseOrder.changeStatus': {
     icon: DOCUMENT_ICONS.purchaseOrder,
     openRecord: (navigation, { poId }) =>
       navigation.navigate('PurchasingDetail', { type: 'purchaseOrder', id: poId }),
-    openEditor: (navigation, { poId: id, reason }, localId) =>
-      reason
-        ? navigation.navigate('RejectionForm', { type: 'purchaseOrder', id, localId })
-        : navigation.navigate('PurchasingDetail', { type: 'purchaseOrder', id }),
+    hasInput: isRejection,
+    openEditor: (navigation, { poId: id }, localId) =>
+      navigation.navigate('RejectionForm', { type: 'purchaseOrder', id, localId }),
     describeField,
   },
 };

@@ -14,8 +14,9 @@ import { StateView } from '../../components/StateView';
 import { spacing } from '../../constants/theme';
 import { MAX_SAVED_MEGABYTES, MAX_SAVED_REPORT_COUNT } from '../../domain/reports/retention';
 import type { SavedReport } from '../../domain/reports/types';
+import { useDeviceAction } from '../../hooks/useDeviceAction';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useConfirm, useToast } from '../../hooks/useOverlays';
+import { useConfirm } from '../../hooks/useOverlays';
 import { useUserServices } from '../../hooks/useServices';
 import { joinDetails } from '../../i18n/createFormatter';
 import { formatFileSize } from '../../i18n/formatFileSize';
@@ -28,7 +29,7 @@ export function SavedReportList({ selectedId, onOpen }: ListSelection): ReactEle
   const { formatDateTime } = useFormatter();
   const services = useUserServices();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const runAction = useDeviceAction();
   const reports = useSavedReports();
   if (reports.length === 0) {
     return (
@@ -48,12 +49,10 @@ export function SavedReportList({ selectedId, onOpen }: ListSelection): ReactEle
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    try {
+    await runAction(async () => {
       await deleteSavedReport(services, id);
-      showToast({ message: t('reports.saved.deleted') });
-    } catch {
-      showToast({ tone: 'warning', message: t('saving.storageFailed') });
-    }
+      return t('reports.saved.deleted');
+    });
   }
 
   function describeReport({ summary, createdAt, byteCount }: SavedReport): string {

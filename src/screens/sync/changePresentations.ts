@@ -1,4 +1,4 @@
-import type { TransactionKind } from '../../domain/transactions/types';
+import type { Change, TransactionKind } from '../../domain/transactions/types';
 import { assetPresentations } from '../assets/changePresentations';
 import { assignmentPresentations } from '../assignments/changePresentations';
 import { inventoryPresentations } from '../inventory/changePresentations';
@@ -22,4 +22,9 @@ export function getPresentation<Kind extends TransactionKind>(
   kind: Kind,
 ): ChangePresentation<Kind> {
   return PRESENTATIONS[kind];
+}
+
+export function hasEditor({ kind, payload }: Change): boolean {
+  const { openEditor, hasInput } = getPresentation(kind);
+  return openEditor !== undefined && (hasInput?.(payload) ?? true);
 }

@@ -20,6 +20,8 @@ export interface ChangePresentation<Kind extends TransactionKind> {
   openRecord(navigation: Navigation, payload: PayloadOf<Kind>): void;
   /** Opens the form that edits the queued change. Omit it for a change without input. */
   openEditor?(navigation: Navigation, payload: PayloadOf<Kind>, localId: string): void;
+  /** For a kind with `openEditor` whose payloads do not all have input. */
+  hasInput?(payload: PayloadOf<Kind>): boolean;
   /** For a kind that can conflict: one field from its reducer's `getOverwrittenFields`. */
   describeField?(
     field: string,

@@ -46,14 +46,14 @@ export class SyncService {
     try {
       await this.queue.appendTransactions(transactions, storedValues);
       const previousValues = mapValues(storedValues, (_, key) => values.getValue(key));
-      const outcome = this.canSendAtOnce()
+      // Before the send, so that a save made meanwhile builds on the committed values.
+      values.store.setState(storedValues);
+      return this.canSendAtOnce()
         ? await this.sendMutex.runExclusive(() =>
             // Under the mutex, so that a Sync that waits for it includes what this send left.
             this.sendAtOnce(localIds, previousValues).finally(() => this.confirmIds(localIds)),
           )
         : 'queued';
-      values.store.setState(storedValues);
-      return outcome;
     } finally {
       this.confirmIds(localIds);
     }
@@ -141,6 +141,7 @@ export class SyncService {
     const result = await this.sendWithRetries(localIds);
     if (result.outcome !== 'rejected') return result.outcome === 'applied' ? 'applied' : 'queued';
     await this.queue.removeTransactions(localIds, previousValues);
+    this.context.storedValues.store.setState(previousValues);
     const { code, message, currentRecord } = result.rejection;
     throw new ChangeRejectedError(code, message, currentRecord ?? null);
   }

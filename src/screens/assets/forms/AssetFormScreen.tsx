@@ -4,6 +4,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../components/Card';
+import { FormLoader } from '../../../components/forms/FormLoader';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import type { Asset, Classification } from '../../../domain/assets/types';
@@ -18,7 +19,6 @@ import {
   type AssetFormValues,
 } from './assetForm';
 import { ClassificationFields } from './ClassificationFields';
-import { FormLoader } from './FormLoader';
 import { IdentityFields, PositionFields } from './SharedFields';
 import { getChangedFields, MAX_CODE_LENGTH } from './sharedForm';
 

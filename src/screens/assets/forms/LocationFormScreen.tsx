@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { LocationPicker } from '../../../components/assets/LocationPicker';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { FormLoader } from '../../../components/forms/FormLoader';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { SelectField } from '../../../components/forms/SelectField';
 import type { Location } from '../../../domain/assets/types';
@@ -18,7 +19,6 @@ import { useUserServices } from '../../../hooks/useServices';
 import type { ScreenProps } from '../../../navigation/types';
 import { readLocationPath } from '../../../services/assets/readTrees';
 import { readInCurrentMode } from '../../../services/records/readInCurrentMode';
-import { FormLoader } from './FormLoader';
 import { IdentityFields, PositionFields } from './SharedFields';
 import {
   buildSharedValues,

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { LocationPicker } from '../../../components/assets/LocationPicker';
 import { Card } from '../../../components/Card';
+import { FormLoader } from '../../../components/forms/FormLoader';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { SelectField } from '../../../components/forms/SelectField';
 import { Column } from '../../../components/layout/Flex';
@@ -23,7 +24,6 @@ import { useUserServices } from '../../../hooks/useServices';
 import type { ScreenProps } from '../../../navigation/types';
 import { readDescendants } from '../../../services/assets/readTrees';
 import { describeMoveEffects } from '../describeMoveEffects';
-import { FormLoader } from './FormLoader';
 
 function MoveAssetForm({ asset, localId }: { asset: Asset; localId?: string }): ReactElement {
   const { t } = useTranslation();

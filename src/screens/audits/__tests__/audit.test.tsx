@@ -160,3 +160,16 @@ it('edits the note of a queued audit and keeps its results', async () => {
     expect(getQueuedPayloads()).toMatchObject([{ ...results, note: 'Door was locked' }]),
   );
 });
+
+it('counts an asset as moved when the disk fills up right after its move is queued', async () => {
+  await openAudit();
+  await scanCode('H-1');
+  device.user.queueStore.subscribe(({ transactions }) => {
+    device.sqlite.isDiskFull = transactions.length > 0;
+  });
+
+  await pressButton('Move here');
+
+  await screen.findByText('H-1 · Hoist');
+  expect(screen.getByText('2 of 4 found')).toBeOnTheScreen();
+});

@@ -120,6 +120,17 @@ describe('a user in two groups', () => {
     expect(screen.queryByText('Planned work')).toBeNull();
   });
 
+  it('is told when a full disk cannot store the chosen start center', async () => {
+    const device = await createSignedInDevice(createServer());
+    await renderApp(device);
+    await screen.findByText('Planned work');
+    device.sqlite.isDiskFull = true;
+
+    await pressControl('tab', 'Clerk');
+
+    expect(await screen.findByText(/Could not save on this device/)).toBeOnTheScreen();
+  });
+
   it('gets the first start center after leaving the chosen group', async () => {
     const device = await createSignedInDevice(createServer());
     await device.user.storedValues.setValue('home.startCenter', 'auditor');

@@ -106,6 +106,16 @@ it('jumps to a bin that a hardware scanner types into the focused quantity', asy
   expect(await screen.findByText('Bin A-10-1')).toBeOnTheScreen();
 });
 
+it('keeps a mistyped quantity on Enter, with its error', async () => {
+  await startCount();
+  await fillField('Counted quantity', '12.505');
+
+  fireEvent(screen.getByLabelText('Counted quantity'), 'submitEditing');
+
+  expect(await screen.findByText('Use at most two decimals.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Counted quantity')).toHaveDisplayValue('12.505');
+});
+
 it('says that a storeroom which was not chosen is not downloaded', async () => {
   const device = await createSignedInDevice(server);
   await device.user.offlineData.prepareDatasets(['storerooms'], { storerooms: ['SHOP'] });

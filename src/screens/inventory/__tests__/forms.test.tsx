@@ -153,6 +153,21 @@ describe('editing a queued issue of 8', () => {
   });
 });
 
+it('corrects a queued issue whose work order has closed since', async () => {
+  server.records.putRecords('workOrderSummary', { ...workOrder, status: 'CLOSE' });
+  const device = await createOfflineDevice(server, ['storerooms']);
+  await device.user.sync.saveChanges([buildIssueChange(workOrder.id, 80)]);
+  const params = { ...issueParams, qty: 80, localId: getQueue(device)[0]?.localId };
+  await renderApp(device, { route: { name: 'IssueForm', params } });
+  await screen.findByText('Replace mechanical seal');
+
+  await fillField('Quantity', '8');
+  await pressButton('Issue 8 each');
+
+  await screen.findByText('Issued 8 each · waiting to sync');
+  expect(getQueue(device)).toMatchObject([buildIssueChange(workOrder.id, 8)]);
+});
+
 describe('a clerk who returns parts from an offline issue of 5', () => {
   beforeEach(async () => {
     const device = await createOfflineDevice(server, ['storerooms']);

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { noop } from 'es-toolkit';
 import { useEffect, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +22,9 @@ import { createCountedQuantitySchema } from '../forms/movementSchemas';
 import { CountFields } from './CountFields';
 import { useCountSession } from './useCountSession';
 
+/** A number, valid as a count or not, that has fewer digits than a bar code. */
+const TYPED_QUANTITY_PATTERN = /^-?\d{0,6}([.,]\d*)?$/;
+
 interface CountSheetProps {
   balance: Balance;
   onSaved: () => Promise<void>;
@@ -39,10 +43,9 @@ export function CountSheet({ balance, onSaved, onScan, onClose }: CountSheetProp
   const session = useCountSession(storeroom);
   const { saveChanges, errorMessage } = useSaveChanges();
   const { currentBal } = findBin(useRecord('item', itemnum).data, balance) ?? balance;
-  const quantitySchema = createCountedQuantitySchema(t);
   const form = useForm({
     defaultValues: { qty: '' },
-    resolver: zodResolver(z.object({ qty: quantitySchema })),
+    resolver: zodResolver(z.object({ qty: createCountedQuantitySchema(t) })),
   });
   useOpenFormRegistration();
   useEffect(() => form.reset(), [form, id]);
@@ -61,7 +64,12 @@ export function CountSheet({ balance, onSaved, onScan, onClose }: CountSheetProp
   /** While the quantity has the focus, a hardware scanner types the next code and Enter into it. */
   function handleEnter(): void {
     const text = form.getValues('qty').trim();
-    if (text === '' || quantitySchema.safeParse(text).success) return;
+    if (text === '') return;
+    if (TYPED_QUANTITY_PATTERN.test(text)) {
+      // Validates without saving, since a short code looks the same.
+      void form.handleSubmit(noop)();
+      return;
+    }
     form.reset();
     void onScan(text);
   }

@@ -8,8 +8,9 @@ import type { Tone } from '../../../constants/theme';
 import type { BalanceFilter } from '../../../domain/inventory/listQueries';
 import type { CountStatus } from '../../../domain/inventory/types';
 import { OPEN_COUNT_STATUSES } from '../../../domain/inventory/variance';
+import { useDeviceAction } from '../../../hooks/useDeviceAction';
 import { useBalanceList } from '../../../hooks/useInventoryLists';
-import { useConfirm, useToast } from '../../../hooks/useOverlays';
+import { useConfirm } from '../../../hooks/useOverlays';
 import type { ScreenProps } from '../../../navigation/types';
 import { RowCountTile } from '../RowCountTile';
 import { CountProgress } from './CountProgress';
@@ -69,7 +70,7 @@ export function CountSummaryScreen({
   const { storeroom } = route.params;
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const runAction = useDeviceAction();
   const session = useCountSession(storeroom);
   const uncountedCount = useUncountedBinCount(storeroom) ?? 0;
   const [selectedGroup, setSelectedGroup] = useState(DIFFERENCES);
@@ -84,13 +85,11 @@ export function CountSummaryScreen({
 
   async function finishCount(): Promise<void> {
     if (uncountedCount > 0 && !(await confirmEarlyFinish())) return;
-    try {
+    await runAction(async () => {
       await session.finishCount();
-      showToast({ message: t('counts.review.finished') });
       navigation.popTo('PhysicalCounts');
-    } catch {
-      showToast({ message: t('saving.storageFailed'), tone: 'warning' });
-    }
+      return t('counts.review.finished');
+    });
   }
 
   return (

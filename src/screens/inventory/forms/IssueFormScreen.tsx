@@ -13,6 +13,7 @@ import { findBin, getSource } from '../../../domain/inventory/bins';
 import type { CodeMatch } from '../../../domain/scan/codeMatches';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useHasGrant } from '../../../hooks/useProfile';
+import { useQueuedTransaction } from '../../../hooks/useQueuedTransaction';
 import type { ScreenProps } from '../../../navigation/types';
 import { createWorkOrderSummaryListSource } from '../../../services/inventory/sources';
 import { BinField } from './BinField';
@@ -30,7 +31,8 @@ export function IssueFormScreen({ route }: ScreenProps<'IssueForm'>): ReactEleme
   const movement = useMovementForm(route.params, createIssueSchema(t));
   const { values, itemRead, source, getError, setValue, setSource } = movement;
   const item = itemRead.data;
-  const { workOrder, statusError } = useIssueTarget(values.woId || null);
+  const queuedWoId = useQueuedTransaction('inventory.issue', route.params.localId)?.payload.woId;
+  const { workOrder, statusError } = useIssueTarget(values.woId || null, queuedWoId);
 
   function applyScan(match: CodeMatch): string | undefined {
     if (match.type === 'bin') {

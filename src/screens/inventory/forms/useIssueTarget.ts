@@ -11,15 +11,20 @@ interface IssueTarget {
   statusError: string | undefined;
 }
 
-/** Reads the work order `woId`, or its summary for a user who may not read it. */
-export function useIssueTarget(woId: string | null): IssueTarget {
+/**
+ * Reads the work order `woId`, or its summary for a user who may not read it. `queuedWoId` is the
+ * target of the queued issue that the form edits.
+ */
+export function useIssueTarget(woId: string | null, queuedWoId: string | undefined): IssueTarget {
   const { t } = useTranslation();
   const canReadWorkOrders = useHasGrant('workorders.read');
   const read = useRecord('workOrder', canReadWorkOrders ? woId : null);
   // Offline, only the user's own work orders are stored in full.
   const summaryRead = useRecord('workOrderSummary', !canReadWorkOrders || read.error ? woId : null);
   const workOrder = read.data ?? summaryRead.data;
-  const isRefused = workOrder && !canReportActuals(workOrder.status);
+  // A closed work order still accepts an issue that was made before it closed.
+  const isLateIssue = workOrder?.status === 'CLOSE' && woId === queuedWoId;
+  const isRefused = workOrder && !canReportActuals(workOrder.status) && !isLateIssue;
   return {
     workOrder,
     statusError: isRefused

@@ -75,3 +75,15 @@ it('shows who rejected the order, and why', async () => {
   expect(await screen.findByText('Rejected by Dana Okafor')).toBeVisible();
   expect(screen.getByText('The quote has expired')).toBeVisible();
 });
+
+it('offers no Edit for a queued approval, which has no input', async () => {
+  const device = await createOfflineDevice(createServer(null), ['purchasing']);
+  const payload = { poId: order.id, rowstamp: order.rowstamp, status: 'APPR' } as const;
+  await device.user.sync.saveChanges([{ kind: 'purchaseOrder.changeStatus', payload }]);
+  await renderApp(device, { route: { name: 'Tabs', params: { screen: 'Sync' } } });
+
+  await pressButton(/PO-2001/);
+
+  await screen.findByRole('button', { name: 'Discard' });
+  expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
+});

@@ -1,15 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Card } from '../../../components/Card';
+import { FormLoader } from '../../../components/forms/FormLoader';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { Column } from '../../../components/layout/Flex';
-import { Screen } from '../../../components/layout/Screen';
-import { ReadFallback } from '../../../components/ReadFallback';
 import { buildDecisionChange, getDocumentNumber } from '../../../domain/purchasing/documents';
 import type { PurchasingDocument } from '../../../domain/purchasing/types';
 import { useQueuedTransaction } from '../../../hooks/useQueuedTransaction';
@@ -29,7 +28,7 @@ function RejectionForm({
   const { t } = useTranslation();
   const { saveChanges, errorMessage } = useSaveChanges();
   const queuedPayload = useQueuedTransaction(`${type}.changeStatus`, localId)?.payload;
-  const [rowstamp] = useState((queuedPayload ?? document).rowstamp);
+  const { rowstamp } = queuedPayload ?? document;
   const number = getDocumentNumber(document);
   const form = useForm({
     defaultValues: { reason: queuedPayload?.reason ?? '' },
@@ -73,11 +72,11 @@ export function RejectionFormScreen({
   route: { params },
 }: ScreenProps<'RejectionForm'>): ReactElement {
   const { t } = useTranslation();
-  const read = useRecord(params.type, params.id);
-  if (read.data) return <RejectionForm {...params} document={read.data} />;
   return (
-    <Screen title={t('purchasing.rejection.reject')}>
-      <ReadFallback read={read} />
-    </Screen>
+    <FormLoader
+      title={t('purchasing.rejection.reject')}
+      read={useRecord(params.type, params.id)}
+      renderForm={(document) => <RejectionForm {...params} document={document} />}
+    />
   );
 }

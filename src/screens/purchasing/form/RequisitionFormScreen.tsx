@@ -4,10 +4,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../components/Card';
+import { FormLoader } from '../../../components/forms/FormLoader';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { FormTextField } from '../../../components/forms/FormTextField';
-import { Screen } from '../../../components/layout/Screen';
-import { ReadFallback } from '../../../components/ReadFallback';
 import type { ItemSummary } from '../../../domain/inventory/types';
 import type { Requisition } from '../../../domain/purchasing/types';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -94,16 +93,15 @@ export function RequisitionFormScreen({
   const draftRead = useRecord('requisition', prId ?? null);
   const itemRead = useRecord('item', itemnum ?? null);
   const title = t(prId || localId ? 'purchasing.form.editTitle' : 'purchasing.form.newTitle');
+  const records = { draft: draftRead.data, item: itemRead.data };
   const read = prId ? draftRead : itemRead;
+  const isLoaded = (!prId && !itemnum) || read.data !== undefined;
 
-  if ((prId || itemnum) && !read.data) {
-    return (
-      <Screen title={title}>
-        <ReadFallback read={read} />
-      </Screen>
-    );
-  }
   return (
-    <RequisitionForm title={title} params={params} draft={draftRead.data} item={itemRead.data} />
+    <FormLoader
+      title={title}
+      read={{ ...read, data: isLoaded ? records : undefined }}
+      renderForm={(loaded) => <RequisitionForm title={title} params={params} {...loaded} />}
+    />
   );
 }

@@ -6,9 +6,9 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { FormError } from '../../../components/forms/FormError';
+import { FormLoader } from '../../../components/forms/FormLoader';
 import { Column } from '../../../components/layout/Flex';
 import { Screen } from '../../../components/layout/Screen';
-import { ReadFallback } from '../../../components/ReadFallback';
 import type { Report } from '../../../domain/reports/types';
 import { useConnectionStatus } from '../../../hooks/useConnectionStatus';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -81,15 +81,13 @@ function ReportForm({ report }: { report: Report }): ReactElement {
 export function ReportFormLoader({ reportId }: { reportId: string }): ReactElement {
   const { t } = useTranslation();
   const read = useReports();
-  const listedReport = read.data?.find((candidate) => candidate.reportId === reportId);
-  // The list is gone while the app is Offline, and the form must keep the user's choices.
-  const [report, setReport] = useState(listedReport);
-  if (listedReport && !report) setReport(listedReport);
-  if (report) return <ReportForm report={report} />;
+  const data = read.data?.find((candidate) => candidate.reportId === reportId);
   return (
-    <Screen title={t('reports.title')}>
-      <ReadFallback read={read} />
-    </Screen>
+    <FormLoader
+      title={t('reports.title')}
+      read={{ ...read, data }}
+      renderForm={(report) => <ReportForm report={report} />}
+    />
   );
 }
 

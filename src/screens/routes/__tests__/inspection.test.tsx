@@ -149,3 +149,17 @@ it('replaces the answers of a queued stop', async () => {
     ]),
   );
 });
+
+it('removes a queued answer whose question has left the route', async () => {
+  const { device, getQueue } = await startRoute();
+  const answers = [{ questionId: buildQuestion().questionId, value: 'pass' }];
+  const payload = { inspectionId: 'inspection-1', routeId: 'RT-1', seq: 10, answers };
+  await device.user.sync.saveChanges([{ kind: 'inspection.completeStop', payload }]);
+  const params = getQueue().find((change) => change.kind === 'inspection.completeStop');
+  screen.unmount();
+
+  await renderApp(device, { route: { name: 'AnswersForm', params } });
+  await pressButton('Save answers');
+
+  await waitFor(() => expect(getQueue()[1]?.payload).toMatchObject({ answers: [] }));
+});

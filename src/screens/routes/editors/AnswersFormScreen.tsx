@@ -13,6 +13,7 @@ import {
 } from '../../../domain/routes/draft';
 import type { RouteStop } from '../../../domain/routes/types';
 import { useRecord } from '../../../hooks/useRecord';
+import { useLastValue } from '../../../hooks/useRetainedValue';
 import { useSaveChanges } from '../../../hooks/useSaveChanges';
 import type { RootParamList, ScreenProps } from '../../../navigation/types';
 import { NothingToRecord, QuestionList } from '../QuestionList';
@@ -22,19 +23,21 @@ function AnswersForm({
   stop,
   localId,
   payload: queuedPayload,
-}: RootParamList['AnswersForm'] & { stop: RouteStop }): ReactElement {
+}: RootParamList['AnswersForm'] & { stop: RouteStop | undefined }): ReactElement {
   const { t } = useTranslation();
   const { saveChanges, errorMessage } = useSaveChanges();
   const form = useForm({ defaultValues: { inputs: buildAnswerInputs(queuedPayload.answers) } });
-  const validate = (inputs: AnswerInputs): boolean =>
-    !stop.questions.some((question) => validateAnswer(question, inputs, t));
+  // The route can have lost the stop or its questions. Saving then removes the refused answers.
+  const questions = stop?.questions ?? [];
+  const validateInputs = (inputs: AnswerInputs): boolean =>
+    !questions.some((question) => validateAnswer(question, inputs, t));
   const {
     field: { value, onChange },
     fieldState,
-  } = useController({ control: form.control, name: 'inputs', rules: { validate } });
+  } = useController({ control: form.control, name: 'inputs', rules: { validate: validateInputs } });
 
   function saveAnswers({ inputs }: { inputs: AnswerInputs }): Promise<boolean> {
-    const payload = { ...queuedPayload, answers: buildAnswerPayloads(stop.questions, inputs) };
+    const payload = { ...queuedPayload, answers: buildAnswerPayloads(questions, inputs) };
     return saveChanges([{ kind: 'inspection.completeStop', payload }], { editedLocalId: localId });
   }
 
@@ -46,15 +49,21 @@ function AnswersForm({
       onSubmit={saveAnswers}
       errorMessage={errorMessage}
     >
-      <AppText role="heading" variant="title">
-        {stop.description}
-      </AppText>
-      <QuestionList
-        stop={stop}
-        inputs={value}
-        onChange={onChange}
-        isValidated={fieldState.invalid}
-      />
+      {stop && (
+        <AppText role="heading" variant="title">
+          {stop.description}
+        </AppText>
+      )}
+      {stop && questions.length > 0 ? (
+        <QuestionList
+          stop={stop}
+          inputs={value}
+          onChange={onChange}
+          isValidated={fieldState.invalid}
+        />
+      ) : (
+        <NothingToRecord />
+      )}
     </FormScreen>
   );
 }
@@ -62,11 +71,15 @@ function AnswersForm({
 export function AnswersFormScreen({ route: { params } }: ScreenProps<'AnswersForm'>): ReactElement {
   const { t } = useTranslation();
   const read = useRecord('route', params.payload.routeId);
-  const stop = read.data?.stops.find(({ seq }) => seq === params.payload.seq);
-  if (stop?.questions.length) return <AnswersForm {...params} stop={stop} />;
-  return (
-    <Screen title={t('routes.stop.editAnswers')}>
-      {read.data ? <NothingToRecord /> : <ReadFallback read={read} />}
-    </Screen>
-  );
+  const route = useLastValue(read.data);
+
+  if (!route) {
+    return (
+      <Screen title={t('routes.stop.editAnswers')}>
+        <ReadFallback read={read} />
+      </Screen>
+    );
+  }
+  const stop = route.stops.find(({ seq }) => seq === params.payload.seq);
+  return <AnswersForm {...params} stop={stop} />;
 }

@@ -18,11 +18,11 @@ import { Column, Row } from '../../../components/layout/Flex';
 import { ProgressBar } from '../../../components/ProgressBar';
 import type { OfflineReadiness } from '../../../domain/connection/offlineReadiness';
 import { useConnectionStatus } from '../../../hooks/useConnectionStatus';
+import { useDeviceAction } from '../../../hooks/useDeviceAction';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useUserServices } from '../../../hooks/useServices';
 import { formatFileSize } from '../../../i18n/formatFileSize';
 import type { OfflineDataState } from '../../../stores/offlineDataStore';
-import { useDeviceAction } from '../useDeviceAction';
 import type { DatasetChoice } from './useDatasetChoice';
 
 const STATUS_APPEARANCES = {
@@ -71,7 +71,7 @@ export function StatusCard({ choice }: { choice: DatasetChoice }): ReactElement 
           t,
         ),
       });
-  const cancelDownload = (): Promise<void> => runAction(() => offlineData.cancelDownload());
+  const cancelDownload = (): Promise<boolean> => runAction(() => offlineData.cancelDownload());
 
   return (
     <Card gap="md">

@@ -6,8 +6,8 @@ import { useStore } from 'zustand';
 
 import type { DatasetName, Schemas } from '../../../api/types';
 import type { PartitionChoices } from '../../../database/datasetTable';
+import { useDeviceAction } from '../../../hooks/useDeviceAction';
 import { useUserServices } from '../../../hooks/useServices';
-import { useDeviceAction } from '../useDeviceAction';
 import { DATASET_ICONS } from './datasetIcons';
 
 export interface DatasetChoice {

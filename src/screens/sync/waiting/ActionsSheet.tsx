@@ -10,7 +10,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/overlays/Sheet';
 import type { PendingTransaction } from '../../../domain/transactions/types';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { getPresentation } from '../changePresentations';
+import { getPresentation, hasEditor } from '../changePresentations';
 import { isMovable, type ChangeSheetName, type ChangeState } from './changeState';
 import { LockedNotice } from './LockedNotice';
 import { useChangeText } from './useChangeText';
@@ -56,7 +56,7 @@ export function ActionsSheet({
       {state === 'unconfirmed' && <LockedNotice />}
       <ListCard>
         <ListRow icon={FileText} title={t('sync.openRecord', { subject })} onPress={openRecord} />
-        {isEditable && presentation.openEditor && (
+        {isEditable && hasEditor(transaction) && (
           <ListRow icon={Pencil} title={t('sync.edit')} onPress={openEditor} />
         )}
         {isEditable && isMovable(transaction) && (

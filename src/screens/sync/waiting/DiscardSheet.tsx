@@ -10,8 +10,8 @@ import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { findDependents } from '../../../domain/transactions/dependents';
 import type { PendingTransaction } from '../../../domain/transactions/types';
+import { useDeviceAction } from '../../../hooks/useDeviceAction';
 import { useUserServices } from '../../../hooks/useServices';
-import { useDeviceAction } from '../useDeviceAction';
 import { ChangeRow } from './ChangeRow';
 
 /** A sheet mounts all of its rows. */

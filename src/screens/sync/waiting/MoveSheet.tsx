@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { WorkOrderSummary } from '../../../api/types';
 import { WorkOrderPicker } from '../../../components/workOrders/WorkOrderPicker';
+import { useDeviceAction } from '../../../hooks/useDeviceAction';
 import { useUserServices } from '../../../hooks/useServices';
-import { useDeviceAction } from '../useDeviceAction';
 
 /** Moves the waiting change `localId` to the work order that the user picks. */
 export function MoveSheet({

@@ -13,9 +13,9 @@ import { getLocalIds } from '../../../domain/transactions/localIds';
 import { getSubjectReference } from '../../../domain/transactions/reducers';
 import type { PendingTransaction } from '../../../domain/transactions/types';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useDeviceAction } from '../../../hooks/useDeviceAction';
 import { useUserServices } from '../../../hooks/useServices';
-import { getPresentation } from '../changePresentations';
-import { useDeviceAction } from '../useDeviceAction';
+import { getPresentation, hasEditor } from '../changePresentations';
 import { ChangeRow } from './ChangeRow';
 import { isMovable, type ChangeSheetName } from './changeState';
 import { ConflictTable } from './ConflictTable';
@@ -37,6 +37,7 @@ export function RejectedCard({ transaction, onOpenSheet }: RejectedCardProps): R
     serverCopies.get(getReferenceKey(getSubjectReference(transaction))),
   );
   const isConflict = error?.code === 'conflict' && currentRecord !== undefined;
+  const canEdit = !isConflict && hasEditor(transaction);
 
   async function reapplyChange(): Promise<string> {
     await queue.reapplyChange(localId);
@@ -61,18 +62,18 @@ export function RejectedCard({ transaction, onOpenSheet }: RejectedCardProps): R
       <Row>
         <Button
           variant="outline"
-          isFlexible={!isConflict && !openEditor}
+          isFlexible={!isConflict && !canEdit}
           label={t('sync.discard.action')}
           onPress={() => onOpenSheet('discard')}
         />
         {isConflict && (
           <Button isFlexible label={t('saving.reapply')} onPress={() => runAction(reapplyChange)} />
         )}
-        {!isConflict && openEditor && (
+        {canEdit && (
           <Button
             isFlexible
             label={t('sync.edit')}
-            onPress={() => openEditor(navigation, payload, localId)}
+            onPress={() => openEditor?.(navigation, payload, localId)}
           />
         )}
       </Row>

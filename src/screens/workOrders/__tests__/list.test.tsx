@@ -40,6 +40,16 @@ it("adds other people's work when My assignments is turned off", async () => {
   expect(await screen.findByText('WO-2')).toBeOnTheScreen();
 });
 
+it('says so when a full disk cannot store a filter', async () => {
+  const device = await createSignedInDevice(createServerWith());
+  await renderApp(device, { route });
+  device.sqlite.isDiskFull = true;
+
+  await pressButton('My assignments');
+
+  expect(await screen.findByText(/Could not save on this device/)).toBeOnTheScreen();
+});
+
 it('filters by status', async () => {
   const server = createServerWith(
     buildWorkOrder({ wonum: 'WO-1' }),

@@ -1,8 +1,7 @@
-import { useState, type ComponentType, type ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 
 import type { WorkOrder } from '../../../api/types';
-import { Screen } from '../../../components/layout/Screen';
-import { ReadFallback } from '../../../components/ReadFallback';
+import { FormLoader } from '../../../components/forms/FormLoader';
 import { useRecordBeforeChange } from '../../../hooks/useRecordBeforeChange';
 
 export interface WorkOrderFormProps {
@@ -20,14 +19,11 @@ interface WorkOrderLoaderProps extends Omit<WorkOrderFormProps, 'workOrder'> {
 
 /** For a form whose default values come from the work order. */
 export function WorkOrderLoader({ woId, Form, ...formProps }: WorkOrderLoaderProps): ReactElement {
-  const read = useRecordBeforeChange('workOrder', woId, formProps.localId);
-  const [workOrder, setWorkOrder] = useState(read.data);
-  if (!workOrder && read.data) setWorkOrder(read.data);
-
-  if (workOrder) return <Form {...formProps} workOrder={workOrder} />;
   return (
-    <Screen title={formProps.title}>
-      <ReadFallback read={read} />
-    </Screen>
+    <FormLoader
+      title={formProps.title}
+      read={useRecordBeforeChange('workOrder', woId, formProps.localId)}
+      renderForm={(workOrder) => <Form {...formProps} workOrder={workOrder} />}
+    />
   );
 }

@@ -3,12 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useSiteDate } from '../../../hooks/useSiteDate';
 import { FilterChips } from './FilterChips';
-import {
-  buildListFilter,
-  countExtraFilters,
-  NO_EXTRA_FILTERS,
-  useListSettings,
-} from './listSettings';
+import { buildListFilter, countExtraFilters, NO_EXTRA_FILTERS } from './listSettings';
+import { useListSettings } from './useListSettings';
 import { WorkOrderBrowser } from './WorkOrderBrowser';
 
 export function WorkOrdersScreen(): ReactElement {

@@ -1,11 +1,8 @@
 import { addDays, format, parseISO } from 'date-fns';
-import { useMemo } from 'react';
 
 import type { Schemas, WorkOrderStatus } from '../../../api/types';
 import type { WorkOrderFilter, WorkOrderSort } from '../../../domain/workOrders/listQuery';
 import { OPEN_STATUSES } from '../../../domain/workOrders/statusRules';
-import { useHasGrant } from '../../../hooks/useProfile';
-import { useStoredValue } from '../../../hooks/useStoredValue';
 
 export const DUE_RANGES = ['overdue', 'today', 'week'] as const;
 
@@ -57,22 +54,4 @@ export function buildListFilter(settings: ListSettings, today: string): WorkOrde
     ...buildDueFilter(dueRange, today),
     sort,
   };
-}
-
-/** Remembered per user. Those who approve work start with the whole site's, others with their own. */
-export function useListSettings(): [ListSettings, (changes: Partial<ListSettings>) => void] {
-  const canApprove = useHasGrant('workorders.approve');
-  const [storedSettings, storeSettings] =
-    useStoredValue<Partial<ListSettings>>('workOrders.listSettings');
-  const settings = useMemo(
-    (): ListSettings => ({
-      isMine: !canApprove,
-      status: 'open',
-      sort: 'priority',
-      ...NO_EXTRA_FILTERS,
-      ...storedSettings,
-    }),
-    [canApprove, storedSettings],
-  );
-  return [settings, (changes) => void storeSettings({ ...storedSettings, ...changes })];
 }

@@ -39,6 +39,31 @@ describe('online', () => {
     expect(getQueueStates(device)).toEqual([]);
   });
 
+  it('shows the stored values of a change while it is being sent', async () => {
+    const device = await createPreparedDevice(server);
+    await device.user.storedValues.setValue('timer', { minutes: 5 });
+    let valueDuringSend: unknown;
+    device.user.queueStore.subscribe(({ sendingCount }) => {
+      if (sendingCount > 0) valueDuringSend = device.user.storedValues.getValue('timer');
+    });
+
+    await device.user.sync.saveChanges([buildLaborChange(workOrder, 2)], { timer: null });
+
+    expect(valueDuringSend).toBeNull();
+  });
+
+  it('shows the previous stored values again after a rejection', async () => {
+    const device = await createPreparedDevice(server);
+    await device.user.storedValues.setValue('timer', { minutes: 5 });
+    server.batches.findRuleViolation = () => ({ code: 'invalidStatus', message: 'It is closed.' });
+
+    await expect(
+      device.user.sync.saveChanges([buildLaborChange(workOrder, 2)], { timer: null }),
+    ).rejects.toThrow();
+
+    expect(device.user.storedValues.getValue('timer')).toEqual({ minutes: 5 });
+  });
+
   it('restores the stored values of a rejected change', async () => {
     const device = await createPreparedDevice(server);
     await device.user.storedValues.setValue('timer', { minutes: 5 });
