@@ -1,7 +1,7 @@
 import { round, sumBy } from 'es-toolkit';
 
-/** Less ink than this is an accidental touch. */
-const MIN_INK_LENGTH = 24;
+/** A shorter total length is an accidental touch. */
+const MIN_TOTAL_STROKE_LENGTH = 24;
 const VIEW_BOX_MARGIN = 10;
 
 export interface Point {
@@ -20,7 +20,7 @@ function measureStroke(stroke: Stroke): number {
 }
 
 export function isSignatureEmpty(strokes: Stroke[]): boolean {
-  return sumBy(strokes, measureStroke) < MIN_INK_LENGTH;
+  return sumBy(strokes, measureStroke) < MIN_TOTAL_STROKE_LENGTH;
 }
 
 function formatPoint({ x, y }: Point): string {

@@ -31,6 +31,12 @@ export function getBalanceAtCount(physicalCount: number, variance: number): numb
   return round(physicalCount - variance, 2);
 }
 
+/** Returns the variance of the last count of a bin, against the balance at that time. */
+export function getLastCountVariance({ physicalCount, variance }: BinStock): Variance {
+  const countedQty = physicalCount ?? 0;
+  return calculateVariance(countedQty, getBalanceAtCount(countedQty, variance ?? 0));
+}
+
 export function hasOpenCount({ countStatus }: BinStock): boolean {
   return countStatus !== null && OPEN_COUNT_STATUSES.includes(countStatus);
 }

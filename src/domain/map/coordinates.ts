@@ -10,3 +10,7 @@ export interface Point {
 export function formatCoordinates({ lat, lon }: Point): string {
   return [lat, lon].map((degrees) => degrees.toFixed(COORDINATE_DECIMAL_COUNT)).join(', ');
 }
+
+export function isPositionChange(changedFields: object): boolean {
+  return Object.keys(changedFields).every((field) => field === 'lat' || field === 'lon');
+}

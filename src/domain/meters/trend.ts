@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit';
+
 import type { Meter } from './types';
 
 interface Size {
@@ -40,7 +42,7 @@ export function layOutTrend({ type, min, max, readings }: Meter, { width, height
       x: scaleTime(Date.parse(readAt)) * width,
       y: getY(Number(value)),
     })),
-    guides: [...new Set(guideValues)].map((value) => ({ value, y: getY(value) })),
+    guides: uniq(guideValues).map((value) => ({ value, y: getY(value) })),
     normalBand:
       limits.length > 0
         ? { top: max === null ? 0 : getY(max), bottom: min === null ? height : getY(min) }

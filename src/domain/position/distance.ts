@@ -1,10 +1,7 @@
+import type { Point } from '../map/coordinates';
+
 const EARTH_RADIUS_METERS = 6_371_000;
 const RADIANS_PER_DEGREE = Math.PI / 180;
-
-interface Point {
-  lat: number;
-  lon: number;
-}
 
 export interface OptionalPoint {
   lat?: number | null;

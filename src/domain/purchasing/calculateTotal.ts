@@ -4,10 +4,10 @@ import type { RequisitionLine } from './types';
 
 /** Sums the line costs, each rounded to a cent. Integer hundredths keep half a cent exact. */
 export function calculateTotal(lines: Pick<RequisitionLine, 'qty' | 'unitCost'>[]): number {
-  const toHundredths = (value: number | null): number => Math.round((value ?? 0) * 100);
+  const convertToHundredths = (value: number | null): number => Math.round((value ?? 0) * 100);
   return (
     sumBy(lines, (line) =>
-      Math.round((toHundredths(line.qty) * toHundredths(line.unitCost)) / 100),
+      Math.round((convertToHundredths(line.qty) * convertToHundredths(line.unitCost)) / 100),
     ) / 100
   );
 }

@@ -1,3 +1,6 @@
+import { compact } from 'es-toolkit';
+
+import { getNextTemporaryNumber } from '../transactions/getNextTemporaryNumber';
 import type { Change } from '../transactions/types';
 import type { DocumentReference, DocumentSummary } from './types';
 
@@ -15,12 +18,10 @@ export function getDocumentNumber(document: DocumentSummary): string {
 
 /** Returns the number that follows those of the requisitions that `queuedChanges` create. */
 export function getNextTemporaryPrnum(queuedChanges: Change[]): string {
-  const usedNumbers = queuedChanges.map(({ kind, payload }) =>
-    kind === 'requisition.create'
-      ? Number(payload.temporaryPrnum?.slice(TEMPORARY_PREFIX.length) ?? 0)
-      : 0,
+  const usedNumbers = queuedChanges.map(
+    ({ kind, payload }) => kind === 'requisition.create' && payload.temporaryPrnum,
   );
-  return `${TEMPORARY_PREFIX}${Math.max(0, ...usedNumbers) + 1}`;
+  return getNextTemporaryNumber(TEMPORARY_PREFIX, compact(usedNumbers));
 }
 
 export function buildDecisionChange(

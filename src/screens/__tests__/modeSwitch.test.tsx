@@ -10,18 +10,19 @@ import {
 } from '../../../dev/fakeServer/fixtures/purchasing';
 import { createInspectorServer } from '../../../dev/fakeServer/fixtures/routes';
 import { fillField, renderApp } from '../../../dev/testing/renderApp';
-import { createPreparedDevice } from '../../../dev/testing/signedInDevice';
+import { createSignedInDevice } from '../../../dev/testing/signedInDevice';
 import type { TestDevice } from '../../../dev/testing/TestDevice';
 
 async function switchToOffline(device: TestDevice) {
+  await device.user.offlineData.prepareDatasets(['reference']);
   device.user.connection.dispatchEvent('workOfflineStarted');
   await screen.findByText('Offline');
 }
 
-describe('a switch to Offline, under a form whose record was not downloaded', () => {
+describe('a switch to Offline, under a form that has only read the server', () => {
   it('keeps a typed meter reading', async () => {
     const server = createInspectorServer();
-    const device = await createPreparedDevice(server, ['reference']);
+    const device = await createSignedInDevice(server);
     const meter = buildMeter();
     server.records.putRecords('meter', meter);
     const params = { assetnum: meter.assetnum, meterName: meter.meterName };
@@ -36,7 +37,7 @@ describe('a switch to Offline, under a form whose record was not downloaded', ()
   it('keeps the reason for a rejection', async () => {
     const server = new FakeServer();
     server.profiles = [buildRequesterProfile('purchaseorders.approve')];
-    const device = await createPreparedDevice(server, ['reference']);
+    const device = await createSignedInDevice(server);
     const order = buildPurchaseOrder();
     server.records.putRecords('purchaseOrder', order);
     const params = { type: 'purchaseOrder', id: order.id } as const;
@@ -51,7 +52,7 @@ describe('a switch to Offline, under a form whose record was not downloaded', ()
   it('keeps the lines of a requisition', async () => {
     const server = new FakeServer();
     server.profiles = [buildRequesterProfile()];
-    const device = await createPreparedDevice(server, ['reference']);
+    const device = await createSignedInDevice(server);
     server.records.putRecords('item', buildItem());
     await renderApp(device, {
       route: { name: 'RequisitionForm', params: { itemnum: 'BRG-6205' } },
@@ -66,7 +67,7 @@ describe('a switch to Offline, under a form whose record was not downloaded', ()
   it('keeps the note of an audit', async () => {
     const server = new FakeServer();
     server.profiles = [buildAuditorProfile()];
-    const device = await createPreparedDevice(server, ['reference']);
+    const device = await createSignedInDevice(server);
     server.records.putRecords('location', buildLocation());
     await renderApp(device, { route: { name: 'FinishAudit', params: { location: 'INTAKE' } } });
     await fillField('Note', 'The gate was locked');

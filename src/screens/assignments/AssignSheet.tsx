@@ -9,7 +9,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatter } from '../../hooks/useFormatter';
 import { joinDetails } from '../../i18n/createFormatter';
 import { AssigneeChooser } from './AssigneeChooser';
-import { useJobFormatter } from './JobCard';
+import { useWorkOrderFormatter } from './useWorkOrderFormatter';
 
 interface AssignSheetProps {
   workOrder: WorkOrderSummary;
@@ -28,7 +28,7 @@ export function AssignSheet({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatDate } = useFormatter();
-  const formatJob = useJobFormatter();
+  const formatWorkOrder = useWorkOrderFormatter();
 
   function openWorkOrder(): void {
     onClose();
@@ -47,7 +47,7 @@ export function AssignSheet({
       overline={t(assignedTo ? 'assignments.reassign' : 'assignments.assign')}
       title={description}
       subtitle={joinDetails(
-        formatJob(workOrder),
+        formatWorkOrder(workOrder),
         dueDate && t('assignments.due', { date: formatDate(dueDate) }),
         assetDescription,
       )}

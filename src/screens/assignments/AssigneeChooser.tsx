@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import Check from 'lucide-react-native/icons/check';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import Users from 'lucide-react-native/icons/users';
@@ -15,7 +16,7 @@ import { useCrewAvailability } from '../../hooks/useAssignments';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSiteDate } from '../../hooks/useSiteDate';
 import { DaySelector } from './DaySelector';
-import { useAvailabilityDescriber } from './Workload';
+import { useAvailabilityDescriber } from './useAvailabilityDescriber';
 
 interface AssigneeChooserProps {
   workOrder: WorkOrderSummary;
@@ -34,7 +35,8 @@ export function AssigneeChooser({
   const { t } = useTranslation();
   const { formatDay, formatHours } = useFormatter();
   const describeAvailability = useAvailabilityDescriber();
-  const today = useSiteDate()();
+  const getSiteDate = useSiteDate();
+  const today = getSiteDate();
   const [date, setDate] = useState(initialDate && initialDate > today ? initialDate : today);
   const read = useCrewAvailability(date);
 
@@ -50,7 +52,7 @@ export function AssigneeChooser({
         key={id}
         leading={<Avatar name={displayName} />}
         title={displayName}
-        subtitle={[craft, warning].filter(Boolean).join('\n')}
+        subtitle={compact([craft, warning]).join('\n')}
         trailing={
           isCurrent ? (
             <Badge tone="accent" icon={Check} label={t('assignments.current')} />

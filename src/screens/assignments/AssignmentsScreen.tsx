@@ -17,13 +17,13 @@ import { useHaptics } from '../../hooks/useHaptics';
 import { useHasGrant } from '../../hooks/useProfile';
 import { useSiteDate } from '../../hooks/useSiteDate';
 import { useWidthClass } from '../../hooks/useWidthClass';
+import { AssignmentCard } from './AssignmentCard';
 import { AssignSheet } from './AssignSheet';
 import { CrewPanel } from './CrewPanel';
 import { DaySelector } from './DaySelector';
 import { DragController } from './drag/DragController';
-import { DraggableJob } from './drag/DraggableJob';
+import { DraggableCard } from './drag/DraggableCard';
 import { DragPreview } from './drag/DragPreview';
-import { JobCard } from './JobCard';
 import { useAssignWork } from './useAssignWork';
 
 const UNASSIGNED_FILTER: WorkOrderFilter = { unassigned: true, status: ['APPR', 'WMATL', 'INPRG'] };
@@ -33,13 +33,14 @@ export function AssignmentsScreen(): ReactElement {
   const playFeedback = useHaptics();
   const isWide = useWidthClass() !== 'compact';
   const canAssign = useHasGrant('assignments.assign');
-  const today = useSiteDate()();
+  const getSiteDate = useSiteDate();
+  const today = getSiteDate();
   const [selectedDate, setSelectedDate] = useState(today);
   // The screen can stay open past midnight.
   const date = selectedDate < today ? today : selectedDate;
   /** `null` while the search field is closed. */
   const [search, setSearch] = useState<string | null>(null);
-  const [openJob, setOpenJob] = useState<WorkOrderSummary | null>(null);
+  const [selectedWorkOrder, setSelectedWorkOrder] = useState<WorkOrderSummary | null>(null);
   const [controller] = useState(() => new DragController(playFeedback));
   const filter = useMemo(() => ({ ...UNASSIGNED_FILTER, search: search ?? '' }), [search]);
   const list = useSiteWorkList(filter);
@@ -50,22 +51,24 @@ export function AssignmentsScreen(): ReactElement {
   // On a phone, the keyboard and the results need the crew's space.
   const isCrewVisible = isWide || !isSearching;
 
-  function dropJob(workOrder: WorkOrderSummary, username: string): void {
+  function handleDrop(workOrder: WorkOrderSummary, username: string): void {
     const assignee = crewRead.data?.find(({ member }) => member.id === username);
     if (assignee) void assignWork(workOrder, assignee);
   }
 
-  function renderJob(workOrder: WorkOrderSummary): ReactElement {
-    if (!canAssign) return <JobCard workOrder={workOrder} />;
+  function renderWorkOrder(workOrder: WorkOrderSummary): ReactElement {
+    if (!canAssign) return <AssignmentCard workOrder={workOrder} />;
     if (!isCrewVisible)
-      return <JobCard workOrder={workOrder} onPress={() => setOpenJob(workOrder)} />;
+      return (
+        <AssignmentCard workOrder={workOrder} onPress={() => setSelectedWorkOrder(workOrder)} />
+      );
     return (
-      <DraggableJob
+      <DraggableCard
         workOrder={workOrder}
         controller={controller}
         isSaving={savingIds.includes(workOrder.id)}
-        onDrop={dropJob}
-        onPress={() => setOpenJob(workOrder)}
+        onDrop={handleDrop}
+        onPress={() => setSelectedWorkOrder(workOrder)}
       />
     );
   }
@@ -112,7 +115,7 @@ export function AssignmentsScreen(): ReactElement {
             list={{ ...list, refresh }}
             filter={filter}
             columnCount={1}
-            renderRow={renderJob}
+            renderRow={renderWorkOrder}
             emptyState={{
               icon: ClipboardCheck,
               tone: 'success',
@@ -123,12 +126,12 @@ export function AssignmentsScreen(): ReactElement {
         </View>
       </View>
       <DragPreview controller={controller} />
-      {openJob && (
+      {selectedWorkOrder && (
         <AssignSheet
-          workOrder={openJob}
+          workOrder={selectedWorkOrder}
           initialDate={date}
           onAssign={assignWork}
-          onClose={() => setOpenJob(null)}
+          onClose={() => setSelectedWorkOrder(null)}
         />
       )}
     </Screen>

@@ -13,7 +13,8 @@ import { createStyles } from '../../hooks/useTheme';
 import { joinDetails } from '../../i18n/createFormatter';
 import { DayPreview } from './DayPreview';
 import type { DragController } from './drag/DragController';
-import { useAvailabilityDescriber, Workload } from './Workload';
+import { useAvailabilityDescriber } from './useAvailabilityDescriber';
+import { Workload } from './Workload';
 
 interface CrewCardProps {
   availability: Availability;
@@ -29,7 +30,7 @@ export function CrewCard({ availability, controller, size }: CrewCardProps): Rea
   const styles = useStyles();
   const navigation = useAppNavigation();
   const describeAvailability = useAvailabilityDescriber();
-  const hoveringJob = useStore(controller.store, ({ targetId, workOrder }) =>
+  const draggedWorkOrder = useStore(controller.store, ({ targetId, workOrder }) =>
     targetId === username ? workOrder : null,
   );
   const setView = useCallback(
@@ -45,9 +46,9 @@ export function CrewCard({ availability, controller, size }: CrewCardProps): Rea
           craft,
           describeAvailability(availability).label,
         )}
-        isSelected={hoveringJob !== null}
+        isSelected={draggedWorkOrder !== null}
         onPress={() => navigation.navigate('CrewMember', { username, date })}
-        style={[styles.card, hoveringJob && styles.highlighted]}
+        style={[styles.card, draggedWorkOrder && styles.highlighted]}
       >
         <Row style={size !== 'wide' && styles.target}>
           {size !== 'narrow' && <Avatar name={displayName} size={36} />}
@@ -63,7 +64,9 @@ export function CrewCard({ availability, controller, size }: CrewCardProps): Rea
           </Column>
         </Row>
         <Workload
-          availability={hoveringJob ? projectAvailability(availability, hoveringJob) : availability}
+          availability={
+            draggedWorkOrder ? projectAvailability(availability, draggedWorkOrder) : availability
+          }
         />
         {size === 'wide' && <DayPreview availability={availability} />}
       </Card>

@@ -15,7 +15,7 @@ import { Workload } from './Workload';
 
 export interface PersonWorkProps {
   username: string;
-  renderJob: (workOrder: WorkOrderSummary) => ReactElement;
+  renderWorkOrder: (workOrder: WorkOrderSummary) => ReactElement;
 }
 
 function HoursFigure({ label, hours }: { label: string; hours: number }): ReactElement {
@@ -34,7 +34,7 @@ function HoursFigure({ label, hours }: { label: string; hours: number }): ReactE
 export function CrewMemberDay({
   username,
   date,
-  renderJob,
+  renderWorkOrder,
 }: PersonWorkProps & { date: string }): ReactElement {
   const { t } = useTranslation();
   const { formatDay } = useFormatter();
@@ -61,7 +61,7 @@ export function CrewMemberDay({
       )}
       {day?.workOrders.length ? (
         day.workOrders.map((workOrder) => (
-          <Fragment key={workOrder.id}>{renderJob(workOrder)}</Fragment>
+          <Fragment key={workOrder.id}>{renderWorkOrder(workOrder)}</Fragment>
         ))
       ) : (
         <StateView

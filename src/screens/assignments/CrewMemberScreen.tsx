@@ -15,15 +15,15 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useHasGrant } from '../../hooks/useProfile';
 import { useRecord } from '../../hooks/useRecord';
 import type { ScreenProps } from '../../navigation/types';
+import { AssignmentCard } from './AssignmentCard';
 import { AssignSheet } from './AssignSheet';
 import { CrewMemberDay, type PersonWorkProps } from './CrewMemberDay';
 import { DaySelector } from './DaySelector';
-import { JobCard } from './JobCard';
 import { useAssignWork } from './useAssignWork';
 
 const TAB_KEYS = ['dayTab', 'openWorkTab'] as const;
 
-function OpenWorkList({ username, renderJob }: PersonWorkProps): ReactElement {
+function OpenWorkList({ username, renderWorkOrder }: PersonWorkProps): ReactElement {
   const { t } = useTranslation();
   const list = useSiteWorkList(
     useMemo<WorkOrderFilter>(
@@ -36,7 +36,7 @@ function OpenWorkList({ username, renderJob }: PersonWorkProps): ReactElement {
       <PagedList
         accessibilityLabel={t('assignments.person.openWorkTab')}
         list={list}
-        renderRow={renderJob}
+        renderRow={renderWorkOrder}
         emptyState={{
           icon: ClipboardCheck,
           title: t('assignments.person.noOpenWork'),
@@ -57,19 +57,19 @@ export function CrewMemberScreen({ route: { params } }: ScreenProps<'CrewMember'
   const member = useRecord('crewMember', username).data;
   const [date, setDate] = useState(params.date);
   const [tabKey, setTabKey] = useState<(typeof TAB_KEYS)[number]>('dayTab');
-  const [openJob, setOpenJob] = useState<WorkOrderSummary | null>(null);
+  const [selectedWorkOrder, setSelectedWorkOrder] = useState<WorkOrderSummary | null>(null);
   const tabs = TAB_KEYS.map((key) => ({ key, label: t(`assignments.person.${key}`) }));
   const isByDay = tabKey === 'dayTab';
 
-  function renderJob(workOrder: WorkOrderSummary): ReactElement {
+  function renderWorkOrder(workOrder: WorkOrderSummary): ReactElement {
     const { scheduledDate, status } = workOrder;
     const day = scheduledDate ? formatDay(scheduledDate) : t('assignments.person.unscheduled');
     const isAssignable = canAssign && OPEN_STATUSES.includes(status);
     return (
-      <JobCard
+      <AssignmentCard
         workOrder={workOrder}
         detail={isByDay ? undefined : day}
-        onPress={isAssignable ? () => setOpenJob(workOrder) : undefined}
+        onPress={isAssignable ? () => setSelectedWorkOrder(workOrder) : undefined}
       />
     );
   }
@@ -83,17 +83,17 @@ export function CrewMemberScreen({ route: { params } }: ScreenProps<'CrewMember'
       {isByDay ? (
         <>
           <DaySelector date={date} onChange={setDate} />
-          <CrewMemberDay username={username} date={date} renderJob={renderJob} />
+          <CrewMemberDay username={username} date={date} renderWorkOrder={renderWorkOrder} />
         </>
       ) : (
-        <OpenWorkList username={username} renderJob={renderJob} />
+        <OpenWorkList username={username} renderWorkOrder={renderWorkOrder} />
       )}
-      {openJob && (
+      {selectedWorkOrder && (
         <AssignSheet
-          workOrder={openJob}
-          initialDate={openJob.scheduledDate}
+          workOrder={selectedWorkOrder}
+          initialDate={selectedWorkOrder.scheduledDate}
           onAssign={assignWork}
-          onClose={() => setOpenJob(null)}
+          onClose={() => setSelectedWorkOrder(null)}
         />
       )}
     </Screen>

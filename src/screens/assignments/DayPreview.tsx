@@ -6,7 +6,7 @@ import { Column, Row } from '../../components/layout/Flex';
 import type { Availability } from '../../domain/assignments/availability';
 import { useFormatter } from '../../hooks/useFormatter';
 
-const MAX_JOB_COUNT = 3;
+const MAX_WORK_ORDER_COUNT = 3;
 
 function PreviewLine({ label, hours }: { label: string; hours: number | null }): ReactElement {
   const { formatHours } = useFormatter();
@@ -30,7 +30,7 @@ function PreviewLine({ label, hours }: { label: string; hours: number | null }):
 export function DayPreview({ availability }: { availability: Availability }): ReactElement {
   const { t } = useTranslation();
   const { workOrders, absentHours, absenceReason } = availability;
-  const hiddenCount = workOrders.length - MAX_JOB_COUNT;
+  const hiddenCount = workOrders.length - MAX_WORK_ORDER_COUNT;
   return (
     <Column gap="xs">
       {absentHours > 0 && (
@@ -39,7 +39,7 @@ export function DayPreview({ availability }: { availability: Availability }): Re
           hours={absentHours}
         />
       )}
-      {workOrders.slice(0, MAX_JOB_COUNT).map(({ id, description, estimatedHours }) => (
+      {workOrders.slice(0, MAX_WORK_ORDER_COUNT).map(({ id, description, estimatedHours }) => (
         <PreviewLine key={id} label={description} hours={estimatedHours} />
       ))}
       {(hiddenCount > 0 || workOrders.length === 0) && (

@@ -1,4 +1,5 @@
-import { Mutex, without } from 'es-toolkit';
+import { Mutex } from 'async-mutex';
+import { without } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -34,12 +35,9 @@ export function useAssignWork(editedLocalId?: string): WorkAssigner {
 
   async function savePayload(payload: Payload): Promise<boolean> {
     setSavingIds((ids) => [...ids, payload.woId]);
-    await mutex.acquire();
-    const isSaved = await saveChanges([{ kind: 'workOrder.assign', payload }], {
-      editedLocalId,
-      isOneTapAction: true,
-    });
-    mutex.release();
+    const isSaved = await mutex.runExclusive(() =>
+      saveChanges([{ kind: 'workOrder.assign', payload }], { editedLocalId, isOneTapAction: true }),
+    );
     setSavingIds((ids) => without(ids, payload.woId));
     return isSaved;
   }

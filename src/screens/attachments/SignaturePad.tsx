@@ -15,7 +15,7 @@ import {
 import { createStyles } from '../../hooks/useTheme';
 
 /** A signature is dark on white in both themes, as it is in a printed report. */
-const PAPER_COLORS = lightTheme.colors;
+const CANVAS_COLORS = lightTheme.colors;
 const EXPORT_SIZE = { width: 480, height: 240 };
 const BASELINE_PERCENT = 66;
 
@@ -27,12 +27,12 @@ interface SignaturePadProps {
   exportRef: Ref<Svg>;
 }
 
-function Ink({ strokes }: { strokes: Stroke[] }): ReactElement {
+function StrokePath({ strokes }: { strokes: Stroke[] }): ReactElement {
   return (
     <Path
       d={strokes.map(buildStrokePath).join('')}
       fill="none"
-      stroke={PAPER_COLORS.text}
+      stroke={CANVAS_COLORS.text}
       strokeWidth={3}
       strokeLinecap="round"
       strokeLinejoin="round"
@@ -47,8 +47,8 @@ function CroppedDrawing({
   const box = getSignatureViewBox(strokes, EXPORT_SIZE.width / EXPORT_SIZE.height);
   return (
     <Svg ref={exportRef} {...EXPORT_SIZE} viewBox={`${box.x} ${box.y} ${box.width} ${box.height}`}>
-      <Rect {...box} fill={PAPER_COLORS.surface} />
-      <Ink strokes={strokes} />
+      <Rect {...box} fill={CANVAS_COLORS.surface} />
+      <StrokePath strokes={strokes} />
     </Svg>
   );
 }
@@ -62,7 +62,7 @@ export function SignaturePad({
   const { t } = useTranslation();
   const styles = useStyles();
   const [size, setSize] = useState({ width: 0, height: 0 });
-  // Points are relative to the middle of the line, so the ink stays on it when the device rotates.
+  // Points are relative to the middle of the line, so the strokes stay on it when the device rotates.
   const anchor = { x: size.width / 2, y: (size.height * BASELINE_PERCENT) / 100 };
   const [activeStroke, setActiveStroke] = useState<Stroke>([]);
   // Several touch events can arrive between two renders.
@@ -108,7 +108,7 @@ export function SignaturePad({
       <View style={styles.export}>
         {strokes.length > 0 && <CroppedDrawing strokes={strokes} exportRef={exportRef} />}
       </View>
-      <View style={[StyleSheet.absoluteFill, styles.paper]}>
+      <View style={[StyleSheet.absoluteFill, styles.canvas]}>
         <View style={styles.baseline}>
           <AppText variant="caption" align="center" selectable={false} style={styles.prompt}>
             {t('attachments.signature.prompt')}
@@ -116,7 +116,7 @@ export function SignaturePad({
         </View>
         <Svg width="100%" height="100%">
           <G transform={`translate(${anchor.x} ${anchor.y})`}>
-            <Ink strokes={[...strokes, activeStroke]} />
+            <StrokePath strokes={[...strokes, activeStroke]} />
           </G>
         </Svg>
       </View>
@@ -134,14 +134,14 @@ const useStyles = createStyles(({ colors }) => ({
   },
   invalid: { borderColor: colors.danger },
   export: { position: 'absolute', pointerEvents: 'none' },
-  paper: { backgroundColor: PAPER_COLORS.surface, pointerEvents: 'none' },
+  canvas: { backgroundColor: CANVAS_COLORS.surface, pointerEvents: 'none' },
   baseline: {
     position: 'absolute',
     top: `${BASELINE_PERCENT}%`,
     left: spacing.xl,
     right: spacing.xl,
     borderTopWidth: 1,
-    borderTopColor: PAPER_COLORS.fieldBorder,
+    borderTopColor: CANVAS_COLORS.fieldBorder,
   },
-  prompt: { paddingTop: spacing.sm, color: PAPER_COLORS.muted },
+  prompt: { paddingTop: spacing.sm, color: CANVAS_COLORS.muted },
 }));

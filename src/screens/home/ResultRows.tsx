@@ -7,10 +7,11 @@ import type { Schemas } from '../../api/types';
 import { Badge } from '../../components/Badge';
 import { STOCK_APPEARANCES } from '../../components/inventory/StockBadge';
 import { ListRow } from '../../components/ListRow';
-import { calculateVariance, getBalanceAtCount } from '../../domain/inventory/variance';
+import { getLastCountVariance } from '../../domain/inventory/variance';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatter } from '../../hooks/useFormatter';
 import { joinDetails } from '../../i18n/createFormatter';
+import { describeAuditStatus } from '../audits/describeAuditStatus';
 import { COUNT_APPEARANCES } from '../inventory/counts/countAppearances';
 import { useVarianceFormatter } from '../inventory/counts/useVarianceFormatter';
 
@@ -37,11 +38,7 @@ export function CountRow({ balance }: { balance: Schemas['Balance'] }): ReactEle
   const { itemnum, description, storeroom, storeroomName, bin } = balance;
   const navigation = useAppNavigation();
   const formatVariance = useVarianceFormatter();
-  const countedQty = balance.physicalCount ?? 0;
-  const variance = calculateVariance(
-    countedQty,
-    getBalanceAtCount(countedQty, balance.variance ?? 0),
-  );
+  const variance = getLastCountVariance(balance);
   return (
     <ListRow
       title={description}
@@ -55,21 +52,16 @@ export function CountRow({ balance }: { balance: Schemas['Balance'] }): ReactEle
 }
 
 export function LocationRow({ location }: { location: Schemas['LocationSummary'] }): ReactElement {
-  const { id, description, assetCount, lastAuditedAt } = location;
+  const { id, description } = location;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formatTimeAgo } = useFormatter();
+  const formatter = useFormatter();
   return (
     <ListRow
       icon={MapPin}
       tone="info"
       title={description}
-      subtitle={joinDetails(
-        t('assets.assetCount', { count: assetCount }),
-        lastAuditedAt
-          ? t('audits.list.audited', { time: formatTimeAgo(lastAuditedAt) })
-          : t('audits.list.neverAudited'),
-      )}
+      subtitle={describeAuditStatus(location, t, formatter)}
       onPress={() => navigation.navigate('LocationDetail', { location: id })}
     />
   );

@@ -83,6 +83,7 @@ export function MapRecordRow({
 export function MapRecordCard(props: MapRecordProps): ReactElement {
   const { t } = useTranslation();
   const { record } = props;
+  const openRecord = useOpenRecord(record);
   const openDirections = useDirections();
   return (
     <Card gap="xs" style={styles.card}>
@@ -94,7 +95,7 @@ export function MapRecordCard(props: MapRecordProps): ReactElement {
           label={t('map.directions')}
           onPress={() => openDirections(record, record.description)}
         />
-        <Button label={t('map.open')} isFlexible onPress={useOpenRecord(record)} />
+        <Button label={t('map.open')} isFlexible onPress={openRecord} />
       </Row>
     </Card>
   );

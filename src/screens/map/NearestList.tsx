@@ -30,8 +30,8 @@ export function NearestList({
   siteCenter: Point;
 }): ReactElement {
   const { t } = useTranslation();
-  const own = useOwnPosition({ shouldPrompt: true });
-  const origin = own.position ?? siteCenter;
+  const ownPosition = useOwnPosition({ shouldPrompt: true });
+  const origin = ownPosition.position ?? siteCenter;
   const point = {
     lat: round(origin.lat, QUERY_DECIMAL_COUNT),
     lon: round(origin.lon, QUERY_DECIMAL_COUNT),
@@ -60,12 +60,12 @@ export function NearestList({
             title={t('map.noKey.title')}
             message={t('map.noKey.message')}
           />
-          <LocationPermissionNotice {...own} />
+          <LocationPermissionNotice {...ownPosition} />
         </>
       }
       renderRow={({ record }) => (
         <ListCard>
-          <MapRecordRow record={record} distance={own.describeDistance(record)} />
+          <MapRecordRow record={record} distance={ownPosition.describeDistance(record)} />
         </ListCard>
       )}
       emptyState={{

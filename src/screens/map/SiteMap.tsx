@@ -47,7 +47,7 @@ export function SiteMap({
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const { MapView } = useAdapters();
-  const own = useOwnPosition({ shouldPrompt: true });
+  const ownPosition = useOwnPosition({ shouldPrompt: true });
   const locateDevice = useLocateDevice();
   const mapRef = useRef<MapHandle>(null);
   const [region, setRegion] = useState(siteRegion);
@@ -66,7 +66,7 @@ export function SiteMap({
   }
 
   async function showOwnPosition(): Promise<void> {
-    const position = own.position ?? (await locateDevice());
+    const position = ownPosition.position ?? (await locateDevice());
     if (position) mapRef.current?.animateToRegion({ ...position, ...OWN_POSITION_SPAN });
   }
 
@@ -77,7 +77,7 @@ export function SiteMap({
         initialRegion={siteRegion}
         pins={clusters.map((cluster) => createPin(cluster, t))}
         selectedPinId={selection?.id}
-        ownPosition={own.position}
+        ownPosition={ownPosition.position}
         onRegionChange={setRegion}
         onPinPress={selectPin}
         onBackgroundPress={() => setSelection(null)}
@@ -105,16 +105,19 @@ export function SiteMap({
           />
         )}
         {selectedRecord && layers.includes(selectedRecord.layer) ? (
-          <MapRecordCard record={selectedRecord} distance={own.describeDistance(selectedRecord)} />
+          <MapRecordCard
+            record={selectedRecord}
+            distance={ownPosition.describeDistance(selectedRecord)}
+          />
         ) : (
-          <LocationPermissionNotice {...own} />
+          <LocationPermissionNotice {...ownPosition} />
         )}
       </Column>
       {selection && !selectedRecord && (
         <ClusterSheet
           cluster={selection}
           layers={layers}
-          describeDistance={own.describeDistance}
+          describeDistance={ownPosition.describeDistance}
           onClose={() => setSelection(null)}
         />
       )}

@@ -14,12 +14,12 @@ export function useMapRead<Query extends MapQuery, Item>(
 ): ReadResult<Item[]> {
   const services = useUserServices();
   const queueLength = useStore(services.queueStore, ({ transactions }) => transactions.length);
-  const readFrom = async (origin: ReadOrigin): Promise<Item[]> =>
+  const readFromOrigin = async (origin: ReadOrigin): Promise<Item[]> =>
     query.layers.length > 0 ? readItems(services, query, origin) : [];
   const read = useRead({
     key: ['map', query, queueLength],
-    readServer: () => readFrom('server'),
-    readLocal: () => readFrom('local'),
+    readServer: () => readFromOrigin('server'),
+    readLocal: () => readFromOrigin('local'),
   });
 
   return { ...read, data: useLastValue(read.data) };

@@ -3,8 +3,8 @@ import type { DocumentStatus } from '../../domain/purchasing/types';
 import type { PayloadOf } from '../../domain/transactions/types';
 import { joinDetails } from '../../i18n/createFormatter';
 import type { ChangePresentation, ChangePresentations } from '../sync/presentationTypes';
+import { DOCUMENT_ICONS } from './documentIcons';
 import { DocumentStatusBadge } from './DocumentStatusBadge';
-import { DOCUMENT_ICONS } from './menuEntries';
 
 type PurchasingKind = keyof typeof purchasingReducers;
 type RequisitionKind = Exclude<PurchasingKind, 'purchaseOrder.changeStatus'>;

@@ -1,9 +1,5 @@
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
-
 import type { AppModule } from '../modules';
-
-export const DOCUMENT_ICONS = { requisition: ShoppingCart, purchaseOrder: ReceiptText };
+import { DOCUMENT_ICONS } from './documentIcons';
 
 export const purchasingMenuEntries: AppModule[] = [
   {

@@ -12,7 +12,7 @@ import { joinDetails } from '../../i18n/createFormatter';
 import { formatFileSize } from '../../i18n/formatFileSize';
 import type { ScreenProps } from '../../navigation/types';
 import { SendButtons } from './SendButtons';
-import { useSavedReports } from './useReports';
+import { useSavedReports } from './useSavedReports';
 
 export function ReportViewer({ savedReportId }: { savedReportId: string }): ReactElement {
   const { t } = useTranslation();

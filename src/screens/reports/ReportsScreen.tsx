@@ -13,7 +13,7 @@ import { ReportFormLoader } from './form/ReportFormScreen';
 import { ReportCatalog } from './ReportCatalog';
 import { ReportViewer } from './ReportViewerScreen';
 import { SavedReportList } from './SavedReportList';
-import { useSavedReports } from './useReports';
+import { useSavedReports } from './useSavedReports';
 
 export function ReportsScreen(): ReactElement {
   const { t } = useTranslation();

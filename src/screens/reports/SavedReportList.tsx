@@ -22,7 +22,7 @@ import { joinDetails } from '../../i18n/createFormatter';
 import { formatFileSize } from '../../i18n/formatFileSize';
 import { deleteSavedReport } from '../../services/reports/savedReports';
 import { getReportIcon } from './getReportIcon';
-import { useSavedReports } from './useReports';
+import { useSavedReports } from './useSavedReports';
 
 export function SavedReportList({ selectedId, onOpen }: ListSelection): ReactElement {
   const { t } = useTranslation();

@@ -8,8 +8,8 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useConnectionStatus } from '../../hooks/useConnectionStatus';
 import { useToast } from '../../hooks/useOverlays';
 import { useHasGrant } from '../../hooks/useProfile';
-import { useSavedReports } from './useReports';
 import { useRunReport } from './useRunReport';
+import { useSavedReports } from './useSavedReports';
 
 interface WorkOrderReportButtonProps {
   workOrder: WorkOrderSummary;

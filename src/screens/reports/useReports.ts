@@ -1,8 +1,6 @@
-import type { Report, SavedReport } from '../../domain/reports/types';
+import type { Report } from '../../domain/reports/types';
 import { useRead, type ReadResult } from '../../hooks/useRead';
 import { useUserServices } from '../../hooks/useServices';
-import { useStoredValue } from '../../hooks/useStoredValue';
-import { SAVED_REPORTS_KEY } from '../../services/reports/savedReports';
 import { fetchReports } from '../../services/reports/sources';
 
 /** The reports that the user may run. The list is not downloaded, since a run needs the server. */
@@ -12,10 +10,4 @@ export function useReports(): ReadResult<Report[]> {
     key: ['reports'],
     readServer: (signal) => sync.readFromServer((api) => fetchReports(api, signal)),
   });
-}
-
-/** Newest first. */
-export function useSavedReports(): SavedReport[] {
-  const [reports] = useStoredValue<SavedReport[]>(SAVED_REPORTS_KEY);
-  return reports ?? [];
 }

@@ -1,8 +1,6 @@
-import Eye from 'lucide-react-native/icons/eye';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StateView } from '../../components/StateView';
 import { getAnswerInput, type AnswerInputs } from '../../domain/routes/draft';
 import type { RouteStop } from '../../domain/routes/types';
 import { QuestionCard } from './QuestionCard';
@@ -41,16 +39,5 @@ export function QuestionList({
         );
       })}
     </>
-  );
-}
-
-export function NothingToRecord(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <StateView
-      icon={Eye}
-      title={t('routes.stop.nothingToRecord')}
-      advice={t('routes.stop.nothingToRecordAdvice')}
-    />
   );
 }

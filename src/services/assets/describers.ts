@@ -1,12 +1,9 @@
 import type { assetReducers } from '../../domain/assets/reducers';
+import { isPositionChange } from '../../domain/map/coordinates';
 import type { ChangeDescribers, DescriptionContext } from '../sync/descriptionTypes';
 
 export function describeLocation(location: string, { getRecord }: DescriptionContext): string {
   return getRecord('location', location)?.description ?? location;
-}
-
-function isPositionChange(changedFields: object): boolean {
-  return Object.keys(changedFields).every((field) => field === 'lat' || field === 'lon');
 }
 
 export const assetDescribers: ChangeDescribers<keyof typeof assetReducers> = {

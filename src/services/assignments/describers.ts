@@ -1,11 +1,12 @@
 import { getPersonName } from '../../domain/assignments/reducers';
 import type { ChangeDescribers } from '../sync/descriptionTypes';
+import { describeWorkOrder } from '../workOrders/describeWorkOrder';
 
 export const assignmentDescribers: ChangeDescribers<'workOrder.assign'> = {
-  'workOrder.assign': ({ woId, assignedTo }, { t, getRecord }) => ({
+  'workOrder.assign': ({ woId, assignedTo }, context) => ({
     title: assignedTo
-      ? t('assignments.assignTo', { name: getPersonName(assignedTo, getRecord) })
-      : t('assignments.unassign'),
-    subject: getRecord('workOrder', woId)?.wonum ?? t('workOrderChanges.unknownWorkOrder'),
+      ? context.t('assignments.assignTo', { name: getPersonName(assignedTo, context.getRecord) })
+      : context.t('assignments.unassign'),
+    subject: describeWorkOrder(woId, context),
   }),
 };

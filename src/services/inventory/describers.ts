@@ -1,13 +1,10 @@
 import { parseBalanceId } from '../../domain/inventory/keys';
-import { findWonum, type inventoryReducers } from '../../domain/inventory/reducers';
+import type { inventoryReducers } from '../../domain/inventory/reducers';
 import type { ChangeDescribers, DescriptionContext } from '../sync/descriptionTypes';
+import { describeWorkOrder } from '../workOrders/describeWorkOrder';
 
 function describeItem(itemnum: string, { getRecord }: DescriptionContext): string {
   return getRecord('item', itemnum)?.description ?? itemnum;
-}
-
-function describeWorkOrder(woId: string, { t, getRecord }: DescriptionContext): string {
-  return findWonum(woId, getRecord) ?? t('workOrderChanges.unknownWorkOrder');
 }
 
 export const inventoryDescribers: ChangeDescribers<keyof typeof inventoryReducers> = {

@@ -1,3 +1,4 @@
+import { isPositionChange } from '../../domain/map/coordinates';
 import type { PayloadOf } from '../../domain/transactions/types';
 import type { workOrderReducers } from '../../domain/workOrders/reducers';
 import type {
@@ -5,6 +6,7 @@ import type {
   ChangeDescription,
   DescriptionContext,
 } from '../sync/descriptionTypes';
+import { describeWorkOrder } from './describeWorkOrder';
 
 /** Returns a describer whose subject is the number of the payload's work order. */
 function createDescriber<Payload extends { woId: string }>(
@@ -12,9 +14,7 @@ function createDescriber<Payload extends { woId: string }>(
 ): (payload: Payload, context: DescriptionContext) => ChangeDescription {
   return (payload, context) => ({
     title: getTitle(payload, context),
-    subject:
-      context.getRecord('workOrder', payload.woId)?.wonum ??
-      context.t('workOrderChanges.unknownWorkOrder'),
+    subject: describeWorkOrder(payload.woId, context),
   });
 }
 
@@ -31,11 +31,7 @@ export const workOrderDescribers: ChangeDescribers<keyof typeof workOrderReducer
     t(parentWoId ? 'workOrderChanges.createFollowUp' : 'workOrderChanges.create', { description }),
   ),
   'workOrder.update': createDescriber(({ changedFields }, { t }) =>
-    t(
-      Object.keys(changedFields).every((field) => field === 'lat' || field === 'lon')
-        ? 'workOrderChanges.setPosition'
-        : 'workOrderChanges.update',
-    ),
+    t(isPositionChange(changedFields) ? 'workOrderChanges.setPosition' : 'workOrderChanges.update'),
   ),
   'workOrder.changeStatus': createDescriber(({ status }, { t }) =>
     t('workOrderChanges.changeStatus', { status: t(`workOrderStatus.${status}`) }),

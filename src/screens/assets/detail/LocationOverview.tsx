@@ -11,7 +11,8 @@ import type { Location } from '../../../domain/assets/types';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useHasGrant } from '../../../hooks/useProfile';
-import { LocationBranch, useHasChildren } from '../list/LocationTree';
+import { LocationBranch } from '../list/LocationTree';
+import { useHasChildren } from '../list/useHasChildren';
 import { useSavePosition } from '../useSavePosition';
 import { HistoryCard } from './HistoryCard';
 

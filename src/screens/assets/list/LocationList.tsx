@@ -14,6 +14,7 @@ import { usePagedList } from '../../../hooks/usePagedList';
 import { joinDetails } from '../../../i18n/createFormatter';
 import { createLocationListSource } from '../../../services/assets/sources';
 import { AuditDueBadge } from '../../audits/AuditDueBadge';
+import { describeAuditStatus } from '../../audits/describeAuditStatus';
 
 interface LocationListProps extends ListSelection {
   /** Must be memoized. Sorted by `auditDue`, each card shows its last audit. */
@@ -30,22 +31,16 @@ export function LocationList({
   onOpen,
 }: LocationListProps): ReactElement {
   const { t } = useTranslation();
-  const { formatTimeAgo } = useFormatter();
+  const formatter = useFormatter();
   const list = usePagedList(
     useMemo(() => createLocationListSource({ ...filter, search }), [filter, search]),
   );
   const isForAudit = filter?.sort === 'auditDue';
   const textPrefix = isForAudit ? 'audits' : 'assets';
 
-  function describeContents({ location, assetCount, lastAuditedAt }: LocationSummary): string {
-    const assetCountText = t('assets.assetCount', { count: assetCount });
-    if (!isForAudit) return joinDetails(location, assetCountText);
-    return joinDetails(
-      assetCountText,
-      lastAuditedAt
-        ? t('audits.list.audited', { time: formatTimeAgo(lastAuditedAt) })
-        : t('audits.list.neverAudited'),
-    );
+  function describeContents(location: LocationSummary): string {
+    if (isForAudit) return describeAuditStatus(location, t, formatter);
+    return joinDetails(location.location, t('assets.assetCount', { count: location.assetCount }));
   }
 
   return (

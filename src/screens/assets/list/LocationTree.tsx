@@ -4,7 +4,6 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
@@ -16,11 +15,11 @@ import { Touchable } from '../../../components/Touchable';
 import { radius, sizes, spacing } from '../../../constants/theme';
 import type { LocationSummary } from '../../../domain/assets/types';
 import { usePagedList } from '../../../hooks/usePagedList';
-import { useUserServices } from '../../../hooks/useServices';
 import { createStyles } from '../../../hooks/useTheme';
 import { joinDetails } from '../../../i18n/createFormatter';
 import { createLocationListSource } from '../../../services/assets/sources';
 import { InlineRows } from './InlineRows';
+import { useHasChildren } from './useHasChildren';
 
 /** Deeper levels are not indented further, so that their names keep room on a phone. */
 const MAX_INDENTED_DEPTH = 4;
@@ -30,18 +29,6 @@ const ROOTS_SOURCE = createLocationListSource({ root: true });
 interface NodeProps extends ListSelection {
   location: LocationSummary;
   depth: number;
-}
-
-/** `childCount` does not include a sublocation whose move is still in the queue. */
-export function useHasChildren({ location, childCount }: LocationSummary): boolean {
-  return useStore(
-    useUserServices().queueStore,
-    ({ pendingRecords }) =>
-      childCount > 0 ||
-      [...pendingRecords.values()].some(
-        ({ type, data }) => type === 'location' && data.parentLocation === location,
-      ),
-  );
 }
 
 function LocationNode(props: NodeProps): ReactElement {

@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { useStore } from 'zustand';
 
 import { sizes, spacing } from '../../../constants/theme';
-import { DragHandle, JobCard } from '../JobCard';
+import { DragHandle, AssignmentCard } from '../AssignmentCard';
 import type { DragController } from './DragController';
 
 const PREVIEW_WIDTH = 270;
@@ -38,7 +38,7 @@ export function DragPreview({ controller }: { controller: DragController }): Rea
     <View ref={layer} aria-hidden style={styles.layer}>
       <Animated.View style={[styles.preview, animatedStyle]}>
         {workOrder && (
-          <JobCard
+          <AssignmentCard
             workOrder={workOrder}
             leading={
               <View>

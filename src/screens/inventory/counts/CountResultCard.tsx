@@ -10,8 +10,8 @@ import { NotSyncedBadge } from '../../../components/NotSyncedBadge';
 import type { ColorName } from '../../../constants/theme';
 import type { Balance } from '../../../domain/inventory/types';
 import {
-  calculateVariance,
   getBalanceAtCount,
+  getLastCountVariance,
   hasOpenCount,
 } from '../../../domain/inventory/variance';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -58,7 +58,7 @@ export function CountResultCard({ balance, onReconcile }: CountResultCardProps):
   const canCount = useHasGrant('inventory.count');
   const countedQty = balance.physicalCount ?? 0;
   const balanceAtCount = getBalanceAtCount(countedQty, balance.variance ?? 0);
-  const variance = calculateVariance(countedQty, balanceAtCount);
+  const variance = getLastCountVariance(balance);
   const status = balance.countStatus ?? variance.status;
 
   return (

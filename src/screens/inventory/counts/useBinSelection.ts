@@ -57,12 +57,12 @@ export function useBinSelection(storeroom: string): BinSelection {
       ),
     selectScannedBin(match) {
       const scanned = match.type === 'bin' ? { bin: match.code } : { itemnum: match.id };
-      const isElsewhere = match.type === 'bin' && match.storeroom !== storeroom;
+      const isInOtherStoreroom = match.type === 'bin' && match.storeroom !== storeroom;
       const filters = [
         { ...scanned, ...uncountedBins },
         { ...scanned, storeroom },
       ];
-      return selectFirstBin(isElsewhere ? [] : filters, () =>
+      return selectFirstBin(isInOtherStoreroom ? [] : filters, () =>
         reportProblem(t('counts.notInStoreroom', { code: match.code })),
       );
     },

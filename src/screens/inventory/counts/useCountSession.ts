@@ -30,19 +30,22 @@ export function useCountSession(storeroom: string): CountSession {
   const { getCurrentTime } = useAdapters();
   const { timeZone } = useProfile().site;
   const key = `inventory.countSession.${storeroom}`;
-  const [stored, setStored] = useStoredValue<StoredSession>(key);
+  const [storedSession, storeSession] = useStoredValue<StoredSession>(key);
   // A new count includes the bins counted earlier that day, so that several clerks can share it.
   const dayStart = startOfDay(getCurrentTime(), { in: tz(timeZone) }).getTime();
-  const startedAt = stored?.shelfKey
-    ? stored.startedAt
-    : max([dayStart, stored?.startedAt ?? 0]).toISOString();
+  const startedAt = storedSession?.shelfKey
+    ? storedSession.startedAt
+    : max([dayStart, storedSession?.startedAt ?? 0]).toISOString();
 
   return {
     startedAt,
-    shelfKey: stored?.shelfKey ?? undefined,
+    shelfKey: storedSession?.shelfKey ?? undefined,
     buildStoredValues: (shelfKey) => ({ [key]: { startedAt, shelfKey } }),
     finishCount: () =>
-      setStored({ startedAt: addMilliseconds(getCurrentTime(), 1).toISOString(), shelfKey: null }),
+      storeSession({
+        startedAt: addMilliseconds(getCurrentTime(), 1).toISOString(),
+        shelfKey: null,
+      }),
   };
 }
 

@@ -26,7 +26,7 @@ export function ItemCard({
   onPress,
 }: ItemCardProps): ReactElement {
   const { formatNumber } = useFormatter();
-  const isShort = stockStatus !== 'inStock';
+  const hasStockWarning = stockStatus !== 'inStock';
   return (
     <Card isSelected={isSelected} onPress={onPress} style={styles.card}>
       <Row gap="md">
@@ -38,12 +38,15 @@ export function ItemCard({
             <AppText variant="caption" color="muted">
               {item.itemnum}
             </AppText>
-            {isShort && <StockBadge status={stockStatus} />}
+            {hasStockWarning && <StockBadge status={stockStatus} />}
             <NotSyncedBadge type="item" id={item.itemnum} />
           </Row>
         </Column>
         <Column gap="none" align="flex-end">
-          <AppText variant="heading" color={isShort ? STOCK_APPEARANCES[stockStatus].tone : 'text'}>
+          <AppText
+            variant="heading"
+            color={hasStockWarning ? STOCK_APPEARANCES[stockStatus].tone : 'text'}
+          >
             {formatNumber(quantity)}
           </AppText>
           <AppText variant="caption" color="muted">

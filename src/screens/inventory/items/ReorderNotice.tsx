@@ -16,7 +16,8 @@ export function ReorderNotice({
 }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  if (!useHasGrant('requisitions.create') || stockStatus === 'inStock') return null;
+  const canRequest = useHasGrant('requisitions.create');
+  if (!canRequest || stockStatus === 'inStock') return null;
   return (
     <NoticeCard
       tone={STOCK_APPEARANCES[stockStatus].tone}

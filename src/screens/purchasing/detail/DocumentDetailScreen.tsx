@@ -18,7 +18,7 @@ import type { ScreenProps } from '../../../navigation/types';
 import { DOCUMENT_APPEARANCES, DocumentStatusBadge } from '../DocumentStatusBadge';
 import { ApprovalActions } from './ApprovalActions';
 import { DocumentActivity } from './DocumentActivity';
-import { DocumentFacts } from './DocumentFacts';
+import { DocumentOriginCard } from './DocumentOriginCard';
 import { CancelDraftButton, DraftActions } from './DraftActions';
 import { LinesCard } from './LinesCard';
 
@@ -99,7 +99,7 @@ export function DocumentDetail({ type, id }: DocumentReference): ReactElement {
           message={rejectionReason}
         />
       )}
-      <DocumentFacts document={document} />
+      <DocumentOriginCard document={document} />
       <LinesCard document={document} />
       <DocumentActivity history={history} />
       {isEditable && <CancelDraftButton draft={document} />}

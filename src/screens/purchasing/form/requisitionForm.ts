@@ -44,11 +44,9 @@ export function createRequisitionSchema(
     requiredDate: z.string().refine((date) => date >= today, t('purchasing.form.dateInPast')),
   });
 
-  function describeLines([
-    { description = '' } = {},
-    ...otherLines
-  ]: Partial<RequisitionLine>[]): string {
-    const count = otherLines.length;
+  function describeLines(lines: RequisitionLine[]): string {
+    const description = lines[0]?.description ?? '';
+    const count = lines.length - 1;
     const text =
       count > 0 ? t('purchasing.form.defaultDescription', { description, count }) : description;
     return text.slice(0, MAX_DESCRIPTION_LENGTH).trim();

@@ -15,7 +15,7 @@ import { useDocumentList } from '../../../hooks/useDocumentList';
 import { useHasGrant } from '../../../hooks/useProfile';
 import type { RootParamList } from '../../../navigation/types';
 import { DocumentDetail } from '../detail/DocumentDetailScreen';
-import { DOCUMENT_ICONS } from '../menuEntries';
+import { DOCUMENT_ICONS } from '../documentIcons';
 import { DocumentCard } from './DocumentCard';
 import { DocumentFilterChips } from './DocumentFilterChips';
 
@@ -31,7 +31,7 @@ export function DocumentBrowser({
   const canCreate = useHasGrant('requisitions.create') && type === 'requisition';
   const title = t(`purchasing.${type}.title`);
   const icon = DOCUMENT_ICONS[type];
-  const creation = {
+  const createAction = {
     icon: Plus,
     label: t('purchasing.form.newTitle'),
     onPress: () => navigation.navigate('RequisitionForm', {}),
@@ -45,7 +45,7 @@ export function DocumentBrowser({
     if (!filter.status) {
       return {
         advice: t(`purchasing.${type}.emptyAdvice`),
-        action: canCreate ? creation : undefined,
+        action: canCreate ? createAction : undefined,
       };
     }
     return {
@@ -64,7 +64,7 @@ export function DocumentBrowser({
         <Screen
           title={title}
           layout="fill"
-          headerActions={canCreate && <IconButton variant="header" {...creation} />}
+          headerActions={canCreate && <IconButton variant="header" {...createAction} />}
         >
           <ListToolbar>
             <SearchField

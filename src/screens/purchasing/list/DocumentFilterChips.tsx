@@ -5,8 +5,8 @@ import { Chip, ChipRow } from '../../../components/Chip';
 import { MenuChip } from '../../../components/MenuChip';
 import type { DocumentFilter } from '../../../domain/purchasing/listQuery';
 import type { DocumentStatus, DocumentType } from '../../../domain/purchasing/types';
+import { DOCUMENT_ICONS } from '../documentIcons';
 import { DOCUMENT_APPEARANCES } from '../DocumentStatusBadge';
-import { DOCUMENT_ICONS } from '../menuEntries';
 
 const STATUSES: Record<DocumentType, DocumentStatus[]> = {
   requisition: ['draft', 'WAPPR', 'APPR', 'CAN'],

@@ -16,7 +16,8 @@ import { useRecord } from '../../../hooks/useRecord';
 import { useLastValue } from '../../../hooks/useRetainedValue';
 import { useSaveChanges } from '../../../hooks/useSaveChanges';
 import type { RootParamList, ScreenProps } from '../../../navigation/types';
-import { NothingToRecord, QuestionList } from '../QuestionList';
+import { EmptyStopView } from '../EmptyStopView';
+import { QuestionList } from '../QuestionList';
 import { validateAnswer } from '../routeText';
 
 function AnswersForm({
@@ -62,7 +63,7 @@ function AnswersForm({
           isValidated={fieldState.invalid}
         />
       ) : (
-        <NothingToRecord />
+        <EmptyStopView />
       )}
     </FormScreen>
   );

@@ -20,7 +20,8 @@ import { findNextSeq } from '../../../domain/routes/progress';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useHaptics } from '../../../hooks/useHaptics';
 import { useOpenFormRegistration } from '../../../hooks/useOpenFormRegistration';
-import { NothingToRecord, QuestionList } from '../QuestionList';
+import { EmptyStopView } from '../EmptyStopView';
+import { QuestionList } from '../QuestionList';
 import { validateAnswer } from '../routeText';
 import { SkipSheet } from './SkipSheet';
 import { StopHeading } from './StopHeading';
@@ -66,7 +67,7 @@ export function StopForm({ header, ...openStop }: StopFormProps): ReactElement {
   }
 
   /** The Enter key moves to the next unread meter, or to the next stop if there are no questions. */
-  function advanceFrom(meter: Meter): void {
+  function focusNextMeter(meter: Meter): void {
     if (getReadingError(meter)) return;
     const [unreadMeter] = findUnreadMeters(input, meters.slice(meters.indexOf(meter) + 1));
     if (unreadMeter) textInputs.current[unreadMeter.id]?.focus();
@@ -106,7 +107,7 @@ export function StopForm({ header, ...openStop }: StopFormProps): ReactElement {
           value={getReadingInput(input, meter)}
           onChange={(reading) => setReading(meter, reading)}
           onBlur={() => setVisitedMeterIds((ids) => [...ids, meter.id])}
-          onSubmitEditing={() => advanceFrom(meter)}
+          onSubmitEditing={() => focusNextMeter(meter)}
           error={
             isSubmitted || visitedMeterIds.includes(meter.id) ? getReadingError(meter) : undefined
           }
@@ -118,7 +119,7 @@ export function StopForm({ header, ...openStop }: StopFormProps): ReactElement {
         onChange={(answers) => run.setInput(stop.seq, { ...input, answers })}
         isValidated={isSubmitted}
       />
-      {meters.length + definition.questions.length === 0 && <NothingToRecord />}
+      {meters.length + definition.questions.length === 0 && <EmptyStopView />}
       <SkipSheet
         isOpen={skipSheet.isOpen}
         onClose={skipSheet.close}

@@ -51,7 +51,7 @@ export function useDatasetChoice(): DatasetChoice {
   const choices: PartitionChoices =
     editedChoices ?? Object.fromEntries(hasSavedChoices ? savedEntries : defaultEntries);
 
-  async function download(nextChoices: PartitionChoices): Promise<void> {
+  async function downloadDatasets(nextChoices: PartitionChoices): Promise<void> {
     const names = Object.keys(nextChoices) as DatasetName[];
     await runAction(() => offlineData.prepareDatasets(names, nextChoices));
     setEditedChoices((current) => (current === nextChoices ? null : current));
@@ -64,8 +64,8 @@ export function useDatasetChoice(): DatasetChoice {
     choices,
     changeChoices(nextChoices) {
       setEditedChoices(nextChoices);
-      if (hasSavedChoices) void download(nextChoices);
+      if (hasSavedChoices) void downloadDatasets(nextChoices);
     },
-    downloadChoices: () => void download(choices),
+    downloadChoices: () => void downloadDatasets(choices),
   };
 }

@@ -12,7 +12,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { useUserServices } from '../../../hooks/useServices';
 import { createStyles } from '../../../hooks/useTheme';
 import { getPresentation } from '../changePresentations';
-import { useShortTimeFormat } from './useChangeText';
+import { useShortTimeFormatter } from './useShortTimeFormatter';
 
 function Cell({
   content,
@@ -39,7 +39,7 @@ export function ConflictTable({ currentRecord }: { currentRecord: SyncRecord }):
   const { t } = useTranslation();
   const styles = useStyles();
   const formatter = useFormatter();
-  const formatShortTime = useShortTimeFormat();
+  const formatShortTime = useShortTimeFormatter();
   const { transactions, pendingRecords, serverCopies } = useStore(useUserServices().queueStore);
   const conflicts = getFieldConflicts(transactions, currentRecord);
   const localContext = {

@@ -41,7 +41,8 @@ export function WorkOrderBrowser({
   const findWonum = (woId: string): string | undefined =>
     list.data?.find(({ id }) => id === woId)?.wonum;
   const { assetnum, location, parentWoId } = filter;
-  const createButton = useHasGrant('workorders.create') && (
+  const canCreate = useHasGrant('workorders.create');
+  const createButton = canCreate && (
     <IconButton
       variant="header"
       icon={Plus}

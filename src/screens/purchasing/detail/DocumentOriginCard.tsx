@@ -14,7 +14,7 @@ import { useHasGrant } from '../../../hooks/useProfile';
 import { joinDetails } from '../../../i18n/createFormatter';
 
 /** The vendor and dates of a purchase order, or who raised a requisition and for which job. */
-export function DocumentFacts({ document }: { document: PurchasingDocument }): ReactElement {
+export function DocumentOriginCard({ document }: { document: PurchasingDocument }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatDay, formatDateTime } = useFormatter();

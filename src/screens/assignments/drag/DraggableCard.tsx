@@ -5,11 +5,11 @@ import { useStore } from 'zustand';
 
 import { radius } from '../../../constants/theme';
 import { createStyles } from '../../../hooks/useTheme';
-import { DragHandle, JobCard } from '../JobCard';
+import { DragHandle, AssignmentCard } from '../AssignmentCard';
 import type { DragController } from './DragController';
 import { RowDrag, type RowDragOptions } from './RowDrag';
 
-interface DraggableJobProps extends RowDragOptions {
+interface DraggableCardProps extends RowDragOptions {
   controller: DragController;
   /** The job was dropped, and leaves the list once its assignment is saved. */
   isSaving: boolean;
@@ -17,18 +17,18 @@ interface DraggableJobProps extends RowDragOptions {
 }
 
 /** A job that leaves a dashed outline in the list while it is dragged. */
-export function DraggableJob({
+export function DraggableCard({
   controller,
   isSaving,
   onPress,
   ...options
-}: DraggableJobProps): ReactElement {
+}: DraggableCardProps): ReactElement {
   const { workOrder } = options;
   const styles = useStyles();
   const view = useRef<View>(null);
   const [drag] = useState(() => new RowDrag(controller));
   const isDragged = useStore(controller.store, (state) => state.workOrder?.id === workOrder.id);
-  const isLifted = isDragged || isSaving;
+  const isHidden = isDragged || isSaving;
   useEffect(() => drag.setOptions(options, view.current));
   useEffect(() => () => drag.endDrag(false), [drag]);
 
@@ -39,9 +39,9 @@ export function DraggableJob({
   return (
     <GestureDetector gesture={drag.rowGesture} touchAction="pan-y">
       <View ref={view} collapsable={false} style={[styles.row, isSaving && styles.inert]}>
-        {isLifted && <View style={styles.outline} />}
-        <View collapsable={false} style={[styles.row, isLifted && styles.hidden]}>
-          <JobCard
+        {isHidden && <View style={styles.outline} />}
+        <View collapsable={false} style={[styles.row, isHidden && styles.hidden]}>
+          <AssignmentCard
             workOrder={workOrder}
             onPress={handlePress}
             leading={

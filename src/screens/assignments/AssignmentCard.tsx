@@ -2,7 +2,6 @@ import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { WorkOrderSummary } from '../../api/types';
@@ -13,20 +12,8 @@ import { Column, Row } from '../../components/layout/Flex';
 import { NotSyncedBadge } from '../../components/NotSyncedBadge';
 import { StatusBadge } from '../../components/workOrders/StatusBadge';
 import { sizes, spacing } from '../../constants/theme';
-import { useFormatter } from '../../hooks/useFormatter';
 import { joinDetails } from '../../i18n/createFormatter';
-
-/** Returns a function that gives a job's number, priority and estimate: "WO-1061 · P2 · 3 h". */
-export function useJobFormatter(): (workOrder: WorkOrderSummary) => string {
-  const { t } = useTranslation();
-  const { formatHours } = useFormatter();
-  return ({ wonum, priority, estimatedHours }) =>
-    joinDetails(
-      wonum,
-      t('assignments.priority', { priority }),
-      estimatedHours === null ? t('assignments.noEstimate') : formatHours(estimatedHours),
-    );
-}
+import { useWorkOrderFormatter } from './useWorkOrderFormatter';
 
 export function DragHandle(): ReactElement {
   return (
@@ -36,7 +23,7 @@ export function DragHandle(): ReactElement {
   );
 }
 
-interface JobCardProps {
+interface AssignmentCardProps {
   workOrder: WorkOrderSummary;
   /** Stretches to the card's height. */
   leading?: ReactNode;
@@ -46,14 +33,14 @@ interface JobCardProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function JobCard({
+export function AssignmentCard({
   workOrder,
   leading,
   detail,
   onPress,
   style,
-}: JobCardProps): ReactElement {
-  const formatJob = useJobFormatter();
+}: AssignmentCardProps): ReactElement {
+  const formatWorkOrder = useWorkOrderFormatter();
   const { id, description, status, assignedTo } = workOrder;
   return (
     <Card
@@ -69,7 +56,7 @@ export function JobCard({
           </AppText>
           <Row canWrap>
             <AppText variant="caption" color="muted">
-              {joinDetails(formatJob(workOrder), detail ?? workOrder.assetnum)}
+              {joinDetails(formatWorkOrder(workOrder), detail ?? workOrder.assetnum)}
             </AppText>
             {status !== 'APPR' && <StatusBadge status={status} />}
             <NotSyncedBadge type="workOrder" id={id} />
