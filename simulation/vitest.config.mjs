@@ -1,6 +1,7 @@
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
+  root: import.meta.dirname,
   plugins: [
     {
       // The app imports its SQLite migrations as strings.
@@ -10,8 +11,8 @@ export default defineConfig({
     },
   ],
   test: {
-    include: ['simulation/*.test.ts'],
-    globalSetup: 'simulation/support/globalSetup.ts',
+    include: ['*.test.ts'],
+    globalSetup: './support/globalSetup.ts',
     testTimeout: 300_000,
     hookTimeout: 300_000,
   },
