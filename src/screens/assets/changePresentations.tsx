@@ -8,6 +8,7 @@ import type { Asset, OperatingStatus } from '../../domain/assets/types';
 import type { assets } from '../../i18n/en/assets';
 import { describeLocation } from '../../services/assets/describers';
 import type { ChangePresentation, ChangePresentations } from '../sync/presentationTypes';
+import { ClassificationName } from './ClassificationName';
 
 const describeField: ChangePresentation<'asset.update'>['describeField'] = (
   field,
@@ -20,6 +21,8 @@ const describeField: ChangePresentation<'asset.update'>['describeField'] = (
   switch (field) {
     case 'status':
       return { label, content: <OperatingStatusBadge status={value as OperatingStatus} /> };
+    case 'classification':
+      return { label, content: <ClassificationName id={String(value)} /> };
     case 'location':
     case 'parentLocation':
       return { label, content: describeLocation(String(value), context) };

@@ -177,3 +177,17 @@ describe('moves', () => {
     expect(await screen.findByText(/cannot be inside itself/)).toBeOnTheScreen();
   });
 });
+
+it('names both classifications of a conflict in words', async () => {
+  const device = await createOfflineDevice(server, ['assets']);
+  const changedFields = { classification: 'MOTOR', attributes: [] };
+  const payload = { assetnum: 'P-102', rowstamp: '1', changedFields };
+  await device.user.sync.saveChanges([{ kind: 'asset.update', payload }]);
+  server.records.putRecords('asset', buildAsset({ classification: 'PUMP', rowstamp: '2' }));
+  await renderApp(device, { route: { name: 'Tabs', params: { screen: 'Sync' } } });
+
+  await pressButton('Sync 1 change');
+
+  expect(await screen.findByText('Electric motor')).toBeOnTheScreen();
+  expect(await screen.findByText('Centrifugal pump')).toBeOnTheScreen();
+});

@@ -17,6 +17,7 @@ import {
 import { getLoggedHours } from '../../../domain/workOrders/statusRules';
 import { useAdapters } from '../../../hooks/useAdapters';
 import { useLaborTimer } from '../../../hooks/useLaborTimer';
+import { useLastValue } from '../../../hooks/useRetainedValue';
 import { useSaveChanges } from '../../../hooks/useSaveChanges';
 import type { ScreenProps } from '../../../navigation/types';
 import { getAttachmentOwner } from '../detail/getAttachmentOwner';
@@ -33,7 +34,9 @@ function CompletionForm({ workOrder, title }: WorkOrderFormProps): ReactElement 
   const { t } = useTranslation();
   const { getCurrentTime } = useAdapters();
   const { saveChanges, errorMessage } = useSaveChanges();
-  const { timer, buildStoredValues } = useLaborTimer(workOrder.id);
+  const { timer: currentTimer, buildStoredValues } = useLaborTimer(workOrder.id);
+  // The save removes the timer while the form still waits for the response.
+  const timer = useLastValue(currentTimer);
   const isGuarded = useDoubleTapGuard();
   const openTasks = workOrder.tasks.filter(({ status }) => status !== 'COMP');
   const schema = z.object({
