@@ -25,14 +25,16 @@ interface ScopeDefinition {
   listPartitions?: (context: UserContext) => Promise<Partition[]>;
 }
 
+export interface ScopeSummary {
+  recordCount: number;
+  /** Changes whenever a record enters the scope, leaves it or changes. */
+  checksum: string | null;
+  listVersions: () => Promise<RecordData[]>;
+}
+
 /** The records of one type in one data set. A data set is all the scopes that name it. */
 export interface DatasetScope extends ScopeDefinition {
-  /** `checksum` changes whenever a record enters the scope, leaves it or changes. */
-  summarizeRecords(
-    context: UserContext,
-    partitionKeys?: string[],
-  ): Promise<{ recordCount: number; checksum: string | null }>;
-  listVersions(context: UserContext, partitionKeys?: string[]): Promise<RecordData[]>;
+  summarizeRecords(context: UserContext, partitionKeys?: string[]): Promise<ScopeSummary>;
   /** Returns the records among `ids` that are in the scope. */
   loadRecords: RecordType['loadRecords'];
 }
@@ -69,18 +71,18 @@ export function defineTableScope({
   return {
     ...definition,
     async summarizeRecords({ database, user }, partitionKeys) {
-      const [summary] = await database
+      const condition = buildScopeCondition(user, partitionKeys);
+      const [summary = { recordCount: 0, checksum: null }] = await database
         .select({ recordCount: count(), checksum })
         .from(table)
-        .where(buildScopeCondition(user, partitionKeys));
-      return summary ?? { recordCount: 0, checksum: null };
-    },
-    async listVersions({ database, user }, partitionKeys) {
-      return database
-        .select({ id, recordVersion: selectRecordVersion(table, user) })
-        .from(table)
-        .where(buildScopeCondition(user, partitionKeys))
-        .orderBy(orderBy ?? keyColumn);
+        .where(condition);
+      const listVersions = (): Promise<RecordData[]> =>
+        database
+          .select({ id, recordVersion: selectRecordVersion(table, user) })
+          .from(table)
+          .where(condition)
+          .orderBy(orderBy ?? keyColumn);
+      return { ...summary, listVersions };
     },
     async loadRecords(context, ids) {
       const validIds = ids.filter((candidate) => keySchema.safeParse(candidate).success);
@@ -108,10 +110,13 @@ export function defineComputedScope({
   return {
     ...definition,
     async summarizeRecords(context) {
-      const versions = (await loadAllRecords(context)).map((record) => record.recordVersion);
-      return { recordCount: versions.length, checksum: versions.join() };
+      const records = await loadAllRecords(context);
+      return {
+        recordCount: records.length,
+        checksum: records.map((record) => record.recordVersion).join(),
+        listVersions: () => Promise.resolve(records),
+      };
     },
-    listVersions: loadAllRecords,
     async loadRecords(context, ids) {
       return (await loadAllRecords(context)).filter((record) => ids.includes(record.id));
     },

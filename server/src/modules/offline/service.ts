@@ -7,7 +7,7 @@ import { FORBIDDEN_MESSAGE, hasGrant } from '../auth/grants.js';
 import type { SessionUser, UserContext } from '../auth/sessionUser.js';
 import { loadSyncRecords, readSnapshot, type SyncRecord } from '../records/recordType.js';
 import { datasetScopes } from '../registry.js';
-import type { DatasetScope, Partition } from './datasetScope.js';
+import type { DatasetScope, Partition, ScopeSummary } from './datasetScope.js';
 
 type ManifestEntry = RecordKey & { recordVersion: string };
 
@@ -27,14 +27,17 @@ async function summarizeDataset(
   context: UserContext,
   dataset: string,
   partitionKeys?: string[],
-): Promise<{ recordCount: number; etag: string }> {
+): Promise<{ recordCount: number; etag: string; summaries: (ScopeSummary & { type: string })[] }> {
   const summaries = [];
   for (const scope of getDatasetScopes(context.user, dataset)) {
-    summaries.push(await scope.summarizeRecords(context, partitionKeys));
+    const summary = await scope.summarizeRecords(context, partitionKeys);
+    summaries.push({ ...summary, type: scope.recordType.name });
   }
+  const checksums = summaries.map(({ recordCount, checksum }) => [recordCount, checksum]);
   return {
     recordCount: sumBy(summaries, (summary) => summary.recordCount),
-    etag: `W/"${hashJson([context.user.versionSalt, summaries])}"`,
+    etag: `W/"${hashJson([context.user.versionSalt, checksums])}"`,
+    summaries,
   };
 }
 
@@ -60,13 +63,13 @@ export function getManifest(
   partitionKeys?: string[],
 ): Promise<{ etag: string; manifest: ManifestEntry[] | null }> {
   return readSnapshot(context, async (snapshot) => {
-    const { etag } = await summarizeDataset(snapshot, dataset, partitionKeys);
+    const { etag, summaries } = await summarizeDataset(snapshot, dataset, partitionKeys);
     if (etag === knownEtag) return { etag, manifest: null };
 
     const manifest: ManifestEntry[] = [];
-    for (const scope of getDatasetScopes(snapshot.user, dataset)) {
-      for (const { id, recordVersion } of await scope.listVersions(snapshot, partitionKeys)) {
-        manifest.push({ type: scope.recordType.name, id, recordVersion });
+    for (const { type, listVersions } of summaries) {
+      for (const { id, recordVersion } of await listVersions()) {
+        manifest.push({ type, id, recordVersion });
       }
     }
     return { etag, manifest };
