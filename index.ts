@@ -1,3 +1,5 @@
+import './src/platform/native/intlPolyfills';
+
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 

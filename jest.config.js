@@ -6,6 +6,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   'standard-navigation',
+  '@formatjs',
   'supercluster',
   'kdbush',
 ];
