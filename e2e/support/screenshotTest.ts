@@ -45,5 +45,3 @@ export const test = appTest.extend<ScreenshotFixtures>({
     });
   },
 });
-
-export { expect };

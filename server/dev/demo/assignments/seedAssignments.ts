@@ -44,13 +44,11 @@ export async function seedAssignments({ database }: DemoContext): Promise<void> 
         ),
       );
   }
-  await database
-    .insert(absences)
-    .values(
-      ABSENCES.map(({ day, ...absence }) => ({
-        ...absence,
-        siteId: MAIN_SITE.siteId,
-        date: getDemoDate(day),
-      })),
-    );
+  await database.insert(absences).values(
+    ABSENCES.map(({ day, ...absence }) => ({
+      ...absence,
+      siteId: MAIN_SITE.siteId,
+      date: getDemoDate(day),
+    })),
+  );
 }

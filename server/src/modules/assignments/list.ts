@@ -1,4 +1,4 @@
-import { z } from '@hono/zod-openapi';
+import type { z } from '@hono/zod-openapi';
 import { and, eq, isNotNull, ne } from 'drizzle-orm';
 
 import { workOrders } from '../../database/schema/workOrders.js';

@@ -22,12 +22,10 @@ beforeEach(() => {
 it('looks past a whole page of bins whose counts wait for Sync', async () => {
   const { user } = await createOfflineDevice(server, ['storerooms']);
   await user.sync.saveChanges(
-    bins
-      .slice(0, 55)
-      .map((fromBin) => ({
-        kind: 'inventory.count',
-        payload: { ...BEARING_SOURCE, fromBin, qty: 10 },
-      })),
+    bins.slice(0, 55).map((fromBin) => ({
+      kind: 'inventory.count',
+      payload: { ...BEARING_SOURCE, fromBin, qty: 10 },
+    })),
   );
 
   expect((await findFirstBalance(user, [UNCOUNTED_BINS]))?.bin).toBe('A-56');
