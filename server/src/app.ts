@@ -32,12 +32,14 @@ function createBodyLimit(
   unit: keyof typeof UNIT_BYTES,
   overheadBytes = 0,
 ): MiddlewareHandler {
-  return bodyLimit({
+  const limitBody = bodyLimit({
     maxSize: size * UNIT_BYTES[unit] + overheadBytes,
     onError: () => {
       throw new ApiError(413, 'bodyTooLarge', `The request is larger than ${size} ${unit}.`);
     },
   });
+  // Looking for a body builds a whole `Request`, which a read does not need.
+  return except(({ req }) => req.method === 'GET', limitBody);
 }
 
 /** Returns every route, without the dependencies that the handlers need. */
@@ -87,9 +89,9 @@ export function createApp(
   );
   if (corsOrigins.length > 0)
     app.use(cors({ origin: corsOrigins, exposeHeaders: EXPOSED_HEADERS }));
-  app.post('/auth/*', createBodyLimit(MAX_AUTH_BODY_KILOBYTES, 'KB'));
-  app.post('*', except(UPLOAD_PATH, createBodyLimit(MAX_BODY_MEGABYTES, 'MB')));
-  app.post(UPLOAD_PATH, createBodyLimit(MAX_FILE_MEGABYTES, 'MB', MULTIPART_OVERHEAD_BYTES));
+  app.use('/auth/*', createBodyLimit(MAX_AUTH_BODY_KILOBYTES, 'KB'));
+  app.use(except(UPLOAD_PATH, createBodyLimit(MAX_BODY_MEGABYTES, 'MB')));
+  app.use(UPLOAD_PATH, createBodyLimit(MAX_FILE_MEGABYTES, 'MB', MULTIPART_OVERHEAD_BYTES));
   app.route('/', createApiRouter());
   app.notFound((context) =>
     context.json({ code: 'notFound', message: 'The server has no such address.' }, 404),
