@@ -4,7 +4,7 @@ import type { ComponentType, ReactElement } from 'react';
 
 import { ModeAnnouncer } from '../components/connection/ModeAnnouncer';
 import { Column, Row } from '../components/layout/Flex';
-import { useWidthClass } from '../hooks/useWidthClass';
+import { useBreakpoint } from '../hooks/useBreakpoint';
 import { NavigationRail } from './NavigationRail';
 import { ROUTE_SCREENS, type ModuleParamList } from './registry';
 import { TabNavigator } from './TabNavigator';
@@ -16,7 +16,7 @@ const ROUTE_NAMES = Object.keys(ROUTE_SCREENS) as (keyof ModuleParamList)[];
 
 /** Module screens cover the tabs. The rail is outside the stack, so it stays beside them. */
 export function SignedInNavigator(): ReactElement {
-  const hasRail = useWidthClass() === 'expanded';
+  const hasRail = useBreakpoint() === 'expanded';
   return (
     <Stack.Navigator
       // By default iOS 26 goes back on a swipe anywhere, which includes a stroke of a signature.

@@ -6,7 +6,7 @@ import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { fonts, radius, spacing } from '../constants/theme';
-import { useHaptics } from '../hooks/useHaptics';
+import { useHapticFeedback } from '../hooks/useHapticFeedback';
 import { createStyles } from '../hooks/useTheme';
 import type { Tab } from './useTabs';
 
@@ -25,7 +25,7 @@ interface TabButtonProps {
 export function TabButton({ tab, isSelected, isRaised, onPress }: TabButtonProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const playFeedback = useHaptics();
+  const playFeedback = useHapticFeedback();
   const { label, icon, badgeCount = 0 } = tab;
   const color = isSelected ? 'onHeaderAccent' : 'onHeaderMuted';
 

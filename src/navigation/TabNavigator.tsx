@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
-import { useWidthClass } from '../hooks/useWidthClass';
+import { useBreakpoint } from '../hooks/useBreakpoint';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
 import { useTabs } from './useTabs';
@@ -10,7 +10,7 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
   const tabs = useTabs();
-  const hasRail = useWidthClass() === 'expanded';
+  const hasRail = useBreakpoint() === 'expanded';
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

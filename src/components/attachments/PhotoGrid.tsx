@@ -6,7 +6,7 @@ import { spacing } from '../../constants/theme';
 import { isUpload } from '../../domain/attachments/attachmentItems';
 import type { AttachmentItem } from '../../domain/attachments/types';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useWidthClass } from '../../hooks/useWidthClass';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { joinDetails } from '../../i18n/createFormatter';
 import { AppText } from '../AppText';
 import { Row } from '../layout/Flex';
@@ -42,7 +42,7 @@ function PhotoTile({ item, onPress }: { item: AttachmentItem; onPress: () => voi
 export function PhotoGrid({ items }: { items: AttachmentItem[] }): ReactElement {
   const navigation = useAppNavigation();
   return (
-    <Grid columnCount={useWidthClass() === 'compact' ? 2 : 3} gap="md">
+    <Grid columnCount={useBreakpoint() === 'compact' ? 2 : 3} gap="md">
       {items.map((item, initialIndex) => (
         <PhotoTile
           key={item.localId}

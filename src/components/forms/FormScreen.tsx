@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
-import { useHaptics } from '../../hooks/useHaptics';
+import { useHapticFeedback } from '../../hooks/useHapticFeedback';
 import { useOpenFormRegistration } from '../../hooks/useOpenFormRegistration';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { Button } from '../Button';
@@ -40,7 +40,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   ...headerProps
 }: FormScreenProps<Values, Output>): ReactElement {
   const navigation = useNavigation();
-  const playFeedback = useHaptics();
+  const playFeedback = useHapticFeedback();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const liftGuard = useUnsavedChangesGuard(isDirty);
   // The button can still be tapped during the closing transition.

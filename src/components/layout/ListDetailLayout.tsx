@@ -4,7 +4,7 @@ import { BackHandler, StyleSheet, View } from 'react-native';
 
 import { sizes } from '../../constants/theme';
 import { createStyles } from '../../hooks/useTheme';
-import { useWidthClass } from '../../hooks/useWidthClass';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { StateView } from '../StateView';
 import { PaneContext } from './paneContext';
 import { Screen } from './Screen';
@@ -34,7 +34,7 @@ export function ListDetailLayout({
 }: ListDetailLayoutProps): ReactElement {
   const styles = useStyles();
   const isFocused = useIsFocused();
-  const hasTwoPanes = useWidthClass() === 'expanded';
+  const hasTwoPanes = useBreakpoint() === 'expanded';
   const [selectedId, setSelectedId] = useState<string | null>(null);
   // When rotation narrows the window, the open detail covers the list, so both keep their state.
   const isListCovered = !hasTwoPanes && selectedId !== null;

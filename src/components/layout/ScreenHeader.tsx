@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '../../constants/theme';
-import { useWidthClass } from '../../hooks/useWidthClass';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { AppText } from '../AppText';
-import { ModeIndicator } from '../connection/ModeIndicator';
+import { ConnectionPill } from '../connection/ConnectionPill';
 import { IconButton } from '../IconButton';
 import { Mark } from '../Mark';
 import { Column, Row } from './Flex';
@@ -34,7 +34,7 @@ export function ScreenHeader({
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const route = useRoute();
-  const hasRail = useWidthClass() === 'expanded';
+  const hasRail = useBreakpoint() === 'expanded';
   const pane = useContext(PaneContext);
   const isPushed = useNavigationState(
     (state) => state.type === 'stack' && state.routes[0]?.key !== route.key,
@@ -68,7 +68,7 @@ export function ScreenHeader({
             {title}
           </AppText>
         </Row>
-        {pane.kind !== 'list' && <ModeIndicator />}
+        {pane.kind !== 'list' && <ConnectionPill />}
         {headerActions && (
           <Row gap="none" style={styles.actions}>
             {headerActions}

@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 
-import { useWidthClass } from '../../hooks/useWidthClass';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 
 interface Pane {
   /** `list` and `detail` stand side by side. `single` has the whole width. */
@@ -14,5 +14,5 @@ export const PaneContext = createContext<Pane>({ kind: 'single' });
 /** The number of card columns that fit the current pane. */
 export function useColumnCount(): 1 | 2 {
   const { kind } = useContext(PaneContext);
-  return useWidthClass() !== 'compact' && kind === 'single' ? 2 : 1;
+  return useBreakpoint() !== 'compact' && kind === 'single' ? 2 : 1;
 }

@@ -5,7 +5,7 @@ import { formatMeasurement } from '../../domain/meters/measurements';
 import { isOutOfRange, isUnusualJump } from '../../domain/meters/readingRules';
 import type { Meter } from '../../domain/meters/types';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useHaptics } from '../../hooks/useHaptics';
+import { useHapticFeedback } from '../../hooks/useHapticFeedback';
 import { useConfirm, useToast } from '../../hooks/useOverlays';
 import { useHasGrant } from '../../hooks/useProfile';
 import { describeNormalRange } from './meterText';
@@ -39,7 +39,7 @@ export function useReadingPrompts(): ReadingPrompts {
   const navigation = useAppNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
-  const playFeedback = useHaptics();
+  const playFeedback = useHapticFeedback();
   const canCreateWorkOrder = useHasGrant('workorders.create');
 
   async function confirmWarnings(kind: 'jump' | 'range', lines: string[]): Promise<boolean> {

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, TRANSITION_MS } from '../../constants/theme';
 import { useOverlayState } from '../../hooks/useOverlays';
 import { useTheme } from '../../hooks/useTheme';
-import { useWidthClass } from '../../hooks/useWidthClass';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { HardwareScannerHost } from '../scan/HardwareScannerHost';
 import { Toast, useToastLifecycle } from './Toast';
 
@@ -21,7 +21,7 @@ export function ModalHost(): ReactElement {
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const isCompact = useWidthClass() === 'compact';
+  const isCompact = useBreakpoint() === 'compact';
   // react-native-animatable replaces a duration of 0 with its default of 1000 ms.
   const durationMs = useReducedMotion() ? 1 : TRANSITION_MS;
   const topLayer = layers.at(-1);

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, sizes, spacing } from '../../constants/theme';
 import { createStyles } from '../../hooks/useTheme';
-import { useWidthClass } from '../../hooks/useWidthClass';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../layout/Flex';
@@ -46,7 +46,7 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isCompact = useWidthClass() === 'compact';
+  const isCompact = useBreakpoint() === 'compact';
   if (!isOpen) return null;
 
   return (

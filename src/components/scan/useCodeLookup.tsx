@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import type { CodeMatch, MatchType } from '../../domain/scan/codeMatches';
-import { useHaptics } from '../../hooks/useHaptics';
+import { useHapticFeedback } from '../../hooks/useHapticFeedback';
 import { useUserServices } from '../../hooks/useServices';
 import { lookupCode } from '../../services/scan/lookupCode';
 import { LookupSheet, type LookupOutcome } from './LookupSheet';
@@ -31,7 +31,7 @@ export function useCodeLookup<Type extends MatchType>(
   onMatch: (match: CodeMatch<Type>) => unknown,
 ): CodeLookup {
   const services = useUserServices();
-  const playFeedback = useHaptics();
+  const playFeedback = useHapticFeedback();
   const [prompt, setPrompt] = useState<Prompt<Type> | null>(null);
 
   async function resolveCode(code: string): Promise<Answer<Type>> {

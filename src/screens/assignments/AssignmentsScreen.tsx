@@ -13,10 +13,10 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { sizes, spacing } from '../../constants/theme';
 import type { WorkOrderFilter } from '../../domain/workOrders/listQuery';
 import { useCrewAvailability, useSiteWorkList } from '../../hooks/useAssignments';
-import { useHaptics } from '../../hooks/useHaptics';
+import { useHapticFeedback } from '../../hooks/useHapticFeedback';
 import { useHasGrant } from '../../hooks/useProfile';
 import { useSiteDate } from '../../hooks/useSiteDate';
-import { useWidthClass } from '../../hooks/useWidthClass';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { AssignmentCard } from './AssignmentCard';
 import { AssignSheet } from './AssignSheet';
 import { CrewPanel } from './CrewPanel';
@@ -30,8 +30,8 @@ const UNASSIGNED_FILTER: WorkOrderFilter = { unassigned: true, status: ['APPR', 
 
 export function AssignmentsScreen(): ReactElement {
   const { t } = useTranslation();
-  const playFeedback = useHaptics();
-  const isWide = useWidthClass() !== 'compact';
+  const playFeedback = useHapticFeedback();
+  const isWide = useBreakpoint() !== 'compact';
   const canAssign = useHasGrant('assignments.assign');
   const getSiteDate = useSiteDate();
   const today = getSiteDate();

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useHaptics } from '../../hooks/useHaptics';
+import { useHapticFeedback } from '../../hooks/useHapticFeedback';
 import { useOpenFormRegistration } from '../../hooks/useOpenFormRegistration';
 import { useToast } from '../../hooks/useOverlays';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
@@ -18,7 +18,7 @@ interface SaveCapture {
 export function useSaveCapture(hasUnsavedInput: boolean): SaveCapture {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const playFeedback = useHaptics();
+  const playFeedback = useHapticFeedback();
   const showToast = useToast();
   const liftGuard = useUnsavedChangesGuard(hasUnsavedInput);
   const [hasFailed, setHasFailed] = useState(false);

@@ -10,7 +10,7 @@ import {
   type AuditRow,
 } from '../../domain/audits/auditDraft';
 import { matchesCode } from '../../domain/scan/codes';
-import { useHaptics } from '../../hooks/useHaptics';
+import { useHapticFeedback } from '../../hooks/useHapticFeedback';
 import { useConfirm } from '../../hooks/useOverlays';
 import { useHasGrant } from '../../hooks/useProfile';
 import { useSaveChanges } from '../../hooks/useSaveChanges';
@@ -39,7 +39,7 @@ export function useAuditScanner(location: Location, rows: AuditRow[]): AuditScan
   const { t } = useTranslation();
   const services = useUserServices();
   const confirm = useConfirm();
-  const playFeedback = useHaptics();
+  const playFeedback = useHapticFeedback();
   const canMove = useHasGrant('assets.move') && location.status !== 'DECOMMISSIONED';
   const { saveChanges } = useSaveChanges();
   const { updateDraft } = useAuditDraft(location);

@@ -11,7 +11,7 @@ import { Mark } from '../../components/Mark';
 import { MARK } from '../../constants/mark';
 import { radius, sizes, spacing } from '../../constants/theme';
 import { createStyles, useTheme } from '../../hooks/useTheme';
-import { useWidthClass } from '../../hooks/useWidthClass';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 
 /** Keeps the next field and the button visible under the focused field. */
 const KEYBOARD_OFFSET = 180;
@@ -65,7 +65,7 @@ function BrandHero(): ReactElement {
 export function AuthLayout({ title, subtitle, children }: AuthLayoutProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isCompact = useWidthClass() === 'compact';
+  const isCompact = useBreakpoint() === 'compact';
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_OFFSET}

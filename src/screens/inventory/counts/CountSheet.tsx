@@ -12,7 +12,7 @@ import { HardwareScanner } from '../../../components/scan/HardwareScanner';
 import { findBin } from '../../../domain/inventory/bins';
 import type { Balance } from '../../../domain/inventory/types';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { useHaptics } from '../../../hooks/useHaptics';
+import { useHapticFeedback } from '../../../hooks/useHapticFeedback';
 import { useOpenFormRegistration } from '../../../hooks/useOpenFormRegistration';
 import { useRecord } from '../../../hooks/useRecord';
 import { useSaveChanges } from '../../../hooks/useSaveChanges';
@@ -38,7 +38,7 @@ export function CountSheet({ balance, onSaved, onScan, onClose }: CountSheetProp
   const { id, itemnum, storeroom, bin, shelfKey } = balance;
   const { t } = useTranslation();
   const { formatQuantity } = useFormatter();
-  const playFeedback = useHaptics();
+  const playFeedback = useHapticFeedback();
   const confirmDiscard = useDiscardConfirmation();
   const session = useCountSession(storeroom);
   const { saveChanges, errorMessage } = useSaveChanges();

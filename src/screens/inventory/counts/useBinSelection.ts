@@ -5,7 +5,7 @@ import type { BalanceFilter } from '../../../domain/inventory/listQueries';
 import type { Balance } from '../../../domain/inventory/types';
 import type { CodeMatch } from '../../../domain/scan/codeMatches';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useHaptics } from '../../../hooks/useHaptics';
+import { useHapticFeedback } from '../../../hooks/useHapticFeedback';
 import { useToast } from '../../../hooks/useOverlays';
 import { useUserServices } from '../../../hooks/useServices';
 import { getErrorCategory } from '../../../services/errors';
@@ -26,7 +26,7 @@ export function useBinSelection(storeroom: string): BinSelection {
   const navigation = useAppNavigation();
   const services = useUserServices();
   const showToast = useToast();
-  const playFeedback = useHaptics();
+  const playFeedback = useHapticFeedback();
   const session = useCountSession(storeroom);
   const [balance, selectBin] = useState<Balance | null>(null);
   const uncountedBins = { storeroom, uncountedSince: session.startedAt };

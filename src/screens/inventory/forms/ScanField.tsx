@@ -10,7 +10,7 @@ import { ScanSheet } from '../../../components/scan/ScanSheet';
 import { useCodeLookup } from '../../../components/scan/useCodeLookup';
 import type { CodeMatch, MatchType } from '../../../domain/scan/codeMatches';
 import { useDisclosure } from '../../../hooks/useDisclosure';
-import { useHaptics } from '../../../hooks/useHaptics';
+import { useHapticFeedback } from '../../../hooks/useHapticFeedback';
 import { useUserServices } from '../../../hooks/useServices';
 import { lookupCode } from '../../../services/scan/lookupCode';
 
@@ -29,7 +29,7 @@ export function ScanField<Type extends MatchType>({
 }: ScanFieldProps<Type>): ReactElement {
   const { t } = useTranslation();
   const services = useUserServices();
-  const playFeedback = useHaptics();
+  const playFeedback = useHapticFeedback();
   const scanner = useDisclosure();
   const [error, setError] = useState<string>();
   const lookup = useCodeLookup(types, (match) => showResult(onMatch(match)));

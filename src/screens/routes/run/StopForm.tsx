@@ -18,7 +18,7 @@ import {
 } from '../../../domain/routes/draft';
 import { findNextSeq } from '../../../domain/routes/progress';
 import { useDisclosure } from '../../../hooks/useDisclosure';
-import { useHaptics } from '../../../hooks/useHaptics';
+import { useHapticFeedback } from '../../../hooks/useHapticFeedback';
 import { useOpenFormRegistration } from '../../../hooks/useOpenFormRegistration';
 import { EmptyStopView } from '../EmptyStopView';
 import { QuestionList } from '../QuestionList';
@@ -34,7 +34,7 @@ export interface StopFormProps extends OpenStop {
 export function StopForm({ header, ...openStop }: StopFormProps): ReactElement {
   const { run, definition, meters } = openStop;
   const { t } = useTranslation();
-  const playFeedback = useHaptics();
+  const playFeedback = useHapticFeedback();
   const skipSheet = useDisclosure();
   // The record already shows this form's result while the save is in flight.
   const [stop] = useState(openStop.stop);

@@ -1,6 +1,6 @@
 import type { HapticFeedback } from '../platform/serviceAdapters';
 import { useAdapters } from './useAdapters';
 
-export function useHaptics(): (feedback: HapticFeedback) => void {
+export function useHapticFeedback(): (feedback: HapticFeedback) => void {
   return useAdapters().haptics.playFeedback;
 }

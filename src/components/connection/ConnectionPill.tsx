@@ -28,7 +28,7 @@ function getModeIcon({ mode, isReachable, sendingCount }: ConnectionStatus): {
 }
 
 /** The pill in every header. It opens the connection's details. */
-export function ModeIndicator(): ReactElement {
+export function ConnectionPill(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const status = useConnectionStatus();
