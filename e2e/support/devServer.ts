@@ -36,16 +36,16 @@ export async function deleteServerData(databaseName: string): Promise<void> {
 
 /** Starts the dev server on a free port. It creates and seeds `databaseName` if that is missing. */
 export function startDevServer(databaseName: string): Promise<DevServer> {
-  return startServer('dev/main.ts', databaseName);
+  return startServer(['--import', 'tsx', 'dev/main.ts'], databaseName);
 }
 
-/** `entryPath` is relative to the server's directory. */
-export async function startServer(entryPath: string, databaseName: string): Promise<DevServer> {
+/** Runs Node with `nodeArguments` in the server's directory. */
+export async function startServer(nodeArguments: string[], databaseName: string): Promise<DevServer> {
   const port = await getPort();
   const url = `http://localhost:${port}`;
   await mkdir(getMediaDirectory(databaseName), { recursive: true });
 
-  const child = spawn(process.execPath, ['--import', 'tsx', entryPath], {
+  const child = spawn(process.execPath, nodeArguments, {
     cwd: SERVER_DIRECTORY,
     env: {
       ...process.env,
@@ -61,7 +61,7 @@ export async function startServer(entryPath: string, databaseName: string): Prom
   const exit = once(child, 'close').then(() => (hasExited = true));
 
   if (!(await waitForServer(`${url}/health`, () => hasExited))) {
-    throw new Error(`${entryPath} exited with code ${child.exitCode}:\n${output}`);
+    throw new Error(`node ${nodeArguments.join(' ')} exited with code ${child.exitCode}:\n${output}`);
   }
   return {
     url,
