@@ -40,7 +40,10 @@ export function startDevServer(databaseName: string): Promise<DevServer> {
 }
 
 /** Runs Node with `nodeArguments` in the server's directory. */
-export async function startServer(nodeArguments: string[], databaseName: string): Promise<DevServer> {
+export async function startServer(
+  nodeArguments: string[],
+  databaseName: string,
+): Promise<DevServer> {
   const port = await getPort();
   const url = `http://localhost:${port}`;
   await mkdir(getMediaDirectory(databaseName), { recursive: true });
@@ -61,7 +64,9 @@ export async function startServer(nodeArguments: string[], databaseName: string)
   const exit = once(child, 'close').then(() => (hasExited = true));
 
   if (!(await waitForServer(`${url}/health`, () => hasExited))) {
-    throw new Error(`node ${nodeArguments.join(' ')} exited with code ${child.exitCode}:\n${output}`);
+    throw new Error(
+      `node ${nodeArguments.join(' ')} exited with code ${child.exitCode}:\n${output}`,
+    );
   }
   return {
     url,

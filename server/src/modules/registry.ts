@@ -1,22 +1,21 @@
-import { createPortletsModule } from './portlets/module.js';
-import { resultSetSources } from './portlets/resultSets.js';
-import { createSyncRecordSchema } from './records/recordType.js';
-import { referenceModule } from './reference/module.js';
-import type { ServerModule } from './serverModule.js';
-import { workOrdersModule } from './workOrders/module.js';
 import { assetsModule } from './assets/module.js';
-import { auditsModule } from './audits/module.js';
-import { mapModule } from './map/module.js';
-import { inventoryModule } from './inventory/module.js';
-import { metersModule } from './meters/module.js';
-import { routesModule } from './routes/module.js';
-import { purchasingModule } from './purchasing/module.js';
 import { assignmentsModule } from './assignments/module.js';
 import { attachmentsModule } from './attachments/module.js';
+import { auditsModule } from './audits/module.js';
+import { inventoryModule } from './inventory/module.js';
 import { lookupModule } from './lookup/module.js';
+import { mapModule } from './map/module.js';
+import { metersModule } from './meters/module.js';
+import { createPortletsModule } from './portlets/module.js';
+import { resultSetSources } from './portlets/resultSets.js';
+import { purchasingModule } from './purchasing/module.js';
+import { createSyncRecordSchema } from './records/recordType.js';
+import { referenceModule } from './reference/module.js';
 import { reportsModule } from './reports/module.js';
+import { routesModule } from './routes/module.js';
+import type { ServerModule } from './serverModule.js';
+import { workOrdersModule } from './workOrders/module.js';
 
-// prettier-ignore
 const featureModules: ServerModule[] = [
   referenceModule,
   workOrdersModule,

@@ -5,7 +5,7 @@ import { assets, locations } from '../../database/schema/assets.js';
 import { workOrders } from '../../database/schema/workOrders.js';
 import { ApiError } from '../../http/errors.js';
 import { idSchema } from '../../http/schemas.js';
-import { FORBIDDEN_MESSAGE, hasGrant } from '../auth/grants.js';
+import { assertGrant } from '../auth/grants.js';
 import type { SessionUser } from '../auth/sessionUser.js';
 import { describeStatus, isFinalAt } from '../workOrders/statusRules.js';
 import type { OwnerType, Upload } from './schemas.js';
@@ -34,9 +34,7 @@ export function assertOwnerGrant(
   ownerType: OwnerType,
   action: 'read' | 'attach',
 ): void {
-  if (!hasGrant(user, OWNERS[ownerType].grants[action])) {
-    throw new ApiError(403, 'forbidden', FORBIDDEN_MESSAGE);
-  }
+  assertGrant(user, OWNERS[ownerType].grants[action]);
 }
 
 export async function assertOwnerExists(

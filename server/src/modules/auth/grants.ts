@@ -1,3 +1,5 @@
+import { ApiError } from '../../http/errors.js';
+
 export const SECURITY_APPS = [
   'workorders',
   'inventory',
@@ -62,4 +64,9 @@ export const FORBIDDEN_MESSAGE = 'You do not have permission to do this.';
 
 export function hasGrant(user: { grants: Grant[] }, requirement: GrantRequirement): boolean {
   return requirement === null || [requirement].flat().some((grant) => user.grants.includes(grant));
+}
+
+/** Throws a 403 unless `user` meets `requirement`. */
+export function assertGrant(user: { grants: Grant[] }, requirement: GrantRequirement): void {
+  if (!hasGrant(user, requirement)) throw new ApiError(403, 'forbidden', FORBIDDEN_MESSAGE);
 }

@@ -2,7 +2,7 @@ import type { Context, MiddlewareHandler } from 'hono';
 
 import { ApiError } from '../../http/errors.js';
 import type { AppEnvironment } from '../../http/router.js';
-import { FORBIDDEN_MESSAGE, hasGrant, type GrantRequirement } from './grants.js';
+import { assertGrant, type GrantRequirement } from './grants.js';
 import { getSessionUser } from './sessionUser.js';
 
 interface RouteAuthorization {
@@ -37,7 +37,7 @@ export function requireGrant(grant: GrantRequirement): RouteAuthorization {
       if (user.mustChangePassword) {
         throw new ApiError(403, 'passwordChangeRequired', 'Choose a new password to continue.');
       }
-      if (!hasGrant(user, grant)) throw new ApiError(403, 'forbidden', FORBIDDEN_MESSAGE);
+      assertGrant(user, grant);
       await next();
     },
   };

@@ -1,5 +1,5 @@
 import { ApiError } from '../../http/errors.js';
-import { FORBIDDEN_MESSAGE, hasGrant } from '../auth/grants.js';
+import { assertGrant, hasGrant } from '../auth/grants.js';
 import type { UserContext } from '../auth/sessionUser.js';
 import { readSnapshot } from '../records/recordType.js';
 import { auditSummaryReport } from './definitions/auditSummary.js';
@@ -53,7 +53,7 @@ export async function runReport(
   const { user, mediaDirectory } = context;
   const report = REPORTS.find((candidate) => candidate.reportId === reportId);
   if (!report) throw new ApiError(404, 'notFound', 'This report was not found.');
-  if (!hasGrant(user, report.grant)) throw new ApiError(403, 'forbidden', FORBIDDEN_MESSAGE);
+  assertGrant(user, report.grant);
   const { name, parameters } = report;
   assertRequiredValues(parameters, query);
 
