@@ -23,6 +23,8 @@ interface ListDetailLayoutProps {
   onNavigate: (id: string) => void;
   /** Fills the detail pane until a record is opened. */
   emptyDetail: ComponentProps<typeof StateView>;
+  /** The record that is open at first. On a narrow window it covers the list. */
+  initialSelectedId?: string;
 }
 
 /** Shows a list beside its detail on a wide window, and the list alone on a narrow one. */
@@ -31,11 +33,12 @@ export function ListDetailLayout({
   renderDetail,
   onNavigate,
   emptyDetail,
+  initialSelectedId,
 }: ListDetailLayoutProps): ReactElement {
   const styles = useStyles();
   const isFocused = useIsFocused();
   const hasTwoPanes = useBreakpoint() === 'expanded';
-  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [selectedId, setSelectedId] = useState(initialSelectedId ?? null);
   // When rotation narrows the window, the open detail covers the list, so both keep their state.
   const isListCovered = !hasTwoPanes && selectedId !== null;
 
