@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact, isUndefined, omitBy } from 'es-toolkit';
 
 import { insertChronologically } from '../records/insertChronologically';
 import type { RecordLookup, RecordReference } from '../records/recordKeys';
@@ -11,10 +11,14 @@ import type {
 import { calculateTotal } from './calculateTotal';
 import type { PurchasingDocument, Requisition, RequisitionLine } from './types';
 
-type Content = Pick<PayloadOf<'requisition.create'>, 'description' | 'lines'>;
+type Content = Pick<PayloadOf<'requisition.create'>, 'description' | 'lines' | 'woId'>;
 
-function getItemReferences({ lines }: Content): RecordReference[] {
-  return lines.map(({ itemnum }) => ({ type: 'item', id: itemnum }));
+function getReferences({ prId, lines, woId }: Content & { prId: string }): [RecordReference, ...RecordReference[]] {
+  return [
+    { type: 'requisition', id: prId },
+    ...lines.map(({ itemnum }) => ({ type: 'item', id: itemnum }) as const),
+    ...compact([woId]).map((id) => ({ type: 'workOrder', id }) as const),
+  ];
 }
 
 /** Adds to each line the description, unit and cost of its item. */
@@ -37,6 +41,13 @@ function buildContent(
   return { description: content.description, lines, total: calculateTotal(lines) };
 }
 
+function buildWorkOrderLink(
+  woId: string | null,
+  getRecord: RecordLookup,
+): Pick<Requisition, 'woId' | 'wonum'> {
+  return { woId, wonum: woId && (getRecord('workOrder', woId)?.wonum ?? null) };
+}
+
 function applyStatus<Document extends PurchasingDocument>(
   document: Document,
   kind: TransactionKind,
@@ -51,25 +62,20 @@ function applyStatus<Document extends PurchasingDocument>(
 }
 
 const createReducer: TransactionReducer<'requisition.create'> = {
-  getReferences: (payload) => [
-    { type: 'requisition', id: payload.prId },
-    ...getItemReferences(payload),
-    ...compact([payload.woId]).map((id) => ({ type: 'workOrder', id }) as const),
-  ],
+  getReferences,
   getCreatedId: ({ prId }) => prId,
   reduce(payload, context) {
     const { prId, status, woId = null } = payload;
     const { createdAt, author, getRecord } = context;
     const requisition: Requisition = {
       ...buildContent(payload, getRecord),
+      ...buildWorkOrderLink(woId, getRecord),
       id: prId,
       recordVersion: '',
       rowstamp: '1',
       prnum: payload.temporaryPrnum ?? 'PR-NEW',
       status,
       rejectionReason: null,
-      woId,
-      wonum: woId && (getRecord('workOrder', woId)?.wonum ?? null),
       requestedBy: author.user.username,
       requestedByName: author.user.displayName,
       requestedAt: createdAt,
@@ -87,15 +93,16 @@ const createReducer: TransactionReducer<'requisition.create'> = {
 };
 
 const updateReducer: TransactionReducer<'requisition.update'> = {
-  getReferences: (payload) => [
-    { type: 'requisition', id: payload.prId },
-    ...getItemReferences(payload),
-  ],
-  getOverwrittenFields: ({ description, lines, status }) => ({ description, lines, status }),
+  getReferences,
+  getOverwrittenFields: ({ description, lines, status, woId }) => omitBy({ description, lines, status, woId }, isUndefined),
   reduce(payload, context) {
     const draft = context.getRecord('requisition', payload.prId);
     if (!draft) return [];
-    const requisition = { ...draft, ...buildContent(payload, context.getRecord) };
+    const requisition = {
+      ...draft,
+      ...buildContent(payload, context.getRecord),
+      ...(payload.woId !== undefined && buildWorkOrderLink(payload.woId, context.getRecord)),
+    };
     return [
       {
         type: 'requisition',

@@ -12,7 +12,7 @@ type RequisitionKind = Exclude<PurchasingKind, 'purchaseOrder.changeStatus'>;
 const describeField: ChangePresentation<PurchasingKind>['describeField'] = (
   field,
   value,
-  { t, formatter },
+  { t, formatter, getRecord },
 ) => {
   if (field === 'status') {
     return {
@@ -22,6 +22,13 @@ const describeField: ChangePresentation<PurchasingKind>['describeField'] = (
   }
   if (field === 'description')
     return { label: t('purchasing.fields.description'), content: String(value) };
+  if (field === 'woId') {
+    const content =
+      typeof value === 'string'
+        ? (getRecord('workOrder', value)?.wonum ?? t('purchasing.form.unavailableWorkOrder'))
+        : t('purchasing.form.noWorkOrder');
+    return { label: t('purchasing.fields.workOrder'), content };
+  }
   const lineTexts = (value as PayloadOf<'requisition.update'>['lines']).map(
     ({ itemnum, qty, requiredDate }) =>
       joinDetails(

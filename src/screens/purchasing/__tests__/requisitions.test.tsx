@@ -7,17 +7,25 @@ import {
   buildRequisition,
 } from '../../../../dev/fakeServer/fixtures/purchasing';
 import { buildWorkOrder } from '../../../../dev/fakeServer/fixtures/workOrders';
+import { getQueuedLocalId } from '../../../../dev/testing/deviceState';
 import { fillField, pressButton, pressControl, renderApp } from '../../../../dev/testing/renderApp';
 import { createOfflineDevice, createSignedInDevice } from '../../../../dev/testing/signedInDevice';
 import type { TestDevice } from '../../../../dev/testing/TestDevice';
 import type { RootParamList } from '../../../navigation/types';
 
 const itemnum = 'BRG-6205';
+const QUEUED_PAYLOAD = {
+  prId: 'id',
+  description: 'Spares',
+  status: 'WAPPR' as const,
+  temporaryPrnum: 'PR-NEW-1',
+  lines: [{ itemnum, qty: 4, requiredDate: '2099-01-15' }],
+};
 let server: FakeServer;
 
 beforeEach(() => {
   server = new FakeServer();
-  server.profiles = [buildRequesterProfile()];
+  server.profiles = [buildRequesterProfile('workorders.read')];
   server.records.putRecords(
     'item',
     buildItem({ itemnum, unitCost: 12.5, totalBal: 2, reorderPoint: 5 }),
@@ -56,7 +64,7 @@ it("starts from a work order with that work order's due date", async () => {
   const workOrder = buildWorkOrder({ dueDate: '2099-03-01' });
   server.records.putRecords('workOrder', workOrder);
   await openForm({ woId: workOrder.id });
-  await screen.findByText('WO-1042');
+  await screen.findByText(/^WO-1042/);
 
   await pressButton(/Add an item/);
   await pressButton(/Ball bearing 6205/);
@@ -107,24 +115,61 @@ it('shows a requisition raised offline under a temporary number, with its total'
 
 it('edits a queued requisition in place', async () => {
   const device = await createOfflineDevice(server, ['purchasing']);
-  const lines = [{ itemnum, qty: 4, requiredDate: '2099-01-15' }];
-  const payload = {
-    prId: 'id',
-    description: 'Spares',
-    status: 'WAPPR' as const,
-    temporaryPrnum: 'PR-NEW-1',
-    lines,
-  };
-  await device.user.sync.saveChanges([{ kind: 'requisition.create', payload }]);
-  await openForm({ localId: device.user.queueStore.getState().transactions[0]?.localId }, device);
+  await device.user.sync.saveChanges([{ kind: 'requisition.create', payload: QUEUED_PAYLOAD }]);
+  await openForm({ localId: getQueuedLocalId(device, 0) }, device);
 
   await fillField('Quantity', '1,5');
   await pressButton('Submit');
 
   await screen.findByText(/waiting to sync/);
   expect(device.user.queueStore.getState().transactions).toMatchObject([
-    { payload: { ...payload, lines: [{ qty: 1.5 }] } },
+    { payload: { ...QUEUED_PAYLOAD, lines: [{ qty: 1.5 }] } },
   ]);
+});
+
+describe('Edit on a queued requisition for a work order', () => {
+  const workOrder = buildWorkOrder({ wonum: 'WO-1' });
+  const otherWorkOrder = buildWorkOrder({ wonum: 'WO-2' });
+  let device: TestDevice;
+
+  beforeEach(async () => {
+    server.records.putRecords('workOrder', workOrder, otherWorkOrder);
+    device = await createOfflineDevice(server, ['purchasing', 'workorders']);
+    const payload = { ...QUEUED_PAYLOAD, woId: workOrder.id };
+    await device.user.sync.saveChanges([{ kind: 'requisition.create', payload }]);
+    await openForm({ localId: getQueuedLocalId(device, 0) }, device);
+  });
+
+  async function submitForm() {
+    await pressButton('Submit');
+    await screen.findByText(/waiting to sync/);
+    return device.user.queueStore.getState().transactions;
+  }
+
+  it('changes the work order', async () => {
+    await pressButton(/^Work order: WO-1/);
+    await pressButton(/WO-2/);
+
+    expect(await submitForm()).toMatchObject([{ payload: { woId: otherWorkOrder.id } }]);
+  });
+
+  it('removes the work order', async () => {
+    await pressButton(/^Clear/);
+
+    expect(await submitForm()).toMatchObject([{ payload: { woId: null } }]);
+  });
+});
+
+it('shows the work order that an edit adds to a draft', async () => {
+  server.records.putRecords('workOrder', buildWorkOrder({ wonum: 'WO-2' }));
+  await openDraft();
+
+  await pressButton('Edit');
+  await pressButton('Work order: None');
+  await pressButton(/WO-2/);
+  await pressButton('Save draft');
+
+  expect(await screen.findByText('WO-2')).toBeVisible();
 });
 
 it('shows the new total after a draft is edited', async () => {

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../components/Card';
@@ -10,10 +10,10 @@ import { FormTextField } from '../../../components/forms/FormTextField';
 import type { ItemSummary } from '../../../domain/inventory/types';
 import type { Requisition } from '../../../domain/purchasing/types';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useHasGrant } from '../../../hooks/useProfile';
 import { useRecord } from '../../../hooks/useRecord';
 import { useSiteDate } from '../../../hooks/useSiteDate';
 import type { RootParamList, ScreenProps } from '../../../navigation/types';
-import { FormHeading } from '../../workOrders/forms/FormHeading';
 import { LineFields } from './LineFields';
 import {
   buildLineValues,
@@ -21,6 +21,7 @@ import {
   MAX_DESCRIPTION_LENGTH,
 } from './requisitionForm';
 import { useRequisitionEditor } from './useRequisitionEditor';
+import { WorkOrderField } from './WorkOrderField';
 
 const DEFAULT_LEAD_TIME_DAY_COUNT = 7;
 
@@ -36,18 +37,18 @@ function RequisitionForm({ title, params, draft, item }: RequisitionFormProps): 
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const getSiteDate = useSiteDate();
-  const { prId, woId, initialInput, saveRequisition, errorMessage } = useRequisitionEditor(
-    params,
-    draft,
-  );
+  const canReadWorkOrders = useHasGrant('workorders.read');
+  const { prId, initialInput, saveRequisition, errorMessage } = useRequisitionEditor(draft, params.localId);
+  const woId = (initialInput ?? params).woId ?? null;
   const today = getSiteDate();
-  const dueDate = useRecord('workOrder', woId ?? null).data?.dueDate;
+  const dueDate = useRecord('workOrder', woId).data?.dueDate;
   const defaultDate =
     dueDate && dueDate >= today ? dueDate : getSiteDate(DEFAULT_LEAD_TIME_DAY_COUNT);
   const newLines = item ? [buildLineValues(item, defaultDate)] : [];
   const form = useForm({
     defaultValues: {
       description: initialInput?.description ?? '',
+      woId,
       lines: initialInput?.lines.map((line) => ({ ...line, qty: String(line.qty) })) ?? newLines,
     },
     resolver: zodResolver(createRequisitionSchema(t, today)),
@@ -70,13 +71,20 @@ function RequisitionForm({ title, params, draft, item }: RequisitionFormProps): 
       }
       errorMessage={errorMessage}
     >
-      {woId ? <FormHeading woId={woId} /> : null}
       <LineFields control={form.control} defaultDate={defaultDate} />
-      <Card>
+      <Card gap="lg">
+        {canReadWorkOrders && (
+          <Controller
+            control={form.control}
+            name="woId"
+            render={({ field }) => <WorkOrderField woId={field.value} onChange={field.onChange} />}
+          />
+        )}
         <FormTextField
           control={form.control}
           name="description"
           label={t('purchasing.form.description')}
+          hint={t('purchasing.form.optional')}
           placeholder={t('purchasing.form.descriptionPlaceholder')}
           maxLength={MAX_DESCRIPTION_LENGTH}
         />

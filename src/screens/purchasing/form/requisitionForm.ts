@@ -13,11 +13,13 @@ export type LineValues = Omit<RequisitionLine, 'qty'> & { qty: string };
 
 export interface RequisitionValues {
   description: string;
+  woId: string | null;
   lines: LineValues[];
 }
 
 export interface RequisitionInput {
   description: string;
+  woId: string | null;
   lines: RequisitionLine[];
 }
 
@@ -55,10 +57,11 @@ export function createRequisitionSchema(
   return z
     .object({
       description: z.string().trim(),
+      woId: z.string().nullable(),
       lines: z.array(lineSchema).min(1, t('purchasing.form.linesRequired')),
     })
-    .transform(({ description, lines }) => ({
-      lines,
-      description: description || describeLines(lines),
+    .transform((input) => ({
+      ...input,
+      description: input.description || describeLines(input.lines),
     }));
 }

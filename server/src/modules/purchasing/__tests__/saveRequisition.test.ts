@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 
 import { createSite, createUser, createWorkOrder } from '../../../../test/factories.js';
 import { createItem } from '../../../../test/inventory.js';
@@ -114,6 +114,36 @@ it('creates, edits and submits a draft in one batch', async () => {
     status: 'WAPPR',
     total: 50,
     lines: [{ qty: 4 }],
+  });
+});
+
+describe('an edit of a draft for a work order', () => {
+  async function editDraft(payload: object) {
+    const technician = await createUser('technician');
+    const { id: woId } = await createWorkOrder({ wonum: 'WO-1' });
+    const { id } = await createRequisition(technician, { status: 'draft', woId });
+    await postSyncBatch(technician, [buildUpdate(id, payload)]);
+    return getRequisition(technician, id);
+  }
+
+  it('moves it to another work order', async () => {
+    const { id: woId } = await createWorkOrder({ wonum: 'WO-2' });
+
+    expect((await editDraft({ woId })).wonum).toBe('WO-2');
+  });
+
+  it('removes the work order for a woId of null', async () => {
+    expect((await editDraft({ woId: null })).wonum).toBeNull();
+  });
+
+  it('keeps the work order if it omits woId', async () => {
+    expect(await editDraft({})).toMatchObject({ status: 'WAPPR', wonum: 'WO-1' });
+  });
+
+  it("is not applied with another site's work order", async () => {
+    const { id: woId } = await createWorkOrder({ siteId: (await createSite()).siteId });
+
+    expect(await editDraft({ woId })).toMatchObject({ status: 'draft', wonum: 'WO-1' });
   });
 });
 

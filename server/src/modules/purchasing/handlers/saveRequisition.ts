@@ -27,13 +27,17 @@ const contentSchema = z.object({
   description: createTextSchema(200).trim().min(1),
   status: z.enum(['draft', 'WAPPR']).describe('WAPPR also submits the requisition'),
   lines: z.array(lineSchema).min(1).max(MAX_LINE_COUNT),
+  woId: idSchema.nullish().describe('The work order that needs the items. An update that omits it keeps it'),
 });
 
 type Content = z.infer<typeof contentSchema>;
 type LineRow = typeof requisitionLines.$inferSelect;
 
-function getItemLocks({ lines }: Content): LockRequest[] {
-  return lines.map(({ itemnum }) => ({ lock: itemLock, key: itemnum }));
+function getContentLocks({ lines, woId }: Content): LockRequest[] {
+  return [
+    ...lines.map(({ itemnum }) => ({ lock: itemLock, key: itemnum })),
+    ...(woId ? [{ lock: workOrderLock, key: woId }] : []),
+  ];
 }
 
 async function buildLineRows(context: BatchContext, { prId, lines }: Content): Promise<LineRow[]> {
@@ -57,15 +61,11 @@ export const createRequisitionHandler = defineHandler({
   kind: 'requisition.create',
   grant: 'requisitions.create',
   payloadSchema: contentSchema.extend({
-    woId: idSchema.nullish().describe('The work order that needs the items'),
     temporaryPrnum: codeSchema
       .optional()
       .describe('Shown on the device until the server numbers it'),
   }),
-  getLocks: (payload) => [
-    ...getItemLocks(payload),
-    ...(payload.woId ? [{ lock: workOrderLock, key: payload.woId }] : []),
-  ],
+  getLocks: getContentLocks,
   async apply(context, { payload, occurredAt }) {
     const { prId, description, status, woId = null } = payload;
     const { siteId, username } = context.user;
@@ -93,15 +93,17 @@ export const updateRequisitionHandler = defineHandler({
   kind: 'requisition.update',
   grant: 'requisitions.create',
   payloadSchema: contentSchema.extend({ rowstamp: rowstampSchema }),
-  getLocks: (payload) => [{ lock: requisitionLock, key: payload.prId }, ...getItemLocks(payload)],
+  getLocks: (payload) => [{ lock: requisitionLock, key: payload.prId }, ...getContentLocks(payload)],
   async apply(context, { payload, occurredAt }) {
-    const { prId, description, status } = payload;
+    const { prId, description, status, woId } = payload;
     assertDraft(await getUnchangedRequisition(context, payload));
+    if (woId) await context.rows.get(workOrderLock, woId);
     const lineRows = await buildLineRows(context, payload);
 
     const { newRowstamp } = await context.rows.update(requisitionLock, prId, {
       description,
       status,
+      woId,
       total: calculateTotal(lineRows),
       changedBy: context.user.username,
       changedAt: occurredAt,
