@@ -1,5 +1,5 @@
 import { tz } from '@date-fns/tz';
-import { addDays, format } from 'date-fns';
+import { addDays, format, parseISO } from 'date-fns';
 
 /** Returns the date `dayOffset` days after `instant` in the site's time zone, as `yyyy-MM-dd`. */
 export function getSiteDate(
@@ -8,4 +8,9 @@ export function getSiteDate(
   instant: string | number = Date.now(),
 ): string {
   return format(addDays(instant, dayOffset, { in: tz(site.timeZone) }), 'yyyy-MM-dd');
+}
+
+/** Returns the instant, in UTC, at which the site's clocks show `dateTime` (`2027-01-15T08:00`). */
+export function getSiteInstant(site: { timeZone: string }, dateTime: string): string {
+  return new Date(parseISO(dateTime, { in: tz(site.timeZone) }).getTime()).toISOString();
 }

@@ -13,7 +13,11 @@ import type { PurchasingDocument, Requisition, RequisitionLine } from './types';
 
 type Content = Pick<PayloadOf<'requisition.create'>, 'description' | 'lines' | 'woId'>;
 
-function getReferences({ prId, lines, woId }: Content & { prId: string }): [RecordReference, ...RecordReference[]] {
+function getReferences({
+  prId,
+  lines,
+  woId,
+}: Content & { prId: string }): [RecordReference, ...RecordReference[]] {
   return [
     { type: 'requisition', id: prId },
     ...lines.map(({ itemnum }) => ({ type: 'item', id: itemnum }) as const),
@@ -94,7 +98,8 @@ const createReducer: TransactionReducer<'requisition.create'> = {
 
 const updateReducer: TransactionReducer<'requisition.update'> = {
   getReferences,
-  getOverwrittenFields: ({ description, lines, status, woId }) => omitBy({ description, lines, status, woId }, isUndefined),
+  getOverwrittenFields: ({ description, lines, status, woId }) =>
+    omitBy({ description, lines, status, woId }, isUndefined),
   reduce(payload, context) {
     const draft = context.getRecord('requisition', payload.prId);
     if (!draft) return [];

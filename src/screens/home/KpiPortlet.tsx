@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,13 +10,19 @@ import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { BarChart } from '../../components/BarChart';
 import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/layout/Flex';
+import { useConnectionStatus } from '../../hooks/useConnectionStatus';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useOpenListLink } from './useOpenListLink';
 
 export function KpiPortlet({ portlet }: { portlet: Schemas['KpiPortlet'] }): ReactElement {
   const { t } = useTranslation();
   const { formatHours, formatQuantity } = useFormatter();
-  const { value, unit, target, isHigherBetter, trend } = portlet.payload;
+  const openListLink = useOpenListLink();
+  const { value, unit, target, isHigherBetter, trend, link } = portlet.payload;
+  // The site's finished work is not downloaded, so an offline list would contradict the figure.
+  const canOpenList = useConnectionStatus().mode === 'online' && link !== undefined;
 
   function formatValue(figure: number | null): string {
     if (figure === null) return t('home.kpi.noValue');
@@ -38,7 +45,7 @@ export function KpiPortlet({ portlet }: { portlet: Schemas['KpiPortlet'] }): Rea
   }
 
   return (
-    <Card>
+    <Card onPress={canOpenList ? () => openListLink(link, portlet.title) : undefined}>
       <Row gap="lg" align="flex-end">
         <Column gap="xs" align="flex-start" style={styles.summary}>
           <AppText variant="caption" color="muted">
@@ -54,9 +61,12 @@ export function KpiPortlet({ portlet }: { portlet: Schemas['KpiPortlet'] }): Rea
               values: trend.map((period) => formatValue(period.value)).join(', '),
             })}
           />
-          <AppText variant="badge" color="muted" align="right">
-            {t('home.kpi.periods', { count: trend.length })}
-          </AppText>
+          <Row gap="xs" justify="flex-end">
+            <AppText variant="badge" color="muted" align="right">
+              {t('home.kpi.periods', { count: trend.length })}
+            </AppText>
+            {canOpenList && <Icon icon={ChevronRight} color="muted" size={16} />}
+          </Row>
         </Column>
       </Row>
     </Card>

@@ -61,6 +61,8 @@ const kpiPortletSchema = z
       target: z.number().nullable(),
       isHigherBetter: z.boolean(),
       trend: z.array(z.object({ periodStart: dateSchema, value: z.number().nullable() })),
+      // The records of the latest period. Optional, because devices hold copies that predate it.
+      link: listLinkSchema.optional(),
     }),
   })
   .openapi('KpiPortlet');

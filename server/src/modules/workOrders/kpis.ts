@@ -1,14 +1,20 @@
 import { and, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
 
 import { workOrders } from '../../database/schema/workOrders.js';
-import { getSiteDate } from '../../siteDates.js';
+import { getSiteDate, getSiteInstant } from '../../siteDates.js';
 import type { UserContext } from '../auth/sessionUser.js';
 import type { PortletContent } from '../portlets/portletSource.js';
+import type { ListLink } from '../portlets/schemas.js';
 import { buildWorkOrderCondition } from './list.js';
+import { workOrderQuerySchema } from './schemas.js';
 
 const PERIOD_COUNT = 8;
 const PERIOD_DAY_COUNT = 7;
 const TREND_DAY_COUNT = PERIOD_COUNT * PERIOD_DAY_COUNT;
+
+/** The index `work_orders_planned` has the same condition. */
+const PLANNED_WORK_FILTER = { workType: 'PM,PDM,INSP', status: 'APPR,WMATL,INPRG,COMP,CLOSE' };
+const FINISHED_REPAIR_FILTER = { workType: 'CM,EM', status: 'COMP,CLOSE' };
 
 type Trend = Pick<Extract<PortletContent, { type: 'kpi' }>['payload'], 'value' | 'trend'>;
 
@@ -51,17 +57,25 @@ export async function computePlannedWorkOnTime(
   const { user } = context;
   const trend = await computeTrend(context, {
     condition: and(
-      // The index `work_orders_planned` has the same condition.
-      buildWorkOrderCondition(user, {
-        workType: ['PM', 'PDM', 'INSP'],
-        status: ['APPR', 'WMATL', 'INPRG', 'COMP', 'CLOSE'],
-      }),
+      buildWorkOrderCondition(user, workOrderQuerySchema.parse(PLANNED_WORK_FILTER)),
       eq(workOrders.dueDate, day.date),
     ),
     total: sql`100 * count(*) filter (where ${lt(workOrders.finishedAt, day.endAt)})`,
     decimalCount: 0,
   });
-  return { type: 'kpi', payload: { ...trend, unit: 'percent', target, isHigherBetter: true } };
+  const link: ListLink = {
+    list: 'workorders',
+    filter: {
+      ...PLANNED_WORK_FILTER,
+      dueFrom: getSiteDate(user.site, -PERIOD_DAY_COUNT),
+      dueTo: getSiteDate(user.site, -1),
+      sort: 'due',
+    },
+  };
+  return {
+    type: 'kpi',
+    payload: { ...trend, link, unit: 'percent', target, isHigherBetter: true },
+  };
 }
 
 /** The mean hours from start to completion of the corrective and emergency work finished in a week. */
@@ -72,7 +86,7 @@ export async function computeMeanTimeToRepair(
   const { user } = context;
   const trend = await computeTrend(context, {
     condition: and(
-      buildWorkOrderCondition(user, { workType: ['CM', 'EM'], status: ['COMP', 'CLOSE'] }),
+      buildWorkOrderCondition(user, workOrderQuerySchema.parse(FINISHED_REPAIR_FILTER)),
       gte(workOrders.finishedAt, day.startAt),
       lt(workOrders.finishedAt, day.endAt),
       // This also excludes work that was completed without having been started.
@@ -81,5 +95,14 @@ export async function computeMeanTimeToRepair(
     total: sql`extract(epoch from sum(${workOrders.finishedAt} - ${workOrders.startedAt})) / 3600`,
     decimalCount: 1,
   });
-  return { type: 'kpi', payload: { ...trend, unit: 'hours', target, isHigherBetter: false } };
+  const { site } = user;
+  const link: ListLink = {
+    list: 'workorders',
+    filter: {
+      ...FINISHED_REPAIR_FILTER,
+      finishedFrom: getSiteInstant(site, `${getSiteDate(site, -PERIOD_DAY_COUNT)}T00:00`),
+      finishedTo: getSiteInstant(site, `${getSiteDate(site, -1)}T23:59:59.999`),
+    },
+  };
+  return { type: 'kpi', payload: { ...trend, link, unit: 'hours', target, isHigherBetter: false } };
 }

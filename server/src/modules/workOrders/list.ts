@@ -1,4 +1,4 @@
-import { and, between, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, gte, inArray, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { buildSearchCondition } from '../../database/queries.js';
@@ -62,6 +62,8 @@ export function buildWorkOrderCondition(user: SessionUser, query: WorkOrderQuery
     dueFrom || dueTo
       ? between(dueDateKey, dueFrom ?? '0001-01-01', dueTo ?? '9999-12-31')
       : undefined,
+    query.finishedFrom ? gte(workOrders.finishedAt, query.finishedFrom) : undefined,
+    query.finishedTo ? lte(workOrders.finishedAt, query.finishedTo) : undefined,
     buildSearchCondition(workOrders.searchText, query.search),
   );
 }

@@ -126,6 +126,8 @@ export const workOrderQuerySchema = searchQuerySchema
     parentWoId: idSchema,
     dueFrom: dateSchema,
     dueTo: dateSchema,
+    finishedFrom: instantSchema,
+    finishedTo: instantSchema,
     sort: sortSchema,
   })
   .partial();

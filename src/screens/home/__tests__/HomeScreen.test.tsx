@@ -57,6 +57,40 @@ it.each([
   expect(await screen.findByText(expectedLabel)).toBeVisible();
 });
 
+describe('a KPI', () => {
+  function createServer() {
+    const server = new FakeServer();
+    const link = { list: 'workorders', filter: { workType: 'PM' } } as const;
+    server.records.putRecords('portlet', {
+      ...PORTLET_FIELDS,
+      type: 'kpi',
+      payload: { value: 94, unit: 'percent', target: 90, isHigherBetter: true, trend: [], link },
+    });
+    server.records.putRecords(
+      'workOrder',
+      buildWorkOrder({ wonum: 'WO-1', workType: 'PM' }),
+      buildWorkOrder({ wonum: 'WO-2', workType: 'CM' }),
+    );
+    return server;
+  }
+
+  it('opens the work orders behind it', async () => {
+    await renderApp(await createSignedInDevice(createServer()));
+
+    await pressButton(/Planned work/);
+
+    expect(await screen.findByText(/^WO-\d$/)).toHaveTextContent('WO-1');
+  });
+
+  it('is not a button offline', async () => {
+    await renderApp(await createOfflineDevice(createServer()));
+
+    await screen.findByText('Planned work');
+
+    expect(screen.queryByRole('button', { name: /Planned work/ })).toBeNull();
+  });
+});
+
 it('hides a module that is not in securityApps', async () => {
   const server = new FakeServer();
   server.profiles = [buildProfile({ securityApps: [], grants: [] })];

@@ -38,7 +38,10 @@ function RequisitionForm({ title, params, draft, item }: RequisitionFormProps): 
   const navigation = useAppNavigation();
   const getSiteDate = useSiteDate();
   const canReadWorkOrders = useHasGrant('workorders.read');
-  const { prId, initialInput, saveRequisition, errorMessage } = useRequisitionEditor(draft, params.localId);
+  const { prId, initialInput, saveRequisition, errorMessage } = useRequisitionEditor(
+    draft,
+    params.localId,
+  );
   const woId = (initialInput ?? params).woId ?? null;
   const today = getSiteDate();
   const dueDate = useRecord('workOrder', woId).data?.dueDate;

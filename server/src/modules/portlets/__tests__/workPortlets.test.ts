@@ -1,7 +1,7 @@
 import { expect, it, onTestFinished, vi } from 'vitest';
 
 import { createSite, createUser, createWorkOrder, testSite } from '../../../../test/factories.js';
-import { getPayload, openCount } from '../../../../test/portlets.js';
+import { getLinkedRows, getPayload, openCount } from '../../../../test/portlets.js';
 import { getSiteDate } from '../../../siteDates.js';
 
 it.each([
@@ -136,4 +136,40 @@ it('averages the hours from start to completion of the repairs of each of 8 week
     target: 4,
     trend: [6, null, null, null, null, null, null, 2.5].map((value) => ({ value })),
   });
+});
+
+it('links the share of planned work to the planned work due in the last week', async () => {
+  const technician = await createUser('technician');
+  for (const day of [-8, -7, -1, 0]) {
+    const dueDate = getSiteDate(testSite, day);
+    await createWorkOrder({ wonum: `PM${day}`, workType: 'PM', dueDate });
+    await createWorkOrder({ wonum: `CM${day}`, workType: 'CM', dueDate });
+  }
+
+  const { link } = await getPayload(technician, 'technician.plannedWorkOnTime');
+
+  expect(await getLinkedRows(technician, link)).toMatchObject([
+    { wonum: 'PM-7' },
+    { wonum: 'PM-1' },
+  ]);
+});
+
+it("links the mean time to repair to the repairs finished in the site's last week", async () => {
+  const { siteId } = await createSite({ timeZone: 'Pacific/Auckland' });
+  const supervisor = await createUser('supervisor', { siteId });
+  const createRepair = (wonum: string, siteTime: string) =>
+    createWorkOrder({ siteId, wonum, status: 'COMP', finishedAt: `${siteTime}+13:00` });
+  await createRepair('BEFORE', '2024-03-03T23:59:59');
+  await createRepair('FIRST', '2024-03-04T00:00:00');
+  await createRepair('LAST', '2024-03-10T23:59:59');
+  await createRepair('TODAY', '2024-03-11T00:00:00');
+  vi.setSystemTime('2024-03-11T09:00:00+13:00');
+  onTestFinished(() => void vi.useRealTimers());
+
+  const { link } = await getPayload(supervisor, 'supervisor.meanTimeToRepair');
+
+  expect(await getLinkedRows(supervisor, link)).toMatchObject([
+    { wonum: 'FIRST' },
+    { wonum: 'LAST' },
+  ]);
 });

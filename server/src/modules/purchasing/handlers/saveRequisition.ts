@@ -27,7 +27,9 @@ const contentSchema = z.object({
   description: createTextSchema(200).trim().min(1),
   status: z.enum(['draft', 'WAPPR']).describe('WAPPR also submits the requisition'),
   lines: z.array(lineSchema).min(1).max(MAX_LINE_COUNT),
-  woId: idSchema.nullish().describe('The work order that needs the items. An update that omits it keeps it'),
+  woId: idSchema
+    .nullish()
+    .describe('The work order that needs the items. An update that omits it keeps it'),
 });
 
 type Content = z.infer<typeof contentSchema>;
@@ -93,7 +95,10 @@ export const updateRequisitionHandler = defineHandler({
   kind: 'requisition.update',
   grant: 'requisitions.create',
   payloadSchema: contentSchema.extend({ rowstamp: rowstampSchema }),
-  getLocks: (payload) => [{ lock: requisitionLock, key: payload.prId }, ...getContentLocks(payload)],
+  getLocks: (payload) => [
+    { lock: requisitionLock, key: payload.prId },
+    ...getContentLocks(payload),
+  ],
   async apply(context, { payload, occurredAt }) {
     const { prId, description, status, woId } = payload;
     assertDraft(await getUnchangedRequisition(context, payload));
