@@ -28,7 +28,11 @@ export async function createReading(
   meter: MeterRow,
   values: Omit<typeof meterReadings.$inferInsert, 'meterId'>,
 ) {
-  await database.insert(meterReadings).values({ meterId: meter.id, ...values });
+  const [reading] = await database
+    .insert(meterReadings)
+    .values({ meterId: meter.id, ...values })
+    .returning();
+  return reading!;
 }
 
 export function buildReadingTransaction({ assetnum, meterName }: MeterRow, payload: object) {

@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 
 import { buildReadingPayload, findReadingError } from '../../src/domain/meters/readingRules';
+import { findVoidError } from '../../src/domain/meters/voidRules';
 import { buildAnswerPayload } from '../../src/domain/routes/answerRules';
 import { countStops, getStopDefinition } from '../../src/domain/routes/progress';
 import type { Inspection, Question } from '../../src/domain/routes/types';
@@ -51,6 +52,17 @@ export const inspectionGenerators: PayloadGenerators<'inspection' | 'meterReadin
       const { id: inspectionId, stops } = await chooseOpenInspection(context);
       const { seq } = choose(stops.filter(({ assetnum }) => assetnum === meter.assetnum));
       return { ...payload, inspectionId, seq };
+    },
+  },
+  'meterReading.void': {
+    grant: 'assets.recordReading',
+    async generatePayload({ choose, chooseRecord, services }) {
+      const { profile } = services.sessionStore.getState();
+      const meter = await chooseRecord('meter', ({ readings }) => readings.length > 0);
+      const { localId } = choose(
+        meter.readings.filter((reading) => !findVoidError(meter, reading, profile)),
+      );
+      return { assetnum: meter.assetnum, meterName: meter.meterName, readingLocalId: localId };
     },
   },
   'inspection.start': {

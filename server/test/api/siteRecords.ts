@@ -9,7 +9,7 @@ import { routeQuestions, routes, routeStops } from '../../src/database/schema/ro
 import { workOrderTasks } from '../../src/database/schema/workOrders.js';
 import { createAsset, createLocation, createUser, createWorkOrder } from '../factories.js';
 import { createBalance, createItem } from '../inventory.js';
-import { createMeter } from '../meters.js';
+import { createMeter, createReading } from '../meters.js';
 import { createPurchaseOrder, createRequisition } from '../purchasing.js';
 import { buildTransaction, postSyncBatch } from '../sync.js';
 import { database, postForm } from '../testServer.js';
@@ -37,6 +37,7 @@ export const KEYS = {
   laborLocalId: randomUUID(),
   issueLocalId: randomUUID(),
   countLocalId: randomUUID(),
+  readingLocalId: randomUUID(),
 };
 const { assetnum, location, itemnum, storeroom, routeId, woId, inspectionId } = KEYS;
 
@@ -57,7 +58,8 @@ async function createMasterData(siteId: string) {
   await createLocation({ ...named, location });
   await createLocation({ ...named, location: KEYS.otherLocation });
   await createAsset({ ...named, ...POSITION, assetnum, location });
-  await createMeter({ assetnum });
+  const meter = await createMeter({ assetnum });
+  await createReading(meter, { localId: KEYS.readingLocalId, value: '1', readAt: INSTANT });
   await createItem({ ...named, itemnum });
   await createBalance({ itemnum, storeroom });
   await database.insert(routes).values({ ...named, routeId });

@@ -4,7 +4,7 @@ import type { Grant } from '../../src/modules/auth/grants.js';
 import { AUDIT, INSTANT, KEYS, STOCK_SOURCE } from './siteRecords.js';
 
 const { assetnum, location, itemnum, storeroom, routeId, woId, prId, poId } = KEYS;
-const { inspectionId, laborLocalId, issueLocalId, countLocalId } = KEYS;
+const { inspectionId, laborLocalId, issueLocalId, countLocalId, readingLocalId } = KEYS;
 const rowstamp = '1';
 const DESTINATION = { toStoreroom: storeroom, toBin: 'B-2' };
 const REQUISITION = {
@@ -37,6 +37,7 @@ const ROWS: [string, Grant, Record<string, unknown>][] = [
   ['inventory.count', 'inventory.count', { ...STOCK_SOURCE, qty: 7 }],
   ['inventory.reconcile', 'inventory.reconcile', { countLocalId }],
   ['meterReading.create', 'assets.recordReading', { assetnum, meterName: 'RUNHOURS', value: '5', readAt: INSTANT }],
+  ['meterReading.void', 'assets.recordReading', { assetnum, meterName: 'RUNHOURS', readingLocalId }],
   ['inspection.start', 'routes.perform', { inspectionId: randomUUID(), routeId }],
   ['inspection.completeStop', 'routes.perform', { inspectionId, routeId, seq: 1, answers: [{ questionId: 1, value: 'Dry' }] }],
   ['inspection.skipStop', 'routes.perform', { inspectionId, seq: 1, reason: 'Flooded' }],

@@ -2,13 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatMeasurement } from '../../domain/meters/measurements';
-import { canBeRollover } from '../../domain/meters/readingRules';
+import { canBeRollover, isBelowLastReading } from '../../domain/meters/readingRules';
 import type { Meter, ReadingInput } from '../../domain/meters/types';
+import { Button } from '../Button';
 import { Card } from '../Card';
 import { SegmentedChoice } from '../forms/SegmentedChoice';
 import { SwitchRow } from '../forms/SwitchRow';
 import type { TextFieldProps } from '../forms/TextField';
 import { MeasurementField } from './MeasurementField';
+import { useVoidReading } from './useVoidReading';
 
 interface MeterFieldProps extends Pick<
   TextFieldProps,
@@ -17,6 +19,8 @@ interface MeterFieldProps extends Pick<
   meter: Meter;
   value: ReadingInput;
   onChange: (input: ReadingInput) => void;
+  /** Hides the offer to void the last reading, which would reach the server after this one. */
+  isQueued?: boolean;
 }
 
 /** The card in which a reading is entered, for any type of meter. */
@@ -25,9 +29,11 @@ export function MeterField({
   value: input,
   onChange,
   error,
+  isQueued,
   ...inputProps
 }: MeterFieldProps): ReactElement {
   const { t } = useTranslation();
+  const voidReading = useVoidReading(meter);
   const { description, type, unit, lastReading, rolloverValue, domainValues } = meter;
   const hint =
     lastReading === null
@@ -45,9 +51,11 @@ export function MeterField({
     );
   }
 
-  // A value is below the last reading while it is being typed, so the offer waits for the error.
+  // A value is below the last reading while it is being typed, so both offers wait for the error.
   const isRolloverOffered =
     (input.isRollover || Boolean(error)) && canBeRollover(meter, input.text);
+  const isVoidOffered = !isQueued && Boolean(error) && isBelowLastReading(meter, input.text);
+  const blockingReading = isVoidOffered && meter.readings.at(-1);
   return (
     <Card>
       <MeasurementField
@@ -65,6 +73,13 @@ export function MeterField({
           })}
           value={input.isRollover}
           onChange={(isRollover) => onChange({ ...input, isRollover })}
+        />
+      )}
+      {blockingReading && (
+        <Button
+          variant="text"
+          label={t('meters.void.offer')}
+          onPress={() => void voidReading(blockingReading)}
         />
       )}
     </Card>

@@ -1,10 +1,14 @@
+import { windowed } from 'es-toolkit';
+
 import type { PayloadOf } from '../transactions/types';
 import { isOutsideLimits, parseMeasurement } from './measurements';
 import type { Meter, MeterKey, ReadingInput } from './types';
 
 export const EMPTY_READING_INPUT: ReadingInput = { text: '', isRollover: false };
 
-const UNUSUAL_JUMP_FACTOR = 5;
+const UNUSUAL_VALUE_FACTOR = 5;
+const UNUSUAL_RISE_FACTOR = 10;
+const MIN_HISTORY_READING_COUNT = 5;
 
 interface ReadingError {
   code: 'required' | 'notANumber' | 'notAChoice' | 'tooLow' | 'tooHigh';
@@ -19,17 +23,34 @@ export function isOutOfRange(meter: Meter, value: string): boolean {
   return meter.type === 'gauge' && isOutsideLimits(Number(value), meter);
 }
 
-/** Whether `value` looks like it has an extra digit, which would block every later reading. */
-export function isUnusualJump({ type, lastReading }: Meter, value: string): boolean {
-  const lastValue = Number(lastReading);
-  return type === 'continuous' && lastValue > 0 && Number(value) > UNUSUAL_JUMP_FACTOR * lastValue;
+/** Returns the largest rise between two consecutive readings, or 0 with too few readings. */
+function getLargestRise({ readings }: Meter): number {
+  if (readings.length < MIN_HISTORY_READING_COUNT) return 0;
+  const rises = windowed(readings, 2).map(
+    ([earlier, later]) => Number(later?.value) - Number(earlier?.value),
+  );
+  return Math.max(0, ...rises);
 }
 
-/** Whether a rollover would explain why `text` is below the last reading of `meter`. */
-export function canBeRollover({ type, rolloverValue, lastReading }: Meter, text: string): boolean {
+/** Whether `value` looks mistyped and too high, which would block the readings after it. */
+export function isUnusualJump(meter: Meter, value: string): boolean {
+  const lastValue = Number(meter.lastReading);
+  if (meter.type !== 'continuous' || lastValue === 0) return false;
+  const largestRise = getLargestRise(meter);
+  return (
+    Number(value) > UNUSUAL_VALUE_FACTOR * lastValue ||
+    (largestRise > 0 && Number(value) - lastValue > UNUSUAL_RISE_FACTOR * largestRise)
+  );
+}
+
+/** Whether `text` is a possible value of the continuous `meter`, but below its last reading. */
+export function isBelowLastReading({ type, lastReading }: Meter, text: string): boolean {
   const value = parseMeasurement(text);
-  const isBelowLastReading = value !== null && value >= 0 && value < Number(lastReading);
-  return type === 'continuous' && rolloverValue !== null && isBelowLastReading;
+  return type === 'continuous' && value !== null && value >= 0 && value < Number(lastReading);
+}
+
+export function canBeRollover(meter: Meter, text: string): boolean {
+  return meter.rolloverValue !== null && isBelowLastReading(meter, text);
 }
 
 export function findReadingError(meter: Meter, input: ReadingInput): ReadingError | null {

@@ -3,6 +3,8 @@ export const meters = {
   change: 'Record {{meter}}: {{value}}',
   enterReading: 'Enter reading',
   enterReadingFor: 'Enter reading: {{meter}}',
+  edit: 'Edit',
+  editValue: 'Edit {{value}}',
   editReading: 'Edit reading',
   saveReading: 'Save reading',
   saved: 'Reading saved',
@@ -30,7 +32,24 @@ export const meters = {
   jump: {
     confirmTitle: 'That is a big jump',
     confirmLine: '{{meter}} goes from {{last}} to {{value}}.',
-    confirmAdvice: 'Later readings cannot be lower, so check for an extra digit.',
+    confirmAdvice: 'Later readings cannot be lower, so check each digit.',
+  },
+  void: {
+    action: 'Void',
+    actionValue: 'Void {{value}}',
+    offer: 'Is the last reading wrong?',
+    confirmTitle: 'Void {{value}}?',
+    confirmMessage:
+      'It leaves the history and no longer limits new readings. You cannot undo this.',
+    confirm: 'Void reading',
+    keep: 'Keep it',
+    saved: 'Reading voided',
+    change: 'Void a reading of {{meter}}',
+    refusedTitle: 'You cannot void {{value}}',
+    errors: {
+      notPermitted: 'If it is wrong, ask the person who took it, or a supervisor, to void it.',
+      hasLaterReadings: 'The meter rolled over at this reading. Void the later readings first.',
+    },
   },
   range: {
     label: 'Normal range',

@@ -34,10 +34,10 @@ function MeterReadingForm({ title, meter, localId }: MeterReadingFormProps): Rea
   const getGpsStamp = useGpsStamp();
   const { confirmReadings, offerWorkOrder } = useReadingPrompts();
   const { saveChanges, errorMessage } = useSaveChanges();
-  const edited = useQueuedTransaction('meterReading.create', localId)?.payload;
+  const editedPayload = useQueuedTransaction('meterReading.create', localId)?.payload;
   const form = useForm({
     defaultValues: {
-      input: { text: edited?.value ?? '', isRollover: edited?.isRollover ?? false },
+      input: { text: editedPayload?.value ?? '', isRollover: editedPayload?.isRollover ?? false },
     },
   });
 
@@ -50,7 +50,11 @@ function MeterReadingForm({ title, meter, localId }: MeterReadingFormProps): Rea
     const readings = [{ meter, value }];
     if (!(await confirmReadings(readings))) return false;
 
-    const payload = { ...(edited ?? { ...newPayload, ...getGpsStamp() }), value, isRollover };
+    const payload = {
+      ...(editedPayload ?? { ...newPayload, ...getGpsStamp() }),
+      value,
+      isRollover,
+    };
     const isSaved = await saveChanges([{ kind: 'meterReading.create', payload }], {
       successMessage: t('meters.saved'),
       editedLocalId: localId,
@@ -78,7 +82,9 @@ function MeterReadingForm({ title, meter, localId }: MeterReadingFormProps): Rea
             meter={meter}
             value={value}
             onChange={onChange}
-            error={fieldState.error?.message}
+            // Voiding the last reading removes the error without changing the input.
+            error={fieldState.invalid ? validateReading(meter, value, t) : undefined}
+            isQueued={localId !== undefined}
             autoFocus
           />
         )}

@@ -14,4 +14,10 @@ export const meterDescribers: ChangeDescribers<keyof typeof meterReducers> = {
       subject: payload.assetnum,
     };
   },
+  'meterReading.void': (payload, { t, getRecord }) => ({
+    title: t('meters.void.change', {
+      meter: getRecord('meter', getMeterId(payload))?.description ?? payload.meterName,
+    }),
+    subject: payload.assetnum,
+  }),
 };

@@ -60,7 +60,7 @@ export const meters = pgTable(
   ],
 );
 
-/** A meter's last reading is its row with the latest `readAt`. */
+/** A meter's last reading is its row with the latest `readAt` that is not voided. */
 export const meterReadings = pgTable(
   'meter_readings',
   {
@@ -80,6 +80,8 @@ export const meterReadings = pgTable(
     ...coordinateColumns(),
     inspectionId: uuid(),
     seq: integer(),
+    voidedAt: instant(),
+    voidedBy: code().references(() => users.username),
   },
   (table) => [
     foreignKey({

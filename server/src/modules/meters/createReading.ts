@@ -2,23 +2,17 @@ import { z } from '@hono/zod-openapi';
 import { and, eq } from 'drizzle-orm';
 import { isNil } from 'es-toolkit';
 
-import { meterReadings, meters } from '../../database/schema/meters.js';
+import { meterReadings } from '../../database/schema/meters.js';
 import { inspectionStops } from '../../database/schema/routes.js';
 import { codeSchema, createTextSchema, idSchema, instantSchema } from '../../http/schemas.js';
 import { getOwnInspection, inspectionLock } from '../routes/handlers/inspectionLock.js';
 import { inspectionRecordType } from '../routes/inspectionRecord.js';
 import { positionStampShape, seqSchema } from '../routes/schemas.js';
 import { defineHandler, type BatchContext } from '../sync/handler.js';
-import type { RowLock } from '../sync/LockedRows.js';
 import { isOutsideLimits } from './measurements.js';
+import { getMeterKey, meterLock } from './meterLock.js';
 import { assertValidReading } from './readingRules.js';
 import { meterRecordType } from './record.js';
-
-const meterLock: RowLock<typeof meters> = {
-  table: meters,
-  key: meters.meterKey,
-  describeMissingRow: () => 'This meter was not found.',
-};
 
 const payloadSchema = z
   .object({
@@ -37,10 +31,6 @@ const payloadSchema = z
   );
 
 type Payload = z.infer<typeof payloadSchema>;
-
-function getMeterKey({ assetnum, meterName }: Payload): string {
-  return `${assetnum}:${meterName}`;
-}
 
 /** A stop can leave its route while a device is offline. The reading is then stored without it. */
 async function findStop(

@@ -9,6 +9,7 @@ import { buildOwnWorkCondition } from '../workOrders/scope.js';
 import { createReadingHandler } from './createReading.js';
 import { meterRecordType } from './record.js';
 import { metersRouter } from './routes.js';
+import { voidReadingHandler } from './voidReading.js';
 
 const meterScope = { recordType: meterRecordType, table: meters, naturalKey: meters.meterKey };
 
@@ -36,5 +37,5 @@ export const metersModule: ServerModule = {
       buildCondition: () => buildAssetCondition(routeStops),
     }),
   ],
-  transactionHandlers: [createReadingHandler],
+  transactionHandlers: [createReadingHandler, voidReadingHandler],
 };

@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, gt, lte } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, isNull, lte } from 'drizzle-orm';
 
 import type { Database } from '../../database/client.js';
 import { definePreparedQuery, type PreparedQuery } from '../../database/preparedQuery.js';
@@ -28,7 +28,13 @@ function defineNeighborQuery(
     database
       .select({ value: meterReadings.value, isRollover: meterReadings.isRollover })
       .from(meterReadings)
-      .where(and(eq(meterReadings.meterId, meterId), compare(meterReadings.readAt, readAt)))
+      .where(
+        and(
+          eq(meterReadings.meterId, meterId),
+          compare(meterReadings.readAt, readAt),
+          isNull(meterReadings.voidedAt),
+        ),
+      )
       .orderBy(applyDirection(meterReadings.readAt), applyDirection(meterReadings.sequence))
       .limit(1),
   );

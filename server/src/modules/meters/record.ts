@@ -1,4 +1,4 @@
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, isNull } from 'drizzle-orm';
 
 import { definePreparedQuery } from '../../database/preparedQuery.js';
 import { isAnyOf } from '../../database/queries.js';
@@ -14,7 +14,7 @@ const loadRecentReadings = defineChildLoader((database, meterIds) => {
   const recent = database
     .select()
     .from(meterReadings)
-    .where(eq(meterReadings.meterId, meters.id))
+    .where(and(eq(meterReadings.meterId, meters.id), isNull(meterReadings.voidedAt)))
     .orderBy(desc(meterReadings.readAt), desc(meterReadings.sequence))
     .limit(RECENT_READING_COUNT)
     .as('recent');
@@ -24,6 +24,7 @@ const loadRecentReadings = defineChildLoader((database, meterIds) => {
       localId: recent.localId,
       value: recent.value,
       readAt: recent.readAt,
+      readBy: recent.readBy,
       readByName: users.displayName,
       isRollover: recent.isRollover,
       isOutOfRange: recent.isOutOfRange,

@@ -8,6 +8,7 @@ const readingSchema = z
     localId: z.uuid(),
     value: z.string(),
     readAt: instantSchema,
+    readBy: z.string().nullable().describe('The username; null for an imported reading'),
     readByName: z.string().nullable(),
     isRollover: z.boolean(),
     isOutOfRange: z.boolean(),
@@ -30,7 +31,9 @@ export const meterSchema = z
     rolloverValue: z.number().nullable(),
     domainValues: z.array(z.string()).nullable(),
     lastReading: z.string().nullable(),
-    readings: z.array(readingSchema).describe('The 30 latest readings, oldest first'),
+    readings: z
+      .array(readingSchema)
+      .describe('The 30 latest readings that are not voided, oldest first'),
   })
   .openapi('Meter');
 export type Meter = z.infer<typeof meterSchema>;

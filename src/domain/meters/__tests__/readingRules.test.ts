@@ -1,5 +1,5 @@
-import { buildGauge, buildMeter } from '../../../../dev/fakeServer/fixtures/meters';
-import { buildReadingPayload, findReadingError } from '../readingRules';
+import { buildGauge, buildMeter, buildReading } from '../../../../dev/fakeServer/fixtures/meters';
+import { buildReadingPayload, findReadingError, isUnusualJump } from '../readingRules';
 
 const NOW = new Date('2024-03-05T08:00:00.000Z');
 
@@ -52,4 +52,14 @@ it('dates a reading no earlier than the last one when the clock is behind', () =
   );
 
   expect(payload.readAt).toBe('2024-03-04T08:00:00.000Z');
+});
+
+it.each([
+  ['48440', false],
+  ['48441', true],
+])('evaluates %s after rises of 20 to 48240 as an unusual jump: %s', (value, expected) => {
+  const values = ['48160', '48180', '48200', '48220', '48240'];
+  const meter = buildMeter({ readings: values.map((value) => buildReading({ value })) });
+
+  expect(isUnusualJump(meter, value)).toBe(expected);
 });

@@ -1,18 +1,23 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildGauge, buildMeter } from '../../../../dev/fakeServer/fixtures/meters';
+import { buildGauge, buildMeter, buildReading } from '../../../../dev/fakeServer/fixtures/meters';
 import { createInspectorServer } from '../../../../dev/fakeServer/fixtures/routes';
 import { fillField, pressButton, pressControl, renderApp } from '../../../../dev/testing/renderApp';
 import { createOfflineDevice, createSignedInDevice } from '../../../../dev/testing/signedInDevice';
 import type { Meter } from '../../../domain/meters/types';
 
-async function openReadingForm(meter: Meter, createDevice = createSignedInDevice) {
+async function openMeter(meter: Meter, createDevice = createSignedInDevice) {
   const server = createInspectorServer();
   server.records.putRecords('meter', meter);
   const params = { assetnum: meter.assetnum, meterName: meter.meterName };
   await renderApp(await createDevice(server), { route: { name: 'MeterDetail', params } });
-  await pressButton('Enter reading');
   return { getServerReading: () => server.records.getRecord('meter', meter.id)?.readings.at(-1) };
+}
+
+async function openReadingForm(meter: Meter, createDevice = createSignedInDevice) {
+  const openedMeter = await openMeter(meter, createDevice);
+  await pressButton('Enter reading');
+  return openedMeter;
 }
 
 async function saveReading(label: string, text: string) {
@@ -97,15 +102,22 @@ it('saves nothing when the user declines an out-of-range reading', async () => {
   expect(getServerReading()).toBeUndefined();
 });
 
-it('marks a confirmed out-of-range reading and offers a work order', async () => {
+it('marks a confirmed out-of-range reading', async () => {
   const { getServerReading } = await openReadingForm(buildGauge());
   await saveReading('Discharge pressure', '95');
 
   await pressButton('Save anyway');
 
   await screen.findByText('Saved as out of range');
-  expect(screen.getAllByRole('button', { name: 'Create work order' })).not.toHaveLength(0);
   expect(getServerReading()?.isOutOfRange).toBe(true);
+});
+
+it('offers a work order while the last reading is out of range', async () => {
+  await openMeter(buildGauge({ readings: [buildReading({ value: '95', isOutOfRange: true })] }));
+
+  await pressButton('Create work order');
+
+  expect(await screen.findByDisplayValue('Discharge pressure is out of range')).toBeOnTheScreen();
 });
 
 it('corrects a queued reading downward, against the reading before it', async () => {
@@ -117,4 +129,44 @@ it('corrects a queued reading downward, against the reading before it', async ()
   await saveReading('Run hours', '510');
 
   expect(await screen.findByRole('button', { name: /510 h/ })).toBeOnTheScreen();
+});
+
+describe('a mistyped reading that has synced', () => {
+  function buildMistypedMeter(readBy: string) {
+    return buildMeter({ readings: [buildReading(), buildReading({ value: '5100', readBy })] });
+  }
+
+  it('stops blocking a lower value once its author voids it from the error', async () => {
+    const { getServerReading } = await openReadingForm(buildMistypedMeter('dana'));
+    await saveReading('Run hours', '510');
+
+    await pressButton('Is the last reading wrong?');
+    await pressButton('Void reading');
+    await screen.findByText('Reading voided');
+    await pressButton('Save reading');
+
+    await screen.findByText('Reading saved');
+    expect(getServerReading()?.value).toBe('510');
+  });
+
+  it('leaves the history when it is voided offline', async () => {
+    await openMeter(buildMistypedMeter('dana'), (server) => createOfflineDevice(server));
+
+    await pressButton('Void 5100 h');
+    await pressButton('Void reading');
+
+    await screen.findByText(/^Reading voided/);
+    expect(screen.queryByText('5100 h')).toBeNull();
+  });
+
+  it('names who can void it, to a user who did not take it', async () => {
+    await openReadingForm(buildMistypedMeter('tom'));
+    await saveReading('Run hours', '510');
+
+    await pressButton('Is the last reading wrong?');
+
+    expect(
+      await screen.findByText(/ask the person who took it, or a supervisor/),
+    ).toBeOnTheScreen();
+  });
 });
