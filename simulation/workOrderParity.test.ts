@@ -24,6 +24,8 @@ const FILTER_VALUES: Required<Omit<WorkOrderFilter, 'search' | 'sort'>> = {
   parentWoId: '00000000-0000-4000-8000-000000000001',
   dueFrom: '2027-01-16',
   dueTo: '2026-12-22',
+  finishedFrom: '2026-06-01T00:00:09.000Z',
+  finishedTo: '2026-06-01T00:00:00.250Z',
 };
 
 const SEARCHES = [

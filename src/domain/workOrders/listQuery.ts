@@ -19,6 +19,9 @@ export interface WorkOrderFilter {
   parentWoId?: string;
   dueFrom?: string;
   dueTo?: string;
+  /** Instants in the form of `Date#toISOString`, since the device compares them as text. */
+  finishedFrom?: string;
+  finishedTo?: string;
   search?: string;
   sort?: WorkOrderSort;
 }
@@ -53,6 +56,8 @@ export function buildWorkOrderQuery(
       buildComparison('parentWoId', 'equals', filter.parentWoId),
       buildComparison('dueDate', 'atLeast', filter.dueFrom),
       buildComparison('dueDate', 'atMost', filter.dueTo),
+      buildComparison('finishedAt', 'atLeast', filter.finishedFrom),
+      buildComparison('finishedAt', 'atMost', filter.finishedTo),
     ]),
     search: filter.search,
     orderBy: SORT_KEYS[filter.sort ?? 'priority'],
