@@ -39,7 +39,7 @@ const lightColors = {
 const darkColors: typeof lightColors = {
   ...onHeaderColors,
   header: '#061821',
-  headerControl: '#24343C',
+  headerControl: '#1C3644',
   background: '#0A1D28',
   surface: '#132B38',
   border: '#24404F',
@@ -120,7 +120,7 @@ export const sizes = {
   formMaxWidth: 720,
 } as const;
 
-/** The smallest window width of each width class. */
+/** The smallest window width of each breakpoint. */
 export const breakpoints = { medium: 600, expanded: 901 } as const;
 
 export const TRANSITION_MS = 200;

@@ -2,10 +2,14 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column, Row } from '../components/layout/Flex';
+import { useToastOffset } from '../components/overlays/useToastOffset';
 import { useTheme } from '../hooks/useTheme';
 import { TabButton } from './TabButton';
 import type { TabName } from './types';
 import { useTabs } from './useTabs';
+
+/** Up to the top of the raised Scan button. */
+const TAB_BAR_HEIGHT = 88;
 
 export interface TabBarProps {
   selectedName: string | undefined;
@@ -16,6 +20,7 @@ export function TabBar({ selectedName, onSelect }: TabBarProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { colors } = useTheme();
   const tabs = useTabs();
+  useToastOffset(TAB_BAR_HEIGHT);
   return (
     <Row
       role="tablist"

@@ -36,12 +36,16 @@ export interface OverlayState {
   /** Unanswered confirmations, which show in order. */
   confirmations: Confirmation[];
   toast: ToastOptions | null;
+  /** The total height of the bars at the bottom of the screen in front. */
+  bottomBarHeight: number;
   upsertLayer: (layer: ModalLayer) => void;
   removeLayer: (id: string) => void;
   clearExitingLayer: () => void;
   confirm: (options: ConfirmationOptions) => Promise<boolean>;
   showToast: (toast: ToastOptions) => void;
   hideToast: () => void;
+  /** Returns a function that removes the bar. */
+  addBottomBar: (height: number) => () => void;
 }
 
 export function createOverlayStore(): StoreApi<OverlayState> {
@@ -50,6 +54,7 @@ export function createOverlayStore(): StoreApi<OverlayState> {
     exitingLayer: null,
     confirmations: [],
     toast: null,
+    bottomBarHeight: 0,
     upsertLayer: (layer) =>
       set(({ layers }) => ({
         layers: layers.some(({ id }) => id === layer.id)
@@ -81,5 +86,9 @@ export function createOverlayStore(): StoreApi<OverlayState> {
       }),
     showToast: (toast) => set({ toast }),
     hideToast: () => set({ toast: null }),
+    addBottomBar: (height) => {
+      set((state) => ({ bottomBarHeight: state.bottomBarHeight + height }));
+      return () => set((state) => ({ bottomBarHeight: state.bottomBarHeight - height }));
+    },
   }));
 }

@@ -1,6 +1,8 @@
 import { render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { Dimensions } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import Modal from 'react-native-modal';
 
 import { fillField, pressButton } from '../../../dev/testing/renderApp';
@@ -41,12 +43,10 @@ function OverlayExample({ onUndo }: { onUndo: () => void }) {
   );
 }
 
-function renderOverlays(onUndo = jest.fn()) {
+function renderOverlays(content = <OverlayExample onUndo={jest.fn()} />) {
   render(
     <I18nextProvider i18n={i18n}>
-      <OverlayProvider>
-        <OverlayExample onUndo={onUndo} />
-      </OverlayProvider>
+      <OverlayProvider>{content}</OverlayProvider>
     </I18nextProvider>,
   );
 }
@@ -78,9 +78,23 @@ it('keeps the input of a sheet that confirmations covered', async () => {
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Seal replaced');
 });
 
+it.each([
+  ['closes on a long swipe', { translationY: 120, velocityY: 0 }, 1],
+  ['closes on a fast swipe', { translationY: 30, velocityY: 1200 }, 1],
+  ['stays open after a short, slow swipe', { translationY: 30, velocityY: 0 }, 0],
+])('a bottom sheet %s', (_, swipe, expectedCloseCount) => {
+  const onClose = jest.fn();
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+  renderOverlays(<Sheet isOpen title="Sort by" onClose={onClose} />);
+
+  fireGestureHandler(getByGestureTestId('sheet-swipe'), [swipe]);
+
+  expect(onClose).toHaveBeenCalledTimes(expectedCloseCount);
+});
+
 it('runs the action of a toast', async () => {
   const onUndo = jest.fn();
-  renderOverlays(onUndo);
+  renderOverlays(<OverlayExample onUndo={onUndo} />);
   await pressButton('Assign');
 
   await pressButton('Undo');

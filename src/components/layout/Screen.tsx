@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../../constants/theme';
 import { createStyles } from '../../hooks/useTheme';
 import { ConnectionBanner, HideBannerContext } from '../connection/ConnectionBanner';
+import { useToastOffset } from '../overlays/useToastOffset';
 import { ActionBar } from './ActionBar';
 import { PaneContext } from './paneContext';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -44,6 +45,7 @@ export function Screen({
   const [isBannerHidden, setIsBannerHidden] = useState(false);
   const pane = useContext(PaneContext);
   const content = <HideBannerContext value={setIsBannerHidden}>{children}</HideBannerContext>;
+  useToastOffset(actionBar ? actionBarHeight : 0);
 
   return (
     <View style={styles.screen}>

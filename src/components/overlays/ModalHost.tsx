@@ -17,7 +17,9 @@ import { Toast, useToastLifecycle } from './Toast';
  * mounted inside it, so a covered sheet keeps its input until the one above it closes.
  */
 export function ModalHost(): ReactElement {
-  const { layers, exitingLayer, clearExitingLayer } = useOverlayState((state) => state);
+  const layers = useOverlayState((state) => state.layers);
+  const exitingLayer = useOverlayState((state) => state.exitingLayer);
+  const clearExitingLayer = useOverlayState((state) => state.clearExitingLayer);
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();

@@ -1,11 +1,12 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, sizes, spacing } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { useOverlayState } from '../../hooks/useOverlays';
 import { createStyles } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
@@ -15,8 +16,6 @@ import { Touchable } from '../Touchable';
 
 const DURATION_MS = 3500;
 const DURATION_WITH_ACTION_MS = 8000;
-/** Clears the action bar, and the tab bar with its raised button. */
-const BOTTOM_OFFSET = 100;
 
 /** Announces each toast and hides it after its duration, even if it changes position meanwhile. */
 export function useToastLifecycle(): void {
@@ -37,16 +36,21 @@ export function Toast({ position }: { position: 'top' | 'bottom' }): ReactElemen
   const insets = useSafeAreaInsets();
   const toast = useOverlayState((state) => state.toast);
   const hideToast = useOverlayState((state) => state.hideToast);
+  const railWidth = useBreakpoint() === 'expanded' ? sizes.rail : 0;
+  const bottomBarHeight = useOverlayState((state) => state.bottomBarHeight);
 
   if (!toast) return null;
   const { message, tone, action } = toast;
   const offset =
     position === 'top'
       ? { top: insets.top + spacing.sm }
-      : { bottom: insets.bottom + BOTTOM_OFFSET };
+      : { bottom: insets.bottom + bottomBarHeight + spacing.md, marginLeft: railWidth };
 
   return (
-    <View style={[styles.container, offset, !action && styles.passive]}>
+    <KeyboardStickyView
+      enabled={position === 'bottom'}
+      style={[styles.container, offset, !action && styles.passive]}
+    >
       <Row role="status" gap="md" style={styles.toast}>
         {tone === 'warning' ? (
           <Icon icon={TriangleAlert} color="onHeaderWarning" />
@@ -70,11 +74,11 @@ export function Toast({ position }: { position: 'top' | 'bottom' }): ReactElemen
           </Touchable>
         )}
       </Row>
-    </View>
+    </KeyboardStickyView>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isDark }) => ({
   container: {
     position: 'absolute',
     left: spacing.lg,
@@ -89,6 +93,9 @@ const useStyles = createStyles(({ colors }) => ({
     minHeight: sizes.control,
     paddingHorizontal: spacing.lg,
     borderRadius: radius.field,
+    // A shadow does not show on a dark background.
+    borderWidth: isDark ? 1 : 0,
+    borderColor: colors.fieldBorder,
     backgroundColor: colors.headerControl,
     boxShadow: '0 6px 20px rgba(4, 18, 26, 0.3)',
   },
