@@ -34,7 +34,12 @@ export function BarChart({ values, accessibilityLabel, height = 66 }: BarChartPr
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  chart: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'flex-end', gap: 6 },
+  chart: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+  },
   bar: { flex: 1, maxWidth: 24, borderRadius: spacing.xs, backgroundColor: colors.infoTint },
   latestBar: { backgroundColor: colors.info },
 }));

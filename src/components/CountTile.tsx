@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { spacing, type ColorName } from '../constants/theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
+
+/** Below this window width, the labels of three tiles in a row need some of the padding. */
+const FULL_PADDING_MIN_WIDTH = 360;
 
 interface CountTileProps {
   value: string | number;
@@ -21,13 +24,14 @@ export function CountTile({
   isSelected,
   onPress,
 }: CountTileProps): ReactElement {
+  const isNarrow = useWindowDimensions().width < FULL_PADDING_MIN_WIDTH;
   return (
     <Card
       gap="none"
       accessibilityLabel={`${label}: ${value}`}
       isSelected={isSelected}
       onPress={onPress}
-      style={styles.tile}
+      style={[styles.tile, isNarrow && styles.narrowTile]}
     >
       <AppText variant="figure" color={color} numberOfLines={1} adjustsFontSizeToFit>
         {value}
@@ -41,4 +45,5 @@ export function CountTile({
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, paddingVertical: spacing.md, paddingLeft: 14, paddingRight: 0 },
+  narrowTile: { paddingLeft: 9 },
 });

@@ -11,14 +11,12 @@ interface DetailRowProps {
   color?: ColorName;
 }
 
-/** One read-only field of a record. */
+/** One read-only field of a record. A value that does not fit beside its label goes below it. */
 export function DetailRow({ label, value, color }: DetailRowProps): ReactElement {
   return (
-    <Row accessible gap="lg" align="flex-start" style={styles.row}>
-      <AppText color="muted" style={styles.label}>
-        {label}
-      </AppText>
-      <AppText variant="label" color={color} align="right" style={styles.value}>
+    <Row accessible gap="lg" justify="space-between" canWrap style={styles.row}>
+      <AppText color="muted">{label}</AppText>
+      <AppText variant="label" color={color}>
         {value}
       </AppText>
     </Row>
@@ -27,6 +25,4 @@ export function DetailRow({ label, value, color }: DetailRowProps): ReactElement
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
-  label: { maxWidth: '50%' },
-  value: { flex: 1 },
 });

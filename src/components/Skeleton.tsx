@@ -7,6 +7,7 @@ import { radius } from '../constants/theme';
 import { createStyles } from '../hooks/useTheme';
 import { Card } from './Card';
 import { Column } from './layout/Flex';
+import { Grid } from './layout/Grid';
 
 const LINE_SIZES = [
   { width: '28%', height: 12 },
@@ -29,6 +30,21 @@ export function Skeleton({ cardCount = 4 }: { cardCount?: number }): ReactElemen
         </Card>
       ))}
     </Column>
+  );
+}
+
+/** Holds the place of a row of `CountTile`s, so that what follows does not move when they load. */
+export function CountTilesSkeleton(): ReactElement {
+  const styles = useStyles();
+  return (
+    <Grid columnCount={3}>
+      {range(3).map((tileIndex) => (
+        <Card key={tileIndex}>
+          <View style={[styles.line, { width: '40%', height: 24 }]} />
+          <View style={[styles.line, { width: '90%', height: 12 }]} />
+        </Card>
+      ))}
+    </Grid>
   );
 }
 

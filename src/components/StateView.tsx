@@ -3,6 +3,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing, type Tone } from '../constants/theme';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { useTheme } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -26,13 +27,20 @@ export function StateView({
   advice,
   action,
 }: StateViewProps): ReactElement {
-  const tint = { backgroundColor: useTheme().colors[`${tone}Tint`] };
+  const { colors } = useTheme();
+  const isFullSize = !useIsShortWindow();
+  const size = isFullSize ? 128 : 80;
   return (
-    <Column gap="lg" align="center" justify="center" style={styles.container}>
-      <View style={styles.illustration}>
-        <View style={[styles.halo, tint]} />
-        <View style={[styles.disc, tint]} />
-        <Icon icon={icon} color={tone} size={44} />
+    <Column
+      gap="lg"
+      align="center"
+      justify="center"
+      style={[styles.container, isFullSize && styles.fullSize]}
+    >
+      <View style={[styles.illustration, { width: size, height: size }]}>
+        <View style={[styles.innerCircle, { backgroundColor: colors[`${tone}Tint`] }]} />
+        <View style={[styles.outerCircle, { backgroundColor: colors[tone] }]} />
+        <Icon icon={icon} color={tone} size={isFullSize ? 44 : 30} />
       </View>
       <Column gap="sm" style={styles.text}>
         <AppText role="heading" variant="heading" align="center">
@@ -54,15 +62,11 @@ export function StateView({
 }
 
 const styles = StyleSheet.create({
-  container: {
-    flexGrow: 1,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xl,
-    paddingBottom: 64,
-  },
-  illustration: { width: 128, height: 128, alignItems: 'center', justifyContent: 'center' },
-  halo: { position: 'absolute', width: 128, height: 128, borderRadius: radius.pill, opacity: 0.45 },
-  disc: { position: 'absolute', width: 104, height: 104, borderRadius: radius.pill },
+  container: { flexGrow: 1, padding: spacing.lg },
+  fullSize: { paddingTop: spacing.xl, paddingBottom: 64 },
+  illustration: { alignItems: 'center', justifyContent: 'center' },
+  outerCircle: { position: 'absolute', inset: 0, borderRadius: radius.pill, opacity: 0.06 },
+  innerCircle: { position: 'absolute', width: '80%', height: '80%', borderRadius: radius.pill },
   text: { maxWidth: 340 },
   action: { minWidth: 160, marginTop: spacing.sm },
 });

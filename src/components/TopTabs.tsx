@@ -24,14 +24,15 @@ export function TopTabs<Key extends string>({
   const styles = useStyles();
   const scrollView = useRef<ScrollView>(null);
   const [tabOffsets, setTabOffsets] = useState<Record<string, number>>({});
+  const [width, setWidth] = useState(0);
   const selectedOffset = tabOffsets[selectedKey] ?? 0;
 
   useEffect(() => {
     scrollView.current?.scrollTo({ x: Math.max(0, selectedOffset - SCROLL_MARGIN) });
-  }, [selectedOffset]);
+  }, [selectedOffset, width]);
 
   return (
-    <View style={styles.bar}>
+    <View style={styles.bar} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <ScrollView
         ref={scrollView}
         role="tablist"

@@ -1,3 +1,4 @@
+import { upperFirst } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
@@ -52,7 +53,7 @@ export function ConnectionSheet({ title, status, onClose }: ConnectionSheetProps
       <ListCard>
         <DetailRow
           label={t('connection.lastSync')}
-          value={lastSyncAt ? formatTimeAgo(lastSyncAt) : t('connection.never')}
+          value={lastSyncAt ? upperFirst(formatTimeAgo(lastSyncAt)) : t('connection.never')}
         />
         <DetailRow
           label={t('connection.waitingChanges')}

@@ -10,7 +10,7 @@ export function FieldError({ message }: { message?: string | null }): ReactEleme
   useAnnouncement(message);
   if (!message) return null;
   return (
-    <Row accessible role="alert" align="flex-start">
+    <Row accessible role="alert">
       <Icon icon={CircleAlert} color="danger" size={18} />
       <AppText variant="caption" color="danger">
         {message}

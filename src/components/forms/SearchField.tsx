@@ -24,6 +24,7 @@ interface SearchFieldProps {
   /** Receives the trimmed text on Enter, which also ends the input of a hardware scanner. */
   onSubmit?: (text: string) => void;
   initialText?: string;
+  autoFocus?: boolean;
   accessibilityLabel?: string;
 }
 
@@ -33,6 +34,7 @@ export function SearchField({
   onScan,
   onSubmit,
   initialText = '',
+  autoFocus,
   accessibilityLabel = placeholder,
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
@@ -74,6 +76,7 @@ export function SearchField({
         keyboardAppearance={isDark ? 'dark' : 'light'}
         maxLength={MAX_SEARCH_LENGTH}
         maxFontSizeMultiplier={1.3}
+        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -3,6 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { spacing } from '../../constants/theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Column } from '../layout/Flex';
@@ -36,7 +37,7 @@ export function SelectField({
         onPress={() => onPress()}
         style={[styles.box, Boolean(fieldProps.error) && styles.invalid]}
       >
-        <Column isFlexible>
+        <Column isFlexible style={{ paddingVertical: spacing.sm }}>
           <AppText color={valueText ? 'text' : 'muted'} numberOfLines={2}>
             {text}
           </AppText>

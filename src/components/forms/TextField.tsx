@@ -23,6 +23,7 @@ export function TextField({
   trailing,
   onFocus,
   onBlur,
+  onSubmitEditing,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const fieldStyles = useFieldStyles();
@@ -58,7 +59,8 @@ export function TextField({
             Boolean(unit && inputProps.value) && styles.measurement,
             inputProps.multiline && styles.multiline,
           ]}
-          {...enterKeyProps}
+          onChange={enterKeyProps.onChange}
+          onSubmitEditing={onSubmitEditing ?? enterKeyProps.onSubmitEditing}
           {...inputProps}
         />
         {unit ? <AppText color="muted">{unit}</AppText> : null}

@@ -32,7 +32,7 @@ export function Row({
     <Column
       gap="sm"
       align="center"
-      style={[styles.row, canWrap && styles.wrap, style]}
+      style={[styles.row, canWrap && [styles.wrap, { rowGap: spacing.xs }], style]}
       {...flexProps}
     />
   );
@@ -41,5 +41,5 @@ export function Row({
 const styles = StyleSheet.create({
   flexible: { flex: 1 },
   row: { flexDirection: 'row' },
-  wrap: { flexWrap: 'wrap', flexShrink: 1, rowGap: spacing.xs },
+  wrap: { flexWrap: 'wrap', flexShrink: 1 },
 });

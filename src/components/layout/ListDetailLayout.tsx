@@ -3,8 +3,8 @@ import { useEffect, useState, type ComponentProps, type ReactElement, type React
 import { BackHandler, StyleSheet, View } from 'react-native';
 
 import { sizes } from '../../constants/theme';
-import { createStyles } from '../../hooks/useTheme';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
+import { createStyles } from '../../hooks/useTheme';
 import { StateView } from '../StateView';
 import { PaneContext } from './paneContext';
 import { Screen } from './Screen';
@@ -69,7 +69,7 @@ export function ListDetailLayout({
           >
             {selectedId === null ? (
               <Screen title="">
-                <StateView {...emptyDetail} />
+                <StateView tone="neutral" {...emptyDetail} />
               </Screen>
             ) : (
               renderDetail(selectedId)
