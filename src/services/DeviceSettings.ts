@@ -7,6 +7,8 @@ import type { KeyValueAdapter } from '../platform/coreAdapters';
 export interface Settings {
   serverUrl: string | null;
   serverVersion: string | null;
+  /** Server setup starts with it after Change server, which may have been a mistake. */
+  previousServerUrl: string | null;
   /** The signed-in user, so that the app starts without a network. */
   profile: SessionProfile | null;
   connection: SavedConnectionState | null;
@@ -20,6 +22,7 @@ export class DeviceSettings {
   readonly store = createStore<Settings>(() => ({
     serverUrl: null,
     serverVersion: null,
+    previousServerUrl: null,
     profile: null,
     connection: null,
     appearance: 'system',

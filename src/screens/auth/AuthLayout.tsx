@@ -15,6 +15,7 @@ import { useBreakpoint } from '../../hooks/useBreakpoint';
 
 /** Keeps the next field and the button visible under the focused field. */
 const KEYBOARD_OFFSET = 180;
+/** At the default text size. */
 const FULL_HERO_MIN_HEIGHT = 700;
 const MARK_SIZE = 80;
 const OUTLINE_SIZES = [150, 330, 510, 690];
@@ -29,13 +30,14 @@ function BrandHero(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const { height, fontScale } = useWindowDimensions();
   const appName = (
     <AppText variant="figure" color="onHeader">
       {t('common.appName')}
     </AppText>
   );
 
-  if (useWindowDimensions().height < FULL_HERO_MIN_HEIGHT) {
+  if (height / fontScale < FULL_HERO_MIN_HEIGHT) {
     return (
       <Row gap="md" justify="center">
         <Mark size={MARK_SIZE / 2} />

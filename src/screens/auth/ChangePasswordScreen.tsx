@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { Card } from '../../components/Card';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { Screen } from '../../components/layout/Screen';
 import { NoticeCard } from '../../components/NoticeCard';
@@ -41,6 +42,7 @@ export function ChangePasswordScreen(): ReactElement {
       <Screen title={t('auth.changePassword.title')}>
         <StateView
           icon={CloudOff}
+          tone="warning"
           title={t('auth.changePassword.offlineTitle')}
           advice={t('auth.changePassword.offlineAdvice')}
           action={{
@@ -60,15 +62,17 @@ export function ChangePasswordScreen(): ReactElement {
       onSaved={confirmChange}
       errorMessage={errorMessage}
     >
-      <PasswordField
-        control={form.control}
-        name="currentPassword"
-        label={t('auth.changePassword.current')}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('newPassword')}
-      />
-      <NewPasswordFields form={form} />
+      <Card gap="lg">
+        <PasswordField
+          control={form.control}
+          name="currentPassword"
+          label={t('auth.changePassword.current')}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('newPassword')}
+        />
+        <NewPasswordFields form={form} />
+      </Card>
       <NoticeCard
         tone="info"
         icon={Smartphone}

@@ -6,7 +6,7 @@ import { MIN_PASSWORD_LENGTH, type PasswordForm } from './usePasswordForm';
 
 interface NewPasswordFieldsProps {
   form: PasswordForm['form'];
-  /** Runs on Enter in the last field. Without it, Enter closes the keyboard. */
+  /** Runs on Enter in the last field. Omit it in a `FormScreen`, which handles Enter itself. */
   onSubmit?: () => void;
 }
 

@@ -8,22 +8,25 @@ import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { NoticeCard } from '../../components/NoticeCard';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../hooks/useServices';
 import { ServerUrlError, type ServerInfo } from '../../services/auth/findServer';
 import { AuthLayout } from './AuthLayout';
 
 export function ServerSetupScreen(): ReactElement {
   const { t } = useTranslation();
-  const { auth, adapters } = useServices();
+  const { auth, adapters, settings } = useServices();
+  const { previousServerUrl } = settings.store.getState();
   const [testResult, setTestResult] = useState<{ address: string; server: ServerInfo } | null>(
     null,
   );
   const { control, handleSubmit, setError, formState } = useForm({
-    defaultValues: { address: adapters.initialServerUrl ?? '' },
+    defaultValues: { address: previousServerUrl ?? adapters.initialServerUrl ?? '' },
     resolver: zodResolver(z.object({ address: z.string().regex(/\S/, t('auth.server.required')) })),
   });
   const typedAddress = useWatch({ control, name: 'address' });
   const server = testResult?.address === typedAddress ? testResult.server : null;
+  useAnnouncement(server && t('auth.server.found'));
 
   const testServer = handleSubmit(async ({ address }) => {
     try {

@@ -55,8 +55,10 @@ export class AuthService {
 
   /** Signs out first, so that no token is sent to another server. `null` opens Server setup. */
   async selectServer(server: ServerInfo | null): Promise<void> {
+    const { settings } = this.context;
+    const previousServerUrl = settings.store.getState().serverUrl;
     await this.signOut();
-    await this.context.settings.update(server ?? { serverUrl: null, serverVersion: null });
+    await settings.update(server ?? { serverUrl: null, serverVersion: null, previousServerUrl });
   }
 
   /**

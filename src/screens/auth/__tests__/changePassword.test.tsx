@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FAKE_SERVER_URL, FakeServer } from '../../../../dev/fakeServer/FakeServer';
 import { FAKE_PASSWORD } from '../../../../dev/fakeServer/fixtures/profile';
@@ -52,6 +52,14 @@ describe('Change password', () => {
     await pressButton('Save password');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
+  });
+
+  it('validates the form on Enter in its last field', async () => {
+    await openForm();
+
+    fireEvent(screen.getByLabelText('Repeat new password'), 'submitEditing');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('Use at least 10 characters.');
   });
 
   it('keeps the input when the server is unreachable', async () => {

@@ -39,6 +39,16 @@ describe('Server setup', () => {
     expect(screen.queryByRole('button', { name: 'Continue' })).toBeNull();
   });
 
+  it('starts with the previous address after Change server', async () => {
+    await openSignIn(new FakeServer());
+
+    await pressButton('Change server');
+
+    expect(await screen.findByLabelText('Server address')).toHaveDisplayValue(
+      'https://keyway.test',
+    );
+  });
+
   it('says that a release build needs HTTPS', async () => {
     const device = createDevice(new FakeServer());
     Object.assign(device.adapters, { isHttpsRequired: true });
