@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import type { LucideIcon } from 'lucide-react-native';
 import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
@@ -8,8 +9,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useConnectionStatus } from '../hooks/useConnectionStatus';
 import { useUnsentUploadCount } from '../hooks/useUploads';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { MoreScreen } from '../screens/more/MoreScreen';
+import { ScanScreen } from '../screens/scan/ScanScreen';
+import { SyncScreen } from '../screens/sync/SyncScreen';
 import { useModules } from '../screens/useModules';
-import { ROUTE_SCREENS, TAB_SCREENS } from './registry';
+import { ROUTE_SCREENS } from './registry';
 import type { TabName } from './types';
 
 export interface Tab {
@@ -26,26 +31,23 @@ export function useTabs(): Tab[] {
   const { mainModule } = useModules();
   const { queuedCount } = useConnectionStatus();
   const uploadCount = useUnsentUploadCount();
-  const screens = { ...TAB_SCREENS, Main: mainModule && ROUTE_SCREENS[mainModule.route] };
 
-  const tabs: (Omit<Tab, 'screen'> | undefined)[] = [
-    { name: 'Home', label: t('common.tabs.home'), icon: House },
+  return compact<Tab | undefined>([
+    { name: 'Home', label: t('common.tabs.home'), icon: House, screen: HomeScreen },
     mainModule && {
       name: 'Main',
       label: t(mainModule.tabLabelKey ?? mainModule.labelKey),
       icon: mainModule.icon,
+      screen: ROUTE_SCREENS[mainModule.route],
     },
-    { name: 'Scan', label: t('common.tabs.scan'), icon: ScanLine },
+    { name: 'Scan', label: t('common.tabs.scan'), icon: ScanLine, screen: ScanScreen },
     {
       name: 'Sync',
       label: t('common.tabs.sync'),
       icon: RefreshCw,
+      screen: SyncScreen,
       badgeCount: queuedCount + uploadCount,
     },
-    { name: 'More', label: t('common.tabs.more'), icon: LayoutGrid },
-  ];
-  return tabs.flatMap((tab) => {
-    const screen = tab && screens[tab.name];
-    return screen ? [{ ...tab, screen }] : [];
-  });
+    { name: 'More', label: t('common.tabs.more'), icon: LayoutGrid, screen: MoreScreen },
+  ]);
 }
