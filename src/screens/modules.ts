@@ -4,12 +4,12 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 
 import type { Grant, SecurityApp } from '../api/types';
 import type { EntryRouteName } from '../navigation/types';
-import { inventoryMenuEntries } from './inventory/menuEntries';
-import { routeMenuEntries } from './routes/menuEntries';
 import { assetMenuEntries } from './assets/menuEntries';
 import { assignmentMenuEntries } from './assignments/menuEntries';
+import { inventoryMenuEntries } from './inventory/menuEntries';
 import { purchasingMenuEntries } from './purchasing/menuEntries';
 import { reportMenuEntries } from './reports/menuEntries';
+import { routeMenuEntries } from './routes/menuEntries';
 
 export interface AppModule {
   /** The module is listed for the users whose `securityApps` include it. */
@@ -32,10 +32,10 @@ export const MODULES: AppModule[] = [
     labelKey: 'workOrders.title',
     tabLabelKey: 'workOrders.tabLabel',
   },
+  ...assignmentMenuEntries,
   ...inventoryMenuEntries,
   ...routeMenuEntries,
   ...assetMenuEntries,
-  ...assignmentMenuEntries,
   ...purchasingMenuEntries,
   ...reportMenuEntries,
 ];

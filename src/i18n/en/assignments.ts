@@ -19,6 +19,7 @@ export const assignments = {
   openWorkOrder: 'Open work order',
   moreJobs: 'and {{count, number}} more',
   current: 'Assigned',
+  saving: 'Saving…',
   availability: {
     free: '{{hours}} free',
     full: 'Fully booked',
@@ -45,6 +46,7 @@ export const assignments = {
   },
   person: {
     title: 'Crew member',
+    selectTitle: 'Choose a person',
     dayTab: 'By day',
     openWorkTab: 'All open work',
     shift: 'Shift',

@@ -27,8 +27,12 @@ export function AssignSheet({
   const { id: woId, wonum, description, assetDescription, assignedTo, dueDate } = workOrder;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formatDate } = useFormatter();
+  const { formatDate, formatDueDate, isOverdue } = useFormatter();
   const formatWorkOrder = useWorkOrderFormatter();
+
+  function describeDueDate(date: string): string {
+    return isOverdue(date) ? formatDueDate(date) : t('assignments.due', { date: formatDate(date) });
+  }
 
   function openWorkOrder(): void {
     onClose();
@@ -48,7 +52,7 @@ export function AssignSheet({
       title={description}
       subtitle={joinDetails(
         formatWorkOrder(workOrder),
-        dueDate && t('assignments.due', { date: formatDate(dueDate) }),
+        dueDate && describeDueDate(dueDate),
         assetDescription,
       )}
       footer={

@@ -22,8 +22,8 @@ interface AssigneeChooserProps {
   workOrder: WorkOrderSummary;
   /** Today replaces a missing or past date. */
   initialDate: string | null;
-  /** Receives `null` to unassign. */
-  onChoose: (assignee: Availability | null) => void;
+  /** Receives `null` to unassign. While a returned promise is pending, taps are ignored. */
+  onChoose: (assignee: Availability | null) => unknown;
 }
 
 /** Assigns by tapping: a day, then a person. */
@@ -39,6 +39,15 @@ export function AssigneeChooser({
   const today = getSiteDate();
   const [date, setDate] = useState(initialDate && initialDate > today ? initialDate : today);
   const read = useCrewAvailability(date);
+  const [pendingChoice, setPendingChoice] = useState<{ username: string | null }>();
+  const savingBadge = <Badge tone="info" label={t('assignments.saving')} />;
+
+  async function chooseAssignee(assignee: Availability | null): Promise<void> {
+    if (pendingChoice) return;
+    setPendingChoice({ username: assignee?.member.id ?? null });
+    await onChoose(assignee);
+    setPendingChoice(undefined);
+  }
 
   function renderPerson(availability: Availability): ReactElement {
     const { id, displayName, craft } = availability.member;
@@ -47,20 +56,19 @@ export function AssigneeChooser({
     const warning =
       freeHours < 0 &&
       t('assignments.availability.overWithJob', { hours: formatHours(-freeHours) });
+    const badge = isCurrent ? (
+      <Badge tone="accent" icon={Check} label={t('assignments.current')} />
+    ) : (
+      <Badge {...describeAvailability(availability)} />
+    );
     return (
       <ListRow
         key={id}
         leading={<Avatar name={displayName} />}
         title={displayName}
         subtitle={compact([craft, warning]).join('\n')}
-        trailing={
-          isCurrent ? (
-            <Badge tone="accent" icon={Check} label={t('assignments.current')} />
-          ) : (
-            <Badge {...describeAvailability(availability)} />
-          )
-        }
-        onPress={isCurrent ? undefined : () => onChoose(availability)}
+        trailing={pendingChoice?.username === id ? savingBadge : badge}
+        onPress={isCurrent ? undefined : () => void chooseAssignee(availability)}
       />
     );
   }
@@ -75,7 +83,8 @@ export function AssigneeChooser({
             subtitle={t('assignments.unassignAdvice', {
               name: workOrder.assignedToName ?? workOrder.assignedTo,
             })}
-            onPress={() => onChoose(null)}
+            trailing={pendingChoice?.username === null ? savingBadge : undefined}
+            onPress={() => void chooseAssignee(null)}
           />
         </ListCard>
       )}

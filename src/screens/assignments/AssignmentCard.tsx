@@ -10,8 +10,11 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/layout/Flex';
 import { NotSyncedBadge } from '../../components/NotSyncedBadge';
+import { DueText } from '../../components/workOrders/DueText';
 import { StatusBadge } from '../../components/workOrders/StatusBadge';
 import { sizes, spacing } from '../../constants/theme';
+import { OPEN_STATUSES } from '../../domain/workOrders/statusRules';
+import { useFormatter } from '../../hooks/useFormatter';
 import { joinDetails } from '../../i18n/createFormatter';
 import { useWorkOrderFormatter } from './useWorkOrderFormatter';
 
@@ -41,7 +44,9 @@ export function AssignmentCard({
   style,
 }: AssignmentCardProps): ReactElement {
   const formatWorkOrder = useWorkOrderFormatter();
-  const { id, description, status, assignedTo } = workOrder;
+  const { isOverdue } = useFormatter();
+  const { id, description, status, assignedTo, dueDate } = workOrder;
+  const isLate = OPEN_STATUSES.includes(status) && dueDate !== null && isOverdue(dueDate);
   return (
     <Card
       gap="none"
@@ -58,6 +63,7 @@ export function AssignmentCard({
             <AppText variant="caption" color="muted">
               {joinDetails(formatWorkOrder(workOrder), detail ?? workOrder.assetnum)}
             </AppText>
+            {isLate && <DueText workOrder={workOrder} />}
             {status !== 'APPR' && <StatusBadge status={status} />}
             <NotSyncedBadge type="workOrder" id={id} />
           </Row>

@@ -21,13 +21,12 @@ interface AssignmentFormProps {
 
 function AssignmentForm({ workOrder, localId }: AssignmentFormProps): ReactElement {
   const navigation = useAppNavigation();
-  const { assignWork, savingIds } = useAssignWork(localId);
+  const { assignWork } = useAssignWork(localId);
   const queuedRowstamp = useQueuedTransaction('workOrder.assign', localId)?.payload.rowstamp;
   const [original] = useState({ ...workOrder, rowstamp: queuedRowstamp ?? workOrder.rowstamp });
   useOpenFormRegistration();
 
   async function chooseAssignee(assignee: Availability | null): Promise<void> {
-    if (savingIds.length > 0) return;
     if ((await assignWork(original, assignee)) && navigation.isFocused()) navigation.goBack();
   }
 

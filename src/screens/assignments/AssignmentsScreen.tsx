@@ -13,10 +13,10 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { sizes, spacing } from '../../constants/theme';
 import type { WorkOrderFilter } from '../../domain/workOrders/listQuery';
 import { useCrewAvailability, useSiteWorkList } from '../../hooks/useAssignments';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { useHapticFeedback } from '../../hooks/useHapticFeedback';
 import { useHasGrant } from '../../hooks/useProfile';
 import { useSiteDate } from '../../hooks/useSiteDate';
-import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { AssignmentCard } from './AssignmentCard';
 import { AssignSheet } from './AssignSheet';
 import { CrewPanel } from './CrewPanel';
@@ -82,13 +82,16 @@ export function AssignmentsScreen(): ReactElement {
   }
 
   const count = list.totalCount;
+  const crewPanel = isCrewVisible && (
+    <CrewPanel read={crewRead} controller={controller} isWide={isWide} />
+  );
   return (
     <Screen title={t('assignments.title')} layout="fill">
       <View style={styles.days}>
         <DaySelector date={date} onChange={setSelectedDate} />
       </View>
       <View style={isWide ? styles.wideBoard : styles.board}>
-        {isCrewVisible && <CrewPanel read={crewRead} controller={controller} isWide={isWide} />}
+        {!isWide && crewPanel}
         <View style={isWide ? styles.wideWork : styles.work}>
           <Column gap="sm" style={styles.workHeader}>
             <SectionLabel
@@ -103,11 +106,7 @@ export function AssignmentsScreen(): ReactElement {
               }
             />
             {isSearching && (
-              <SearchField
-                placeholder={t('assignments.search')}
-                initialText={search}
-                onSearch={setSearch}
-              />
+              <SearchField placeholder={t('assignments.search')} autoFocus onSearch={setSearch} />
             )}
           </Column>
           <PagedList
@@ -124,6 +123,7 @@ export function AssignmentsScreen(): ReactElement {
             }}
           />
         </View>
+        {isWide && crewPanel}
       </View>
       <DragPreview controller={controller} />
       {selectedWorkOrder && (
@@ -141,7 +141,7 @@ export function AssignmentsScreen(): ReactElement {
 const styles = StyleSheet.create({
   days: { paddingHorizontal: spacing.lg, paddingVertical: 10 },
   board: { flex: 1, gap: spacing.sm },
-  wideBoard: { flex: 1, flexDirection: 'row-reverse' },
+  wideBoard: { flex: 1, flexDirection: 'row' },
   work: { flex: 1 },
   wideWork: { width: '45%', maxWidth: sizes.listPane },
   workHeader: { paddingHorizontal: spacing.lg, zIndex: 1 },

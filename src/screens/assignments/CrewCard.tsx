@@ -2,15 +2,13 @@ import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppText } from '../../components/AppText';
-import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
-import { Column, Row } from '../../components/layout/Flex';
 import { spacing } from '../../constants/theme';
 import { projectAvailability, type Availability } from '../../domain/assignments/availability';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { createStyles } from '../../hooks/useTheme';
 import { joinDetails } from '../../i18n/createFormatter';
+import { CrewMemberName } from './CrewMemberName';
 import { DayPreview } from './DayPreview';
 import type { DragController } from './drag/DragController';
 import { useAvailabilityDescriber } from './useAvailabilityDescriber';
@@ -39,7 +37,7 @@ export function CrewCard({ availability, controller, size }: CrewCardProps): Rea
   );
 
   return (
-    <View ref={setView} style={styles.target}>
+    <View ref={setView} style={styles.stretched}>
       <Card
         accessibilityLabel={joinDetails(
           displayName,
@@ -50,19 +48,9 @@ export function CrewCard({ availability, controller, size }: CrewCardProps): Rea
         onPress={() => navigation.navigate('CrewMember', { username, date })}
         style={[styles.card, draggedWorkOrder && styles.highlighted]}
       >
-        <Row style={size !== 'wide' && styles.target}>
-          {size !== 'narrow' && <Avatar name={displayName} size={36} />}
-          <Column gap="none" isFlexible>
-            <AppText variant="control" numberOfLines={2}>
-              {displayName}
-            </AppText>
-            {craft !== null && (
-              <AppText variant="caption" color="muted" numberOfLines={1}>
-                {craft}
-              </AppText>
-            )}
-          </Column>
-        </Row>
+        <View style={size !== 'wide' && styles.stretched}>
+          <CrewMemberName member={member} hasAvatar={size !== 'narrow'} />
+        </View>
         <Workload
           availability={
             draggedWorkOrder ? projectAvailability(availability, draggedWorkOrder) : availability
@@ -75,7 +63,7 @@ export function CrewCard({ availability, controller, size }: CrewCardProps): Rea
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  target: { flexGrow: 1 },
+  stretched: { flexGrow: 1 },
   card: { flexGrow: 1, padding: spacing.md - 1 },
   highlighted: {
     padding: spacing.md - 2,

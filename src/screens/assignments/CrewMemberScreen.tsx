@@ -1,105 +1,58 @@
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import { useMemo, useState, type ReactElement } from 'react';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import type { WorkOrderSummary } from '../../api/types';
+import { Card } from '../../components/Card';
+import { ListDetailLayout, type ListSelection } from '../../components/layout/ListDetailLayout';
 import { Screen } from '../../components/layout/Screen';
-import { PagedList } from '../../components/lists/PagedList';
-import { TopTabs } from '../../components/TopTabs';
-import { spacing } from '../../constants/theme';
-import type { WorkOrderFilter } from '../../domain/workOrders/listQuery';
-import { OPEN_STATUSES } from '../../domain/workOrders/statusRules';
-import { useSiteWorkList } from '../../hooks/useAssignments';
-import { useFormatter } from '../../hooks/useFormatter';
-import { useHasGrant } from '../../hooks/useProfile';
-import { useRecord } from '../../hooks/useRecord';
+import { ReadFallback } from '../../components/ReadFallback';
+import { useCrewAvailability } from '../../hooks/useAssignments';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 import type { ScreenProps } from '../../navigation/types';
-import { AssignmentCard } from './AssignmentCard';
-import { AssignSheet } from './AssignSheet';
-import { CrewMemberDay, type PersonWorkProps } from './CrewMemberDay';
-import { DaySelector } from './DaySelector';
-import { useAssignWork } from './useAssignWork';
+import { CrewMemberDetail } from './CrewMemberDetail';
+import { CrewMemberName } from './CrewMemberName';
+import { Workload } from './Workload';
 
-const TAB_KEYS = ['dayTab', 'openWorkTab'] as const;
-
-function OpenWorkList({ username, renderWorkOrder }: PersonWorkProps): ReactElement {
+function CrewList({ date, selectedId, onOpen }: ListSelection & { date: string }): ReactElement {
   const { t } = useTranslation();
-  const list = useSiteWorkList(
-    useMemo<WorkOrderFilter>(
-      () => ({ assignedTo: username, status: OPEN_STATUSES, sort: 'due' }),
-      [username],
-    ),
-  );
+  const read = useCrewAvailability(date);
   return (
-    <View style={styles.list}>
-      <PagedList
-        accessibilityLabel={t('assignments.person.openWorkTab')}
-        list={list}
-        renderRow={renderWorkOrder}
-        emptyState={{
-          icon: ClipboardCheck,
-          title: t('assignments.person.noOpenWork'),
-          advice: t('assignments.person.noWorkAdvice'),
-        }}
-      />
-    </View>
-  );
-}
-
-/** One person's work, to reassign or unassign. */
-export function CrewMemberScreen({ route: { params } }: ScreenProps<'CrewMember'>): ReactElement {
-  const { username } = params;
-  const { t } = useTranslation();
-  const { formatDay } = useFormatter();
-  const { assignWork } = useAssignWork();
-  const canAssign = useHasGrant('assignments.assign');
-  const member = useRecord('crewMember', username).data;
-  const [date, setDate] = useState(params.date);
-  const [tabKey, setTabKey] = useState<(typeof TAB_KEYS)[number]>('dayTab');
-  const [selectedWorkOrder, setSelectedWorkOrder] = useState<WorkOrderSummary | null>(null);
-  const tabs = TAB_KEYS.map((key) => ({ key, label: t(`assignments.person.${key}`) }));
-  const isByDay = tabKey === 'dayTab';
-
-  function renderWorkOrder(workOrder: WorkOrderSummary): ReactElement {
-    const { scheduledDate, status } = workOrder;
-    const day = scheduledDate ? formatDay(scheduledDate) : t('assignments.person.unscheduled');
-    const isAssignable = canAssign && OPEN_STATUSES.includes(status);
-    return (
-      <AssignmentCard
-        workOrder={workOrder}
-        detail={isByDay ? undefined : day}
-        onPress={isAssignable ? () => setSelectedWorkOrder(workOrder) : undefined}
-      />
-    );
-  }
-
-  return (
-    <Screen
-      title={member?.displayName ?? t('assignments.person.title')}
-      layout={isByDay ? 'column' : 'fill'}
-      tabs={<TopTabs tabs={tabs} selectedKey={tabKey} onSelect={setTabKey} />}
-    >
-      {isByDay ? (
-        <>
-          <DaySelector date={date} onChange={setDate} />
-          <CrewMemberDay username={username} date={date} renderWorkOrder={renderWorkOrder} />
-        </>
-      ) : (
-        <OpenWorkList username={username} renderWorkOrder={renderWorkOrder} />
-      )}
-      {selectedWorkOrder && (
-        <AssignSheet
-          workOrder={selectedWorkOrder}
-          initialDate={selectedWorkOrder.scheduledDate}
-          onAssign={assignWork}
-          onClose={() => setSelectedWorkOrder(null)}
-        />
-      )}
+    <Screen title={t('assignments.crew')} onRefresh={read.refresh}>
+      {read.data?.map((availability) => (
+        <Card
+          key={availability.member.id}
+          isSelected={availability.member.id === selectedId}
+          onPress={() => onOpen(availability.member.id)}
+        >
+          <CrewMemberName member={availability.member} hasAvatar />
+          <Workload availability={availability} />
+        </Card>
+      )) ?? <ReadFallback read={read} />}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  list: { flex: 1, paddingTop: spacing.sm },
-});
+/** One person's work. Opened on a wide window, it has the rest of the crew beside it. */
+export function CrewMemberScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<'CrewMember'>): ReactElement {
+  const { t } = useTranslation();
+  const [date, setDate] = useState(params.date);
+  const [hasCrewList] = useState(useBreakpoint() === 'expanded');
+
+  function renderDetail(username: string): ReactElement {
+    return <CrewMemberDetail username={username} date={date} onDateChange={setDate} />;
+  }
+
+  if (!hasCrewList) return renderDetail(params.username);
+  return (
+    <ListDetailLayout
+      initialSelectedId={params.username}
+      renderList={(selection) => <CrewList date={date} {...selection} />}
+      renderDetail={renderDetail}
+      onNavigate={(username) => navigation.push('CrewMember', { username, date })}
+      emptyDetail={{ icon: Users, title: t('assignments.person.selectTitle') }}
+    />
+  );
+}

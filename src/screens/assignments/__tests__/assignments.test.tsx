@@ -1,8 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FakeServer } from '../../../../dev/fakeServer/FakeServer';
-import { buildCrewMember } from '../../../../dev/fakeServer/fixtures/assignments';
-import { buildProfile } from '../../../../dev/fakeServer/fixtures/profile';
+import {
+  buildCrewMember,
+  buildPlannerProfile,
+} from '../../../../dev/fakeServer/fixtures/assignments';
 import { buildWorkOrder } from '../../../../dev/fakeServer/fixtures/workOrders';
 import { pressButton, renderApp } from '../../../../dev/testing/renderApp';
 import { createOfflineDevice, createSignedInDevice } from '../../../../dev/testing/signedInDevice';
@@ -25,12 +27,7 @@ let server: FakeServer;
 
 beforeEach(() => {
   server = new FakeServer();
-  server.profiles = [
-    buildProfile({
-      securityApps: ['assignments'],
-      grants: ['workorders.read', 'assignments.read', 'assignments.assign'],
-    }),
-  ];
+  server.profiles = [buildPlannerProfile()];
   server.records.putRecords(
     'crewMember',
     buildCrewMember(),
@@ -39,9 +36,9 @@ beforeEach(() => {
   server.records.putRecords('workOrder', job, leesJob);
 });
 
-async function openBoard(device: TestDevice) {
+async function openBoard(device: TestDevice, width?: number) {
   device.clockOffsetMs = Date.parse(`${TODAY}T09:00:00Z`) - Date.now();
-  await renderApp(device, { route: { name: 'Assignments' } });
+  await renderApp(device, { route: { name: 'Assignments' }, width });
   return device;
 }
 
@@ -145,6 +142,24 @@ it("unassigns a job from a person's day", async () => {
   await pressButton('Back');
 
   expect(await screen.findByText('Unassigned · 2')).toBeVisible();
+});
+
+it('switches between people without going back, on a wide window', async () => {
+  await openBoard(await createSignedInDevice(server), 1180);
+  await pressButton('Tom Berg · Mechanic · 8 h free');
+
+  await pressButton(/Lee Marsh/);
+
+  expect(await screen.findByRole('button', { name: /WO-2/ })).toBeVisible();
+  expect(screen.getByRole('button', { name: /Lee Marsh/ })).toBeSelected();
+});
+
+it('marks an unassigned job that is overdue', async () => {
+  server.records.putRecords('workOrder', { ...job, dueDate: '2020-01-11' });
+
+  await openBoard(await createSignedInDevice(server));
+
+  expect(await screen.findByText('2 days overdue')).toBeOnTheScreen();
 });
 
 it.each([

@@ -13,17 +13,15 @@ interface DraggableCardProps extends RowDragOptions {
   controller: DragController;
   /** The job was dropped, and leaves the list once its assignment is saved. */
   isSaving: boolean;
-  onPress: () => void;
 }
 
 /** A job that leaves a dashed outline in the list while it is dragged. */
 export function DraggableCard({
   controller,
   isSaving,
-  onPress,
   ...options
 }: DraggableCardProps): ReactElement {
-  const { workOrder } = options;
+  const { workOrder, onPress } = options;
   const styles = useStyles();
   const view = useRef<View>(null);
   const [drag] = useState(() => new RowDrag(controller));

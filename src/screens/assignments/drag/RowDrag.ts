@@ -14,10 +14,13 @@ const HANDLE_ACTIVATION_DISTANCE = 2;
 const SIDEWAYS_ACTIVATION_DISTANCE = 16;
 const LONG_PRESS_MS = 300;
 const PRESS_SUPPRESSION_MS = 300;
+/** A slow or unsteady tap starts a drag, which then ends within this distance. */
+const MAX_TAP_DISTANCE = 10;
 
 export interface RowDragOptions {
   workOrder: WorkOrderSummary;
   onDrop: (workOrder: WorkOrderSummary, targetId: string) => void;
+  onPress: () => void;
 }
 
 /** The gestures of one row. The handle must start at the row's top left corner. */
@@ -78,7 +81,10 @@ export class RowDrag {
   }
 
   private handleEnd(event: PanGestureHandlerEventPayload, isReleased: boolean): void {
+    if (!this.eventOffset) return;
+    const isTap = Math.hypot(event.translationX, event.translationY) < MAX_TAP_DISTANCE;
     this.movePointer(event);
-    this.endDrag(isReleased);
+    this.endDrag(isReleased && !isTap);
+    if (isReleased && isTap) this.options?.onPress();
   }
 }
