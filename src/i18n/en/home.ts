@@ -12,10 +12,12 @@ export const home = {
   emptyResultSet: 'Nothing here right now',
   rows: { reorderPoint: 'Reorder at {{reorderPoint, number}}' },
   kpi: {
-    periods: 'Last {{count}} weeks',
+    latestPeriod: 'last 7 days',
+    periods: '{{count}} weeks',
     noValue: 'No data',
     targetMet: 'Target {{target}}',
-    targetMissed: 'Off target {{target}}',
+    belowTarget: 'Below {{target}} target',
+    aboveTarget: 'Above {{target}} target',
     trend: 'Trend, oldest first: {{values}}',
   },
   noModules: {

@@ -1,6 +1,7 @@
 export const more = {
   appearance: { title: 'Appearance', system: 'System', light: 'Light', dark: 'Dark' },
   settings: 'Settings',
+  account: 'Account',
   about: 'About',
   server: 'Server',
   serverVersion: 'Server version',

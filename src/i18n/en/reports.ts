@@ -1,6 +1,6 @@
 export const reports = {
   title: 'Reports',
-  tabs: { run: 'Run a report', saved: 'Saved', savedWithCount: 'Saved ({{count, number}})' },
+  tabs: { run: 'Run a report', saved: 'Saved', savedWithCount: 'Saved {{count, number}}' },
   apps: { workorders: 'Work', inventory: 'Storeroom', assets: 'Assets' },
   list: {
     emptyTitle: 'No reports for your account',

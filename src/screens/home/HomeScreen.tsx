@@ -9,9 +9,11 @@ import { Grid } from '../../components/layout/Grid';
 import { useColumnCount } from '../../components/layout/paneContext';
 import { Screen } from '../../components/layout/Screen';
 import { ReadFallback } from '../../components/ReadFallback';
+import { CountTilesSkeleton, Skeleton } from '../../components/Skeleton';
 import { TopTabs } from '../../components/TopTabs';
 import { WorkingNow } from '../../components/workOrders/WorkingNow';
 import { useConnectionStatus } from '../../hooks/useConnectionStatus';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { usePortlets } from '../../hooks/usePortlets';
 import { useSyncAction } from '../../hooks/useSyncAction';
 import { DownloadAge } from './DownloadAge';
@@ -27,6 +29,7 @@ export function HomeScreen(): ReactElement {
   const syncQueue = useSyncAction();
   const { sendingCount } = useConnectionStatus();
   const columnCount = useColumnCount();
+  const isShortWindow = useIsShortWindow();
   const { startCenters, groupId, selectGroup, portlets } = useStartCenter(read.data);
   // The result sets follow the figures, or stand beside them on a wide window.
   const [resultSets, figures] = partition(portlets, ({ type }) => type === 'resultset');
@@ -34,13 +37,14 @@ export function HomeScreen(): ReactElement {
     figures,
     ({ type, payload }) => type === 'counts' && !payload.isDistribution,
   );
-  const hasResultSets = resultSets.length > 0;
+  const isLoading = !read.data && !read.error;
+  const hasResultColumn = isLoading || resultSets.length > 0;
 
   return (
     <Screen
       title={t('common.appName')}
       hasMark
-      layout={hasResultSets ? 'wide' : 'column'}
+      layout={hasResultColumn ? 'wide' : 'column'}
       headerActions={
         <IconButton
           variant="header"
@@ -50,7 +54,7 @@ export function HomeScreen(): ReactElement {
           onPress={syncQueue}
         />
       }
-      headerContent={<Greeting />}
+      headerContent={!isShortWindow && <Greeting />}
       tabs={
         startCenters.length > 1 && (
           <TopTabs tabs={startCenters} selectedKey={groupId} onSelect={selectGroup} />
@@ -59,8 +63,10 @@ export function HomeScreen(): ReactElement {
       onRefresh={read.refresh}
     >
       {read.data && <DownloadAge />}
-      <Grid columnCount={hasResultSets ? columnCount : 1} gap="lg">
+      {read.error && <ReadFallback read={read} />}
+      <Grid columnCount={hasResultColumn ? columnCount : 1} gap="lg">
         <Column>
+          {isLoading && <CountTilesSkeleton />}
           {leadingTiles.map((portlet, index) => (
             <PortletView key={portlet.id} portlet={portlet} isFirst={index === 0} />
           ))}
@@ -71,15 +77,15 @@ export function HomeScreen(): ReactElement {
             <PortletView key={portlet.id} portlet={portlet} />
           ))}
         </Column>
-        {hasResultSets && (
+        {hasResultColumn && (
           <Column gap="xl">
+            {isLoading && <Skeleton />}
             {resultSets.map((portlet) => (
               <PortletView key={portlet.id} portlet={portlet} />
             ))}
           </Column>
         )}
       </Grid>
-      {!read.data && <ReadFallback read={read} />}
     </Screen>
   );
 }

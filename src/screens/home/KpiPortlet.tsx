@@ -32,9 +32,8 @@ export function KpiPortlet({ portlet }: { portlet: Schemas['KpiPortlet'] }): Rea
   function renderTarget(): ReactElement | null {
     if (target === null || value === null) return null;
     const isMet = isHigherBetter ? value >= target : value <= target;
-    const label = t(isMet ? 'home.kpi.targetMet' : 'home.kpi.targetMissed', {
-      target: formatValue(target),
-    });
+    const missedKey = isHigherBetter ? 'belowTarget' : 'aboveTarget';
+    const label = t(`home.kpi.${isMet ? 'targetMet' : missedKey}`, { target: formatValue(target) });
     return (
       <Badge
         tone={isMet ? 'success' : 'warning'}
@@ -51,7 +50,12 @@ export function KpiPortlet({ portlet }: { portlet: Schemas['KpiPortlet'] }): Rea
           <AppText variant="caption" color="muted">
             {portlet.title}
           </AppText>
-          <AppText variant={value === null ? 'heading' : 'figure'}>{formatValue(value)}</AppText>
+          <Row align="baseline" canWrap>
+            <AppText variant={value === null ? 'heading' : 'figure'}>{formatValue(value)}</AppText>
+            <AppText variant="caption" color="muted">
+              {t('home.kpi.latestPeriod')}
+            </AppText>
+          </Row>
           {renderTarget()}
         </Column>
         <Column gap="xs" isFlexible>
@@ -74,5 +78,5 @@ export function KpiPortlet({ portlet }: { portlet: Schemas['KpiPortlet'] }): Rea
 }
 
 const styles = StyleSheet.create({
-  summary: { width: '52%' },
+  summary: { width: '58%' },
 });

@@ -43,7 +43,7 @@ it('opens the work orders behind a count', async () => {
 
 it.each([
   [true, 'Target 90%'],
-  [false, 'Off target 90%'],
+  [false, 'Above 90% target'],
 ])('labels a KPI of 94 with isHigherBetter %s as "%s"', async (isHigherBetter, expectedLabel) => {
   const server = new FakeServer();
   server.records.putRecords('portlet', {

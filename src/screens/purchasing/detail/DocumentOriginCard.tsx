@@ -11,14 +11,28 @@ import type { PurchasingDocument } from '../../../domain/purchasing/types';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useHasGrant } from '../../../hooks/useProfile';
+import { useRecord } from '../../../hooks/useRecord';
 import { joinDetails } from '../../../i18n/createFormatter';
+
+function WorkOrderRow({ woId, wonum }: { woId: string; wonum: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const canOpen = useHasGrant('workorders.read');
+  const workOrder = useRecord('workOrder', canOpen ? woId : null).data;
+  return (
+    <ListRow
+      icon={ClipboardList}
+      title={wonum}
+      subtitle={workOrder?.description ?? t('purchasing.fields.workOrder')}
+      onPress={canOpen ? () => navigation.push('WorkOrderDetail', { woId, wonum }) : undefined}
+    />
+  );
+}
 
 /** The vendor and dates of a purchase order, or who raised a requisition and for which job. */
 export function DocumentOriginCard({ document }: { document: PurchasingDocument }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { formatDay, formatDateTime } = useFormatter();
-  const canOpenWorkOrder = useHasGrant('workorders.read');
 
   if ('vendor' in document) {
     const { vendor, orderDate, requiredDate } = document;
@@ -42,16 +56,7 @@ export function DocumentOriginCard({ document }: { document: PurchasingDocument 
         title={requesterName}
         subtitle={joinDetails(t('purchasing.fields.requester'), formatDateTime(requestedAt))}
       />
-      {woId !== null && wonum !== null && (
-        <ListRow
-          icon={ClipboardList}
-          title={wonum}
-          subtitle={t('purchasing.fields.workOrder')}
-          onPress={
-            canOpenWorkOrder ? () => navigation.push('WorkOrderDetail', { woId, wonum }) : undefined
-          }
-        />
-      )}
+      {woId !== null && wonum !== null && <WorkOrderRow woId={woId} wonum={wonum} />}
     </ListCard>
   );
 }

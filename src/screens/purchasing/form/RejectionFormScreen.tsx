@@ -56,6 +56,7 @@ function RejectionForm({
           name="reason"
           label={t('purchasing.rejection.reason')}
           hint={t('purchasing.rejection.reasonHint')}
+          placeholder={t('purchasing.rejection.reasonPlaceholder')}
           maxLength={MAX_REASON_LENGTH}
           multiline
           autoFocus

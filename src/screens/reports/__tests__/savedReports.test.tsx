@@ -10,7 +10,7 @@ async function openSavedList() {
   const request = { reportId: 'backlog', name: 'Work backlog', summary: 'Overdue only', query: {} };
   const { path } = await runReport(device.user, request);
   await renderApp(device, { route: { name: 'Reports' } });
-  await pressControl('tab', 'Saved (1)');
+  await pressControl('tab', 'Saved 1');
   return { adapters: device.adapters, path };
 }
 

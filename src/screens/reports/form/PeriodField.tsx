@@ -26,7 +26,7 @@ export function PeriodField({
   return (
     <>
       <Field label={parameter.label}>
-        <Row gap="xs" canWrap>
+        <Row canWrap>
           {PERIOD_PRESETS.map((preset) => {
             const value = getPresetPeriod(preset, getSiteDate());
             return (
