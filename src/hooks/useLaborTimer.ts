@@ -2,6 +2,7 @@ import type { ValuesByKey } from '../database/storedValueTable';
 import {
   formatElapsedTime,
   getElapsedMs,
+  LABOR_TIMERS_KEY,
   type LaborTimer,
   type LaborTimers,
 } from '../domain/workOrders/laborTimers';
@@ -10,7 +11,6 @@ import { useDeviceAction } from './useDeviceAction';
 import { useUserServices } from './useServices';
 import { useStoredValue } from './useStoredValue';
 
-const STORAGE_KEY = 'workOrders.laborTimers';
 /** Under a second, so that two displays of one timer change together. */
 const RUNNING_RENDER_INTERVAL_MS = 250;
 const IDLE_RENDER_INTERVAL_MS = 60_000;
@@ -26,20 +26,20 @@ interface LaborTimerControls {
 }
 
 export function useLaborTimers(): LaborTimers {
-  return useStoredValue<LaborTimers>(STORAGE_KEY)[0] ?? {};
+  return useStoredValue<LaborTimers>(LABOR_TIMERS_KEY)[0] ?? {};
 }
 
 export function useLaborTimer(woId: string): LaborTimerControls {
   const { storedValues, adapters } = useUserServices();
   const runAction = useDeviceAction();
   const applyUpdate = (update: TimerUpdate): LaborTimers =>
-    update(storedValues.getValue(STORAGE_KEY) ?? {}, woId, adapters.getCurrentTime());
+    update(storedValues.getValue(LABOR_TIMERS_KEY) ?? {}, woId, adapters.getCurrentTime());
 
   return {
     timer: useLaborTimers()[woId],
     updateTimer: (update) =>
-      void runAction(() => storedValues.setValue(STORAGE_KEY, applyUpdate(update))),
-    buildStoredValues: (update) => ({ [STORAGE_KEY]: applyUpdate(update) }),
+      void runAction(() => storedValues.setValue(LABOR_TIMERS_KEY, applyUpdate(update))),
+    buildStoredValues: (update) => ({ [LABOR_TIMERS_KEY]: applyUpdate(update) }),
   };
 }
 

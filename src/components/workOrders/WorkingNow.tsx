@@ -18,13 +18,15 @@ import { ProgressBar } from '../ProgressBar';
 import { SectionLabel } from '../SectionLabel';
 import { StatusBadge } from './StatusBadge';
 import { TimerBadge } from './TimerBadge';
+import { TimerCard } from './TimerCard';
 
 const STARTED_WORK_FILTER: WorkOrderFilter = { mine: true, status: ['INPRG'] };
 
 function JobCard({ woId, timer }: { woId: string; timer?: LaborTimer }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const workOrder = useRecord('workOrder', woId).data;
+  const { data: workOrder, error } = useRecord('workOrder', woId);
+  if (error && timer) return <TimerCard woId={woId} timer={timer} status={null} />;
   if (!workOrder) return null;
 
   const { wonum, description, assetDescription, locationDescription, status } = workOrder;

@@ -4,6 +4,9 @@ import { mapValues, omit, round } from 'es-toolkit';
 
 import type { Schemas } from '../../api/types';
 
+/** The stored value that holds the user's `LaborTimers`. */
+export const LABOR_TIMERS_KEY = 'workOrders.laborTimers';
+
 const MIN_HOURS = 0.01;
 
 /** Time that is not logged yet. This shape is a stored format. */

@@ -34,7 +34,8 @@ export type WorkOrderParamList = {
   CompleteWork: { woId: string };
   FailureForm: FormParams;
   NoteForm: FormParams;
-  LaborForm: FormParams & { correctedEntry?: Schemas['LaborEntry']; isFromTimer?: boolean };
+  /** With `timerWoId`, logs the time on that work order's timer, and removes the timer. */
+  LaborForm: FormParams & { correctedEntry?: Schemas['LaborEntry']; timerWoId?: string };
 };
 
 export const workOrderRoutes: RouteScreens<WorkOrderParamList> = {

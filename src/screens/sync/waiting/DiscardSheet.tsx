@@ -12,6 +12,7 @@ import { findDependents } from '../../../domain/transactions/dependents';
 import type { PendingTransaction } from '../../../domain/transactions/types';
 import { useDeviceAction } from '../../../hooks/useDeviceAction';
 import { useUserServices } from '../../../hooks/useServices';
+import { discardChange } from '../../../services/discardChange';
 import { ChangeRow } from './ChangeRow';
 
 /** A sheet mounts all of its rows. */
@@ -25,16 +26,16 @@ interface DiscardSheetProps {
 /** Lists everything that would be deleted with `transaction`, and asks first. */
 export function DiscardSheet({ transaction, onClose }: DiscardSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { queueStore, uploader } = useUserServices();
+  const services = useUserServices();
   const runAction = useDeviceAction();
-  const transactions = useStore(queueStore, (state) => state.transactions);
+  const transactions = useStore(services.queueStore, (state) => state.transactions);
   const dependents = findDependents(transactions, transaction.localId);
   const unlistedCount = dependents.length - MAX_LISTED_DEPENDENT_COUNT;
   const count = dependents.length + 1;
 
-  async function discardChange(): Promise<string> {
+  async function confirmDiscard(): Promise<string> {
     onClose();
-    await uploader.discardChangeWithUploads(transaction.localId);
+    await discardChange(services, transaction.localId);
     return t('sync.discard.done', { count });
   }
 
@@ -43,7 +44,7 @@ export function DiscardSheet({ transaction, onClose }: DiscardSheetProps): React
       <Button
         variant="danger"
         label={t('sync.discard.confirm', { count })}
-        onPress={() => runAction(discardChange)}
+        onPress={() => runAction(confirmDiscard)}
       />
       <Button variant="outline" label={t('sync.discard.keep')} onPress={onClose} />
     </>

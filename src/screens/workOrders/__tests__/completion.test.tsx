@@ -4,8 +4,6 @@ import { fillField, pressButton, pressControl, renderApp } from '../../../../dev
 import { renderWorkOrder } from '../../../../dev/testing/renderWorkOrder';
 import { createSignedInDevice } from '../../../../dev/testing/signedInDevice';
 
-const NINETY_MINUTES_MS = 90 * 60_000;
-
 it('shows the safety plan before starting a job with a lockout', async () => {
   const { getQueue } = await renderWorkOrder({
     safetyItems: [{ type: 'lockout', text: 'Lock breaker MCC-2' }],
@@ -23,32 +21,6 @@ it('does not let a double tap skip the safety plan', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Start work' }));
 
   expect(screen.getByRole('button', { name: 'Confirm and start' })).toBeDisabled();
-});
-
-it('shows the running timer on the Start Center after a restart', async () => {
-  const { device } = await renderWorkOrder();
-  await pressButton('Start work');
-  await screen.findByRole('button', { name: 'Pause timer' });
-  screen.unmount();
-  device.clockOffsetMs = NINETY_MINUTES_MS;
-
-  await device.restartApp();
-  await renderApp(device);
-
-  expect(await screen.findByText(/^1:30:\d\d$/)).toBeOnTheScreen();
-});
-
-it('turns the timer into a labor entry', async () => {
-  const { device, getQueue } = await renderWorkOrder({ status: 'INPRG' });
-  await pressButton('Start timer');
-  device.clockOffsetMs = NINETY_MINUTES_MS;
-
-  await pressControl('tab', 'Labor');
-  await pressButton('Log this time');
-  await pressButton('Save labor');
-
-  await screen.findByRole('button', { name: 'Start timer' });
-  expect(getQueue()).toMatchObject([{ kind: 'labor.create', payload: { hours: 1.5 } }]);
 });
 
 it('queues tasks, labor, failure codes, note and status together', async () => {

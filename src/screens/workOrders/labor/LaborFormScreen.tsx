@@ -15,7 +15,7 @@ import { buildLaborFormValues, createLaborSchema } from './laborForm';
 import { useLaborEditor } from './useLaborEditor';
 
 export function LaborFormScreen({ route }: ScreenProps<'LaborForm'>): ReactElement {
-  const { woId, localId, correctedEntry, isFromTimer } = route.params;
+  const { woId, localId, correctedEntry, timerWoId } = route.params;
   const { t } = useTranslation();
   const { getCurrentTime } = useAdapters();
   const { timeZone } = useProfile().site;
@@ -38,7 +38,7 @@ export function LaborFormScreen({ route }: ScreenProps<'LaborForm'>): ReactEleme
         <HoursField
           control={form.control}
           name="hours"
-          hint={isFromTimer ? t('workOrders.timer.hoursHint') : undefined}
+          hint={timerWoId ? t('workOrders.timer.hoursHint') : undefined}
         />
       </Card>
       <Card gap="lg">

@@ -10,6 +10,7 @@ import { Row } from '../../../components/layout/Flex';
 import { ListCard } from '../../../components/ListCard';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { StateView } from '../../../components/StateView';
+import { TimerCard } from '../../../components/workOrders/TimerCard';
 import { getLoggedHours } from '../../../domain/workOrders/statusRules';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -18,7 +19,6 @@ import { useProfile } from '../../../hooks/useProfile';
 import type { WorkOrderProps } from '../detail/types';
 import { useWorkOrderPermissions } from '../detail/useWorkOrderPermissions';
 import { LaborRow } from './LaborRow';
-import { TimerCard } from './TimerCard';
 
 function TotalCard({ workOrder }: WorkOrderProps): ReactElement {
   const { t } = useTranslation();
@@ -75,7 +75,7 @@ export function LaborTab({ workOrder }: WorkOrderProps): ReactElement {
 
   return (
     <>
-      {timer && <TimerCard woId={woId} timer={timer} canLogLabor={canReport} />}
+      {timer && <TimerCard woId={woId} timer={timer} status={workOrder.status} />}
       <TotalCard workOrder={workOrder} />
       {labor.length > 0 && (
         <ListCard title={t('workOrders.labor.entries')}>

@@ -7,11 +7,11 @@ import {
   removeTimer,
   type LaborPeriod,
 } from '../../../domain/workOrders/laborTimers';
+import { useAdapters } from '../../../hooks/useAdapters';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useLaborTimer } from '../../../hooks/useLaborTimer';
 import { useQueuedTransaction } from '../../../hooks/useQueuedTransaction';
 import { useSaveChanges } from '../../../hooks/useSaveChanges';
-import { useAdapters } from '../../../hooks/useAdapters';
 import type { RootParamList } from '../../../navigation/types';
 
 interface LaborEditor {
@@ -26,13 +26,13 @@ export function useLaborEditor({
   woId,
   localId,
   correctedEntry,
-  isFromTimer,
+  timerWoId,
 }: RootParamList['LaborForm']): LaborEditor {
   const { t } = useTranslation();
   const { getCurrentTime } = useAdapters();
   const { formatHours } = useFormatter();
   const { saveChanges, errorMessage } = useSaveChanges();
-  const { timer, buildStoredValues } = useLaborTimer(woId);
+  const { timer, buildStoredValues } = useLaborTimer(timerWoId ?? woId);
   const queuedCreation = useQueuedTransaction('labor.create', localId)?.payload;
   const queuedCorrection = useQueuedTransaction('labor.update', localId)?.payload;
 
@@ -49,14 +49,14 @@ export function useLaborEditor({
   }
 
   return {
-    initialPeriod: isFromTimer
+    initialPeriod: timerWoId
       ? getTimerPeriod()
       : (queuedCreation ?? queuedCorrection ?? correctedEntry),
     savePeriod: (period) =>
       saveChanges([buildChange(period)], {
         successMessage: t('workOrders.labor.saved', { hours: formatHours(period.hours) }),
         editedLocalId: localId,
-        storedValues: isFromTimer ? buildStoredValues(removeTimer) : undefined,
+        storedValues: timerWoId ? buildStoredValues(removeTimer) : undefined,
       }),
     errorMessage,
   };

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { TimerCard } from '../../../components/workOrders/TimerCard';
 import { REPAIR_WORK_TYPES } from '../../../domain/workOrders/fieldValues';
+import { useLaborTimer } from '../../../hooks/useLaborTimer';
 import { WorkOrderReportButton } from '../../reports/WorkOrderReportButton';
 import type { WorkOrderTabProps } from '../detail/types';
 import { ActionTiles } from './ActionTiles';
@@ -20,13 +22,15 @@ const MAX_HEADER_DESCRIPTION_LENGTH = 60;
 
 export function MainTab({ workOrder, onSelectTab }: WorkOrderTabProps): ReactElement {
   const { t } = useTranslation();
-  const { description, longDescription, failureReport, status, workType } = workOrder;
+  const { id, description, longDescription, failureReport, status, workType } = workOrder;
+  const { timer } = useLaborTimer(id);
   const isDescriptionLong = description.length > MAX_HEADER_DESCRIPTION_LENGTH;
   const isCompletedRepair = status === 'COMP' && REPAIR_WORK_TYPES.includes(workType);
   const hasFailureCard = isCompletedRepair || Object.values(failureReport).some(Boolean);
 
   return (
     <>
+      {timer && status !== 'INPRG' && <TimerCard woId={id} timer={timer} status={status} />}
       <SafetySummary workOrder={workOrder} onPress={() => onSelectTab('safety')} />
       <RelatedRecordsCard workOrder={workOrder} />
       {(isDescriptionLong || Boolean(longDescription)) && (

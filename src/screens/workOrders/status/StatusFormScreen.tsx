@@ -8,8 +8,11 @@ import { Card } from '../../../components/Card';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { PickerField } from '../../../components/forms/PickerField';
 import { getMemoStatuses } from '../../../domain/workOrders/statusRules';
+import { useDeviceAction } from '../../../hooks/useDeviceAction';
 import { useQueuedTransaction } from '../../../hooks/useQueuedTransaction';
+import { useUserServices } from '../../../hooks/useServices';
 import type { ScreenProps } from '../../../navigation/types';
+import { pauseRevertedTimer } from '../../../services/workOrders/pauseRevertedTimer';
 import { FormHeading } from '../forms/FormHeading';
 import { NoteField } from '../forms/NoteField';
 import { WorkOrderLoader, type WorkOrderFormProps } from '../forms/WorkOrderLoader';
@@ -22,6 +25,8 @@ interface StatusFormValues {
 
 function StatusForm({ workOrder, localId, title }: WorkOrderFormProps): ReactElement {
   const { t } = useTranslation();
+  const services = useUserServices();
+  const runAction = useDeviceAction();
   const { changeStatus, errorMessage } = useChangeStatus(workOrder);
   const editedPayload = useQueuedTransaction('workOrder.changeStatus', localId)?.payload;
   const statuses = editedPayload
@@ -32,12 +37,15 @@ function StatusForm({ workOrder, localId, title }: WorkOrderFormProps): ReactEle
   });
   const { field: statusField } = useController({ control: form.control, name: 'status' });
 
-  function saveStatus({ status, memo }: StatusFormValues): Promise<boolean> {
+  async function saveStatus({ status, memo }: StatusFormValues): Promise<boolean> {
     const { rowstamp } = editedPayload ?? workOrder;
-    return changeStatus(
+    const previousState = services.queueStore.getState();
+    const isSaved = await changeStatus(
       { rowstamp, status, memo: memo.trim() || null },
       { editedLocalId: localId },
     );
+    if (isSaved && localId) await runAction(() => pauseRevertedTimer(services, previousState));
+    return isSaved;
   }
 
   return (

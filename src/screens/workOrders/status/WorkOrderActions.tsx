@@ -13,7 +13,6 @@ import {
 } from '../../../domain/workOrders/statusRules';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDisclosure } from '../../../hooks/useDisclosure';
-import { useLaborTimer } from '../../../hooks/useLaborTimer';
 import type { WorkOrderProps } from '../detail/types';
 import { useWorkOrderPermissions } from '../detail/useWorkOrderPermissions';
 import { TimerButton } from '../labor/TimerButton';
@@ -28,13 +27,12 @@ export function WorkOrderActions({ workOrder }: WorkOrderProps): ReactElement {
   const navigation = useAppNavigation();
   const { canReport } = useWorkOrderPermissions(workOrder);
   const { changeStatus } = useChangeStatus(workOrder);
-  const { timer } = useLaborTimer(workOrder.id);
   const statusSheet = useDisclosure();
   const safetySheet = useDisclosure();
   const [isChanging, setIsChanging] = useState(false);
   const { id: woId, rowstamp } = workOrder;
   const nextStatus = getNextStatus(workOrder);
-  const hasTimerButton = (canReport && workOrder.status === 'INPRG') || Boolean(timer?.resumedAt);
+  const hasTimerButton = canReport && workOrder.status === 'INPRG';
 
   async function saveStatus(status: WorkOrderStatus): Promise<void> {
     safetySheet.close();
