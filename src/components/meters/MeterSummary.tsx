@@ -11,8 +11,8 @@ import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Column, Row } from '../layout/Flex';
 import { NotSyncedBadge } from '../NotSyncedBadge';
+import { buildOutOfRangeRequest } from './meterText';
 import { TrendChart } from './TrendChart';
-import { buildOutOfRangeRequest } from './useReadingPrompts';
 import { WorkOrderOffer } from './WorkOrderOffer';
 
 interface MeterSummaryProps {
@@ -24,7 +24,7 @@ interface MeterSummaryProps {
 export function MeterSummary({ meter, chartHeight }: MeterSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter();
-  const last = meter.readings.at(-1);
+  const lastReading = meter.readings.at(-1);
 
   return (
     <>
@@ -35,24 +35,24 @@ export function MeterSummary({ meter, chartHeight }: MeterSummaryProps): ReactEl
           </AppText>
           <NotSyncedBadge type="meter" id={meter.id} />
         </Row>
-        {last && (
+        {lastReading && (
           <Row canWrap>
-            <AppText variant="figure" color={last.isOutOfRange ? 'danger' : 'text'}>
-              {formatMeasurement(last.value, meter.unit)}
+            <AppText variant="figure" color={lastReading.isOutOfRange ? 'danger' : 'text'}>
+              {formatMeasurement(lastReading.value, meter.unit)}
             </AppText>
-            {last.isOutOfRange && (
+            {lastReading.isOutOfRange && (
               <Badge tone="danger" icon={TriangleAlert} label={t('meters.range.outside')} />
             )}
           </Row>
         )}
         <AppText variant="caption" color="muted">
-          {last
-            ? joinDetails(formatDateTime(last.readAt), last.readByName)
+          {lastReading
+            ? joinDetails(formatDateTime(lastReading.readAt), lastReading.readByName)
             : t('meters.noReadings')}
         </AppText>
       </Column>
       {hasTrend(meter) && <TrendChart meter={meter} height={chartHeight} />}
-      {last?.isOutOfRange && <WorkOrderOffer request={buildOutOfRangeRequest(meter, t)} />}
+      {lastReading?.isOutOfRange && <WorkOrderOffer request={buildOutOfRangeRequest(meter, t)} />}
     </>
   );
 }

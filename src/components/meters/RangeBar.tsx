@@ -13,6 +13,8 @@ import { Column, Row } from '../layout/Flex';
 /** The share of the track that lies beyond each limit. */
 const MARGIN_PERCENT = 20;
 const MARKER_SIZE = 16;
+/** The labels have fixed widths, and wrap at a larger scale. */
+const MAX_FONT_SCALE = 1.3;
 
 /** Returns the position of `value` on the track. The size of a single limit sets the scale. */
 function calculateMarkerPercent(value: number, { min, max }: Limits): number {
@@ -34,7 +36,7 @@ export function RangeBar({ limits, value }: RangeBarProps): ReactElement | null 
 
   const isOutside = value !== null && isOutsideLimits(value, limits);
   const renderLimit = (limit: number | null): ReactElement => (
-    <AppText variant="caption" color="muted" align="center" style={styles.limit}>
+    <AppText variant="caption" color="muted" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.limit}>
       {limit}
     </AppText>
   );
@@ -58,6 +60,7 @@ export function RangeBar({ limits, value }: RangeBarProps): ReactElement | null 
           variant={isOutside ? 'captionStrong' : 'caption'}
           color={isOutside ? 'danger' : 'muted'}
           align="center"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.label}
         >
           {t(isOutside ? 'meters.range.outside' : 'meters.range.label')}

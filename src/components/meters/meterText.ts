@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import { formatMeasurement } from '../../domain/meters/measurements';
 import { findReadingError } from '../../domain/meters/readingRules';
 import type { Meter, ReadingInput } from '../../domain/meters/types';
+import type { WorkRequest } from './WorkOrderOffer';
 
 /** "Normal is 40 to 80 psi", for a meter with at least one limit. */
 export function describeNormalRange({ min, max, unit }: Meter, t: TFunction): string {
@@ -24,3 +25,11 @@ export function validateReading(
     limit: formatMeasurement(error.limit ?? '', meter.unit),
   });
 }
+
+export function buildOutOfRangeRequest(
+  { assetnum, description }: { assetnum?: string; description: string },
+  t: TFunction,
+): WorkRequest {
+  return { assetnum, description: t('meters.range.workDescription', { meter: description }) };
+}
+

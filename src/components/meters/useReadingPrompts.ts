@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import { formatMeasurement } from '../../domain/meters/measurements';
@@ -8,8 +7,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useHapticFeedback } from '../../hooks/useHapticFeedback';
 import { useConfirm, useToast } from '../../hooks/useOverlays';
 import { useHasGrant } from '../../hooks/useProfile';
-import { describeNormalRange } from './meterText';
-import type { WorkRequest } from './WorkOrderOffer';
+import { buildOutOfRangeRequest, describeNormalRange } from './meterText';
 
 interface NewReading {
   meter: Meter;
@@ -21,13 +19,6 @@ interface ReadingPrompts {
   confirmReadings: (readings: NewReading[]) => Promise<boolean>;
   /** After the save, offers a work order for the first of `readings` that is out of range. */
   offerWorkOrder: (readings: NewReading[]) => void;
-}
-
-export function buildOutOfRangeRequest(
-  { assetnum, description }: { assetnum?: string; description: string },
-  t: TFunction,
-): WorkRequest {
-  return { assetnum, description: t('meters.range.workDescription', { meter: description }) };
 }
 
 function filterOutOfRange(readings: NewReading[]): NewReading[] {
@@ -81,7 +72,7 @@ export function useReadingPrompts(): ReadingPrompts {
       tone: 'warning',
       message: t('meters.range.saved'),
       action: {
-        label: t('meters.createWorkOrder'),
+        label: t('meters.range.report'),
         onPress: () => navigation.navigate('WorkOrderForm', request),
       },
     });

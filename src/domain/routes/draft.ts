@@ -62,3 +62,11 @@ export function hasNewReading(stop: InspectionStop, input: StopInput, meter: Met
 export function findUnreadMeters(input: StopInput, meters: Meter[]): Meter[] {
   return meters.filter((meter) => getReadingInput(input, meter).text.trim() === '');
 }
+
+/** Whether `input` has a value for every meter and every question, optional ones included. */
+export function isInputComplete(input: StopInput, meters: Meter[], questions: Question[]): boolean {
+  return (
+    findUnreadMeters(input, meters).length === 0 &&
+    buildAnswerPayloads(questions, input.answers).length === questions.length
+  );
+}

@@ -57,10 +57,11 @@ export const meters = {
     atLeast: 'Normal is {{min}} or more',
     atMost: 'Normal is {{max}} or less',
     outside: 'Out of range',
-    confirmTitle: 'Reading out of range',
+    confirmTitle: 'Out of range',
     confirmLine: '{{meter}} reads {{value}}. {{range}}.',
-    confirmAdvice: 'If you save it, it is marked as out of range.',
+    confirmAdvice: 'It will be flagged if you save it.',
     saved: 'Saved as out of range',
+    report: 'Report it',
     workDescription: '{{meter}} is out of range',
   },
   errors: {

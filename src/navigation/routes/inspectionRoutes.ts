@@ -5,6 +5,7 @@ import { MeterReadingFormScreen } from '../../screens/meters/MeterReadingFormScr
 import { AnswersFormScreen } from '../../screens/routes/editors/AnswersFormScreen';
 import { SkipReasonFormScreen } from '../../screens/routes/editors/SkipReasonFormScreen';
 import { InspectionScreen } from '../../screens/routes/InspectionScreen';
+import { PastResultsScreen } from '../../screens/routes/results/PastResultsScreen';
 import { RouteDetailScreen } from '../../screens/routes/RouteDetailScreen';
 import { RoutesScreen } from '../../screens/routes/RoutesScreen';
 import type { RouteScreens } from '../types';
@@ -15,6 +16,7 @@ export type InspectionParamList = {
   MeterReadingForm: MeterKey & { localId?: string };
   Routes: undefined;
   RouteDetail: { routeId: string };
+  PastResults: { routeId: string; routeDescription: string };
   /** Continues the user's own unfinished inspection, and shows the results of any other. */
   Inspection: { inspectionId: string };
   /** These two edit the queued change `localId`. */
@@ -27,6 +29,7 @@ export const inspectionRoutes: RouteScreens<InspectionParamList> = {
   MeterReadingForm: MeterReadingFormScreen,
   Routes: RoutesScreen,
   RouteDetail: RouteDetailScreen,
+  PastResults: PastResultsScreen,
   Inspection: InspectionScreen,
   AnswersForm: AnswersFormScreen,
   SkipReasonForm: SkipReasonFormScreen,

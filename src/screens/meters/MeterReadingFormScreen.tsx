@@ -20,6 +20,7 @@ import { useQueuedTransaction } from '../../hooks/useQueuedTransaction';
 import { useRecord } from '../../hooks/useRecord';
 import { useLastValue } from '../../hooks/useRetainedValue';
 import { useSaveChanges } from '../../hooks/useSaveChanges';
+import { joinDetails } from '../../i18n/createFormatter';
 import type { ScreenProps } from '../../navigation/types';
 
 interface MeterReadingFormProps {
@@ -31,6 +32,7 @@ interface MeterReadingFormProps {
 function MeterReadingForm({ title, meter, localId }: MeterReadingFormProps): ReactElement {
   const { t } = useTranslation();
   const { getCurrentTime } = useAdapters();
+  const asset = useRecord('asset', meter.assetnum).data;
   const getGpsStamp = useGpsStamp();
   const { confirmReadings, offerWorkOrder } = useReadingPrompts();
   const { saveChanges, errorMessage } = useSaveChanges();
@@ -71,7 +73,7 @@ function MeterReadingForm({ title, meter, localId }: MeterReadingFormProps): Rea
       onSubmit={saveReading}
       errorMessage={errorMessage}
     >
-      <SectionLabel title={meter.assetnum} />
+      <SectionLabel title={joinDetails(meter.assetnum, asset?.description)} />
       <Controller
         control={form.control}
         name="input"

@@ -9,17 +9,23 @@ import type { ScreenProps } from '../../navigation/types';
 import { InspectionResults } from './results/InspectionResults';
 import { InspectionRunner } from './run/InspectionRunner';
 
-export function InspectionScreen({ route: { params } }: ScreenProps<'Inspection'>): ReactElement {
+interface InspectionDetailProps {
+  inspectionId: string;
+  /** Adds a Done button to the results. */
+  onDone?: () => void;
+}
+
+export function InspectionDetail({ inspectionId, onDone }: InspectionDetailProps): ReactElement {
   const { t } = useTranslation();
   const { username } = useProfile().user;
-  const inspectionRead = useRecord('inspection', params.inspectionId);
+  const inspectionRead = useRecord('inspection', inspectionId);
   const inspection = inspectionRead.data;
   const canContinue =
     useHasGrant('routes.perform') && inspection?.performedBy === username && !inspection.finishedAt;
   const routeRead = useRecord('route', canContinue ? inspection.routeId : null);
 
   if (inspection && !canContinue) {
-    return <InspectionResults inspection={inspection} onRefresh={inspectionRead.refresh} />;
+    return <InspectionResults inspection={inspection} onRefresh={inspectionRead.refresh} onDone={onDone} />;
   }
   if (inspection && routeRead.data) {
     return <InspectionRunner key={inspection.id} inspection={inspection} route={routeRead.data} />;
@@ -29,4 +35,8 @@ export function InspectionScreen({ route: { params } }: ScreenProps<'Inspection'
       <ReadFallback read={inspection ? routeRead : inspectionRead} />
     </Screen>
   );
+}
+
+export function InspectionScreen({ route, navigation }: ScreenProps<'Inspection'>): ReactElement {
+  return <InspectionDetail {...route.params} onDone={navigation.goBack} />;
 }

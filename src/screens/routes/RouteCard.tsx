@@ -15,7 +15,7 @@ import { useAdapters } from '../../hooks/useAdapters';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useProfile } from '../../hooks/useProfile';
 import { InspectionProgress } from './InspectionProgress';
-import { describeRoute } from './routeText';
+import { describeLastInspection, describeRoute } from './routeText';
 
 function DueBadge({ route }: { route: Route }): ReactElement | null {
   const { t } = useTranslation();
@@ -43,7 +43,7 @@ interface RouteCardProps {
 
 export function RouteCard({ route, openInspection, ...cardProps }: RouteCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatTimeAgo } = useFormatter();
+  const formatter = useFormatter();
   return (
     <Card gap="md" {...cardProps}>
       <Row gap="md">
@@ -66,9 +66,7 @@ export function RouteCard({ route, openInspection, ...cardProps }: RouteCardProp
           <NotSyncedBadge type="route" id={route.id} />
         </Row>
         <AppText variant="caption" color="muted">
-          {route.lastFinishedAt
-            ? t('routes.schedule.lastDone', { timeAgo: formatTimeAgo(route.lastFinishedAt) })
-            : t('routes.schedule.neverDone')}
+          {describeLastInspection(route, formatter, t)}
         </AppText>
       </Row>
     </Card>

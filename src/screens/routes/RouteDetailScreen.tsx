@@ -1,6 +1,7 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Info from 'lucide-react-native/icons/info';
 import RouteOff from 'lucide-react-native/icons/route-off';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
@@ -11,17 +12,32 @@ import { ListRow } from '../../components/ListRow';
 import { NoticeCard } from '../../components/NoticeCard';
 import { ReadFallback } from '../../components/ReadFallback';
 import { StateView } from '../../components/StateView';
-import { TopTabs } from '../../components/TopTabs';
 import type { Route } from '../../domain/routes/types';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useHasGrant } from '../../hooks/useProfile';
 import { useRecord } from '../../hooks/useRecord';
 import type { ScreenProps } from '../../navigation/types';
-import { PastResults } from './results/PastResults';
-import { describeRoute, describeStopTarget } from './routeText';
+import { describeLastInspection, describeRoute, describeStopTarget } from './routeText';
 import { StartRouteButton } from './StartRouteButton';
 import { StopNumber } from './StopNumber';
 
-const TAB_KEYS = ['stops', 'results'] as const;
+function PastResultsLink({ route }: { route: Route }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const formatter = useFormatter();
+  const { routeId, description: routeDescription } = route;
+  return (
+    <ListCard>
+      <ListRow
+        icon={ClipboardList}
+        title={t('routes.results.title')}
+        subtitle={describeLastInspection(route, formatter, t)}
+        onPress={() => navigation.navigate('PastResults', { routeId, routeDescription })}
+      />
+    </ListCard>
+  );
+}
 
 function RouteStops({ route: { instructions, stops } }: { route: Route }): ReactElement {
   const { t } = useTranslation();
@@ -44,11 +60,11 @@ function RouteStops({ route: { instructions, stops } }: { route: Route }): React
           message={instructions}
         />
       ) : null}
-      <ListCard>
+      <ListCard title={t('routes.detail.stops')}>
         {stops.map((stop, index) => (
           <ListRow
             key={stop.seq}
-            leading={<StopNumber position={index + 1} />}
+            leading={<StopNumber stopNumber={index + 1} />}
             title={stop.description}
             subtitle={describeStopTarget(stop)}
           />
@@ -62,7 +78,6 @@ export function RouteDetail({ routeId }: { routeId: string }): ReactElement {
   const { t } = useTranslation();
   const read = useRecord('route', routeId);
   const canPerform = useHasGrant('routes.perform');
-  const [tabKey, setTabKey] = useState<(typeof TAB_KEYS)[number]>('stops');
   const route = read.data;
 
   if (!route) {
@@ -73,7 +88,6 @@ export function RouteDetail({ routeId }: { routeId: string }): ReactElement {
     );
   }
 
-  const tabs = TAB_KEYS.map((key) => ({ key, label: t(`routes.detail.${key}`) }));
   const heading = (
     <RecordHeading title={route.description}>
       <AppText variant="caption" color="onHeaderMuted">
@@ -85,12 +99,11 @@ export function RouteDetail({ routeId }: { routeId: string }): ReactElement {
     <Screen
       title={t('routes.route')}
       headerContent={heading}
-      tabs={<TopTabs tabs={tabs} selectedKey={tabKey} onSelect={setTabKey} />}
-      layout={tabKey === 'stops' ? 'column' : 'fill'}
       actionBar={canPerform && route.stops.length > 0 && <StartRouteButton routeId={routeId} />}
       onRefresh={read.refresh}
     >
-      {tabKey === 'stops' ? <RouteStops route={route} /> : <PastResults routeId={routeId} />}
+      <PastResultsLink route={route} />
+<RouteStops route={route} />
     </Screen>
   );
 }

@@ -5,13 +5,13 @@ import { AppText } from '../../components/AppText';
 import { radius } from '../../constants/theme';
 import { createStyles } from '../../hooks/useTheme';
 
-/** The position of a stop, in the place of a row's icon tile. */
-export function StopNumber({ position }: { position: number }): ReactElement {
+/** Replaces a row's icon tile with the one-based number of a stop. */
+export function StopNumber({ stopNumber }: { stopNumber: number }): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.tile}>
       <AppText variant="button" color="neutral" maxFontSizeMultiplier={1.2}>
-        {position}
+        {stopNumber}
       </AppText>
     </View>
   );

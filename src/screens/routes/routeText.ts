@@ -5,7 +5,7 @@ import { formatMeasurement } from '../../domain/meters/measurements';
 import { findAnswerError } from '../../domain/routes/answerRules';
 import { getAnswerInput, type AnswerInputs } from '../../domain/routes/draft';
 import type { Answer, Question, Route, RouteStop, StopTarget } from '../../domain/routes/types';
-import { joinDetails } from '../../i18n/createFormatter';
+import { joinDetails, type Formatter } from '../../i18n/createFormatter';
 
 /** "8 stops · Every day" */
 export function describeRoute({ stops, intervalDays }: Route, t: TFunction): string {
@@ -13,6 +13,13 @@ export function describeRoute({ stops, intervalDays }: Route, t: TFunction): str
     t('routes.stopCount', { count: stops.length }),
     intervalDays !== null && t('routes.schedule.interval', { count: intervalDays }),
   );
+}
+
+/** "Last done 2 days ago" */
+export function describeLastInspection({ lastFinishedAt }: Route, { formatTimeAgo }: Formatter, t: TFunction): string {
+  return lastFinishedAt
+    ? t('routes.schedule.lastDone', { timeAgo: formatTimeAgo(lastFinishedAt) })
+    : t('routes.schedule.neverDone');
 }
 
 /** "P-102 · Intake station" */

@@ -42,6 +42,28 @@ it('moves to the next stop when the Enter key confirms the only reading', async 
   expect(getQueue()[1]?.payload).toMatchObject({ value: '510', seq: 10 });
 });
 
+it('moves to the next stop when the Enter key confirms a reading after the answers', async () => {
+  await startRoute([buildQuestion()], [buildMeter()]);
+  await pressControl('radio', 'Pass');
+
+  await fillField('Run hours', '510');
+  fireEvent(screen.getByLabelText('Run hours'), 'submitEditing');
+
+  expect(await screen.findByText('Stop 2 of 2')).toBeOnTheScreen();
+});
+
+it('leaves an optional question open when the Enter key confirms a reading', async () => {
+  const { getQueue } = await startRoute([buildQuestion({ isRequired: false })], [buildMeter()]);
+  await fillField('Run hours', '510');
+
+  fireEvent(screen.getByLabelText('Run hours'), 'submitEditing');
+  await pressControl('radio', 'Pass');
+  await pressButton('Next stop');
+
+  await screen.findByText('Stop 2 of 2');
+  expect(getQueue()[2]?.payload).toMatchObject({ answers: [{ value: 'pass' }] });
+});
+
 it('asks before it leaves a meter unread', async () => {
   await startRoute([], [buildMeter()]);
 

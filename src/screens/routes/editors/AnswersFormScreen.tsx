@@ -3,9 +3,8 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/AppText';
+import { FormLoader } from '../../../components/forms/FormLoader';
 import { FormScreen } from '../../../components/forms/FormScreen';
-import { Screen } from '../../../components/layout/Screen';
-import { ReadFallback } from '../../../components/ReadFallback';
 import {
   buildAnswerInputs,
   buildAnswerPayloads,
@@ -13,7 +12,6 @@ import {
 } from '../../../domain/routes/draft';
 import type { RouteStop } from '../../../domain/routes/types';
 import { useRecord } from '../../../hooks/useRecord';
-import { useLastValue } from '../../../hooks/useRetainedValue';
 import { useSaveChanges } from '../../../hooks/useSaveChanges';
 import type { RootParamList, ScreenProps } from '../../../navigation/types';
 import { EmptyStopView } from '../EmptyStopView';
@@ -71,16 +69,12 @@ function AnswersForm({
 
 export function AnswersFormScreen({ route: { params } }: ScreenProps<'AnswersForm'>): ReactElement {
   const { t } = useTranslation();
-  const read = useRecord('route', params.payload.routeId);
-  const route = useLastValue(read.data);
-
-  if (!route) {
-    return (
-      <Screen title={t('routes.stop.editAnswers')}>
-        <ReadFallback read={read} />
-      </Screen>
-    );
-  }
-  const stop = route.stops.find(({ seq }) => seq === params.payload.seq);
-  return <AnswersForm {...params} stop={stop} />;
+  const { routeId, seq } = params.payload;
+  return (
+    <FormLoader
+      title={t('routes.stop.editAnswers')}
+      read={useRecord('route', routeId)}
+      renderForm={({ stops }) => <AnswersForm {...params} stop={stops.find((stop) => stop.seq === seq)} />}
+    />
+  );
 }

@@ -12,26 +12,25 @@ import { SectionLabel } from '../../../components/SectionLabel';
 import { formatMeasurement } from '../../../domain/meters/measurements';
 import { getFinalReadings } from '../../../domain/routes/progress';
 import type { Inspection, InspectionStop } from '../../../domain/routes/types';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { joinDetails } from '../../../i18n/createFormatter';
 import { AnswerRow } from './AnswerRow';
-import { InspectionSummary } from './InspectionSummary';
+import { InspectionProblems } from './InspectionProblems';
+import { InspectionTotals } from './InspectionTotals';
 import { StopStatusRow } from './StopStatusRow';
 
-function StopResultCard({
-  stop,
-  position,
-}: {
+interface StopResultCardProps {
   stop: InspectionStop;
-  position: number;
-}): ReactElement {
+  stopNumber: number;
+}
+
+function StopResultCard({ stop, stopNumber }: StopResultCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const time = stop.recordedAt ? formatTime(stop.recordedAt) : undefined;
   return (
     <ListCard>
-      <StopStatusRow stop={stop} position={position} detail={time} />
+      <StopStatusRow stop={stop} stopNumber={stopNumber} detail={time} />
       {getFinalReadings(stop).map(({ meterName, description, value, unit, isOutOfRange }) => (
         <DetailRow
           key={meterName}
@@ -53,18 +52,18 @@ function StopResultCard({
 interface InspectionResultsProps {
   inspection: Inspection;
   onRefresh: () => unknown;
+  onDone?: () => void;
 }
 
-export function InspectionResults({ inspection, onRefresh }: InspectionResultsProps): ReactElement {
+export function InspectionResults({ inspection, onRefresh, onDone }: InspectionResultsProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { formatDateTime } = useFormatter();
   const { finishedAt, startedAt } = inspection;
 
   return (
     <Screen
       title={t('routes.summary.title')}
-      actionBar={<Button label={t('common.done')} onPress={navigation.goBack} isFlexible />}
+      actionBar={onDone && <Button label={t('common.done')} onPress={onDone} isFlexible />}
       onRefresh={onRefresh}
     >
       <Column gap="xs">
@@ -81,10 +80,11 @@ export function InspectionResults({ inspection, onRefresh }: InspectionResultsPr
           {joinDetails(inspection.performedByName, formatDateTime(finishedAt ?? startedAt))}
         </AppText>
       </Column>
-      <InspectionSummary inspection={inspection} />
+      <InspectionTotals inspection={inspection} />
+<InspectionProblems inspection={inspection} />
       <SectionLabel title={t('routes.detail.stops')} />
       {inspection.stops.map((stop, index) => (
-        <StopResultCard key={stop.seq} stop={stop} position={index + 1} />
+        <StopResultCard key={stop.seq} stop={stop} stopNumber={index + 1} />
       ))}
     </Screen>
   );

@@ -13,14 +13,14 @@ import { StopNumber } from '../StopNumber';
 
 interface StopStatusRowProps {
   stop: InspectionStop;
-  position: number;
+  stopNumber: number;
   /** Ends the subtitle. */
   detail?: string;
   onPress?: () => void;
 }
 
-function StatusTile({ stop, position }: StopStatusRowProps): ReactElement {
-  if (stop.status === 'pending') return <StopNumber position={position} />;
+function StatusTile({ stop, stopNumber }: StopStatusRowProps): ReactElement {
+  if (stop.status === 'pending') return <StopNumber stopNumber={stopNumber} />;
   if (stop.status === 'skipped') return <IconTile icon={SkipForward} tone="warning" />;
   if (countProblems([stop]) > 0) return <IconTile icon={TriangleAlert} tone="danger" />;
   return <IconTile icon={Check} tone="success" />;
@@ -28,7 +28,7 @@ function StatusTile({ stop, position }: StopStatusRowProps): ReactElement {
 
 export function StopStatusRow({
   stop,
-  position,
+  stopNumber,
   detail,
   onPress,
 }: StopStatusRowProps): ReactElement {
@@ -38,7 +38,7 @@ export function StopStatusRow({
     count > 0 ? t('routes.problemCount', { count }) : t(`routes.stopStatus.${stop.status}`);
   return (
     <ListRow
-      leading={<StatusTile stop={stop} position={position} />}
+      leading={<StatusTile stop={stop} stopNumber={stopNumber} />}
       title={stop.description}
       subtitle={joinDetails(stop.assetnum, status, stop.skipReason, detail)}
       onPress={onPress}

@@ -56,7 +56,7 @@ export function InspectionRunner({ inspection, route }: InspectionRunnerProps): 
       <IconButton
         variant="header"
         icon={ScanBarcode}
-        label={t('routes.stop.scanTitle')}
+        label={t('routes.stop.scan')}
         onPress={scanner.open}
       />
     ),

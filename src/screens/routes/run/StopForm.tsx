@@ -4,6 +4,7 @@ import type { TextInput } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { FormError } from '../../../components/forms/FormError';
+import { SubmitFormContext } from '../../../components/forms/useSubmitOnEnter';
 import { Column, Row } from '../../../components/layout/Flex';
 import { Screen } from '../../../components/layout/Screen';
 import type { ScreenHeaderProps } from '../../../components/layout/ScreenHeader';
@@ -15,6 +16,7 @@ import {
   findUnreadMeters,
   getReadingInput,
   hasNewReading,
+  isInputComplete,
 } from '../../../domain/routes/draft';
 import { findNextSeq } from '../../../domain/routes/progress';
 import { useDisclosure } from '../../../hooks/useDisclosure';
@@ -66,23 +68,25 @@ export function StopForm({ header, ...openStop }: StopFormProps): ReactElement {
     if (invalidMeter) textInputs.current[invalidMeter.id]?.focus();
   }
 
-  /** The Enter key moves to the next unread meter, or to the next stop if there are no questions. */
-  function focusNextMeter(meter: Meter): void {
+  /** The Enter key moves to the next unread number field, or to the next stop if nothing is blank. */
+  function advanceFromMeter(meter: Meter): void {
     if (getReadingError(meter)) return;
-    const [unreadMeter] = findUnreadMeters(input, meters.slice(meters.indexOf(meter) + 1));
-    if (unreadMeter) textInputs.current[unreadMeter.id]?.focus();
-    else if (definition.questions.length === 0) void submitStop();
+    const nextMeter = findUnreadMeters(input, meters.slice(meters.indexOf(meter) + 1)).find(
+      ({ type }) => type !== 'characteristic',
+    );
+    if (nextMeter) textInputs.current[nextMeter.id]?.focus();
+    else if (isInputComplete(input, meters, definition.questions)) void submitStop();
   }
 
   const isLastStop = findNextSeq(run.inspection, stop.seq) === null;
   // The question may be scrolled out of view.
-  const reminder =
+  const questionError =
     isSubmitted && invalidQuestion
       ? t('routes.stop.answerNeeded', { question: invalidQuestion.text })
       : null;
   const actionBar = (
     <Column gap="sm" isFlexible>
-      <FormError message={reminder} />
+      <FormError message={questionError} />
       <Row>
         <Button variant="outline" label={t('routes.skip.action')} onPress={skipSheet.open} />
         <Button
@@ -107,18 +111,20 @@ export function StopForm({ header, ...openStop }: StopFormProps): ReactElement {
           value={getReadingInput(input, meter)}
           onChange={(reading) => setReading(meter, reading)}
           onBlur={() => setVisitedMeterIds((ids) => [...ids, meter.id])}
-          onSubmitEditing={() => focusNextMeter(meter)}
+          onSubmitEditing={() => advanceFromMeter(meter)}
           error={
             isSubmitted || visitedMeterIds.includes(meter.id) ? getReadingError(meter) : undefined
           }
         />
       ))}
+<SubmitFormContext value={submitStop}>
       <QuestionList
         stop={definition}
         inputs={input.answers}
         onChange={(answers) => run.setInput(stop.seq, { ...input, answers })}
         isValidated={isSubmitted}
       />
+</SubmitFormContext>
       {meters.length + definition.questions.length === 0 && <EmptyStopView />}
       <SkipSheet
         isOpen={skipSheet.isOpen}

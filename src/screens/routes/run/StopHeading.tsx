@@ -24,12 +24,12 @@ export function StopHeading({ run, stop, definition }: StopHeadingProps): ReactE
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const { stops } = run.inspection;
-  const position = stops.findIndex(({ seq }) => seq === stop.seq) + 1;
+  const stopNumber = stops.findIndex(({ seq }) => seq === stop.seq) + 1;
 
   return (
     <>
       <SectionLabel
-        title={t('routes.stop.position', { position, stopCount: stops.length })}
+        title={t('routes.stop.number', { stopNumber, stopCount: stops.length })}
         action={{ label: t('routes.stop.allStops'), onPress: () => run.openStop(null) }}
       />
       <Column gap="none" style={styles.title}>

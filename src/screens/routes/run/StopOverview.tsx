@@ -8,7 +8,8 @@ import type { ScreenHeaderProps } from '../../../components/layout/ScreenHeader'
 import { ListCard } from '../../../components/ListCard';
 import { countStops, findNextSeq } from '../../../domain/routes/progress';
 import { useDisclosure } from '../../../hooks/useDisclosure';
-import { InspectionSummary } from '../results/InspectionSummary';
+import { InspectionProblems } from '../results/InspectionProblems';
+import { InspectionTotals } from '../results/InspectionTotals';
 import { StopStatusRow } from '../results/StopStatusRow';
 import { SkipSheet } from './SkipSheet';
 import type { InspectionRun } from './useInspectionRun';
@@ -18,15 +19,16 @@ interface StopOverviewProps {
   run: InspectionRun;
 }
 
-/** Every stop with its status. The inspection is reviewed and finished here. */
+/** Every stop with its status. Once no stop is pending, the problems come first, for review. */
 export function StopOverview({ header, run }: StopOverviewProps): ReactElement {
   const { t } = useTranslation();
   const skipSheet = useDisclosure();
   const { inspection, draft, openStop, finishInspection } = run;
   const pendingCount = countStops(inspection, 'pending');
+  const canFinish = pendingCount === 0;
 
   const actionBar =
-    pendingCount === 0 ? (
+    canFinish ? (
       <Button icon={Flag} label={t('routes.finish')} onPress={finishInspection} isFlexible />
     ) : (
       <>
@@ -40,18 +42,20 @@ export function StopOverview({ header, run }: StopOverviewProps): ReactElement {
     );
   return (
     <Screen {...header} actionBar={actionBar}>
-      <InspectionSummary inspection={inspection} />
+      <InspectionTotals inspection={inspection} />
+{canFinish && <InspectionProblems inspection={inspection} />}
       <ListCard title={t('routes.stop.allStops')}>
         {inspection.stops.map((stop, index) => (
           <StopStatusRow
             key={stop.seq}
             stop={stop}
-            position={index + 1}
+            stopNumber={index + 1}
             detail={draft.inputs[stop.seq] && t('routes.stop.unsavedInput')}
             onPress={() => openStop(stop.seq)}
           />
         ))}
       </ListCard>
+{!canFinish && <InspectionProblems inspection={inspection} />}
       <SkipSheet
         isOpen={skipSheet.isOpen}
         onClose={skipSheet.close}

@@ -38,8 +38,8 @@ export function StopScanner({ stops, isOpen, onClose, onSelect }: StopScannerPro
 
   const options = candidates.map((stop) => ({
     value: stop.seq,
-    label: t('routes.stop.position', {
-      position: stops.indexOf(stop) + 1,
+    label: t('routes.stop.number', {
+      stopNumber: stops.indexOf(stop) + 1,
       stopCount: stops.length,
     }),
     description: stop.description,

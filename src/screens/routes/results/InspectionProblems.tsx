@@ -4,15 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { CountTile } from '../../../components/CountTile';
 import { IconTile } from '../../../components/IconTile';
 import { Column, Row } from '../../../components/layout/Flex';
-import { Grid } from '../../../components/layout/Grid';
-import { buildOutOfRangeRequest } from '../../../components/meters/useReadingPrompts';
+import { buildOutOfRangeRequest } from '../../../components/meters/meterText';
 import { WorkOrderOffer, type WorkRequest } from '../../../components/meters/WorkOrderOffer';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { formatMeasurement } from '../../../domain/meters/measurements';
-import { countProblems, countStops, getFinalReadings } from '../../../domain/routes/progress';
+import { countProblems, getFinalReadings } from '../../../domain/routes/progress';
 import type { Inspection, InspectionStop } from '../../../domain/routes/types';
 import { joinDetails } from '../../../i18n/createFormatter';
 import { buildFailedAnswerRequest, describeAnswer } from '../routeText';
@@ -70,27 +68,13 @@ function StopProblems({ stop }: { stop: InspectionStop }): ReactElement {
   );
 }
 
-/** The totals of an inspection, and each problem with its work order. */
-export function InspectionSummary({ inspection }: { inspection: Inspection }): ReactElement {
+/** Each failed answer and out-of-range reading, with its work order. */
+export function InspectionProblems({ inspection }: { inspection: Inspection }): ReactElement | null {
   const { t } = useTranslation();
-  const skippedCount = countStops(inspection, 'skipped');
-  const problemCount = countProblems(inspection.stops);
+  if (countProblems(inspection.stops) === 0) return null;
   return (
     <>
-      <Grid columnCount={3}>
-        <CountTile value={countStops(inspection, 'done')} label={t('routes.stopStatus.done')} />
-        <CountTile
-          value={skippedCount}
-          label={t('routes.stopStatus.skipped')}
-          color={skippedCount > 0 ? 'warning' : 'text'}
-        />
-        <CountTile
-          value={problemCount}
-          label={t('routes.summary.problems')}
-          color={problemCount > 0 ? 'danger' : 'text'}
-        />
-      </Grid>
-      {problemCount > 0 && <SectionLabel title={t('routes.summary.needsAttention')} />}
+      <SectionLabel title={t('routes.summary.needsAttention')} />
       {inspection.stops.map((stop) => (
         <StopProblems key={stop.seq} stop={stop} />
       ))}
