@@ -1,20 +1,11 @@
+import { withTimeout } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
-import type { LocationAdapter, Position } from '../platform/serviceAdapters';
+import type { Position } from '../platform/serviceAdapters';
 import { useAdapters } from './useAdapters';
 import { useConfirm } from './useOverlays';
 
 const FIX_TIMEOUT_MS = 10_000;
-
-function waitForFix(location: LocationAdapter): Promise<Position | null> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve(null), FIX_TIMEOUT_MS);
-    void location
-      .getCurrentPosition()
-      .then(resolve, () => resolve(null))
-      .finally(() => clearTimeout(timer));
-  });
-}
 
 /**
  * For an action whose purpose is the position. The returned function asks for permission and waits
@@ -40,7 +31,9 @@ export function useLocateDevice(): () => Promise<Position | null> {
       await offerSettings();
       return null;
     }
-    const position = await waitForFix(location);
+    const position = await withTimeout(() => location.getCurrentPosition(), FIX_TIMEOUT_MS).catch(
+      () => null,
+    );
     if (!position) {
       void confirm({
         title: t('position.noFix.title'),

@@ -5,7 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import type { Upload } from '../../domain/attachments/types';
-import { useConfirm, useToast } from '../../hooks/useOverlays';
+import { useDeviceAction } from '../../hooks/useDeviceAction';
+import { useConfirm } from '../../hooks/useOverlays';
 import { useUserServices } from '../../hooks/useServices';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -17,7 +18,7 @@ export function FailedUploadCard({ upload }: { upload: Upload }): ReactElement {
   const { t } = useTranslation();
   const { uploads } = useUserServices();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const runAction = useDeviceAction();
 
   async function deleteUpload(): Promise<void> {
     const isConfirmed = await confirm({
@@ -26,10 +27,7 @@ export function FailedUploadCard({ upload }: { upload: Upload }): ReactElement {
       confirmLabel: t('attachments.uploads.deleteConfirm'),
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    await uploads
-      .deleteUpload(upload)
-      .catch(() => showToast({ tone: 'warning', message: t('attachments.uploads.deleteFailed') }));
+    if (isConfirmed) await runAction(() => uploads.deleteUpload(upload));
   }
 
   return (
@@ -40,14 +38,15 @@ export function FailedUploadCard({ upload }: { upload: Upload }): ReactElement {
         <Row>
           <Button
             variant="outline"
-            label={t('attachments.uploads.delete')}
-            onPress={() => void deleteUpload()}
-          />
-          <Button
             isFlexible
             icon={RotateCw}
             label={t('attachments.uploads.retry')}
             onPress={() => uploads.retryUpload(upload.localId)}
+          />
+          <Button
+            variant="text"
+            label={t('attachments.uploads.delete')}
+            onPress={() => void deleteUpload()}
           />
         </Row>
       </Column>

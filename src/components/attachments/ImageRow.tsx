@@ -15,12 +15,14 @@ import { useAttachmentText } from './useAttachmentText';
 
 interface ImageRowProps {
   item: AttachmentItem;
-  /** Shown in place of the file's format, in a list that spans several owners. */
+  /** Replaces the file's format, in a list that spans several owners. */
   ownerLabel?: string;
+  /** For a list whose title gives the upload state. */
+  isStateHidden?: boolean;
 }
 
 /** A photo or signature that opens in the viewer. Its upload state wraps below a long title. */
-export function ImageRow({ item, ownerLabel }: ImageRowProps): ReactElement {
+export function ImageRow({ item, ownerLabel, isStateHidden }: ImageRowProps): ReactElement {
   const navigation = useAppNavigation();
   const { title, time, format } = useAttachmentText(item);
   return (
@@ -34,7 +36,7 @@ export function ImageRow({ item, ownerLabel }: ImageRowProps): ReactElement {
               {joinDetails(ownerLabel ?? format, time)}
             </AppText>
           </Column>
-          {isUpload(item) && <UploadBadge state={item.uploadState} />}
+          {isUpload(item) && !isStateHidden && <UploadBadge state={item.uploadState} />}
         </Row>
       </Row>
     </Touchable>

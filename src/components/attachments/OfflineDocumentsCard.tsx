@@ -7,7 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { spacing } from '../../constants/theme';
-import { useConfirm, useToast } from '../../hooks/useOverlays';
+import { useDeviceAction } from '../../hooks/useDeviceAction';
+import { useConfirm } from '../../hooks/useOverlays';
 import { useUserServices } from '../../hooks/useServices';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { formatFileSize } from '../../i18n/formatFileSize';
@@ -21,7 +22,7 @@ import { ProgressBar } from '../ProgressBar';
 export function OfflineDocumentsCard(): ReactElement {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const runAction = useDeviceAction();
   const { offlineDocuments, downloadedFiles } = useUserServices();
   const { documents, isDownloading } = useStore(offlineDocuments.store);
   const { files } = useStore(downloadedFiles.store);
@@ -36,10 +37,6 @@ export function OfflineDocumentsCard(): ReactElement {
         t,
       ),
     };
-  }
-
-  function reportFailure(): void {
-    showToast({ tone: 'warning', message: t('saving.storageFailed') });
   }
 
   async function removeFiles(): Promise<void> {
@@ -66,7 +63,7 @@ export function OfflineDocumentsCard(): ReactElement {
               : t('attachments.offline.progress', { storedCount, ...describeTotal(documents) })
           }
           value={isIncluded === true}
-          onChange={(value) => setIsIncluded(value).catch(reportFailure)}
+          onChange={(value) => runAction(() => setIsIncluded(value))}
         />
         {isDownloading && (
           <View style={styles.progress}>
@@ -82,7 +79,7 @@ export function OfflineDocumentsCard(): ReactElement {
           icon={FileX}
           title={t('attachments.offline.remove')}
           subtitle={t('attachments.offline.storedFiles', describeTotal(files))}
-          onPress={() => removeFiles().catch(reportFailure)}
+          onPress={() => runAction(removeFiles)}
         />
       )}
     </ListCard>

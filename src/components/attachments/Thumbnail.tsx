@@ -27,7 +27,7 @@ export function Thumbnail({ item, isTile }: ThumbnailProps): ReactElement {
           source={{ uri: file.uri }}
           contentFit={isSignature ? 'contain' : 'cover'}
           cachePolicy="memory"
-          style={[StyleSheet.absoluteFill, isSignature && styles.paper]}
+          style={[StyleSheet.absoluteFill, isSignature && styles.signature]}
         />
       ) : (
         <Icon icon={error ? CloudOff : ImageIcon} color="muted" size={24} />
@@ -49,5 +49,5 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.neutralTint,
   },
   tile: { width: '100%' },
-  paper: { backgroundColor: lightTheme.colors.surface },
+  signature: { backgroundColor: lightTheme.colors.surface },
 }));

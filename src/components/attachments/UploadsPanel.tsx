@@ -21,18 +21,22 @@ import { ImageRow } from './ImageRow';
 
 const MAX_RECENT_COUNT = 20;
 
-function UploadList({
-  title,
-  uploads,
-}: {
+interface UploadListProps {
   title?: string;
   uploads: Upload[];
-}): ReactElement | null {
+}
+
+function UploadList({ title, uploads }: UploadListProps): ReactElement | null {
   if (uploads.length === 0) return null;
   return (
     <ListCard title={title}>
       {uploads.map((upload) => (
-        <ImageRow key={upload.localId} item={upload} ownerLabel={upload.ownerLabel} />
+        <ImageRow
+          key={upload.localId}
+          item={upload}
+          ownerLabel={upload.ownerLabel}
+          isStateHidden={!isUnsent(upload)}
+        />
       ))}
     </ListCard>
   );

@@ -15,7 +15,7 @@ interface CameraProblemProps {
   advice: string;
 }
 
-/** Takes the place of the camera's picture, on its dark background, when there is none. */
+/** Replaces the camera preview, on its dark background, while `camera` has a problem. */
 export function CameraProblem({ camera, advice }: CameraProblemProps): ReactElement | null {
   const { t } = useTranslation();
   if (!camera.problem) return null;

@@ -10,7 +10,7 @@ import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import type { Camera } from './useCamera';
 
-/** Floats in the top right corner of the camera's picture. */
+/** Positioned over the top right corner of the camera preview. */
 export function TorchButton({ camera }: { camera: Camera }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -36,7 +36,13 @@ export function RangeBar({ limits, value }: RangeBarProps): ReactElement | null 
 
   const isOutside = value !== null && isOutsideLimits(value, limits);
   const renderLimit = (limit: number | null): ReactElement => (
-    <AppText variant="caption" color="muted" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.limit}>
+    <AppText
+      variant="caption"
+      color="muted"
+      align="center"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={styles.limit}
+    >
       {limit}
     </AppText>
   );

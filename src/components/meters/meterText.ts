@@ -32,4 +32,3 @@ export function buildOutOfRangeRequest(
 ): WorkRequest {
   return { assetnum, description: t('meters.range.workDescription', { meter: description }) };
 }
-

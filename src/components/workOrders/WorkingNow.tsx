@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { LaborTimer } from '../../domain/workOrders/laborTimers';
 import type { WorkOrderFilter } from '../../domain/workOrders/listQuery';
-import { getTaskProgress } from '../../domain/workOrders/statusRules';
+import { getTaskProgress } from '../../domain/workOrders/selectors';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLaborTimers } from '../../hooks/useLaborTimer';
 import { useHasGrant } from '../../hooks/useProfile';

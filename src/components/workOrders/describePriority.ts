@@ -8,14 +8,14 @@ import Equal from 'lucide-react-native/icons/equal';
 
 import type { Tone } from '../../constants/theme';
 
-const PLANNED = { name: 'planned', icon: Calendar, tone: 'neutral' } as const;
+const PLANNED_APPEARANCE = { name: 'planned', icon: Calendar, tone: 'neutral' } as const;
 
-const PRIORITIES = [
+const PRIORITY_APPEARANCES = [
   { name: 'emergency', icon: ChevronsUp, tone: 'danger' },
   { name: 'high', icon: ChevronUp, tone: 'warning' },
   { name: 'medium', icon: Equal, tone: 'neutral' },
   { name: 'low', icon: ChevronDown, tone: 'neutral' },
-  PLANNED,
+  PLANNED_APPEARANCE,
 ] as const;
 
 /** Returns `Badge` props for `priority`, from 1 ("P1 Emergency") to 5 ("P5 Planned"). */
@@ -23,7 +23,7 @@ export function describePriority(
   priority: number,
   t: TFunction,
 ): { label: string; icon: LucideIcon; tone: Tone } {
-  const { name, icon, tone } = PRIORITIES[priority - 1] ?? PLANNED;
+  const { name, icon, tone } = PRIORITY_APPEARANCES[priority - 1] ?? PLANNED_APPEARANCE;
   return {
     icon,
     tone,

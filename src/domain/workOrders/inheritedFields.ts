@@ -16,10 +16,10 @@ export function getAssetReferences({ assetnum, location }: Partial<AssetKeys>): 
   ]);
 }
 
-/** Adds the descriptions: those of `known` where its keys match, or else those of the records. */
+/** Adds the descriptions: those of `knownFields` where its keys match, or else those of the records. */
 export function getAssetFields(
   { assetnum, location }: AssetKeys,
-  known: AssetFields | undefined,
+  knownFields: AssetFields | undefined,
   getRecord: RecordLookup,
 ): AssetFields {
   const getDescription = (type: 'asset' | 'location', id: string | null): string | null =>
@@ -27,11 +27,13 @@ export function getAssetFields(
   return {
     assetnum,
     assetDescription:
-      known?.assetnum === assetnum ? known.assetDescription : getDescription('asset', assetnum),
+      knownFields?.assetnum === assetnum
+        ? knownFields.assetDescription
+        : getDescription('asset', assetnum),
     location,
     locationDescription:
-      known?.location === location
-        ? known.locationDescription
+      knownFields?.location === location
+        ? knownFields.locationDescription
         : getDescription('location', location),
   };
 }

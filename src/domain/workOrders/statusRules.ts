@@ -1,4 +1,4 @@
-import { sumBy, without } from 'es-toolkit';
+import { without } from 'es-toolkit';
 
 import type { WorkOrder, WorkOrderStatus } from '../../api/types';
 
@@ -23,21 +23,9 @@ export function canReportActuals(status: WorkOrderStatus): boolean {
   return ['APPR', 'WMATL', 'INPRG', 'COMP'].includes(status);
 }
 
-export function getTaskProgress({ tasks }: WorkOrder): { doneCount: number; count: number } {
-  return { doneCount: tasks.filter(({ status }) => status === 'COMP').length, count: tasks.length };
-}
-
 /** A closed or cancelled work order is read-only. */
 export function isFinalStatus(status: WorkOrderStatus): status is 'CLOSE' | 'CAN' {
   return status === 'CLOSE' || status === 'CAN';
-}
-
-export function hasLockout({ safetyItems }: WorkOrder): boolean {
-  return safetyItems.some(({ type }) => type === 'lockout');
-}
-
-export function getLoggedHours({ labor }: WorkOrder): number {
-  return sumBy(labor, ({ hours }) => hours);
 }
 
 /** Returns the statuses that the server lists besides the usual next one. */

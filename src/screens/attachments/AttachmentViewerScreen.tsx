@@ -35,8 +35,8 @@ export function AttachmentViewerScreen({ route }: ScreenProps<'AttachmentViewer'
       layout="fill"
       title={
         items.length > 1
-          ? t('attachments.viewer.position', { position: index + 1, count: items.length })
-          : title
+          ? t('attachments.viewer.photoNumber', { photoNumber: index + 1, count: items.length })
+          : t(`attachments.category.${item.category}`)
       }
       headerActions={
         <IconButton

@@ -74,7 +74,7 @@ export function PhotoCaptureScreen({
       title={t('attachments.camera.title', { owner: target.owner.ownerLabel })}
       actionBar={photo && reviewActions}
     >
-      <View style={styles.stage}>
+      <View style={styles.container}>
         {photo && (
           <Image
             source={{ uri: photo.uri }}
@@ -84,7 +84,12 @@ export function PhotoCaptureScreen({
             style={StyleSheet.absoluteFill}
           />
         )}
-        {!photo && <CameraProblem camera={camera} advice={t('attachments.camera.advice')} />}
+        {!photo && camera.problem && (
+          <CameraProblem
+            camera={camera}
+            advice={t(`attachments.camera.advice.${camera.problem}`)}
+          />
+        )}
         {!photo && camera.isActive && (
           <PhotoViewfinder
             camera={camera}
@@ -98,5 +103,5 @@ export function PhotoCaptureScreen({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  stage: { flex: 1, backgroundColor: colors.header },
+  container: { flex: 1, backgroundColor: colors.header },
 }));

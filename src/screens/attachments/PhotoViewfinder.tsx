@@ -52,7 +52,7 @@ export function PhotoViewfinder({
 
   return (
     <>
-      <View style={styles.picture}>
+      <View style={styles.preview}>
         <PhotoCameraView
           ref={cameraRef}
           isTorchOn={camera.isTorchOn}
@@ -92,7 +92,7 @@ export function PhotoViewfinder({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  picture: { flex: 1 },
+  preview: { flex: 1 },
   controls: { padding: spacing.lg },
   shutter: {
     width: 80,

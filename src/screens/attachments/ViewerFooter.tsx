@@ -32,7 +32,7 @@ export function ViewerFooter({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { time, format } = useAttachmentText(item);
+  const { title, time, format } = useAttachmentText(item);
   const upload = useUploads().find(({ localId }) => localId === item.localId);
   const detail = hasCoordinates(item)
     ? t('attachments.viewer.gpsStamp', { lat: item.lat.toFixed(5), lon: item.lon.toFixed(5) })
@@ -41,12 +41,19 @@ export function ViewerFooter({
   return (
     <Row gap="none" style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
       <Column gap="xs" align="flex-start" isFlexible>
-        <AppText variant="label" color="onHeader">
-          {joinDetails(item.createdByName, time)}
-        </AppText>
-        <AppText variant="caption" color="onHeaderMuted">
-          {detail}
-        </AppText>
+        {item.category !== 'photo' && (
+          <AppText variant="cardTitle" color="onHeader" numberOfLines={3}>
+            {title}
+          </AppText>
+        )}
+        <Column gap="none">
+          <AppText variant="captionStrong" color="onHeader">
+            {joinDetails(item.createdByName, time)}
+          </AppText>
+          <AppText variant="caption" color="onHeaderMuted">
+            {detail}
+          </AppText>
+        </Column>
         {upload && <UploadBadge state={upload.uploadState} />}
       </Column>
       {(hasPrevious || hasNext) && (

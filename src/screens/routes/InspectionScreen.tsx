@@ -25,7 +25,13 @@ export function InspectionDetail({ inspectionId, onDone }: InspectionDetailProps
   const routeRead = useRecord('route', canContinue ? inspection.routeId : null);
 
   if (inspection && !canContinue) {
-    return <InspectionResults inspection={inspection} onRefresh={inspectionRead.refresh} onDone={onDone} />;
+    return (
+      <InspectionResults
+        inspection={inspection}
+        onRefresh={inspectionRead.refresh}
+        onDone={onDone}
+      />
+    );
   }
   if (inspection && routeRead.data) {
     return <InspectionRunner key={inspection.id} inspection={inspection} route={routeRead.data} />;

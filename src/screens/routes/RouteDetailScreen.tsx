@@ -103,7 +103,7 @@ export function RouteDetail({ routeId }: { routeId: string }): ReactElement {
       onRefresh={read.refresh}
     >
       <PastResultsLink route={route} />
-<RouteStops route={route} />
+      <RouteStops route={route} />
     </Screen>
   );
 }

@@ -16,7 +16,11 @@ export function describeRoute({ stops, intervalDays }: Route, t: TFunction): str
 }
 
 /** "Last done 2 days ago" */
-export function describeLastInspection({ lastFinishedAt }: Route, { formatTimeAgo }: Formatter, t: TFunction): string {
+export function describeLastInspection(
+  { lastFinishedAt }: Route,
+  { formatTimeAgo }: Formatter,
+  t: TFunction,
+): string {
   return lastFinishedAt
     ? t('routes.schedule.lastDone', { timeAgo: formatTimeAgo(lastFinishedAt) })
     : t('routes.schedule.neverDone');

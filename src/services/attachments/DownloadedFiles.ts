@@ -38,8 +38,9 @@ export class DownloadedFiles {
     const path = this.getPath(attachment);
     if (await this.context.adapters.files.hasFile(path)) return path;
     const { mode, isReachable } = this.context.connectionStore.getState();
-    if (mode === 'offline' && !isReachable)
+    if (mode === 'offline' && !isReachable) {
       throw new NotDownloadedError(`No file at path "${path}"`);
+    }
 
     const download =
       this.downloadsByPath.get(path) ??

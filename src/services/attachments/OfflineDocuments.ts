@@ -73,19 +73,21 @@ export class OfflineDocuments {
     const { files } = this.downloadedFiles.store.getState();
     this.store.setState({ documents });
 
-    let count = 0;
+    let downloadedCount = 0;
     for (const attachment of differenceBy(documents, files, ({ localId }) => localId)) {
       if (!this.canDownload()) break;
       this.store.setState({ isDownloading: true });
       try {
         await this.downloadedFiles.ensureFile(attachment);
-        count += 1;
+        downloadedCount += 1;
       } catch (error) {
         const values = { name: attachment.fileName, reason: getErrorMessage(error) };
         log.addEntry('warn', i18n.t('attachments.log.downloadFailed', values));
       }
     }
     this.store.setState({ isDownloading: false });
-    if (count > 0) log.addEntry('info', i18n.t('attachments.log.downloaded', { count }));
+    if (downloadedCount > 0) {
+      log.addEntry('info', i18n.t('attachments.log.downloaded', { count: downloadedCount }));
+    }
   }
 }

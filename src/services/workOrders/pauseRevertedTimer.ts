@@ -1,7 +1,11 @@
 import { findKey } from 'es-toolkit';
 
 import { createRecordLookup } from '../../domain/records/recordKeys';
-import { LABOR_TIMERS_KEY, pauseTimer, type LaborTimers } from '../../domain/workOrders/laborTimers';
+import {
+  LABOR_TIMERS_KEY,
+  pauseTimer,
+  type LaborTimers,
+} from '../../domain/workOrders/laborTimers';
 import type { QueueState } from '../../stores/queueStore';
 import type { UserContext } from '../context';
 
@@ -18,7 +22,11 @@ export async function pauseRevertedTimer(
   if (!woId) return;
 
   const isInProgress = ({ pendingRecords }: QueueState): boolean =>
-    createRecordLookup(pendingRecords, previousState.serverCopies)('workOrder', woId)?.status === 'INPRG';
+    createRecordLookup(pendingRecords, previousState.serverCopies)('workOrder', woId)?.status ===
+    'INPRG';
   if (!isInProgress(previousState) || isInProgress(queueStore.getState())) return;
-  await storedValues.setValue(LABOR_TIMERS_KEY, pauseTimer(timers, woId, adapters.getCurrentTime()));
+  await storedValues.setValue(
+    LABOR_TIMERS_KEY,
+    pauseTimer(timers, woId, adapters.getCurrentTime()),
+  );
 }

@@ -13,6 +13,6 @@ it('ends the path of a stroke at its last point', () => {
   expect(buildStrokePath(STROKE)).toBe('M100 300 140 310Q180 320 180 320');
 });
 
-it('crops to the ink, with a margin', () => {
+it('crops to the strokes, with a margin', () => {
   expect(getSignatureViewBox([STROKE], 2)).toEqual({ x: 80, y: 280, width: 120, height: 60 });
 });

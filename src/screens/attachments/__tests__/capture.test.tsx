@@ -64,11 +64,20 @@ describe('camera', () => {
     expect(getUploads(device)).toHaveLength(2);
   });
 
-  it('keeps the photo on screen when the disk is full', async () => {
+  it('says so when the disk is full', async () => {
+    await takePhoto();
+    device.sqlite.isDiskFull = true;
+
+    await pressButton('Use photo');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/^Could not save on this device/);
+  });
+
+  it('saves the same photo once a full disk has space again', async () => {
     await takePhoto();
     device.sqlite.isDiskFull = true;
     await pressButton('Use photo');
-    expect(await screen.findByRole('alert')).toBeOnTheScreen();
+    await screen.findByRole('alert');
 
     device.sqlite.isDiskFull = false;
     await pressButton('Use photo');

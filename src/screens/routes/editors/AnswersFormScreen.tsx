@@ -74,7 +74,9 @@ export function AnswersFormScreen({ route: { params } }: ScreenProps<'AnswersFor
     <FormLoader
       title={t('routes.stop.editAnswers')}
       read={useRecord('route', routeId)}
-      renderForm={({ stops }) => <AnswersForm {...params} stop={stops.find((stop) => stop.seq === seq)} />}
+      renderForm={({ stops }) => (
+        <AnswersForm {...params} stop={stops.find((stop) => stop.seq === seq)} />
+      )}
     />
   );
 }

@@ -69,7 +69,11 @@ function StopProblems({ stop }: { stop: InspectionStop }): ReactElement {
 }
 
 /** Each failed answer and out-of-range reading, with its work order. */
-export function InspectionProblems({ inspection }: { inspection: Inspection }): ReactElement | null {
+export function InspectionProblems({
+  inspection,
+}: {
+  inspection: Inspection;
+}): ReactElement | null {
   const { t } = useTranslation();
   if (countProblems(inspection.stops) === 0) return null;
   return (

@@ -55,7 +55,11 @@ interface InspectionResultsProps {
   onDone?: () => void;
 }
 
-export function InspectionResults({ inspection, onRefresh, onDone }: InspectionResultsProps): ReactElement {
+export function InspectionResults({
+  inspection,
+  onRefresh,
+  onDone,
+}: InspectionResultsProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter();
   const { finishedAt, startedAt } = inspection;
@@ -81,7 +85,7 @@ export function InspectionResults({ inspection, onRefresh, onDone }: InspectionR
         </AppText>
       </Column>
       <InspectionTotals inspection={inspection} />
-<InspectionProblems inspection={inspection} />
+      <InspectionProblems inspection={inspection} />
       <SectionLabel title={t('routes.detail.stops')} />
       {inspection.stops.map((stop, index) => (
         <StopResultCard key={stop.seq} stop={stop} stopNumber={index + 1} />

@@ -117,14 +117,14 @@ export function StopForm({ header, ...openStop }: StopFormProps): ReactElement {
           }
         />
       ))}
-<SubmitFormContext value={submitStop}>
-      <QuestionList
-        stop={definition}
-        inputs={input.answers}
-        onChange={(answers) => run.setInput(stop.seq, { ...input, answers })}
-        isValidated={isSubmitted}
-      />
-</SubmitFormContext>
+      <SubmitFormContext value={submitStop}>
+        <QuestionList
+          stop={definition}
+          inputs={input.answers}
+          onChange={(answers) => run.setInput(stop.seq, { ...input, answers })}
+          isValidated={isSubmitted}
+        />
+      </SubmitFormContext>
       {meters.length + definition.questions.length === 0 && <EmptyStopView />}
       <SkipSheet
         isOpen={skipSheet.isOpen}

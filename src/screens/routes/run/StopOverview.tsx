@@ -27,23 +27,22 @@ export function StopOverview({ header, run }: StopOverviewProps): ReactElement {
   const pendingCount = countStops(inspection, 'pending');
   const canFinish = pendingCount === 0;
 
-  const actionBar =
-    canFinish ? (
-      <Button icon={Flag} label={t('routes.finish')} onPress={finishInspection} isFlexible />
-    ) : (
-      <>
-        <Button variant="outline" label={t('routes.finishEarly')} onPress={skipSheet.open} />
-        <Button
-          label={t('routes.continue')}
-          onPress={() => openStop(findNextSeq(inspection))}
-          isFlexible
-        />
-      </>
-    );
+  const actionBar = canFinish ? (
+    <Button icon={Flag} label={t('routes.finish')} onPress={finishInspection} isFlexible />
+  ) : (
+    <>
+      <Button variant="outline" label={t('routes.finishEarly')} onPress={skipSheet.open} />
+      <Button
+        label={t('routes.continue')}
+        onPress={() => openStop(findNextSeq(inspection))}
+        isFlexible
+      />
+    </>
+  );
   return (
     <Screen {...header} actionBar={actionBar}>
       <InspectionTotals inspection={inspection} />
-{canFinish && <InspectionProblems inspection={inspection} />}
+      {canFinish && <InspectionProblems inspection={inspection} />}
       <ListCard title={t('routes.stop.allStops')}>
         {inspection.stops.map((stop, index) => (
           <StopStatusRow
@@ -55,7 +54,7 @@ export function StopOverview({ header, run }: StopOverviewProps): ReactElement {
           />
         ))}
       </ListCard>
-{!canFinish && <InspectionProblems inspection={inspection} />}
+      {!canFinish && <InspectionProblems inspection={inspection} />}
       <SkipSheet
         isOpen={skipSheet.isOpen}
         onClose={skipSheet.close}

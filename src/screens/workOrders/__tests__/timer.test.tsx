@@ -7,7 +7,11 @@ import { renderWorkOrder } from '../../../../dev/testing/renderWorkOrder';
 import { createOfflineDevice } from '../../../../dev/testing/signedInDevice';
 import type { TestDevice } from '../../../../dev/testing/TestDevice';
 import type { WorkOrder } from '../../../api/types';
-import { LABOR_TIMERS_KEY, startTimer, type LaborTimers } from '../../../domain/workOrders/laborTimers';
+import {
+  LABOR_TIMERS_KEY,
+  startTimer,
+  type LaborTimers,
+} from '../../../domain/workOrders/laborTimers';
 
 const NINETY_MINUTES_MS = 90 * 60_000;
 

@@ -14,7 +14,7 @@ import {
   getTimerHours,
   removeTimer,
 } from '../../../domain/workOrders/laborTimers';
-import { getLoggedHours } from '../../../domain/workOrders/statusRules';
+import { getLoggedHours } from '../../../domain/workOrders/selectors';
 import { useAdapters } from '../../../hooks/useAdapters';
 import { useLaborTimer } from '../../../hooks/useLaborTimer';
 import { useLastValue } from '../../../hooks/useRetainedValue';

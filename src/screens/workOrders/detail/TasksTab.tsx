@@ -8,7 +8,7 @@ import { Card } from '../../../components/Card';
 import { ListCard } from '../../../components/ListCard';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { StateView } from '../../../components/StateView';
-import { getTaskProgress } from '../../../domain/workOrders/statusRules';
+import { getTaskProgress } from '../../../domain/workOrders/selectors';
 import { useSaveChanges } from '../../../hooks/useSaveChanges';
 import { joinDetails } from '../../../i18n/createFormatter';
 import { TaskCheckbox } from './TaskCheckbox';

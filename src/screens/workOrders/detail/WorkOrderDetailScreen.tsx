@@ -6,7 +6,7 @@ import type { WorkOrder } from '../../../api/types';
 import { Screen } from '../../../components/layout/Screen';
 import { ReadFallback } from '../../../components/ReadFallback';
 import { TopTabs } from '../../../components/TopTabs';
-import { getTaskProgress } from '../../../domain/workOrders/statusRules';
+import { getTaskProgress } from '../../../domain/workOrders/selectors';
 import { useRecord } from '../../../hooks/useRecord';
 import type { RootParamList, ScreenProps } from '../../../navigation/types';
 import { WorkOrderActions } from '../status/WorkOrderActions';

@@ -11,7 +11,7 @@ import { ListCard } from '../../../components/ListCard';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { StateView } from '../../../components/StateView';
 import { TimerCard } from '../../../components/workOrders/TimerCard';
-import { getLoggedHours } from '../../../domain/workOrders/statusRules';
+import { getLoggedHours } from '../../../domain/workOrders/selectors';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useLaborTimer } from '../../../hooks/useLaborTimer';

@@ -1,6 +1,6 @@
+import Layers from 'lucide-react-native/icons/layers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import Layers from 'lucide-react-native/icons/layers';
 
 import { MenuChip } from '../../../components/MenuChip';
 import { describePriority } from '../../../components/workOrders/describePriority';

@@ -24,15 +24,15 @@ export function countExtraFilters({ priority, workType, dueRange }: ListSettings
 }
 
 function buildDueFilter(dueRange: ListSettings['dueRange'], today: string): WorkOrderFilter {
-  const shiftToday = (dayCount: number): string =>
+  const addDaysToToday = (dayCount: number): string =>
     format(addDays(parseISO(today), dayCount), 'yyyy-MM-dd');
   switch (dueRange) {
     case 'overdue':
-      return { dueTo: shiftToday(-1) };
+      return { dueTo: addDaysToToday(-1) };
     case 'today':
       return { dueFrom: today, dueTo: today };
     case 'week':
-      return { dueFrom: today, dueTo: shiftToday(7) };
+      return { dueFrom: today, dueTo: addDaysToToday(7) };
     case null:
       return {};
   }

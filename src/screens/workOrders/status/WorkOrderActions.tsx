@@ -6,11 +6,8 @@ import { useTranslation } from 'react-i18next';
 import type { WorkOrderStatus } from '../../../api/types';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
-import {
-  getNextStatus,
-  getOtherStatuses,
-  hasLockout,
-} from '../../../domain/workOrders/statusRules';
+import { hasLockout } from '../../../domain/workOrders/selectors';
+import { getNextStatus, getOtherStatuses } from '../../../domain/workOrders/statusRules';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import type { WorkOrderProps } from '../detail/types';

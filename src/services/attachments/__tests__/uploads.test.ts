@@ -6,6 +6,7 @@ import { createOfflineDevice, createSignedInDevice } from '../../../../dev/testi
 import { addPhoto, getUploads, queueWorkOrderWithPhoto } from '../../../../dev/testing/uploads';
 
 const UPLOAD_REQUEST = 'POST /attachments';
+const SIXTEEN_DAYS_MS = 16 * 24 * 3_600_000;
 
 let server: FakeServer;
 
@@ -22,13 +23,21 @@ function advanceTime(durationMs = 100) {
   return jest.advanceTimersByTimeAsync(durationMs);
 }
 
-it('uploads a photo by itself and logs it', async () => {
+it('uploads a photo by itself', async () => {
   const device = await createSignedInDevice(server);
 
   await addPhoto(device);
   await advanceTime();
 
   expect(getUploads(device)).toMatchObject([{ uploadState: 'done' }]);
+});
+
+it('logs an upload', async () => {
+  const device = await createSignedInDevice(server);
+
+  await addPhoto(device);
+  await advanceTime();
+
   expect(getLogMessages(device)).toContain('Photo for WO-1042 uploaded.');
 });
 
@@ -149,34 +158,56 @@ it('deletes only the photos of a work order that is discarded', async () => {
   expect(getUploads(device)).toMatchObject([{ ownerLabel: 'WO-1042' }]);
 });
 
-it("neither shows nor sends one user's photo while another is signed in", async () => {
-  const { user } = buildProfile();
-  server.profiles.push(buildProfile({ user: { ...user, id: 'second-user', username: 'lee' } }));
-  const device = await createOfflineDevice(server);
-  await addPhoto(device);
+describe("a user's unsent photo, after another user signs in", () => {
+  async function switchUserWithUnsentPhoto() {
+    const { user } = buildProfile();
+    server.profiles.push(buildProfile({ user: { ...user, id: 'second-user', username: 'lee' } }));
+    const device = await createOfflineDevice(server);
+    await addPhoto(device);
+    await device.services.auth.signOut();
+    await device.services.auth.signIn('lee', FAKE_PASSWORD);
+    await advanceTime();
+    return device;
+  }
 
-  await device.services.auth.signOut();
-  await device.services.auth.signIn('lee', FAKE_PASSWORD);
-  await advanceTime();
-  expect(getUploads(device)).toEqual([]);
-  expect(server.countRequests(UPLOAD_REQUEST)).toBe(0);
+  it('is not listed', async () => {
+    expect(getUploads(await switchUserWithUnsentPhoto())).toEqual([]);
+  });
 
-  await device.services.auth.signOut();
-  await device.services.auth.signIn('dana', FAKE_PASSWORD);
-  await advanceTime();
-  expect(getUploads(device)).toMatchObject([{ uploadState: 'done' }]);
+  it('is not sent', async () => {
+    await switchUserWithUnsentPhoto();
+
+    expect(server.countRequests(UPLOAD_REQUEST)).toBe(0);
+  });
+
+  it('uploads when its author signs in again', async () => {
+    const device = await switchUserWithUnsentPhoto();
+
+    await device.services.auth.signOut();
+    await device.services.auth.signIn('dana', FAKE_PASSWORD);
+    await advanceTime();
+
+    expect(getUploads(device)).toMatchObject([{ uploadState: 'done' }]);
+  });
 });
 
-it('removes an uploaded photo after two weeks, and never an unsent one', async () => {
+it('removes an uploaded photo after two weeks', async () => {
   const device = await createSignedInDevice(server);
   await addPhoto(device);
   await advanceTime();
-  server.injectFault({ fault: 'unreachable' });
-  await addPhoto(device);
-  device.clockOffsetMs = 16 * 24 * 3_600_000;
+  device.clockOffsetMs = SIXTEEN_DAYS_MS;
 
   await device.restartApp();
-  await advanceTime();
+
+  expect(getUploads(device)).toEqual([]);
+});
+
+it('keeps an unsent photo after two weeks', async () => {
+  const device = await createOfflineDevice(server);
+  await addPhoto(device);
+  device.clockOffsetMs = SIXTEEN_DAYS_MS;
+
+  await device.restartApp();
 
   expect(getUploads(device)).toMatchObject([{ uploadState: 'pending' }]);
 });
