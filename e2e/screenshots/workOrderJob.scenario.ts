@@ -14,6 +14,7 @@ test('starting and completing a job', async ({ page, capture }) => {
   await openTab(page, 'Labor');
   await capture('labor-with-timer');
   await getButton(page, 'Back').click();
+  await getButton(page, /^Overdue/).scrollIntoViewIfNeeded();
   await capture('working-now');
 
   await getButton(page, /Working now/).click();
@@ -73,4 +74,36 @@ test('creating and editing', async ({ page, capture }) => {
   await getButton(page, 'Back').click();
   await page.getByText('Follow-ups').scrollIntoViewIfNeeded();
   await capture('parent-with-follow-up');
+});
+
+test('a job that is closed while its timer runs', async ({ page, capture, queryDatabase }) => {
+  await openWorkOrder(page, 'WO-1042');
+  await getButton(page, 'Start timer').click();
+  await getButton(page, 'Complete work').click();
+  await getButton(page, 'Complete').waitFor();
+  await queryDatabase(`update work_orders set status = 'CLOSE' where wonum = 'WO-1042'`);
+  await getButton(page, 'Complete').click();
+  await page.getByRole('alert').waitFor();
+  await capture('complete-refused');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Log on another job').waitFor();
+  await capture('closed-with-timer');
+  await getButton(page, 'Log on another job').click();
+  await getButton(page, /WO-1038/).waitFor();
+  await capture('timer-picker');
+});
+
+test('setting a position', async ({ page, capture, setDeviceConditions }) => {
+  await openWorkOrder(page, 'WO-1042');
+  await openTab(page, 'Map');
+  await setDeviceConditions({ locationPermission: 'blocked' });
+  await getButton(page, 'Use my position').click();
+  await capture('position-denied');
+  await getButton(page, 'Not now').click();
+
+  await setDeviceConditions({ locationPermission: 'granted', hasGpsFix: false });
+  await getButton(page, 'Use my position').click();
+  await page.getByText('No GPS position').waitFor();
+  await capture('position-without-fix');
 });

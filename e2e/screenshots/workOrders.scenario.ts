@@ -95,6 +95,33 @@ test('work orders without offline data', async ({
   await capture('list-page-failed');
 });
 
+test('refused reads', async ({ page, signIn, capture, queryDatabase }) => {
+  await signIn('technician');
+  await openTab(page, 'Work');
+  const list = getWorkOrderList(page);
+  await list.getByText('WO-1043').waitFor();
+  await queryDatabase(`delete from work_orders where wonum = 'WO-1043'`);
+  await list.getByText('WO-1043').click();
+  await page.getByRole('heading', { name: 'Not found' }).waitFor();
+  await capture('detail-not-found');
+
+  await getButton(page, 'Back').click();
+  await queryDatabase(`delete from group_grants where "grant" = 'workorders.read'`);
+  await list.getByText('WO-1038').click();
+  await page.getByRole('heading', { name: 'Not permitted' }).waitFor();
+  await capture('detail-not-permitted');
+});
+
+test('a slow save', async ({ page, signIn, capture, setFault }) => {
+  await signIn('technician');
+  await openWorkOrder(page, 'WO-1042');
+  await getButton(page, 'Add labor').click();
+  await getButton(page, '2 h').click();
+  await setFault({ fault: 'noResponse', pathPrefix: '/sync' });
+  await getButton(page, 'Save labor').click();
+  await capture('labor-saving');
+});
+
 test('work orders offline', async ({ page, signIn, cutNetwork, restoreNetwork, capture }) => {
   await signIn('technician');
   await acceptOfflineInvitation(page);

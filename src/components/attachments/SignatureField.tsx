@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { mergeAttachments } from '../../domain/attachments/attachmentItems';
 import { useCapture } from '../../hooks/useCapture';
 import { useUploads } from '../../hooks/useUploads';
-import { Field } from '../forms/Field';
 import { ListCard } from '../ListCard';
 import { ListRow } from '../ListRow';
 import type { AttachmentsProps } from './AttachmentsPanel';
@@ -19,18 +18,16 @@ export function SignatureField({ owner, attachments }: AttachmentsProps): ReactE
     ({ category }) => category === 'signature',
   );
   return (
-    <Field label={t('attachments.category.signature')} hint={t('attachments.signature.optional')}>
-      <ListCard>
-        {signatures.map((item) => (
-          <ImageRow key={item.localId} item={item} />
-        ))}
-        <ListRow
-          icon={Signature}
-          tone="accent"
-          title={t('attachments.signature.add')}
-          onPress={captureSignature}
-        />
-      </ListCard>
-    </Field>
+    <ListCard title={t('attachments.signature.optional')}>
+      {signatures.map((item) => (
+        <ImageRow key={item.localId} item={item} />
+      ))}
+      <ListRow
+        icon={Signature}
+        tone="accent"
+        title={t('attachments.signature.add')}
+        onPress={captureSignature}
+      />
+    </ListCard>
   );
 }

@@ -45,7 +45,7 @@ export const attachments = {
     clear: 'Clear',
     accept: 'Accept',
     saved: 'Signature saved',
-    optional: 'Optional',
+    optional: 'Signature (optional)',
     add: 'Add signature',
   },
   viewer: {

@@ -1,6 +1,6 @@
 export const meters = {
   detailTitle: 'Meter on {{assetnum}}',
-  change: 'Record {{meter}}: {{value}}',
+  change: '{{meter}}: record {{value}}',
   enterReading: 'Enter reading',
   enterReadingFor: 'Enter reading: {{meter}}',
   edit: 'Edit',
@@ -44,7 +44,7 @@ export const meters = {
     confirm: 'Void reading',
     keep: 'Keep it',
     saved: 'Reading voided',
-    change: 'Void a reading of {{meter}}',
+    change: '{{meter}}: void a reading',
     refusedTitle: 'You cannot void {{value}}',
     errors: {
       notPermitted: 'If it is wrong, ask the person who took it, or a supervisor, to void it.',

@@ -62,6 +62,7 @@ export const routes = {
     nothingToRecordAdvice: 'This stop has no questions. Look it over, then go on.',
     blankTitle_one: 'Leave 1 meter unread?',
     blankTitle_other: 'Leave {{count}} meters unread?',
+    blankLine: '{{meter}} has no reading.',
     blankConfirm: 'Leave unread',
     blankCancel: 'Go back',
     editAnswers: 'Edit answers',

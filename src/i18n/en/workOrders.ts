@@ -96,6 +96,14 @@ export const workOrders = {
     },
   },
   main: {
+    draft: {
+      title: 'Draft until approved',
+      message: 'Work can start once a supervisor approves it.',
+    },
+    readOnly: {
+      title: 'Read-only',
+      message: 'Any further work needs a follow-up.',
+    },
     lockoutRequired: 'Lockout required',
     safetyPlan: 'Read the safety plan',
     hazardCount_one: '1 hazard',

@@ -10,6 +10,7 @@ import { TorchButton } from '../../components/camera/TorchButton';
 import type { Camera } from '../../components/camera/useCamera';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/layout/Flex';
+import { useToastOffset } from '../../components/overlays/useToastOffset';
 import { Touchable } from '../../components/Touchable';
 import { radius, spacing } from '../../constants/theme';
 import { useAdapters } from '../../hooks/useAdapters';
@@ -18,6 +19,8 @@ import { useGpsStamp } from '../../hooks/usePosition';
 import { createStyles } from '../../hooks/useTheme';
 import type { PhotoCameraHandle } from '../../platform/platformAdapters';
 import type { Coordinates } from '../../platform/serviceAdapters';
+
+const SHUTTER_SIZE = 80;
 
 interface PhotoViewfinderProps {
   camera: Camera;
@@ -39,6 +42,7 @@ export function PhotoViewfinder({
   const [isReady, setIsReady] = useState(false);
   const getGpsStamp = useGpsStamp();
   const hasPosition = getGpsStamp() !== undefined;
+  useToastOffset(SHUTTER_SIZE + 2 * spacing.lg);
 
   async function takePhoto(): Promise<void> {
     setIsReady(false);
@@ -95,8 +99,8 @@ const useStyles = createStyles(({ colors }) => ({
   preview: { flex: 1 },
   controls: { padding: spacing.lg },
   shutter: {
-    width: 80,
-    height: 80,
+    width: SHUTTER_SIZE,
+    height: SHUTTER_SIZE,
     padding: spacing.xs,
     borderRadius: radius.pill,
     borderWidth: 4,

@@ -49,7 +49,7 @@ function AnswersForm({
       errorMessage={errorMessage}
     >
       {stop && (
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant="title" maxFontSizeMultiplier={1.3}>
           {stop.description}
         </AppText>
       )}

@@ -31,7 +31,7 @@ export function SkipReasonFormScreen({ route }: ScreenProps<'SkipReasonForm'>): 
       errorMessage={errorMessage}
     >
       {stop && (
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant="title" maxFontSizeMultiplier={1.3}>
           {stop.description}
         </AppText>
       )}

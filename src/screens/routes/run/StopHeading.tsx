@@ -33,7 +33,7 @@ export function StopHeading({ run, stop, definition }: StopHeadingProps): ReactE
         action={{ label: t('routes.stop.allStops'), onPress: () => run.openStop(null) }}
       />
       <Column gap="none" style={styles.title}>
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant="title" maxFontSizeMultiplier={1.3}>
           {definition.description}
         </AppText>
         <AppText variant="caption" color="muted">

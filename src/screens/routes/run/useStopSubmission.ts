@@ -35,7 +35,9 @@ export function useStopSubmission(openStop: OpenStop): (input: StopInput) => Pro
     if (unreadMeters.length === 0) return true;
     return confirm({
       title: t('routes.stop.blankTitle', { count: unreadMeters.length }),
-      message: unreadMeters.map(({ description }) => description).join('\n'),
+      message: unreadMeters
+        .map(({ description }) => t('routes.stop.blankLine', { meter: description }))
+        .join('\n'),
       confirmLabel: t('routes.stop.blankConfirm'),
       cancelLabel: t('routes.stop.blankCancel'),
     });

@@ -47,6 +47,19 @@ it('queues tasks, labor, failure codes, note and status together', async () => {
   ]);
 });
 
+it('shows the hours already logged beside those of the timer', async () => {
+  const startAt = '2024-03-04T08:00:00.000Z';
+  const labor = [
+    { localId: 'entry', laborCode: 'dana', laborName: 'Dana Okafor', hours: 2, startAt },
+  ];
+  await renderWorkOrder({ status: 'INPRG', labor });
+  await pressButton('Start timer');
+
+  await pressButton('Complete work');
+
+  expect(await screen.findByText('Adds to the 2 h already logged.')).toBeOnTheScreen();
+});
+
 it('queues only the status when nothing else was entered', async () => {
   const { getQueue } = await renderWorkOrder({ status: 'INPRG' });
 

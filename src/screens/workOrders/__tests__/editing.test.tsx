@@ -26,6 +26,14 @@ it('opens an offline follow-up with a temporary number and its parent’s asset'
   expect(screen.getByText('Raw water pump 2')).toBeOnTheScreen();
 });
 
+it('opens a follow-up as a draft that awaits approval', async () => {
+  await renderWorkOrder();
+
+  await saveFollowUp('Replace the sleeve');
+
+  expect(await screen.findByText('Draft until approved')).toBeOnTheScreen();
+});
+
 it('gives the next new work order the next temporary number', async () => {
   await renderWorkOrder();
   await saveFollowUp('Replace the sleeve');

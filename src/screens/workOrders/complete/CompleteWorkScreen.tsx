@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import type { Schemas } from '../../../api/types';
+import { AppText } from '../../../components/AppText';
 import { SignatureField } from '../../../components/attachments/SignatureField';
 import { Card } from '../../../components/Card';
 import { FormScreen } from '../../../components/forms/FormScreen';
@@ -39,6 +40,7 @@ function CompletionForm({ workOrder, title }: WorkOrderFormProps): ReactElement 
   const timer = useLastValue(currentTimer);
   const isGuarded = useDoubleTapGuard();
   const openTasks = workOrder.tasks.filter(({ status }) => status !== 'COMP');
+  const loggedHours = getLoggedHours(workOrder);
   const schema = z.object({
     hours: createOptionalHoursSchema(t),
     doneTaskIds: z.array(z.number()),
@@ -66,14 +68,6 @@ function CompletionForm({ workOrder, title }: WorkOrderFormProps): ReactElement 
     });
   }
 
-  function getHoursHint(): string {
-    if (timer) return t('workOrders.timer.hoursHint');
-    const hours = getLoggedHours(workOrder);
-    return hours > 0
-      ? t('workOrders.completion.alreadyLogged', { hours })
-      : t('workOrders.completion.nothingLogged');
-  }
-
   return (
     <FormScreen
       title={title}
@@ -85,7 +79,16 @@ function CompletionForm({ workOrder, title }: WorkOrderFormProps): ReactElement 
     >
       <FormHeading woId={workOrder.id} />
       <Card>
-        <HoursField control={form.control} name="hours" hint={getHoursHint()} />
+        <HoursField
+          control={form.control}
+          name="hours"
+          hint={timer && t('workOrders.timer.hoursHint')}
+        />
+        <AppText variant="caption" color="muted">
+          {loggedHours > 0
+            ? t('workOrders.completion.alreadyLogged', { hours: loggedHours })
+            : t('workOrders.completion.nothingLogged')}
+        </AppText>
       </Card>
       {openTasks.length > 0 && (
         <Controller

@@ -16,8 +16,9 @@ interface OpenTasksCardProps {
 
 export function OpenTasksCard({ tasks, doneTaskIds, onChange }: OpenTasksCardProps): ReactElement {
   const { t } = useTranslation();
+  const openCount = tasks.length - doneTaskIds.length;
   return (
-    <ListCard title={t('workOrders.completion.openTasks', { count: tasks.length })}>
+    <ListCard title={t('workOrders.completion.openTasks', { count: openCount })}>
       {tasks.map(({ taskId, description }) => (
         <TaskCheckbox
           key={taskId}
@@ -31,7 +32,7 @@ export function OpenTasksCard({ tasks, doneTaskIds, onChange }: OpenTasksCardPro
           variant="text"
           icon={CheckCheck}
           label={t('workOrders.completion.tickAll')}
-          isDisabled={doneTaskIds.length === tasks.length}
+          isDisabled={openCount === 0}
           onPress={() => onChange(tasks.map(({ taskId }) => taskId))}
         />
       )}

@@ -9,8 +9,13 @@ import { describePriority } from '../../../components/workOrders/describePriorit
 import { MAX_DESCRIPTION_LENGTH, PRIORITIES } from '../../../domain/workOrders/fieldValues';
 import type { WorkOrderForm } from './useWorkOrderForm';
 
+interface RequiredFieldsProps {
+  form: WorkOrderForm;
+  autoFocus?: boolean;
+}
+
 /** The two fields that every work order needs. */
-export function RequiredFields({ form }: { form: WorkOrderForm }): ReactElement {
+export function RequiredFields({ form, autoFocus }: RequiredFieldsProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Card gap="lg">
@@ -21,6 +26,7 @@ export function RequiredFields({ form }: { form: WorkOrderForm }): ReactElement 
         placeholder={t('workOrders.form.descriptionPlaceholder')}
         maxLength={MAX_DESCRIPTION_LENGTH}
         enterKeyHint="done"
+        autoFocus={autoFocus}
       />
       <Controller
         control={form.control}

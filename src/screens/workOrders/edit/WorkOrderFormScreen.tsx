@@ -71,7 +71,8 @@ export function WorkOrderFormScreen({ route }: ScreenProps<'WorkOrderForm'>): Re
       errorMessage={errorMessage}
     >
       {parentWoId && <ParentNotice parentWoId={parentWoId} />}
-      <RequiredFields form={form} />
+      {/* With the asset fields, a focused description would receive a hardware scan. */}
+      <RequiredFields form={form} autoFocus={Boolean(parentWoId)} />
       {!parentWoId && <AssetFields form={form} />}
       {(canSelfApprove || editedPayload?.isSelfApproved) && (
         <ListCard>

@@ -71,8 +71,10 @@ export function ActionTiles({ workOrder, onSelectTab }: WorkOrderTabProps): Reac
   ]);
   if (actions.length === 0) return null;
 
+  // Five tiles form rows of three and two, not four and one.
+  const rowCount = Math.ceil(actions.length / (width / fontScale < FOUR_COLUMN_MIN_WIDTH ? 3 : 4));
   return (
-    <Grid columnCount={width / fontScale < FOUR_COLUMN_MIN_WIDTH ? 3 : 4}>
+    <Grid columnCount={Math.ceil(actions.length / rowCount)}>
       {actions.map((action) => (
         <ActionTile key={action.label} {...action} />
       ))}

@@ -16,6 +16,7 @@ import { NotesCard } from './NotesCard';
 import { PlanningCard } from './PlanningCard';
 import { RelatedRecordsCard } from './RelatedRecordsCard';
 import { SafetySummary } from './SafetySummary';
+import { StatusNotice } from './StatusNotice';
 
 /** The header may truncate a longer description, so the Details card repeats it. */
 const MAX_HEADER_DESCRIPTION_LENGTH = 60;
@@ -31,6 +32,7 @@ export function MainTab({ workOrder, onSelectTab }: WorkOrderTabProps): ReactEle
   return (
     <>
       {timer && status !== 'INPRG' && <TimerCard woId={id} timer={timer} status={status} />}
+      <StatusNotice workOrder={workOrder} />
       <SafetySummary workOrder={workOrder} onPress={() => onSelectTab('safety')} />
       <RelatedRecordsCard workOrder={workOrder} />
       {(isDescriptionLong || Boolean(longDescription)) && (
