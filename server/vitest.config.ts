@@ -4,6 +4,8 @@ export default defineConfig({
   test: {
     include: ['{src,dev}/**/*.test.ts'],
     globalSetup: './test/globalSetup.ts',
+    isolate: false,
+    setupFiles: './test/resetModules.ts',
     restoreMocks: true,
     testTimeout: 30_000,
     hookTimeout: 60_000,
