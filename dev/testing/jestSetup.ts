@@ -1,5 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
 
+// React's development build captures a stack for each element, and Jest's default is 100 frames.
+Error.stackTraceLimit = 10;
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
