@@ -34,6 +34,18 @@ const serverZone = {
   message: 'The app knows the server through the generated API types only.',
 };
 
+/** Metro bundles all that an entry point exports, whether or not the app uses it. */
+const LARGE_ENTRY_POINTS = [
+  {
+    name: 'lucide-react-native',
+    allowTypeImports: true,
+    message: 'Import lucide-react-native/icons/<name>; the barrel adds 2.7 MB to the bundle.',
+  },
+  { name: 'date-fns', message: 'Import date-fns/<name>; the barrel has 300 modules.' },
+  { name: 'es-toolkit', message: 'Import es-toolkit/<group>/<name>; the barrel has 220 modules.' },
+  { name: 'zod', message: 'Import zod/v3; every other entry point includes all locales.' },
+];
+
 module.exports = defineConfig([
   globalIgnores([
     'server/',
@@ -59,19 +71,14 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
       'import/no-unresolved': 'off',
       'import/no-restricted-paths': ['error', { zones: [...layerZones, devZone, serverZone] }],
-      'no-restricted-imports': [
-        'error',
-        {
-          name: 'lucide-react-native',
-          allowTypeImports: true,
-          message: 'Import lucide-react-native/icons/<name>; the barrel adds 2.7 MB to the bundle.',
-        },
-      ],
     },
   },
   {
     files: ['src/**'],
-    rules: { 'no-restricted-globals': ['error', '__DEV__', 'window', 'document'] },
+    rules: {
+      'no-restricted-globals': ['error', '__DEV__', 'window', 'document'],
+      'no-restricted-imports': ['error', ...LARGE_ENTRY_POINTS],
+    },
   },
   {
     files: ['**/__tests__/**/*.{ts,tsx}', '**/*.{test,spec}.{ts,tsx}'],

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { mapValues } from 'es-toolkit';
+import { mapValues } from 'es-toolkit/object/mapValues';
 
 import type { Schemas, SessionProfile } from '../../src/api/types';
 import { BatchProcessor, type Batch } from './BatchProcessor';

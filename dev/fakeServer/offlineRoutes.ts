@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import type { DatasetName, Schemas, SyncRecord } from '../../src/api/types';
 import { getReferenceKey, type RecordReference } from '../../src/domain/records/recordKeys';

@@ -1,7 +1,7 @@
 import './shell/shell.css';
 import './adapters/standIns.css';
 
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { registerRootComponent } from 'expo';
 import { BackHandler } from 'react-native';
 

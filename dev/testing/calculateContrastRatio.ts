@@ -1,4 +1,4 @@
-import { sum } from 'es-toolkit';
+import { sum } from 'es-toolkit/math/sum';
 
 /** The weights of red, green and blue in WCAG's relative luminance. */
 const CHANNEL_WEIGHTS = [0.2126, 0.7152, 0.0722];

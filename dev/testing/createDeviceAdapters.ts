@@ -1,4 +1,5 @@
-import { asyncNoop, noop } from 'es-toolkit';
+import { asyncNoop } from 'es-toolkit/function/asyncNoop';
+import { noop } from 'es-toolkit/function/noop';
 
 import type {
   DeviceAdapters,

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import LibsqlDatabase from 'libsql';
 
 import type { SqliteAdapter, SqlValue } from '../../src/platform/coreAdapters';

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { useEffect, useEffectEvent, useImperativeHandle, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 

@@ -1,4 +1,4 @@
-import { isPlainObject } from 'es-toolkit';
+import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
 import createClient, { type Client } from 'openapi-fetch';
 
 import { REQUEST_TIMEOUT_MS } from '../constants/config';

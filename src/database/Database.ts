@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 
 import type { SqliteAdapter, SqliteConnection } from '../platform/coreAdapters';
 import bundledMigrations from './migrations/migrations';

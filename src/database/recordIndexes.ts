@@ -1,4 +1,5 @@
-import { isEqual, snakeCase } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { snakeCase } from 'es-toolkit/string/snakeCase';
 
 import { buildBalanceQuery, buildMovementQuery } from '../domain/inventory/listQueries';
 import { buildDocumentQuery } from '../domain/purchasing/listQuery';

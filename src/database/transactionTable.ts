@@ -1,5 +1,6 @@
 import { getTableColumns, inArray } from 'drizzle-orm';
-import { chunk, omit } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { omit } from 'es-toolkit/object/omit';
 
 import type { PendingTransaction } from '../domain/transactions/types';
 import type { QueryRunner } from './Database';

@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit';
+import { round } from 'es-toolkit/math/round';
 
 /** Parses typed `text` with a point or a comma as the decimal separator. Returns `null` if invalid. */
 export function parseDecimal(text: string): number | null {

@@ -1,4 +1,5 @@
-import { compact, round } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { round } from 'es-toolkit/math/round';
 import { useTranslation } from 'react-i18next';
 
 import { COORDINATE_DECIMAL_COUNT } from '../domain/map/coordinates';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import { useStore } from 'zustand';
 
 import { getOfflineReadiness, type OfflineReadiness } from '../domain/connection/offlineReadiness';

@@ -1,4 +1,4 @@
-import { withTimeout } from 'es-toolkit';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import { useTranslation } from 'react-i18next';
 
 import type { Position } from '../platform/serviceAdapters';

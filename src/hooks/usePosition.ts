@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { delay, noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
+import { delay } from 'es-toolkit/promise/delay';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 

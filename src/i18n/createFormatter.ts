@@ -1,11 +1,9 @@
 import { tz, tzOffset } from '@date-fns/tz';
-import {
-  addMinutes,
-  differenceInCalendarDays,
-  differenceInMinutes,
-  format,
-  parseISO,
-} from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
 
 /** An ISO 8601 timestamp, or a date without a time (`2027-01-15`), which no time zone shifts. */

@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit';
+import { round } from 'es-toolkit/math/round';
 import type { TFunction } from 'i18next';
 
 /** "8 m away", "240 m away", "1.3 km away", "52 km away" */

@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit';
+import { round } from 'es-toolkit/math/round';
 import type { TFunction } from 'i18next';
 
 /** "3 kB", "1.2 MB" */

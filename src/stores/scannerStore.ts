@@ -1,4 +1,4 @@
-import { without } from 'es-toolkit';
+import { without } from 'es-toolkit/array/without';
 import { createStore } from 'zustand';
 
 interface ScanReceiver {

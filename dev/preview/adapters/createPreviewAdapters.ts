@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 
 import { version } from '../../../package.json';
 import { captureSvgAsPng } from '../../../src/platform/native/captureSvgAsPng';

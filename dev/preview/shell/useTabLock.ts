@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { create } from 'zustand';
 
 /** Tells if this tab holds the lock. The browser lets only one tab open the SQLite files. */

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import * as SplashScreen from 'expo-splash-screen';
 
 import { FakeServer } from '../../../dev/fakeServer/FakeServer';

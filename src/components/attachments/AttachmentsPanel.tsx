@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import Camera from 'lucide-react-native/icons/camera';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Signature from 'lucide-react-native/icons/signature';

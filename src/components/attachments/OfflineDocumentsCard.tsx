@@ -1,4 +1,5 @@
-import { intersectionBy, sumBy } from 'es-toolkit';
+import { intersectionBy } from 'es-toolkit/array/intersectionBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import FileText from 'lucide-react-native/icons/file-text';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement } from 'react';

@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit';
+import { round } from 'es-toolkit/math/round';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, Ref } from 'react';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import type { Schemas } from '../../api/types';
 import { buildComparison, buildIn } from '../records/conditions';

@@ -1,5 +1,7 @@
-import { getISODay, parseISO } from 'date-fns';
-import { round, sumBy } from 'es-toolkit';
+import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
+import { round } from 'es-toolkit/math/round';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { Schemas, WorkOrderSummary } from '../../api/types';
 

@@ -1,4 +1,4 @@
-import { without } from 'es-toolkit';
+import { without } from 'es-toolkit/array/without';
 
 import type { RecordQueryOf } from '../records/recordQuery';
 import { ALL_STATUSES } from '../workOrders/statusRules';

@@ -1,4 +1,5 @@
-import { orderBy, unionBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { unionBy } from 'es-toolkit/array/unionBy';
 
 import type { Transaction } from '../../api/types';
 import { findDependents, getCreatedIds } from '../transactions/dependents';

@@ -1,4 +1,5 @@
-import { round, sumBy } from 'es-toolkit';
+import { round } from 'es-toolkit/math/round';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 /** A shorter total length is an accidental touch. */
 const MIN_TOTAL_STROKE_LENGTH = 24;

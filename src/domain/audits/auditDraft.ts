@@ -1,4 +1,5 @@
-import { difference, union } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { union } from 'es-toolkit/array/union';
 
 import type { Schemas } from '../../api/types';
 import type { AssetSummary } from '../assets/types';

@@ -1,6 +1,7 @@
 import { TZDate } from '@date-fns/tz';
-import { addDays, format } from 'date-fns';
-import { sortBy } from 'es-toolkit';
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { Schemas, SyncRecord } from '../../api/types';
 import { addHistoryEntry } from '../assets/addHistoryEntry';

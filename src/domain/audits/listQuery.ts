@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import { buildComparison } from '../records/conditions';
 import type { RecordQueryOf } from '../records/recordQuery';

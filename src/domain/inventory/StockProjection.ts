@@ -1,4 +1,6 @@
-import { round, sortBy, sumBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { round } from 'es-toolkit/math/round';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { SyncRecord } from '../../api/types';
 import type { ReducerContext } from '../transactions/types';

@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
 
 import { matchesCode } from '../scan/codes';
 import type { BinAddress, BinStock, Item } from './types';

@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit';
+import { round } from 'es-toolkit/math/round';
 
 import type { SyncRecord } from '../../api/types';
 import { insertChronologically } from '../records/insertChronologically';

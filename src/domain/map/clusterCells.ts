@@ -1,4 +1,5 @@
-import { clamp, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { clamp } from 'es-toolkit/math/clamp';
 import Supercluster, { type PointFeature } from 'supercluster';
 
 import type { Point } from './coordinates';

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import type { Schemas } from '../../api/types';
 import type { Point } from './coordinates';

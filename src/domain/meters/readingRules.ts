@@ -1,4 +1,4 @@
-import { windowed } from 'es-toolkit';
+import { windowed } from 'es-toolkit/array/windowed';
 
 import type { PayloadOf } from '../transactions/types';
 import { isOutsideLimits, parseMeasurement } from './measurements';

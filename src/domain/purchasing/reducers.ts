@@ -1,4 +1,6 @@
-import { compact, isUndefined, omitBy } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { omitBy } from 'es-toolkit/object/omitBy';
+import { isUndefined } from 'es-toolkit/predicate/isUndefined';
 
 import { insertChronologically } from '../records/insertChronologically';
 import type { RecordLookup, RecordReference } from '../records/recordKeys';

@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { Page } from '../../api/types';
 import { getReferenceKey, type RecordMap } from './recordKeys';

@@ -1,4 +1,9 @@
-import { endOfMonth, format, parseISO, startOfMonth, subDays, subMonths } from 'date-fns';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { subDays } from 'date-fns/subDays';
+import { subMonths } from 'date-fns/subMonths';
 
 export const PERIOD_PRESETS = [
   'last7Days',

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 export const MAX_SAVED_REPORT_COUNT = 30;
 export const MAX_SAVED_MEGABYTES = 100;

@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 
 import { isOutsideLimits, parseMeasurement } from '../meters/measurements';
 import type { PayloadOf } from '../transactions/types';

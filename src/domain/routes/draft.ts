@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import { EMPTY_READING_INPUT } from '../meters/readingRules';
 import type { Meter, ReadingInput } from '../meters/types';

@@ -1,6 +1,7 @@
 import { tz } from '@date-fns/tz';
-import { addDays, format } from 'date-fns';
-import { sumBy } from 'es-toolkit';
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { Inspection, InspectionStop, Route, RouteStop } from './types';
 

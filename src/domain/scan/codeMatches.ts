@@ -1,4 +1,5 @@
-import { isString, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
+import { isString } from 'es-toolkit/predicate/isString';
 
 import type { Schemas, SyncRecord } from '../../api/types';
 import type { RecordOf, RecordType } from '../records/recordKeys';

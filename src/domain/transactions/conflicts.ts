@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { SyncRecord } from '../../api/types';
 import { getRecordKey, getReferenceKey } from '../records/recordKeys';

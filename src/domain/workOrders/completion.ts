@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { WorkOrder } from '../../api/types';
 import type { Change } from '../transactions/types';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import type { WorkOrder } from '../../api/types';
 import { hasCoordinates, type OptionalPoint } from '../position/distance';

@@ -1,6 +1,10 @@
-import { differenceInMilliseconds, min, subMilliseconds } from 'date-fns';
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
+import { min } from 'date-fns/min';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { millisecondsInHour } from 'date-fns/constants';
-import { mapValues, omit, round } from 'es-toolkit';
+import { round } from 'es-toolkit/math/round';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { omit } from 'es-toolkit/object/omit';
 
 import type { Schemas } from '../../api/types';
 

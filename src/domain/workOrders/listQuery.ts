@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import type { Schemas, WorkOrder, WorkOrderStatus } from '../../api/types';
 import { buildIn, buildComparison } from '../records/conditions';

@@ -1,4 +1,5 @@
-import { mapValues, without } from 'es-toolkit';
+import { without } from 'es-toolkit/array/without';
+import { mapValues } from 'es-toolkit/object/mapValues';
 
 import type { SyncRecord, WorkOrder } from '../../api/types';
 import { insertChronologically } from '../records/insertChronologically';

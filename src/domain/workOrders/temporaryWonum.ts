@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import { getNextTemporaryNumber } from '../transactions/getNextTemporaryNumber';
 import type { Change } from '../transactions/types';

@@ -1,5 +1,5 @@
 import { renderHook } from '@testing-library/react-native';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import type { ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 

@@ -1,4 +1,4 @@
-import { withTimeout } from 'es-toolkit';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import type Svg from 'react-native-svg';
 
 const CAPTURE_TIMEOUT_MS = 5000;

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import * as Haptics from 'expo-haptics';
 
 import type { HapticFeedback, HapticsAdapter } from '../serviceAdapters';

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { randomUUID } from 'expo-crypto';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 

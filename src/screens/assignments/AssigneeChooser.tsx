@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import Check from 'lucide-react-native/icons/check';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import Users from 'lucide-react-native/icons/users';

@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { without } from 'es-toolkit';
+import { without } from 'es-toolkit/array/without';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,4 +1,5 @@
-import { clamp, invariant } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
+import { invariant } from 'es-toolkit/util/invariant';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 import type { TFunction } from 'i18next';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { useLayoutEffect, useRef, type ReactElement } from 'react';
@@ -7,7 +7,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type Svg from 'react-native-svg';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { Button } from '../../components/Button';
 import { FieldError } from '../../components/forms/FieldError';
@@ -32,7 +32,7 @@ interface SignatureValues {
   strokes: Stroke[];
 }
 
-function createSchema(t: TFunction): z.ZodType<SignatureValues, SignatureValues> {
+function createSchema(t: TFunction): z.ZodType<SignatureValues> {
   return z.object({
     signerName: z.string().trim().min(1, t('attachments.signature.nameRequired')),
     strokes: z

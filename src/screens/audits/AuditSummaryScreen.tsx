@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

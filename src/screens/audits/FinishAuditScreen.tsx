@@ -1,5 +1,5 @@
 import { CommonActions } from '@react-navigation/native';
-import { without } from 'es-toolkit';
+import { without } from 'es-toolkit/array/without';
 import Cog from 'lucide-react-native/icons/cog';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';

@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
 
 import type { ValuesByKey } from '../../database/storedValueTable';
 import type { LocationSummary } from '../../domain/assets/types';

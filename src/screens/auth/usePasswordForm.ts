@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { ApiError } from '../../api/errors';
 import type { Schemas } from '../../api/types';
@@ -46,7 +46,7 @@ export function usePasswordForm(temporaryPassword = ''): PasswordForm {
         })
         .refine((values) => values.repeatedPassword === values.newPassword, {
           path: ['repeatedPassword'],
-          error: t('auth.newPassword.mismatch'),
+          message: t('auth.newPassword.mismatch'),
         }),
     ),
   });

@@ -1,4 +1,5 @@
-import { partition, takeWhile } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
+import { takeWhile } from 'es-toolkit/array/takeWhile';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

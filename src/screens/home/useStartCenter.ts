@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { Portlet } from '../../api/types';
 import { useDeviceAction } from '../../hooks/useDeviceAction';

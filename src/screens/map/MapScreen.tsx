@@ -1,4 +1,5 @@
-import { difference, xor } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { xor } from 'es-toolkit/array/xor';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,5 @@
-import { round, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { round } from 'es-toolkit/math/round';
 import Layers from 'lucide-react-native/icons/layers';
 import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactElement } from 'react';

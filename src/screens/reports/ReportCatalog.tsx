@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

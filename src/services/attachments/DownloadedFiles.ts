@@ -1,5 +1,5 @@
 import { Semaphore } from 'async-mutex';
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 import { createStore } from 'zustand/vanilla';
 
 import type { ApiClient } from '../../api/ApiClient';

@@ -1,5 +1,6 @@
-import { differenceInDays, format } from 'date-fns';
-import { noop } from 'es-toolkit';
+import { differenceInDays } from 'date-fns/differenceInDays';
+import { format } from 'date-fns/format';
+import { noop } from 'es-toolkit/function/noop';
 import { createStore } from 'zustand/vanilla';
 
 import {

@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { difference } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
 
 import type { ApiClient } from '../../api/ApiClient';
 import { ApiError, ConnectionError, getErrorMessage, hasStatus } from '../../api/errors';

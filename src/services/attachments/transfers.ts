@@ -1,4 +1,6 @@
-import { isNil, omitBy, pick } from 'es-toolkit';
+import { omitBy } from 'es-toolkit/object/omitBy';
+import { pick } from 'es-toolkit/object/pick';
+import { isNil } from 'es-toolkit/predicate/isNil';
 
 import type { ApiClient } from '../../api/ApiClient';
 import { ConnectionError } from '../../api/errors';

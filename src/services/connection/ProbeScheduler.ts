@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 
 const MIN_PROBE_INTERVAL_MS = 1_000;
 

@@ -1,4 +1,5 @@
-import { isEqual, noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { fetchSession } from '../../api/fetchSession';
 import { REFRESH_INTERVAL_MS } from '../../constants/config';

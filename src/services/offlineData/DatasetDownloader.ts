@@ -1,4 +1,5 @@
-import { chunk, sumBy } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { hasStatus } from '../../api/errors';
 import type { DatasetName } from '../../api/types';

@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { getErrorMessage } from '../../api/errors';
 import type { DatasetName } from '../../api/types';

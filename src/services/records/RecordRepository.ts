@@ -1,4 +1,5 @@
-import { noop, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { noop } from 'es-toolkit/function/noop';
 
 import type { DatasetName, Page } from '../../api/types';
 import { PAGE_SIZE } from '../../constants/config';

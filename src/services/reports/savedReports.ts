@@ -1,6 +1,6 @@
 import { tz } from '@date-fns/tz';
-import { format } from 'date-fns';
-import { difference } from 'es-toolkit';
+import { format } from 'date-fns/format';
+import { difference } from 'es-toolkit/array/difference';
 
 import { selectRetainedReports } from '../../domain/reports/retention';
 import type { ReportRequest, SavedReport } from '../../domain/reports/types';

@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { SyncRecord } from '../../api/types';
 import { selectRecordsByCode } from '../../database/recordTable';

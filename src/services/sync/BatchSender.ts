@@ -1,4 +1,5 @@
-import { isPlainObject, noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
+import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
 
 import type { ApiClient } from '../../api/ApiClient';
 import { getErrorMessage } from '../../api/errors';

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { createStore } from 'zustand/vanilla';
 
 import { MAX_LOG_ENTRY_COUNT } from '../../constants/config';

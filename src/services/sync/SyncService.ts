@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
-import { mapValues, takeWhile } from 'es-toolkit';
+import { takeWhile } from 'es-toolkit/array/takeWhile';
+import { mapValues } from 'es-toolkit/object/mapValues';
 
 import type { ApiClient } from '../../api/ApiClient';
 import { ApiError, getErrorMessage } from '../../api/errors';

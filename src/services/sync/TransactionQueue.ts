@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { differenceBy } from 'es-toolkit';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
 
 import type { SyncRecord } from '../../api/types';
 import type { QueryRunner } from '../../database/Database';

@@ -1,4 +1,4 @@
-import { findKey } from 'es-toolkit';
+import { findKey } from 'es-toolkit/object/findKey';
 
 import { createRecordLookup } from '../../domain/records/recordKeys';
 import {

@@ -1,4 +1,5 @@
-import { compact, uniq } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { uniq } from 'es-toolkit/array/uniq';
 import Shapes from 'lucide-react-native/icons/shapes';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 
 import type { Asset, Classification } from '../../../domain/assets/types';
 import { parseDecimal } from '../../../domain/parseNumber';
@@ -76,7 +76,7 @@ export function parseAssetFormValues(
   };
 }
 
-export function createAssetSchema(t: TFunction): z.ZodType<AssetFormValues, AssetFormValues> {
+export function createAssetSchema(t: TFunction): z.ZodType<AssetFormValues> {
   return createSharedSchema<AssetFormValues>(t).superRefine((values, context) => {
     values.classification?.attributes.forEach(({ type, domainValues }, index) => {
       const text = parseOptionalText(values.attributeTexts[index] ?? '');

@@ -1,6 +1,7 @@
-import { isEqual, pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { TFunction } from 'i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Asset, Location, OperatingStatus } from '../../../domain/assets/types';
 import { parseDecimal } from '../../../domain/parseNumber';
@@ -68,7 +69,7 @@ function isValidCoordinate(values: SharedFormValues, field: 'lat' | 'lon', limit
 
 export function createSharedSchema<Values extends SharedFormValues>(
   t: TFunction,
-): z.ZodType<Values, Values> {
+): z.ZodType<Values> {
   return z
     .custom<Values>()
     .refine(({ description }) => description.trim() !== '', {

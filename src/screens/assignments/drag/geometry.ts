@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 
 /** The height of the band inside the top and the bottom edge in which a drag scrolls. */
 const SCROLL_BAND_HEIGHT = 40;

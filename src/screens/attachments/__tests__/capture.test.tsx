@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 
 import { FakeServer } from '../../../../dev/fakeServer/FakeServer';
 import { fillField, pressButton, renderApp } from '../../../../dev/testing/renderApp';

@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { useEffect, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { Button } from '../../../components/Button';
 import { FormError } from '../../../components/forms/FormError';

@@ -1,5 +1,7 @@
 import { tz } from '@date-fns/tz';
-import { addMilliseconds, max, startOfDay } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { max } from 'date-fns/max';
+import { startOfDay } from 'date-fns/startOfDay';
 import { useMemo } from 'react';
 
 import { useAdapters } from '../../../hooks/useAdapters';

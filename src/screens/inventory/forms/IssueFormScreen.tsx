@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

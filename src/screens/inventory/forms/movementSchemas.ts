@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { parseDecimal } from '../../../domain/parseNumber';
 import { matchesCode } from '../../../domain/scan/codes';
@@ -18,9 +18,9 @@ const codesSchema = z.object({
 /** The fields of all stock forms. Each form uses some of them, and leaves the others empty. */
 export type MovementFormValues = z.infer<typeof codesSchema> & { qty: string };
 export type MovementInput = z.infer<typeof codesSchema> & { qty: number };
-export type MovementSchema = z.ZodType<MovementInput, MovementFormValues>;
+export type MovementSchema = z.ZodType<MovementInput, z.ZodTypeDef, MovementFormValues>;
 
-export function createCountedQuantitySchema(t: TFunction): z.ZodType<number, string> {
+export function createCountedQuantitySchema(t: TFunction): z.ZodType<number, z.ZodTypeDef, string> {
   return (
     z
       .string()
@@ -29,14 +29,14 @@ export function createCountedQuantitySchema(t: TFunction): z.ZodType<number, str
       .transform(parseDecimal)
       .pipe(
         z
-          .number(t('inventory.form.quantityInvalid'))
+          .number({ invalid_type_error: t('inventory.form.quantityInvalid') })
           .min(0, t('inventory.form.quantityNegative'))
           .max(MAX_QUANTITY, t('inventory.form.quantityTooLarge', { max: MAX_QUANTITY })),
       )
   );
 }
 
-export function createMovedQuantitySchema(t: TFunction): z.ZodType<number, string> {
+export function createMovedQuantitySchema(t: TFunction): z.ZodType<number, z.ZodTypeDef, string> {
   return createCountedQuantitySchema(t).refine(
     (qty) => qty !== 0,
     t('inventory.form.quantityNotPositive'),

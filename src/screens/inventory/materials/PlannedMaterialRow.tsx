@@ -1,4 +1,5 @@
-import { round, sumBy } from 'es-toolkit';
+import { round } from 'es-toolkit/math/round';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

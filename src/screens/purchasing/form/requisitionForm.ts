@@ -1,6 +1,6 @@
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 import type { TFunction } from 'i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { ItemSummary } from '../../../domain/inventory/types';
 import type { RequisitionLine } from '../../../domain/purchasing/types';
@@ -36,7 +36,7 @@ export function buildLineValues(item: ItemSummary, requiredDate: string): LineVa
 export function createRequisitionSchema(
   t: TFunction,
   today: string,
-): z.ZodType<RequisitionInput, RequisitionValues> {
+): z.ZodType<RequisitionInput, z.ZodTypeDef, RequisitionValues> {
   const lineSchema = z.object({
     itemnum: z.string(),
     description: z.string(),

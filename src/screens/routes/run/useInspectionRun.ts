@@ -1,4 +1,5 @@
-import { noop, omit } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
+import { omit } from 'es-toolkit/object/omit';
 import { useState } from 'react';
 
 import { getDraftKey, type InspectionDraft, type StopInput } from '../../../domain/routes/draft';

@@ -1,4 +1,5 @@
-import { omit, xor } from 'es-toolkit';
+import { xor } from 'es-toolkit/array/xor';
+import { omit } from 'es-toolkit/object/omit';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,5 @@
-import { isEqual, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { TFunction } from 'i18next';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { without } from 'es-toolkit';
+import { without } from 'es-toolkit/array/without';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, type ReactElement } from 'react';

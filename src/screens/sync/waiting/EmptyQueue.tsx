@@ -1,5 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';

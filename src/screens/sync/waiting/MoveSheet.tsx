@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,4 +1,4 @@
-import { xor } from 'es-toolkit';
+import { xor } from 'es-toolkit/array/xor';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

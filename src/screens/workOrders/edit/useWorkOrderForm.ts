@@ -2,10 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { TFunction } from 'i18next';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { WorkOrder } from '../../../api/types';
-import { WORK_TYPES } from '../../../domain/workOrders/fieldValues';
 import { createOptionalHoursSchema } from '../labor/laborForm';
 
 const DEFAULT_PRIORITY = 3;
@@ -43,12 +42,14 @@ function buildFormValues(fields: Partial<EditableFields>): WorkOrderFormValues {
   };
 }
 
-function createFormSchema(t: TFunction): z.ZodType<EditableFields, WorkOrderFormValues> {
+function createFormSchema(
+  t: TFunction,
+): z.ZodType<EditableFields, z.ZodTypeDef, WorkOrderFormValues> {
   return z.object({
     description: z.string().trim().min(1, t('workOrders.form.descriptionRequired')),
     longDescription: z.string().transform((text) => text.trim() || null),
     priority: z.number(),
-    workType: z.enum(WORK_TYPES),
+    workType: z.custom<EditableFields['workType']>(),
     assetnum: z.string().nullable(),
     location: z.string().nullable(),
     dueDate: z.string().nullable(),

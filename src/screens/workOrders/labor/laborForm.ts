@@ -1,7 +1,11 @@
 import { tz, TZDate } from '@date-fns/tz';
-import { addMinutes, format, min, parseISO, subMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { format } from 'date-fns/format';
+import { min } from 'date-fns/min';
+import { parseISO } from 'date-fns/parseISO';
+import { subMinutes } from 'date-fns/subMinutes';
 import type { TFunction } from 'i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { parseHours } from '../../../domain/parseNumber';
 import type { LaborPeriod } from '../../../domain/workOrders/laborTimers';
@@ -35,10 +39,13 @@ export function buildLaborFormValues(
   };
 }
 
-function createHoursSchema(t: TFunction, maxHours = MAX_HOURS): z.ZodType<number, string> {
+function createHoursSchema(
+  t: TFunction,
+  maxHours = MAX_HOURS,
+): z.ZodType<number, z.ZodTypeDef, string> {
   const rangeMessage = t('workOrders.labor.hoursOutOfRange', { maxHours });
   const rangeSchema = z
-    .number(t('workOrders.labor.hoursInvalid'))
+    .number({ invalid_type_error: t('workOrders.labor.hoursInvalid') })
     .positive(rangeMessage)
     .max(maxHours, rangeMessage);
   return z.string().transform(parseHours).pipe(rangeSchema);
@@ -48,7 +55,7 @@ function createHoursSchema(t: TFunction, maxHours = MAX_HOURS): z.ZodType<number
 export function createOptionalHoursSchema(
   t: TFunction,
   maxHours?: number,
-): z.ZodType<number | null, string> {
+): z.ZodType<number | null, z.ZodTypeDef, string> {
   return z
     .string()
     .transform((text) => text.trim() || null)
@@ -59,7 +66,7 @@ export function createLaborSchema(
   t: TFunction,
   timeZone: string,
   getCurrentTime: () => Date,
-): z.ZodType<LaborPeriod, LaborFormValues> {
+): z.ZodType<LaborPeriod, z.ZodTypeDef, LaborFormValues> {
   const getEndTimestamp = ({ endDate, endTime }: Omit<LaborFormValues, 'hours'>): number =>
     parseISO(`${endDate}T${endTime}`, { in: tz(timeZone) }).getTime();
 

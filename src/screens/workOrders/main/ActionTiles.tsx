@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import Camera from 'lucide-react-native/icons/camera';
 import ClockPlus from 'lucide-react-native/icons/clock-plus';
 import Gauge from 'lucide-react-native/icons/gauge';

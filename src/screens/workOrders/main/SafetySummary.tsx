@@ -1,4 +1,4 @@
-import { countBy } from 'es-toolkit';
+import { countBy } from 'es-toolkit/array/countBy';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
