@@ -24,6 +24,14 @@ export function requestScannerFocus(): void {
   scannerStore.setState(({ focusRequestCount }) => ({ focusRequestCount: focusRequestCount + 1 }));
 }
 
+/** Returns the latest receiver of the screen or sheet `layerId`. */
+export function selectScanReceiver(
+  { receivers }: ScannerState,
+  layerId: string | null,
+): ScanReceiver | undefined {
+  return receivers.findLast((receiver) => receiver.layerId === layerId);
+}
+
 /** Returns a function that removes `receiver`. */
 export function addScanReceiver(receiver: ScanReceiver): () => void {
   scannerStore.setState(({ receivers }) => ({ receivers: [...receivers, receiver] }));

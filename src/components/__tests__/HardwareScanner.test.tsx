@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { FakeServer } from '../../../dev/fakeServer/FakeServer';
 import { buildAsset, buildLocation } from '../../../dev/fakeServer/fixtures/assets';
 import { pressButton, renderApp } from '../../../dev/testing/renderApp';
+import { scanWithHardware } from '../../../dev/testing/scanning';
 import { createSignedInDevice } from '../../../dev/testing/signedInDevice';
 import type { TestDevice } from '../../../dev/testing/TestDevice';
 
@@ -14,10 +15,6 @@ beforeEach(async () => {
   server.records.putRecords('location', buildLocation({ description: 'Intake station' }));
   device = await createSignedInDevice(server);
 });
-
-async function scanCode(code: string) {
-  fireEvent(await screen.findByTestId('hardware-scanner-input'), 'scan', code);
-}
 
 describe('under a sheet', () => {
   beforeEach(async () => {
@@ -39,7 +36,7 @@ describe('under a sheet', () => {
 it('fills the bar code of an asset', async () => {
   await renderApp(device, { route: { name: 'AssetForm', params: { assetnum: 'P-102' } } });
 
-  await scanCode('TAG-77');
+  await scanWithHardware('TAG-77');
 
   expect(await screen.findByDisplayValue('TAG-77')).toBe(screen.getByLabelText('Bar code'));
 });
@@ -47,7 +44,7 @@ it('fills the bar code of an asset', async () => {
 it('gives a new work order the location of a scanned asset', async () => {
   await renderApp(device, { route: { name: 'WorkOrderForm', params: {} } });
 
-  await scanCode('P-102');
+  await scanWithHardware('P-102');
 
   expect(await screen.findByRole('button', { name: 'Location: Intake station' })).toBeOnTheScreen();
 });

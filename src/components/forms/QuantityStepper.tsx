@@ -11,6 +11,7 @@ import { createStyles, useTheme } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Column, Row } from '../layout/Flex';
+import { useScanInNumberField } from '../scan/useScanInNumberField';
 import { Touchable } from '../Touchable';
 import { FieldError } from './FieldError';
 import { useSubmitOnEnter } from './useSubmitOnEnter';
@@ -25,7 +26,6 @@ interface QuantityStepperProps {
   error?: string;
   /** The lowest value that the minus button reaches. */
   min?: number;
-  onSubmit?: () => void;
   ref?: Ref<TextInput>;
 }
 
@@ -36,13 +36,13 @@ export function QuantityStepper({
   unit,
   error,
   min = 0,
-  onSubmit,
   ref,
 }: QuantityStepperProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const enterKeyProps = useSubmitOnEnter();
+  const { changeText, forwardScan } = useScanInNumberField(value, onChange);
   const quantity = parseDecimal(value) ?? 0;
 
   function addToQuantity(delta: number): void {
@@ -65,9 +65,11 @@ export function QuantityStepper({
             ref={ref}
             aria-label={label}
             value={value}
-            onChangeText={onChange}
+            onChangeText={changeText}
             onChange={enterKeyProps.onChange}
-            onSubmitEditing={onSubmit ?? enterKeyProps.onSubmitEditing}
+            onSubmitEditing={(event) => {
+              if (!forwardScan(event.nativeEvent.text)) enterKeyProps.onSubmitEditing?.(event);
+            }}
             inputMode="decimal"
             selectTextOnFocus
             maxFontSizeMultiplier={1.3}

@@ -7,14 +7,9 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { joinDetails } from '../../i18n/createFormatter';
 import { createItemListSource } from '../../services/inventory/sources';
 import type { ListSource } from '../../services/records/sourceTypes';
+import type { PickerProps } from '../assets/pickerProps';
 import { RecordPicker } from '../lists/RecordPicker';
 import { STOCK_APPEARANCES } from './StockBadge';
-
-interface ItemPickerProps {
-  isOpen: boolean;
-  onClose: () => void;
-  onSelect: (item: ItemSummary) => void;
-}
 
 /** Offline and without a storeroom, the items that came with other data sets can still be chosen. */
 function createSource(search: string): ListSource<ItemSummary> {
@@ -24,7 +19,7 @@ function createSource(search: string): ListSource<ItemSummary> {
   };
 }
 
-export function ItemPicker(pickerProps: ItemPickerProps): ReactElement {
+export function ItemPicker(pickerProps: PickerProps<ItemSummary>): ReactElement {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatter();
   return (

@@ -5,9 +5,9 @@ import TrendingDown from 'lucide-react-native/icons/trending-down';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '../Badge';
 import type { Tone } from '../../constants/theme';
 import type { StockStatus } from '../../domain/inventory/types';
+import { Badge } from '../Badge';
 
 export const STOCK_APPEARANCES: Record<StockStatus, { icon: LucideIcon; tone: Tone }> = {
   inStock: { icon: PackageCheck, tone: 'success' },

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useAdapters } from '../../hooks/useAdapters';
-import { scannerStore } from '../../stores/scannerStore';
+import { scannerStore, selectScanReceiver } from '../../stores/scannerStore';
 
 function ScannerInput({ onScan }: { onScan: (code: string) => void }): ReactElement {
   const { HardwareScannerInput } = useAdapters();
@@ -15,8 +15,6 @@ function ScannerInput({ onScan }: { onScan: (code: string) => void }): ReactElem
  * because a scroll view scrolls to a child that takes the focus.
  */
 export function HardwareScannerHost({ layerId }: { layerId: string | null }): ReactElement | null {
-  const receiver = useStore(scannerStore, ({ receivers }) =>
-    receivers.findLast((candidate) => candidate.layerId === layerId),
-  );
+  const receiver = useStore(scannerStore, (state) => selectScanReceiver(state, layerId));
   return receiver ? <ScannerInput onScan={receiver.onScan} /> : null;
 }

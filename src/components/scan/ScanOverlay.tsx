@@ -37,7 +37,13 @@ export function ScanStatus({ text, isBusy }: { text: string; isBusy: boolean }):
   return (
     <Row aria-live="polite" style={styles.status}>
       {isBusy && <ActivityIndicator aria-hidden color={colors.onHeader} />}
-      <AppText variant="captionStrong" color="onHeader" align="center" numberOfLines={2}>
+      <AppText
+        variant="captionStrong"
+        color="onHeader"
+        align="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.2}
+      >
         {text}
       </AppText>
     </Row>

@@ -4,7 +4,8 @@ import type { CodeMatch, MatchType } from '../../domain/scan/codeMatches';
 import { useHapticFeedback } from '../../hooks/useHapticFeedback';
 import { useUserServices } from '../../hooks/useServices';
 import { lookupCode } from '../../services/scan/lookupCode';
-import { LookupSheet, type LookupOutcome } from './LookupSheet';
+import { MatchChooserSheet } from './MatchChooserSheet';
+import { NoMatchSheet, type LookupOutcome } from './NoMatchSheet';
 
 /** How the user left the sheet: with a match, with another scan, or with neither. */
 interface Answer<Type extends MatchType> {
@@ -25,10 +26,14 @@ interface CodeLookup {
   sheet: ReactElement | null;
 }
 
-/** Resolves scanned codes to one record of `types`, in either mode. */
+/**
+ * Resolves scanned codes to one record of `types`, in either mode. `onNoMatch` replaces the sheet
+ * for a code that no record has.
+ */
 export function useCodeLookup<Type extends MatchType>(
   types: readonly Type[],
   onMatch: (match: CodeMatch<Type>) => unknown,
+  onNoMatch?: (code: string) => void,
 ): CodeLookup {
   const services = useUserServices();
   const playFeedback = useHapticFeedback();
@@ -38,6 +43,10 @@ export function useCodeLookup<Type extends MatchType>(
     const outcome = await lookupCode(services, code, types).catch((error: unknown) => ({ error }));
     const matches = 'matches' in outcome ? outcome.matches : [];
     if (matches.length === 1) return { match: matches[0] };
+    if (onNoMatch && 'matches' in outcome && matches.length === 0) {
+      onNoMatch(code);
+      return {};
+    }
     if (matches.length === 0) playFeedback('error');
     return new Promise((resolve) => setPrompt({ code, outcome, resolve }));
   }
@@ -54,15 +63,22 @@ export function useCodeLookup<Type extends MatchType>(
     prompt?.resolve(answer);
   }
 
-  const sheet = prompt && (
-    <LookupSheet
-      code={prompt.code}
-      types={types}
-      outcome={prompt.outcome}
-      onSelect={(match) => answerPrompt({ match })}
-      onScan={(nextCode) => answerPrompt({ nextCode })}
-      onClose={() => answerPrompt({})}
-    />
-  );
-  return { handleCode, sheet };
+  function renderSheet({ code, outcome }: Prompt<Type>): ReactElement {
+    const sheetProps = {
+      code,
+      onScan: (nextCode: string) => answerPrompt({ nextCode }),
+      onClose: () => answerPrompt({}),
+    };
+    return 'matches' in outcome && outcome.matches.length > 0 ? (
+      <MatchChooserSheet
+        {...sheetProps}
+        matches={outcome.matches}
+        onSelect={(match) => answerPrompt({ match })}
+      />
+    ) : (
+      <NoMatchSheet {...sheetProps} types={types} outcome={outcome} />
+    );
+  }
+
+  return { handleCode, sheet: prompt && renderSheet(prompt) };
 }

@@ -81,6 +81,7 @@ export const inventory = {
     sameBin: 'Must differ from the bin you take it from.',
     workOrder: 'Work order',
     chooseWorkOrder: 'Choose a work order',
+    lastWorkOrder: 'Last used: {{wonum}}',
     workOrderRequired: 'Choose the work order that needs the parts.',
     workOrderNotOpen: '{{wonum}} does not accept parts in its current status.',
     quantity: 'Quantity',
@@ -92,7 +93,6 @@ export const inventory = {
     returnLimit: 'Up to {{quantity}}',
     returnExceedsIssue: 'Only {{max, number}} of this issue can still be returned.',
     balanceChange: 'Bin {{bin}}: from {{before}} to {{after}}',
-    unknownCode: 'Nothing matches “{{code}}”. Check the label, or choose from the list.',
     notInBin: 'This item is not stocked in bin {{bin}}.',
     shortage: {
       title: 'More than the balance',
@@ -106,7 +106,7 @@ export const inventory = {
     title: 'Issue parts',
     scan: 'Scan item, bin or job',
     save: 'Issue {{quantity}}',
-    saved: 'Issued {{quantity}}',
+    saved: 'Issued {{quantity}} to {{wonum}}',
   },
   return: {
     title: 'Return parts',
@@ -117,6 +117,7 @@ export const inventory = {
   transfer: {
     title: 'Transfer parts',
     scan: 'Scan a bin',
+    unknownBin: 'No bin has the label “{{code}}”. To start a new bin, type it under To bin.',
     save: 'Transfer {{quantity}}',
     saved: 'Transferred {{quantity}}',
   },

@@ -24,8 +24,9 @@ export const scan = {
   noMatch: {
     title: 'No match',
     searched: 'Searched: {{types}}',
-    advice: 'Nothing at your site has this code. Check the label, or search by name.',
+    advice: 'Check the label, or search by name.',
     offlineAdvice: 'Nothing on this device has this code. Try again once you are back online.',
   },
+  unknownCode: 'Nothing matches “{{code}}”. Check the label, or choose from the list.',
   scanAgain: 'Scan again',
 } as const;

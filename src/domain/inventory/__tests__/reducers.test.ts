@@ -52,7 +52,7 @@ it('issues of 0.1 and 0.2 leave exactly 9.7', () => {
   expect(getRecord('balance', BALANCE_ID)?.currentBal).toBe(9.7);
 });
 
-it('a return counts against its issue, in the ledger and on the work order', () => {
+describe('a return of 2 from an issue of 5', () => {
   const payload = {
     issueLocalId: 'change-0',
     itemnum: 'BRG-6205',
@@ -61,16 +61,24 @@ it('a return counts against its issue, in the ledger and on the work order', () 
     toBin: 'A-03-2',
     woId: workOrder.id,
   };
-
-  const getRecord = applyChanges([
+  const changes: Change[] = [
     buildIssueChange(workOrder.id, 5),
     { kind: 'inventory.return', payload },
-  ]);
+  ];
 
-  expect(getRecord('movement', 'change-0:0')?.returnableQty).toBe(3);
-  expect(getRecord('workOrder', workOrder.id)?.materials).toMatchObject([
-    { qty: 5, returnedQty: 2 },
-  ]);
+  it('leaves 3 returnable in the ledger', () => {
+    const getRecord = applyChanges(changes);
+
+    expect(getRecord('movement', 'change-0:0')?.returnableQty).toBe(3);
+  });
+
+  it('shows on the material of the work order', () => {
+    const getRecord = applyChanges(changes);
+
+    expect(getRecord('workOrder', workOrder.id)?.materials).toMatchObject([
+      { qty: 5, returnedQty: 2 },
+    ]);
+  });
 });
 
 it('a transfer to a new bin adds that bin in shelf order', () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { FakeServer } from '../../../../dev/fakeServer/FakeServer';
 import {
@@ -9,6 +9,7 @@ import {
   putItems,
 } from '../../../../dev/fakeServer/fixtures/inventory';
 import { fillField, pressButton, renderApp } from '../../../../dev/testing/renderApp';
+import { pressEnter, scanIntoField, scanWithHardware } from '../../../../dev/testing/scanning';
 import { createOfflineDevice, createSignedInDevice } from '../../../../dev/testing/signedInDevice';
 
 const countRoute = { name: 'PhysicalCount', params: { storeroom: 'CENTRAL' } } as const;
@@ -88,29 +89,77 @@ it('asks before it drops a typed count', async () => {
 it.each([
   ['BLT-B52', 'Bin A-10-1'],
   ['a-10-1', 'Bin A-10-1'],
-  ['FUS-30', 'FUS-30 is not in this storeroom.'],
+  ['FUS-30', 'Fuse is not in this storeroom.'],
 ])('answers a scan of %s with "%s"', async (code, expectedText) => {
   await renderApp(await createOfflineDevice(server, ['storerooms']), { route: countRoute });
 
-  fireEvent(await screen.findByTestId('hardware-scanner-input'), 'scan', code);
+  await scanWithHardware(code);
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
-it('jumps to a bin that a hardware scanner types into the focused quantity', async () => {
+it('jumps to a bin that a hardware scanner types into the empty quantity', async () => {
   await startCount();
-  await fillField('Counted quantity', 'A-10-1');
 
-  fireEvent(screen.getByLabelText('Counted quantity'), 'submitEditing');
+  await scanIntoField('Counted quantity', 'A-10-1');
 
   expect(await screen.findByText('Bin A-10-1')).toBeOnTheScreen();
+});
+
+describe('a hardware scan into a typed count of 8', () => {
+  beforeEach(async () => {
+    await startCount();
+    await fillField('Counted quantity', '8');
+  });
+
+  it.each([
+    ['follows', '8A-10-1'],
+    ['replaces', 'A-10-1'],
+  ])('offers to save the count that it %s', async (_effect, fieldText) => {
+    await scanIntoField('Counted quantity', fieldText);
+
+    expect(await screen.findByText('You entered 8 each for bin A-03-2.')).toBeOnTheScreen();
+  });
+
+  it('saves the count before it opens the scanned bin', async () => {
+    await scanIntoField('Counted quantity', '8A-10-1');
+
+    await pressButton('Save and go to A-10-1');
+
+    await screen.findByText('Bin A-10-1');
+    expect(await screen.findByText('A-03-2 · Counted 8')).toBeOnTheScreen();
+  });
+
+  it('keeps the count when the user keeps editing', async () => {
+    await scanIntoField('Counted quantity', '8A-10-1');
+
+    await pressButton('Keep editing');
+
+    expect(await screen.findByLabelText('Counted quantity')).toHaveDisplayValue('8');
+  });
+
+  it('keeps the count when the code belongs to another storeroom', async () => {
+    await scanIntoField('Counted quantity', '8E-1');
+
+    await screen.findByText('Bin E-1 is not in this storeroom.');
+    expect(screen.getByLabelText('Counted quantity')).toHaveDisplayValue('8');
+  });
+});
+
+it('saves a count with the Enter key', async () => {
+  await startCount();
+  await fillField('Counted quantity', '8');
+
+  await pressEnter('Counted quantity');
+
+  expect(await screen.findByText('A-03-2 · Counted 8')).toBeOnTheScreen();
 });
 
 it('keeps a mistyped quantity on Enter, with its error', async () => {
   await startCount();
   await fillField('Counted quantity', '12.505');
 
-  fireEvent(screen.getByLabelText('Counted quantity'), 'submitEditing');
+  await pressEnter('Counted quantity');
 
   expect(await screen.findByText('Use at most two decimals.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Counted quantity')).toHaveDisplayValue('12.505');

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { FakeServer } from '../../../../dev/fakeServer/FakeServer';
 import {
@@ -10,6 +10,7 @@ import {
 import { buildProfile } from '../../../../dev/fakeServer/fixtures/profile';
 import { buildWorkOrder } from '../../../../dev/fakeServer/fixtures/workOrders';
 import { pressButton, renderApp } from '../../../../dev/testing/renderApp';
+import { scanWithHardware } from '../../../../dev/testing/scanning';
 import { createOfflineDevice, createSignedInDevice } from '../../../../dev/testing/signedInDevice';
 
 const workOrder = buildWorkOrder();
@@ -62,9 +63,18 @@ it('opens the bin that a hardware scanner reads', async () => {
     route: { name: 'Inventory' },
   });
 
-  fireEvent(await screen.findByTestId('hardware-scanner-input'), 'scan', 'a-03-2');
+  await scanWithHardware('a-03-2');
 
   expect(await screen.findByRole('heading', { name: 'Bin A-03-2' })).toBeOnTheScreen();
+});
+
+it('opens the only item of a bin beside it on a tablet', async () => {
+  await renderApp(await createSignedInDevice(server), {
+    route: { name: 'BinDetail', params: { storeroom: 'CENTRAL', bin: 'A-03-2' } },
+    width: 1180,
+  });
+
+  expect(await screen.findByLabelText('On hand (each): 10')).toBeOnTheScreen();
 });
 
 it('offers no action to a user who may only read', async () => {

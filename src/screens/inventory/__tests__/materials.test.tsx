@@ -5,6 +5,7 @@ import { buildItem, putItems } from '../../../../dev/fakeServer/fixtures/invento
 import { buildProfile } from '../../../../dev/fakeServer/fixtures/profile';
 import { buildWorkOrder } from '../../../../dev/fakeServer/fixtures/workOrders';
 import { pressButton, renderApp } from '../../../../dev/testing/renderApp';
+import { scanWithHardware } from '../../../../dev/testing/scanning';
 import { createOfflineDevice } from '../../../../dev/testing/signedInDevice';
 import type { WorkOrderStatus } from '../../../api/types';
 
@@ -41,6 +42,15 @@ it('issues the planned quantity offline in two taps', async () => {
 
   expect(await screen.findByText('2 of 2 each')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Return Ball bearing 6205' })).toBeOnTheScreen();
+});
+
+it('starts the issue of the item that a hardware scanner reads', async () => {
+  await openMaterialsTab('INPRG');
+
+  await scanWithHardware('BRG-6205');
+  await pressButton('Issue 1 each');
+
+  expect(await screen.findByText('1 of 2 each · 9 in stock')).toBeOnTheScreen();
 });
 
 it('offers no issue before the work order is approved', async () => {

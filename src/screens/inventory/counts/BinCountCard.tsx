@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '../../../components/Badge';
+import { NotSyncedBadge } from '../../../components/NotSyncedBadge';
+import { RecordCard } from '../../../components/RecordCard';
 import type { Balance } from '../../../domain/inventory/types';
-import { useHasPendingChanges } from '../../../hooks/useChangedRecords';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { joinDetails } from '../../../i18n/createFormatter';
 import { formatSignedNumber } from '../formatSignedNumber';
-import { RowCard } from '../RowCard';
 import { COUNT_APPEARANCES } from './countAppearances';
 
 interface BinCountCardProps {
@@ -23,11 +23,10 @@ export function BinCountCard({ balance, startedAt, onPress }: BinCountCardProps)
     balance;
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const hasPendingChanges = useHasPendingChanges('balance', id);
 
   if (!countStatus || !countedAt || countedAt < startedAt) {
     return (
-      <RowCard
+      <RecordCard
         icon={Circle}
         title={description}
         subtitle={joinDetails(bin, itemnum)}
@@ -39,18 +38,12 @@ export function BinCountCard({ balance, startedAt, onPress }: BinCountCardProps)
   const countText = joinDetails(bin, t('counts.counted', { qty: physicalCount ?? 0 }));
   const statusText = t(`counts.status.${countStatus}`);
   return (
-    <RowCard
-      icon={icon}
-      tone={tone}
-      title={description}
-      subtitle={hasPendingChanges ? `${countText}\n${t('common.notSynced')}` : countText}
-      trailing={
-        <Badge
-          tone={tone}
-          label={variance ? `${statusText} ${formatSignedNumber(variance, formatter)}` : statusText}
-        />
-      }
-      onPress={onPress}
-    />
+    <RecordCard icon={icon} tone={tone} title={description} subtitle={countText} onPress={onPress}>
+      <Badge
+        tone={tone}
+        label={variance ? `${statusText} ${formatSignedNumber(variance, formatter)}` : statusText}
+      />
+      <NotSyncedBadge type="balance" id={id} />
+    </RecordCard>
   );
 }

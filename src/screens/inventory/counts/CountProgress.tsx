@@ -1,9 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../../components/AppText';
-import { Column, Row } from '../../../components/layout/Flex';
-import { ProgressBar } from '../../../components/ProgressBar';
+import { HeaderProgress } from '../../../components/HeaderProgress';
 import { useBalanceList } from '../../../hooks/useInventoryLists';
 import { useUncountedBinCount } from './useCountSession';
 
@@ -16,18 +14,9 @@ export function CountProgress({ storeroom }: { storeroom: string }): ReactElemen
 
   const countedCount = totalCount - uncountedCount;
   return (
-    <Row gap="md">
-      <Column isFlexible>
-        <ProgressBar
-          progress={countedCount / totalCount}
-          color="onHeaderAccent"
-          trackColor="headerControl"
-          accessibilityLabel={t('counts.progressLabel')}
-        />
-      </Column>
-      <AppText variant="caption" color="onHeaderMuted">
-        {t('counts.progress', { countedCount, count: totalCount })}
-      </AppText>
-    </Row>
+    <HeaderProgress
+      progress={countedCount / totalCount}
+      label={t('counts.progress', { countedCount, count: totalCount })}
+    />
   );
 }

@@ -21,15 +21,13 @@ import { joinDetails } from '../../../i18n/createFormatter';
 import { COUNT_APPEARANCES } from './countAppearances';
 import { useVarianceFormatter } from './useVarianceFormatter';
 
-function Figure({
-  label,
-  value,
-  color,
-}: {
+interface FigureProps {
   label: string;
   value: string;
   color?: ColorName;
-}): ReactElement {
+}
+
+function Figure({ label, value, color }: FigureProps): ReactElement {
   return (
     <Column accessible gap="none">
       <AppText variant="caption" color="muted">
@@ -63,17 +61,17 @@ export function CountResultCard({ balance, onReconcile }: CountResultCardProps):
 
   return (
     <Card gap="md">
-      <Column gap="none">
+      <Column gap="xs">
         <Row justify="space-between" canWrap>
           <AppText variant="captionStrong" color="muted">
             {joinDetails(bin, balance.storeroomName)}
           </AppText>
-          <Row canWrap>
-            <NotSyncedBadge type="balance" id={id} />
-            <Badge {...COUNT_APPEARANCES[status]} label={t(`counts.status.${status}`)} />
-          </Row>
+          <Badge {...COUNT_APPEARANCES[status]} label={t(`counts.status.${status}`)} />
         </Row>
-        <AppText variant="cardTitle">{balance.description}</AppText>
+        <Row justify="space-between" canWrap>
+          <AppText variant="cardTitle">{balance.description}</AppText>
+          <NotSyncedBadge type="balance" id={id} />
+        </Row>
         <AppText variant="caption" color="muted">
           {joinDetails(itemnum, balance.countedByName, countedAt && formatDateTime(countedAt))}
         </AppText>

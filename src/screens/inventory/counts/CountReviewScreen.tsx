@@ -83,6 +83,7 @@ export function CountReview({
         )}
         emptyState={{
           icon: filter.countStatus ? CircleCheck : Tally5,
+          tone: filter.countStatus ? 'success' : 'accent',
           title: t(`counts.review.${emptyKey}Title`),
           advice: t(`counts.review.${emptyKey}Advice`),
         }}

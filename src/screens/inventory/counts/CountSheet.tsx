@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { noop } from 'es-toolkit/function/noop';
 import { useEffect, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,38 +6,38 @@ import { z } from 'zod/v3';
 
 import { Button } from '../../../components/Button';
 import { FormError } from '../../../components/forms/FormError';
+import { SubmitFormContext } from '../../../components/forms/useSubmitOnEnter';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { HardwareScanner } from '../../../components/scan/HardwareScanner';
+import { useCodeLookup } from '../../../components/scan/useCodeLookup';
 import { findBin } from '../../../domain/inventory/bins';
 import type { Balance } from '../../../domain/inventory/types';
+import type { CodeMatch } from '../../../domain/scan/codeMatches';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useHapticFeedback } from '../../../hooks/useHapticFeedback';
 import { useOpenFormRegistration } from '../../../hooks/useOpenFormRegistration';
+import { useConfirm } from '../../../hooks/useOverlays';
 import { useRecord } from '../../../hooks/useRecord';
 import { useSaveChanges } from '../../../hooks/useSaveChanges';
 import { useDiscardConfirmation } from '../../../hooks/useUnsavedChangesGuard';
 import { joinDetails } from '../../../i18n/createFormatter';
 import { createCountedQuantitySchema } from '../forms/movementSchemas';
 import { CountFields } from './CountFields';
+import type { BinSelection } from './useBinSelection';
 import { useCountSession } from './useCountSession';
 
-/** A number, valid as a count or not, that has fewer digits than a bar code. */
-const TYPED_QUANTITY_PATTERN = /^-?\d{0,6}([.,]\d*)?$/;
-
-interface CountSheetProps {
-  balance: Balance;
-  onSaved: () => Promise<void>;
-  /** Receives a code from a hardware scanner, once the user has agreed to drop an unsaved count. */
-  onScan: (code: string) => Promise<unknown>;
-  onClose: () => void;
-}
-
 /** Stays open from bin to bin. */
-export function CountSheet({ balance, onSaved, onScan, onClose }: CountSheetProps): ReactElement {
-  const { id, itemnum, storeroom, bin, shelfKey } = balance;
+export function CountSheet({
+  balance,
+  selectBin,
+  selectNextBin,
+  findScannedBin,
+}: BinSelection & { balance: Balance }): ReactElement {
+  const { id, itemnum, storeroom, bin, shelfKey, issueUnit } = balance;
   const { t } = useTranslation();
   const { formatQuantity } = useFormatter();
   const playFeedback = useHapticFeedback();
+  const confirm = useConfirm();
   const confirmDiscard = useDiscardConfirmation();
   const session = useCountSession(storeroom);
   const { saveChanges, errorMessage } = useSaveChanges();
@@ -47,67 +46,88 @@ export function CountSheet({ balance, onSaved, onScan, onClose }: CountSheetProp
     defaultValues: { qty: '' },
     resolver: zodResolver(z.object({ qty: createCountedQuantitySchema(t) })),
   });
+  const { isSubmitting } = form.formState;
+  const lookup = useCodeLookup(['bin', 'item'], openScannedBin);
   useOpenFormRegistration();
   useEffect(() => form.reset(), [form, id]);
 
-  async function saveCount({ qty }: { qty: number }): Promise<void> {
+  function submitCount(onValid: (qty: number) => Promise<void>): Promise<void> {
+    return form.handleSubmit(
+      ({ qty }) => onValid(qty),
+      () => playFeedback('error'),
+    )();
+  }
+
+  function saveCount(qty: number): Promise<boolean> {
     const payload = { itemnum, qty, fromStoreroom: storeroom, fromBin: bin };
     const storedValues = session.buildStoredValues(shelfKey);
-    if (await saveChanges([{ kind: 'inventory.count', payload }], { storedValues }))
-      await onSaved();
+    return saveChanges([{ kind: 'inventory.count', payload }], { storedValues });
   }
 
-  async function leaveBin(leave: () => unknown): Promise<void> {
-    if (form.getValues('qty') === '' || (await confirmDiscard())) await leave();
+  function saveAndContinue(): Promise<void> {
+    return submitCount(async (qty) => {
+      if (await saveCount(qty)) await selectNextBin();
+    });
   }
 
-  /** While the quantity has the focus, a hardware scanner types the next code and Enter into it. */
-  function handleEnter(): void {
-    const text = form.getValues('qty').trim();
-    if (text === '') return;
-    if (TYPED_QUANTITY_PATTERN.test(text)) {
-      // Validates without saving, since a short code looks the same.
-      void form.handleSubmit(noop)();
-      return;
-    }
-    form.reset();
-    void onScan(text);
+  async function openScannedBin(match: CodeMatch): Promise<void> {
+    const scannedBalance = await findScannedBin(match);
+    if (!scannedBalance || scannedBalance.id === id) return;
+    if (form.getValues('qty') === '') return selectBin(scannedBalance);
+
+    await submitCount(async (qty) => {
+      const isConfirmed = await confirm({
+        title: t('counts.saveFirst.title'),
+        message: t('counts.saveFirst.message', { quantity: formatQuantity(qty, issueUnit), bin }),
+        confirmLabel: t('counts.saveFirst.confirm', { bin: scannedBalance.bin }),
+        cancelLabel: t('common.unsavedChanges.keepEditing'),
+      });
+      if (isConfirmed && (await saveCount(qty))) selectBin(scannedBalance);
+    });
+  }
+
+  async function closeSheet(): Promise<void> {
+    if (form.getValues('qty') === '' || (await confirmDiscard())) selectBin(null);
   }
 
   return (
     <Sheet
       isOpen
-      onClose={() => void leaveBin(onClose)}
+      onClose={() => void closeSheet()}
       overline={t('inventory.binName', { bin })}
       title={balance.description}
       subtitle={joinDetails(
         itemnum,
-        t('counts.onRecord', { quantity: formatQuantity(currentBal, balance.issueUnit) }),
+        t('counts.onRecord', { quantity: formatQuantity(currentBal, issueUnit) }),
       )}
       footer={
         <>
           <FormError message={errorMessage} />
           <Button
             label={t('counts.form.saveAndNext')}
-            onPress={() => form.handleSubmit(saveCount, () => playFeedback('error'))()}
+            isLoading={isSubmitting}
+            onPress={saveAndContinue}
           />
         </>
       }
     >
-      <Controller
-        control={form.control}
-        name="qty"
-        render={({ field, fieldState }) => (
-          <CountFields
-            currentBal={currentBal}
-            value={field.value}
-            onChange={field.onChange}
-            onSubmit={handleEnter}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
-      <HardwareScanner onScan={(code) => leaveBin(() => onScan(code))} />
+      <SubmitFormContext value={isSubmitting ? null : saveAndContinue}>
+        <Controller
+          control={form.control}
+          name="qty"
+          render={({ field, fieldState }) => (
+            <CountFields
+              currentBal={currentBal}
+              unit={t('counts.form.countedUnit', { unit: issueUnit })}
+              value={field.value}
+              onChange={field.onChange}
+              error={fieldState.error?.message}
+            />
+          )}
+        />
+      </SubmitFormContext>
+      <HardwareScanner onScan={lookup.handleCode} />
+      {lookup.sheet}
     </Sheet>
   );
 }

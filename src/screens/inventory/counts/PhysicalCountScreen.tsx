@@ -24,8 +24,11 @@ export function PhysicalCount({ storeroom }: { storeroom: string }): ReactElemen
   const navigation = useAppNavigation();
   const storeroomName = useRecord('storeroom', storeroom).data?.description;
   const { startedAt, shelfKey } = useCountSession(storeroom);
-  const { balance, selectBin, selectNextBin, selectScannedBin } = useBinSelection(storeroom);
-  const lookup = useCodeLookup(['bin', 'item'], selectScannedBin);
+  const selection = useBinSelection(storeroom);
+  const { balance, selectBin, selectNextBin, findScannedBin } = selection;
+  const lookup = useCodeLookup(['bin', 'item'], async (match) =>
+    selectBin((await findScannedBin(match)) ?? null),
+  );
   const [search, setSearch] = useState('');
   const [isCountedHidden, setIsCountedHidden] = useState(false);
   const filter = useMemo(
@@ -88,18 +91,12 @@ export function PhysicalCount({ storeroom }: { storeroom: string }): ReactElemen
         )}
         emptyState={{
           icon: CircleCheck,
+          tone: 'success',
           title: t('counts.allCountedTitle'),
           advice: t('counts.allCountedAdvice'),
         }}
       />
-      {balance && (
-        <CountSheet
-          balance={balance}
-          onSaved={selectNextBin}
-          onScan={lookup.handleCode}
-          onClose={() => selectBin(null)}
-        />
-      )}
+      {balance && <CountSheet {...selection} balance={balance} />}
       {lookup.sheet}
     </Screen>
   );

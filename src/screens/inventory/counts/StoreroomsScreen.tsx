@@ -1,17 +1,16 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Flag from 'lucide-react-native/icons/flag';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '../../../components/Badge';
-import { Icon } from '../../../components/Icon';
 import { Column } from '../../../components/layout/Flex';
 import { ListDetailLayout, type ListSelection } from '../../../components/layout/ListDetailLayout';
 import { Screen } from '../../../components/layout/Screen';
 import { ListToolbar } from '../../../components/lists/ListToolbar';
 import { PagedList } from '../../../components/lists/PagedList';
 import { NoticeCard } from '../../../components/NoticeCard';
+import { RecordCard } from '../../../components/RecordCard';
 import { SectionLabel } from '../../../components/SectionLabel';
 import type { Storeroom } from '../../../domain/inventory/types';
 import { OPEN_COUNT_STATUSES } from '../../../domain/inventory/variance';
@@ -19,7 +18,6 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useBalanceList } from '../../../hooks/useInventoryLists';
 import { usePagedList } from '../../../hooks/usePagedList';
 import { STOREROOM_SOURCE } from '../../../services/inventory/sources';
-import { RowCard } from '../RowCard';
 import { PhysicalCount } from './PhysicalCountScreen';
 import { useCountSession } from './useCountSession';
 
@@ -33,21 +31,16 @@ function StoreroomCard({
   const { t } = useTranslation();
   const isInProgress = useCountSession(id).shelfKey !== undefined;
   return (
-    <RowCard
+    <RecordCard
       icon={Warehouse}
       tone={isInProgress ? 'info' : 'neutral'}
       title={description}
       subtitle={t(isInProgress ? 'counts.storerooms.resume' : 'counts.storerooms.start')}
-      trailing={
-        isInProgress ? (
-          <Badge tone="info" label={t('counts.storerooms.inProgress')} />
-        ) : (
-          <Icon icon={ChevronRight} color="muted" />
-        )
-      }
       isSelected={id === selectedId}
       onPress={() => onOpen(id)}
-    />
+    >
+      {isInProgress && <Badge tone="info" label={t('counts.storerooms.inProgress')} />}
+    </RecordCard>
   );
 }
 

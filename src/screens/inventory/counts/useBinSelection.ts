@@ -9,16 +9,17 @@ import { useHapticFeedback } from '../../../hooks/useHapticFeedback';
 import { useToast } from '../../../hooks/useOverlays';
 import { useUserServices } from '../../../hooks/useServices';
 import { getErrorCategory } from '../../../services/errors';
-import { findFirstBalance } from '../../../services/inventory/findFirstBalance';
+import { findBalances } from '../../../services/inventory/findBalances';
 import { useCountSession } from './useCountSession';
 
-interface BinSelection {
+export interface BinSelection {
   /** The bin that is being counted. */
   balance: Balance | null;
   selectBin: (balance: Balance | null) => void;
   /** Selects the next uncounted bin in shelf order, or opens the summary if none is left. */
   selectNextBin: () => Promise<void>;
-  selectScannedBin: (match: CodeMatch) => Promise<void>;
+  /** Resolves to `undefined` after telling the user why `match` has no bin to count. */
+  findScannedBin: (match: CodeMatch) => Promise<Balance | undefined>;
 }
 
 export function useBinSelection(storeroom: string): BinSelection {
@@ -36,35 +37,36 @@ export function useBinSelection(storeroom: string): BinSelection {
     showToast({ message, tone: 'warning' });
   }
 
-  async function selectFirstBin(filters: BalanceFilter[], onNoMatch: () => void): Promise<void> {
-    try {
-      const firstBalance = await findFirstBalance(services, filters);
-      selectBin(firstBalance);
-      if (!firstBalance) onNoMatch();
-    } catch (error) {
-      selectBin(null);
+  /** Resolves to `null` after reporting a failed read. */
+  function readBalances(filters: BalanceFilter[]): Promise<Balance[] | null> {
+    return findBalances(services, filters).catch((error: unknown) => {
       reportProblem(t(`common.readError.${getErrorCategory(error)}.title`));
-    }
+      return null;
+    });
   }
 
-  return {
-    balance,
-    selectBin,
-    selectNextBin: () =>
-      selectFirstBin(
-        [{ ...uncountedBins, shelfFrom: (balance ?? session).shelfKey }, uncountedBins],
-        () => navigation.navigate('CountSummary', { storeroom }),
-      ),
-    selectScannedBin(match) {
-      const scanned = match.type === 'bin' ? { bin: match.code } : { itemnum: match.id };
-      const isInOtherStoreroom = match.type === 'bin' && match.storeroom !== storeroom;
-      const filters = [
-        { ...scanned, ...uncountedBins },
-        { ...scanned, storeroom },
-      ];
-      return selectFirstBin(isInOtherStoreroom ? [] : filters, () =>
-        reportProblem(t('counts.notInStoreroom', { code: match.code })),
-      );
-    },
-  };
+  async function selectNextBin(): Promise<void> {
+    const shelfFrom = (balance ?? session).shelfKey;
+    const balances = await readBalances([{ ...uncountedBins, shelfFrom }, uncountedBins]);
+    selectBin(balances?.[0] ?? null);
+    if (balances?.length === 0) navigation.navigate('CountSummary', { storeroom });
+  }
+
+  async function findScannedBin(match: CodeMatch): Promise<Balance | undefined> {
+    const scanned = match.type === 'bin' ? { bin: match.code } : { itemnum: match.id };
+    const isInOtherStoreroom = match.type === 'bin' && match.storeroom !== storeroom;
+    const filters = [
+      { ...scanned, ...uncountedBins },
+      { ...scanned, storeroom },
+    ];
+    const balances = await readBalances(isInOtherStoreroom ? [] : filters);
+    if (balances?.length === 0) {
+      const name =
+        match.type === 'bin' ? t('inventory.binName', { bin: match.code }) : match.description;
+      reportProblem(t('counts.notInStoreroom', { name }));
+    }
+    return balances?.[0];
+  }
+
+  return { balance, selectBin, selectNextBin, findScannedBin };
 }

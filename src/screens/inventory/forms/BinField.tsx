@@ -1,4 +1,4 @@
-import Warehouse from 'lucide-react-native/icons/warehouse';
+import Archive from 'lucide-react-native/icons/archive';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -28,7 +28,7 @@ export function BinField({ item, value, onChange, ...fieldProps }: BinFieldProps
     value: stock,
     label: joinDetails(stock.bin, stock.storeroomName),
     description: formatQuantity(stock.currentBal, item.issueUnit),
-    icon: Warehouse,
+    icon: Archive,
   }));
   return (
     <>

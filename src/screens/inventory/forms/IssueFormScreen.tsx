@@ -8,40 +8,46 @@ import { FormScreen } from '../../../components/forms/FormScreen';
 import { SelectField } from '../../../components/forms/SelectField';
 import { ItemPicker } from '../../../components/inventory/ItemPicker';
 import { ReadFallback } from '../../../components/ReadFallback';
-import { WorkOrderPicker } from '../../../components/workOrders/WorkOrderPicker';
+import { ScanField } from '../../../components/scan/ScanField';
 import { findBin, getSource } from '../../../domain/inventory/bins';
+import type { BinAddress } from '../../../domain/inventory/types';
 import type { CodeMatch } from '../../../domain/scan/codeMatches';
 import { useDisclosure } from '../../../hooks/useDisclosure';
-import { useHasGrant } from '../../../hooks/useProfile';
 import { useQueuedTransaction } from '../../../hooks/useQueuedTransaction';
+import { useUserServices } from '../../../hooks/useServices';
 import type { ScreenProps } from '../../../navigation/types';
-import { createWorkOrderSummaryListSource } from '../../../services/inventory/sources';
+import { findBalances } from '../../../services/inventory/findBalances';
 import { BinField } from './BinField';
 import { createIssueSchema, type MovementInput } from './movementSchemas';
 import { QuantityCard } from './QuantityCard';
-import { ScanField } from './ScanField';
 import { useIssueTarget } from './useIssueTarget';
 import { useMovementForm } from './useMovementForm';
+import { LAST_WORK_ORDER_KEY, WorkOrderField } from './WorkOrderField';
 
 export function IssueFormScreen({ route }: ScreenProps<'IssueForm'>): ReactElement {
   const { t } = useTranslation();
-  const canReadWorkOrders = useHasGrant('workorders.read');
+  const services = useUserServices();
   const itemPicker = useDisclosure();
-  const workOrderPicker = useDisclosure();
   const movement = useMovementForm(route.params, createIssueSchema(t));
   const { values, itemRead, source, getError, setValue, setSource } = movement;
   const item = itemRead.data;
   const queuedWoId = useQueuedTransaction('inventory.issue', route.params.localId)?.payload.woId;
   const { workOrder, statusError } = useIssueTarget(values.woId || null, queuedWoId);
 
-  function applyScan(match: CodeMatch): string | undefined {
-    if (match.type === 'bin') {
-      const address = { storeroom: match.storeroom, bin: match.code };
-      if (item && !findBin(item, address)) return t('inventory.form.notInBin', address);
-      setSource(address);
-    } else {
-      setValue(match.type === 'item' ? 'itemnum' : 'woId', match.id);
-    }
+  async function applyScannedBin(address: BinAddress): Promise<string | undefined> {
+    if (item && !findBin(item, address)) return t('inventory.form.notInBin', address);
+    setSource(address);
+    if (item) return undefined;
+    // If the bin cannot be read, the user chooses the item, as for a bin of several.
+    const [balance, ...otherBalances] = await findBalances(services, [address]).catch(() => []);
+    if (balance && otherBalances.length === 0) setValue('itemnum', balance.itemnum);
+    return undefined;
+  }
+
+  async function applyScan(match: CodeMatch): Promise<string | undefined> {
+    if (match.type === 'bin')
+      return applyScannedBin({ storeroom: match.storeroom, bin: match.code });
+    setValue(match.type === 'item' ? 'itemnum' : 'woId', match.id);
     return undefined;
   }
 
@@ -50,7 +56,11 @@ export function IssueFormScreen({ route }: ScreenProps<'IssueForm'>): ReactEleme
     const payload = pick(input, ['itemnum', 'qty', 'fromStoreroom', 'fromBin', 'woId']);
     return movement.saveChange(
       { kind: 'inventory.issue', payload },
-      t('inventory.issue.saved', { quantity: movement.quantityText }),
+      t('inventory.issue.saved', {
+        quantity: movement.quantityText,
+        wonum: workOrder?.wonum ?? t('workOrderChanges.unknownWorkOrder'),
+      }),
+      { [LAST_WORK_ORDER_KEY]: input.woId },
     );
   }
 
@@ -60,7 +70,9 @@ export function IssueFormScreen({ route }: ScreenProps<'IssueForm'>): ReactEleme
       title={title}
       form={movement.form}
       submitLabel={
-        movement.qty > 0 ? t('inventory.issue.save', { quantity: movement.quantityText }) : title
+        item && movement.qty > 0
+          ? t('inventory.issue.save', { quantity: movement.quantityText })
+          : title
       }
       onSubmit={saveIssue}
       errorMessage={movement.saveError}
@@ -88,14 +100,11 @@ export function IssueFormScreen({ route }: ScreenProps<'IssueForm'>): ReactEleme
             onChange={setSource}
           />
         )}
-        <SelectField
-          label={t('inventory.form.workOrder')}
-          icon={Search}
-          placeholder={t('inventory.form.chooseWorkOrder')}
-          valueText={workOrder?.description}
-          hint={workOrder?.wonum}
+        <WorkOrderField
+          woId={values.woId}
+          workOrder={workOrder}
           error={getError('woId') ?? statusError}
-          onPress={workOrderPicker.open}
+          onChange={(woId) => setValue('woId', woId)}
         />
       </Card>
       {itemRead.error ? (
@@ -107,12 +116,6 @@ export function IssueFormScreen({ route }: ScreenProps<'IssueForm'>): ReactEleme
         isOpen={itemPicker.isOpen}
         onClose={itemPicker.close}
         onSelect={({ itemnum }) => setValue('itemnum', itemnum)}
-      />
-      <WorkOrderPicker
-        createListSource={canReadWorkOrders ? undefined : createWorkOrderSummaryListSource}
-        isOpen={workOrderPicker.isOpen}
-        onClose={workOrderPicker.close}
-        onSelect={({ id }) => setValue('woId', id)}
       />
     </FormScreen>
   );

@@ -3,8 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { Screen } from '../../../components/layout/Screen';
 import { ReadFallback } from '../../../components/ReadFallback';
+import { RecordTitle } from '../../../components/RecordTitle';
 import type { Item } from '../../../domain/inventory/types';
-import { ItemHeading } from '../ItemHeading';
+import { joinDetails } from '../../../i18n/createFormatter';
 import type { MovementInput } from './movementSchemas';
 import type { MovementForm } from './useMovementForm';
 
@@ -42,7 +43,7 @@ export function MovementFormScreen({
       onSubmit={onSubmit}
       errorMessage={movement.saveError}
     >
-      <ItemHeading item={item} wonum={wonum} />
+      <RecordTitle code={joinDetails(item.itemnum, wonum)} description={item.description} />
       {children(item)}
     </FormScreen>
   );

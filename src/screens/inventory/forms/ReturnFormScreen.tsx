@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../components/Card';
+import { ScanField } from '../../../components/scan/ScanField';
 import { findBin, getDestination } from '../../../domain/inventory/bins';
 import { buildMovementId } from '../../../domain/inventory/keys';
 import type { BinAddress } from '../../../domain/inventory/types';
@@ -13,7 +14,6 @@ import { BinField } from './BinField';
 import { MovementFormScreen } from './MovementFormScreen';
 import { createReturnSchema, type MovementInput } from './movementSchemas';
 import { QuantityCard } from './QuantityCard';
-import { ScanField } from './ScanField';
 import { useMovementForm } from './useMovementForm';
 
 export function ReturnFormScreen({ route }: ScreenProps<'ReturnForm'>): ReactElement {

@@ -1,8 +1,9 @@
-import { pick } from 'es-toolkit/object/pick';
-import { useState, type ReactElement } from 'react';
+import { pick } from 'es-toolkit';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../components/Card';
+import { ScanField } from '../../../components/scan/ScanField';
 import { findBin, getDestination, resolveTypedBin } from '../../../domain/inventory/bins';
 import type { BinAddress } from '../../../domain/inventory/types';
 import type { ScreenProps } from '../../../navigation/types';
@@ -11,16 +12,19 @@ import { DestinationFields } from './DestinationFields';
 import { MovementFormScreen } from './MovementFormScreen';
 import { createTransferSchema, type MovementInput } from './movementSchemas';
 import { QuantityCard } from './QuantityCard';
-import { ScanField } from './ScanField';
 import { useMovementForm } from './useMovementForm';
 
 export function TransferFormScreen({ route }: ScreenProps<'TransferForm'>): ReactElement {
   const { t } = useTranslation();
   const movement = useMovementForm(route.params, createTransferSchema(t));
   const [isSourceChosen, setIsSourceChosen] = useState(route.params.fromBin !== undefined);
-  const { itemRead, values, source } = movement;
+  const { form, itemRead, values, source } = movement;
   const destination = resolveTypedBin(itemRead.data, getDestination(values));
   const destinationStock = findBin(itemRead.data, destination) ?? { ...destination, currentBal: 0 };
+
+  useEffect(() => {
+    if (source && !form.getValues('toStoreroom')) form.setValue('toStoreroom', source.storeroom);
+  }, [form, source]);
 
   function chooseSource(address: BinAddress): void {
     movement.setSource(address);
@@ -59,6 +63,7 @@ export function TransferFormScreen({ route }: ScreenProps<'TransferForm'>): Reac
           <ScanField
             label={t('inventory.transfer.scan')}
             types={['bin']}
+            noMatchKey="inventory.transfer.unknownBin"
             onMatch={({ storeroom, code }) => applyScannedBin({ storeroom, bin: code })}
           />
           <Card gap="md">

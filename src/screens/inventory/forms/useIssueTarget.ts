@@ -15,7 +15,7 @@ interface IssueTarget {
  * Reads the work order `woId`, or its summary for a user who may not read it. `queuedWoId` is the
  * target of the queued issue that the form edits.
  */
-export function useIssueTarget(woId: string | null, queuedWoId: string | undefined): IssueTarget {
+export function useIssueTarget(woId: string | null, queuedWoId?: string): IssueTarget {
   const { t } = useTranslation();
   const canReadWorkOrders = useHasGrant('workorders.read');
   const read = useRecord('workOrder', canReadWorkOrders ? woId : null);

@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { useForm, useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import type { ValuesByKey } from '../../../database/storedValueTable';
 import { chooseDefaultBin, findBin, getSource } from '../../../domain/inventory/bins';
 import type { BinAddress, BinStock, Item } from '../../../domain/inventory/types';
 import type { Change } from '../../../domain/transactions/types';
@@ -49,7 +50,11 @@ export interface MovementForm {
   setValue: (name: FieldName, value: string) => void;
   setSource: (address: BinAddress) => void;
   setDestination: (address: BinAddress) => void;
-  saveChange: (change: Change, successMessage: string) => Promise<boolean>;
+  saveChange: (
+    change: Change,
+    successMessage: string,
+    storedValues?: ValuesByKey,
+  ) => Promise<boolean>;
   saveError: string | null;
 }
 
@@ -88,13 +93,16 @@ export function useMovementForm(
     if (isSubmitted) void form.trigger();
   }
 
-  async function saveChange(change: Change, successMessage: string): Promise<boolean> {
+  async function saveChange(
+    change: Change,
+    successMessage: string,
+    storedValues?: ValuesByKey,
+  ): Promise<boolean> {
     if (!(await confirmShortage(change, item))) return false;
     setSubmittedItem(item);
-    const storedValues = { [LAST_STOREROOM_KEY]: values.fromStoreroom };
     const isSaved = await saveChanges([change], {
       successMessage,
-      storedValues,
+      storedValues: { ...storedValues, [LAST_STOREROOM_KEY]: values.fromStoreroom },
       editedLocalId: localId,
     });
     if (!isSaved) setSubmittedItem(undefined);

@@ -8,6 +8,8 @@ import { Screen } from '../../../components/layout/Screen';
 import { ListToolbar } from '../../../components/lists/ListToolbar';
 import { PagedList } from '../../../components/lists/PagedList';
 import { SectionLabel } from '../../../components/SectionLabel';
+import { buildBalanceId } from '../../../domain/inventory/keys';
+import { useBreakpoint } from '../../../hooks/useBreakpoint';
 import { useBalanceList } from '../../../hooks/useInventoryLists';
 import { useHasGrant } from '../../../hooks/useProfile';
 import { useRecord } from '../../../hooks/useRecord';
@@ -27,13 +29,12 @@ export function BinDetailScreen({ route }: ScreenProps<'BinDetail'>): ReactEleme
   const canIssue = useHasGrant('inventory.issue');
   // Most bins hold one item, whose actions then need no further tap.
   const onlyBalance = list.data?.length === 1 ? list.data[0] : undefined;
-  const formParams = onlyBalance && {
-    itemnum: onlyBalance.itemnum,
-    fromStoreroom: storeroom,
-    fromBin: bin,
-  };
+  const hasTwoPanes = useBreakpoint() === 'expanded';
 
   function renderList({ selectedId, onOpen }: ListSelection): ReactElement {
+    // An open detail pane has the same actions.
+    const formParams = selectedId === null &&
+      onlyBalance && { itemnum: onlyBalance.itemnum, fromStoreroom: storeroom, fromBin: bin };
     return (
       <Screen
         title={title}
@@ -68,5 +69,12 @@ export function BinDetailScreen({ route }: ScreenProps<'BinDetail'>): ReactEleme
     );
   }
 
-  return <ItemListLayout key={`${storeroom}|${bin}`} renderList={renderList} source={address} />;
+  return (
+    <ItemListLayout
+      key={buildBalanceId(address, onlyBalance?.itemnum ?? '')}
+      renderList={renderList}
+      source={address}
+      initialSelectedId={hasTwoPanes ? onlyBalance?.itemnum : undefined}
+    />
+  );
 }

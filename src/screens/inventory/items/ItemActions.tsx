@@ -5,11 +5,11 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActionRow } from '../../../components/ActionRow';
 import { Button } from '../../../components/Button';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useProfile } from '../../../hooks/useProfile';
 import type { RootParamList } from '../../../navigation/types';
-import { ActionRow } from '../ActionRow';
 
 interface ItemActionsProps {
   /** An item that has bins, and optionally the bin to start from. */
@@ -41,13 +41,11 @@ export function ItemActions({ formParams }: ItemActionsProps): ReactElement {
       label: t('inventory.item.transfer'),
       onPress: () => navigation.navigate('TransferForm', formParams),
     },
-
     grants.includes('inventory.return') && {
       icon: Undo2,
       label: t('inventory.item.return'),
       onPress: () => navigation.navigate('ItemMovements', { itemnum, returnable: true }),
     },
-
     grants.includes('inventory.count') && {
       icon: Tally5,
       label: t('inventory.item.count'),

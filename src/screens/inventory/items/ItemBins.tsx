@@ -1,4 +1,4 @@
-import Warehouse from 'lucide-react-native/icons/warehouse';
+import Archive from 'lucide-react-native/icons/archive';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -25,13 +25,11 @@ export function ItemBins({ item }: { item: Item }): ReactElement {
 
   return (
     <ListCard title={t('inventory.item.bins')}>
-      {item.balances.length === 0 && (
-        <ListRow icon={Warehouse} title={t('inventory.item.noBins')} />
-      )}
+      {item.balances.length === 0 && <ListRow icon={Archive} title={t('inventory.item.noBins')} />}
       {item.balances.map((stock) => (
         <ListRow
           key={buildBalanceId(stock, item.itemnum)}
-          icon={Warehouse}
+          icon={Archive}
           title={t('inventory.binName', { bin: stock.bin })}
           subtitle={joinDetails(stock.storeroomName, describeLastCount(stock))}
           trailing={

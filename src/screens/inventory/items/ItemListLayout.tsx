@@ -11,15 +11,16 @@ interface ItemListLayoutProps {
   renderList: (selection: ListSelection) => ReactNode;
   /** The bin that holds the listed items. */
   source?: BinAddress;
+  initialSelectedId?: string;
 }
 
 /** A list whose rows open an item, beside that item on a wide window. */
-export function ItemListLayout({ renderList, source }: ItemListLayoutProps): ReactElement {
+export function ItemListLayout({ source, ...layoutProps }: ItemListLayoutProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
     <ListDetailLayout
-      renderList={renderList}
+      {...layoutProps}
       renderDetail={(itemnum) => <ItemDetail itemnum={itemnum} source={source} />}
       onNavigate={(itemnum) => navigation.navigate('ItemDetail', { itemnum, source })}
       emptyDetail={{

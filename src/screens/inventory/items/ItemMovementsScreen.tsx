@@ -2,19 +2,20 @@ import History from 'lucide-react-native/icons/history';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
 import { Screen } from '../../../components/layout/Screen';
 import { ListToolbar } from '../../../components/lists/ListToolbar';
 import { PagedList } from '../../../components/lists/PagedList';
+import { RecordTitle } from '../../../components/RecordTitle';
 import type { Movement } from '../../../domain/inventory/types';
 import { useConnectionStatus } from '../../../hooks/useConnectionStatus';
 import { useMovementList } from '../../../hooks/useInventoryLists';
 import { useRecord } from '../../../hooks/useRecord';
 import type { ScreenProps } from '../../../navigation/types';
-import { ItemHeading } from '../ItemHeading';
-import { RowCard } from '../RowCard';
-import { useMovementRow } from './useMovementRow';
+import { MovementRow } from './MovementRow';
 
 export function ItemMovementsScreen({
   route,
@@ -22,7 +23,6 @@ export function ItemMovementsScreen({
 }: ScreenProps<'ItemMovements'>): ReactElement {
   const { itemnum, returnable } = route.params;
   const { t } = useTranslation();
-  const buildRowProps = useMovementRow();
   const item = useRecord('item', itemnum).data;
   const list = useMovementList({ itemnum, returnable });
   const isOffline = useConnectionStatus().mode === 'offline';
@@ -42,7 +42,7 @@ export function ItemMovementsScreen({
   return (
     <Screen title={title} layout="fill">
       <ListToolbar>
-        {item && <ItemHeading item={item} />}
+        {item && <RecordTitle code={itemnum} description={item.description} />}
         {returnable && Boolean(list.data?.length) && (
           <AppText color="muted">{t('inventory.movements.returnAdvice')}</AppText>
         )}
@@ -56,10 +56,12 @@ export function ItemMovementsScreen({
         accessibilityLabel={title}
         list={list}
         renderRow={(movement) => (
-          <RowCard
-            {...buildRowProps(movement)}
+          <Card
             onPress={returnable ? () => openReturnForm(movement) : undefined}
-          />
+            style={styles.card}
+          >
+            <MovementRow movement={movement} />
+          </Card>
         )}
         emptyState={{
           icon: returnable ? Undo2 : History,
@@ -70,3 +72,7 @@ export function ItemMovementsScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: 'center', paddingVertical: 0 },
+});

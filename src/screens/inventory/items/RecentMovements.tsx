@@ -9,7 +9,7 @@ import type { Movement } from '../../../domain/inventory/types';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { PagedListResult } from '../../../hooks/usePagedList';
 import { getErrorCategory } from '../../../services/errors';
-import { useMovementRow } from './useMovementRow';
+import { MovementRow } from './MovementRow';
 
 const RECENT_MOVEMENT_COUNT = 5;
 
@@ -21,7 +21,6 @@ interface RecentMovementsProps {
 export function RecentMovements({ itemnum, list }: RecentMovementsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const buildRowProps = useMovementRow();
   const { data: movements, error, isLocal, totalCount = 0 } = list;
   const errorKey = error && (`common.readError.${getErrorCategory(error)}` as const);
 
@@ -42,7 +41,7 @@ export function RecentMovements({ itemnum, list }: RecentMovementsProps): ReactE
         />
       )}
       {movements?.slice(0, RECENT_MOVEMENT_COUNT).map((movement) => (
-        <ListRow key={movement.id} {...buildRowProps(movement)} />
+        <MovementRow key={movement.id} movement={movement} />
       ))}
       {totalCount > RECENT_MOVEMENT_COUNT && (
         <Button

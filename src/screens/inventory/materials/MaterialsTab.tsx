@@ -5,12 +5,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { WorkOrder } from '../../../api/types';
+import { ActionRow } from '../../../components/ActionRow';
 import { ListCard } from '../../../components/ListCard';
 import { StateView } from '../../../components/StateView';
 import { canReportActuals, isFinalStatus } from '../../../domain/workOrders/statusRules';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useHasGrant } from '../../../hooks/useProfile';
-import { ActionRow } from '../ActionRow';
+import { MaterialScanner } from './MaterialScanner';
 import { PlannedMaterialRow } from './PlannedMaterialRow';
 import { UsedMaterialRow } from './UsedMaterialRow';
 
@@ -37,6 +38,7 @@ export function MaterialsTab({ workOrder }: { workOrder: WorkOrder }): ReactElem
   return (
     <>
       <ActionRow actions={actions} />
+      {canIssue && <MaterialScanner woId={woId} />}
       {plannedMaterials.length > 0 && (
         <ListCard title={t('inventory.materials.planned')}>
           {plannedMaterials.map((material) => (

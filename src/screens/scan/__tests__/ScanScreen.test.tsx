@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { FakeServer } from '../../../../dev/fakeServer/FakeServer';
 import { buildWorkOrder } from '../../../../dev/fakeServer/fixtures/workOrders';
 import { fillField, pressButton, pressControl, renderApp } from '../../../../dev/testing/renderApp';
+import { scanWithCamera, scanWithHardware } from '../../../../dev/testing/scanning';
 import { createOfflineDevice, createSignedInDevice } from '../../../../dev/testing/signedInDevice';
 import type { PermissionState } from '../../../platform/serviceAdapters';
 
@@ -18,10 +19,6 @@ beforeEach(() => {
   );
 });
 
-async function scanCode(code: string, testId = 'scanner-view') {
-  fireEvent((await screen.findAllByTestId(testId)).at(-1)!, 'scan', code);
-}
-
 function createCamera(permission: PermissionState) {
   return {
     getPermission: jest.fn().mockResolvedValue(permission),
@@ -32,7 +29,7 @@ function createCamera(permission: PermissionState) {
 it('makes one lookup and one prompt for 30 callbacks of one scan', async () => {
   await renderApp(await createSignedInDevice(server), { route });
 
-  for (let index = 0; index < 30; index += 1) await scanCode('X-1');
+  for (let index = 0; index < 30; index += 1) await scanWithCamera('X-1');
 
   expect(await screen.findAllByText('No match')).toHaveLength(1);
   expect(server.countRequests('GET /lookup')).toBe(1);
@@ -40,11 +37,11 @@ it('makes one lookup and one prompt for 30 callbacks of one scan', async () => {
 
 it('ignores the label that is still in view when the prompt closes', async () => {
   await renderApp(await createSignedInDevice(server), { route });
-  await scanCode('X-1');
+  await scanWithCamera('X-1');
   await pressButton('Scan again');
 
-  await scanCode('X-1');
-  await scanCode('WO-77');
+  await scanWithCamera('X-1');
+  await scanWithCamera('WO-77');
 
   await screen.findByText('Align fan');
   expect(server.countRequests('GET /lookup')).toBe(2);
@@ -53,7 +50,7 @@ it('ignores the label that is still in view when the prompt closes', async () =>
 it('opens the record of a hardware scan with one lookup and no tap', async () => {
   await renderApp(await createSignedInDevice(server), { route });
 
-  await scanCode('wo-77', 'hardware-scanner-input');
+  await scanWithHardware('wo-77');
 
   expect(await screen.findByText('Align fan')).toBeOnTheScreen();
   expect(server.countRequests('GET /lookup')).toBe(1);
@@ -61,10 +58,10 @@ it('opens the record of a hardware scan with one lookup and no tap', async () =>
 
 it('takes the next hardware scan while an unknown code is shown', async () => {
   await renderApp(await createSignedInDevice(server), { route });
-  await scanCode('X-1', 'hardware-scanner-input');
+  await scanWithHardware('X-1');
   await screen.findByText('No match');
 
-  await scanCode('WO-77', 'hardware-scanner-input');
+  await scanWithHardware('WO-77');
 
   expect(await screen.findByText('Align fan')).toBeOnTheScreen();
 });
@@ -75,7 +72,7 @@ it('lets the user choose among several matches', async () => {
     buildWorkOrder({ wonum: 'wo-77', description: 'Imported job' }),
   );
   await renderApp(await createSignedInDevice(server), { route });
-  await scanCode('WO-77');
+  await scanWithCamera('WO-77');
 
   await pressButton(/Imported job/);
 
@@ -85,7 +82,7 @@ it('lets the user choose among several matches', async () => {
 it('says that only the device was searched while offline', async () => {
   await renderApp(await createOfflineDevice(server), { route });
 
-  await scanCode('X-1');
+  await scanWithCamera('X-1');
 
   expect(await screen.findByText(/Nothing on this device has this code/)).toBeOnTheScreen();
 });
@@ -94,7 +91,7 @@ it('does not call a code unknown when the server is unreachable', async () => {
   await renderApp(await createSignedInDevice(server), { route });
   server.injectFault({ fault: 'unreachable', request: 'GET /lookup' });
 
-  await scanCode('WO-77');
+  await scanWithCamera('WO-77');
 
   expect(await screen.findByText('Server unreachable')).toBeOnTheScreen();
 });

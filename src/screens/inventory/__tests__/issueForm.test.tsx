@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { FakeServer } from '../../../../dev/fakeServer/FakeServer';
 import {
@@ -9,12 +9,13 @@ import {
   putItems,
 } from '../../../../dev/fakeServer/fixtures/inventory';
 import { buildWorkOrder } from '../../../../dev/fakeServer/fixtures/workOrders';
-import { fillField, pressButton, pressControl, renderApp } from '../../../../dev/testing/renderApp';
+import { fillField, pressButton, renderApp } from '../../../../dev/testing/renderApp';
+import { scanIntoField, scanWithHardware } from '../../../../dev/testing/scanning';
 import { createOfflineDevice, createSignedInDevice } from '../../../../dev/testing/signedInDevice';
 import type { TestDevice } from '../../../../dev/testing/TestDevice';
 
 const workOrder = buildWorkOrder();
-const otherWorkOrder = buildWorkOrder({ wonum: 'WO-2000' });
+const otherWorkOrder = buildWorkOrder({ wonum: 'WO-2000', description: 'Align fan' });
 const issueParams = { ...BEARING_SOURCE, woId: workOrder.id };
 let server: FakeServer;
 
@@ -60,10 +61,45 @@ describe('the issue form', () => {
   it('reports an unknown code beside the scan button, and keeps its input', async () => {
     await enterIssue(await createOfflineDevice(server, ['storerooms']), '3');
 
-    fireEvent(screen.getByTestId('hardware-scanner-input'), 'scan', 'XYZ');
+    await scanWithHardware('XYZ');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/Nothing matches “XYZ”/);
     expect(screen.getByLabelText('Bin A-03-2: from 10 to 7 each')).toBeOnTheScreen();
+  });
+
+  it('takes a work order that a hardware scanner types after the quantity', async () => {
+    const device = await createOfflineDevice(server, ['storerooms']);
+    await enterIssue(device, '3');
+
+    await scanIntoField('Quantity', '3WO-2000');
+
+    await screen.findByText('WO-2000');
+    expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('3');
+  });
+
+  it('takes the only item of a scanned bin', async () => {
+    const device = await createOfflineDevice(server, ['storerooms']);
+    await renderApp(device, { route: { name: 'IssueForm', params: {} } });
+
+    await scanWithHardware('A-03-2');
+
+    expect(
+      await screen.findByRole('button', { name: 'Item: Ball bearing 6205' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('offers the work order of the last issue', async () => {
+    const device = await createOfflineDevice(server, ['storerooms']);
+    await renderApp(device, { route: { name: 'ItemDetail', params: { itemnum: 'BRG-6205' } } });
+    await pressButton('Issue');
+    await pressButton('Work order: Choose a work order');
+    await pressButton(/WO-2000/);
+    await pressButton('Issue 1 each');
+
+    await pressButton('Issue');
+    await pressButton('Last used: WO-2000');
+
+    expect(await screen.findByText('WO-2000')).toBeOnTheScreen();
   });
 
   it('refuses a work order that does not accept parts', async () => {
@@ -97,7 +133,7 @@ describe('the issue form', () => {
     await pressButton(/^Issue /);
     await pressButton('Save anyway');
 
-    await screen.findByText('Issued 12 each · waiting to sync');
+    await screen.findByText('Issued 12 each to WO-1042 · waiting to sync');
     expect(getQueue(device)).toMatchObject([buildIssueChange(workOrder.id, 12)]);
   });
 
@@ -123,7 +159,7 @@ describe('the issue form', () => {
 
     await pressButton(/^Issue /);
 
-    await screen.findByText('Issued 1 each');
+    await screen.findByText('Issued 1 each to WO-1042');
     expect(server.countRequests(`GET /workorders/${workOrder.id}`)).toBe(0);
   });
 });
@@ -145,10 +181,11 @@ describe('editing a queued issue of 8', () => {
   it('can move it to another work order', async () => {
     await pressButton('Work order: Replace mechanical seal');
     await pressButton(/WO-2000/);
+    await screen.findByRole('button', { name: 'Work order: Align fan' });
 
     await pressButton(/^Issue /);
 
-    await screen.findByText('Issued 8 each · waiting to sync');
+    await screen.findByText('Issued 8 each to WO-2000 · waiting to sync');
     expect(getQueue(device)).toMatchObject([buildIssueChange(otherWorkOrder.id, 8)]);
   });
 });
@@ -164,50 +201,6 @@ it('corrects a queued issue whose work order has closed since', async () => {
   await fillField('Quantity', '8');
   await pressButton('Issue 8 each');
 
-  await screen.findByText('Issued 8 each · waiting to sync');
+  await screen.findByText('Issued 8 each to WO-1042 · waiting to sync');
   expect(getQueue(device)).toMatchObject([buildIssueChange(workOrder.id, 8)]);
-});
-
-describe('a clerk who returns parts from an offline issue of 5', () => {
-  beforeEach(async () => {
-    const device = await createOfflineDevice(server, ['storerooms']);
-    await device.user.sync.saveChanges([buildIssueChange(workOrder.id, 5)]);
-    await renderApp(device, { route: { name: 'ItemDetail', params: { itemnum: 'BRG-6205' } } });
-    await pressButton('Return');
-    await pressButton(/Issued to WO-1042/);
-  });
-
-  it('sees them in the balance', async () => {
-    await fillField('Quantity', '2');
-
-    await pressButton(/^Return \d/);
-
-    expect(await screen.findByLabelText('On hand (each): 7')).toBeOnTheScreen();
-  });
-
-  it('cannot return 6', async () => {
-    await fillField('Quantity', '6');
-
-    await pressButton(/^Return \d/);
-
-    expect(await screen.findByRole('alert')).toHaveTextContent(
-      'Only 5 of this issue can still be returned.',
-    );
-  });
-});
-
-it('refuses a transfer to the same bin beside the field, and keeps its input', async () => {
-  await renderApp(await createSignedInDevice(server), {
-    route: { name: 'TransferForm', params: { itemnum: 'BRG-6205' } },
-  });
-  await pressButton('To storeroom: Choose');
-  await pressControl('radio', 'Central store');
-  await fillField('To bin', 'a-03-2');
-
-  await pressButton('Transfer 1 each');
-
-  expect(await screen.findByRole('alert')).toHaveTextContent(
-    'Must differ from the bin you take it from.',
-  );
-  expect(screen.getByLabelText('To bin')).toHaveDisplayValue('a-03-2');
 });

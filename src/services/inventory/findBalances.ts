@@ -7,13 +7,13 @@ import { readInCurrentMode } from '../records/readInCurrentMode';
 import { createBalanceListSource } from './sources';
 
 /**
- * Returns the first balance, in shelf order, of the first of `filters` that matches any. It reads
- * in either mode, with the pending changes applied.
+ * Returns the first page of balances, in shelf order, of the first of `filters` that matches any.
+ * It reads in either mode, with the pending changes applied.
  */
-export async function findFirstBalance(
+export async function findBalances(
   services: UserServices,
   filters: BalanceFilter[],
-): Promise<Balance | null> {
+): Promise<Balance[]> {
   const { records, queueStore } = services;
   for (const source of filters.map(createBalanceListSource)) {
     let cursor: string | undefined;
@@ -22,10 +22,10 @@ export async function findFirstBalance(
         origin === 'server' ? records.fetchPage(source, cursor) : records.loadPage(source, cursor),
       );
       const changedRecords = selectChangedRecords(queueStore.getState(), appliedBatchCount);
-      const [balance] = mergeRows([page], source.query, changedRecords);
-      if (balance) return balance;
+      const balances = mergeRows([page], source.query, changedRecords);
+      if (balances.length > 0) return balances;
       cursor = page.nextCursor ?? undefined;
     } while (cursor);
   }
-  return null;
+  return [];
 }

@@ -4,12 +4,12 @@ import PackageMinus from 'lucide-react-native/icons/package-minus';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Scale from 'lucide-react-native/icons/scale';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ComponentProps } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { AppText } from '../../../components/AppText';
-import type { ListRow } from '../../../components/ListRow';
+import { ListRow } from '../../../components/ListRow';
 import type { Tone } from '../../../constants/theme';
 import type { Movement } from '../../../domain/inventory/types';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -26,35 +26,36 @@ const MOVEMENT_APPEARANCES: Record<Movement['type'], { icon: LucideIcon; tone: T
   offset: { icon: Scale, tone: 'warning' },
 };
 
-/** Returns a function that describes a movement as the props of a row. */
-export function useMovementRow(): (movement: Movement) => ComponentProps<typeof ListRow> {
+export function MovementRow({ movement }: { movement: Movement }): ReactElement {
+  const { localId, type, qty, returnableQty, bin, wonum, occurredAt, enteredByName } = movement;
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const transactions = useStore(useUserServices().queueStore, (state) => state.transactions);
+  const isPending = useStore(useUserServices().queueStore, ({ transactions }) =>
+    transactions.some((transaction) => transaction.localId === localId),
+  );
+  const transferKey = qty < 0 ? 'transferOut' : 'transferIn';
+  const returnedQty = type === 'issue' ? -qty - returnableQty : 0;
+  const binText = joinDetails(
+    t('inventory.binName', { bin }),
+    isPending ? t('common.notSynced') : enteredByName,
+  );
+  const timeText = joinDetails(
+    formatter.formatDateTime(occurredAt),
+    returnedQty > 0 && t('inventory.movements.returnedQty', { qty: returnedQty }),
+  );
 
-  return ({ localId, type, qty, returnableQty, bin, wonum, occurredAt, enteredByName }) => {
-    const transferKey = qty < 0 ? 'transferOut' : 'transferIn';
-    const returnedQty = type === 'issue' ? -qty - returnableQty : 0;
-    const isPending = transactions.some((transaction) => transaction.localId === localId);
-    const binText = joinDetails(
-      t('inventory.binName', { bin }),
-      isPending ? t('common.notSynced') : enteredByName,
-    );
-    const timeText = joinDetails(
-      formatter.formatDateTime(occurredAt),
-      returnedQty > 0 && t('inventory.movements.returnedQty', { qty: returnedQty }),
-    );
-    return {
-      ...MOVEMENT_APPEARANCES[type],
-      title: t(`inventory.movements.types.${type === 'transfer' ? transferKey : type}`, {
+  return (
+    <ListRow
+      {...MOVEMENT_APPEARANCES[type]}
+      title={t(`inventory.movements.types.${type === 'transfer' ? transferKey : type}`, {
         wonum: wonum ?? t('workOrderChanges.unknownWorkOrder'),
-      }),
-      subtitle: `${binText}\n${timeText}`,
-      trailing: (
+      })}
+      subtitle={`${binText}\n${timeText}`}
+      trailing={
         <AppText variant="cardTitle" color={qty > 0 ? 'success' : 'text'}>
           {formatSignedNumber(qty, formatter)}
         </AppText>
-      ),
-    };
-  };
+      }
+    />
+  );
 }

@@ -1,8 +1,8 @@
 import { compact } from 'es-toolkit/array/compact';
 import type { ComponentProps, ReactElement } from 'react';
 
-import { ActionTile } from '../../components/ActionTile';
-import { Grid } from '../../components/layout/Grid';
+import { ActionTile } from './ActionTile';
+import { Grid } from './layout/Grid';
 
 interface ActionRowProps {
   /** `false` stands for an action that is not available. */

@@ -8,7 +8,7 @@ import {
   putItems,
 } from '../../../../dev/fakeServer/fixtures/inventory';
 import { createOfflineDevice, createPreparedDevice } from '../../../../dev/testing/signedInDevice';
-import { findFirstBalance } from '../findFirstBalance';
+import { findBalances } from '../findBalances';
 
 const UNCOUNTED_BINS = { storeroom: 'CENTRAL', uncountedSince: '2020-01-01T00:00:00.000Z' };
 const bins = range(1, 61).map((rack) => `A-${rack}`);
@@ -28,12 +28,12 @@ it('looks past a whole page of bins whose counts wait for Sync', async () => {
     })),
   );
 
-  expect((await findFirstBalance(user, [UNCOUNTED_BINS]))?.bin).toBe('A-56');
+  expect((await findBalances(user, [UNCOUNTED_BINS]))[0]?.bin).toBe('A-56');
 });
 
 it('reads the downloaded bins when the server does not answer', async () => {
   const { user } = await createPreparedDevice(server, ['storerooms']);
   server.injectFault({ fault: 'unreachable' });
 
-  expect((await findFirstBalance(user, [UNCOUNTED_BINS]))?.bin).toBe('A-1');
+  expect((await findBalances(user, [UNCOUNTED_BINS]))[0]?.bin).toBe('A-1');
 });
