@@ -1,7 +1,7 @@
 import { setImmediate as waitForEffects } from 'node:timers/promises';
 
 import { fireEvent, screen } from '@testing-library/react-native';
-import { delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
 
 import { fillField } from './renderApp';
 

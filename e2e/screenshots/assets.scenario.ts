@@ -21,7 +21,7 @@ test('assets and locations', async ({ page, signIn, capture }) => {
   await getButton(page, 'Move').click();
   await page.getByText('1 subassembly moves with it.').waitFor();
   await capture('move');
-  await getButton(page, 'Move to: Choose').click();
+  await getButton(page, 'Move to: Choose a location').click();
   await getButton(page, /^Blower house/).waitFor();
   await capture('location-picker');
   await getButton(page, /^Blower house/).click();

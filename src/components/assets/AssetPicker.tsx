@@ -33,8 +33,8 @@ export function AssetPicker(props: PickerProps<AssetSummary>): ReactElement {
       })}
       emptyState={{
         icon: Cog,
-        title: t('assets.list.noAssets'),
-        advice: t('assets.list.noAssetsAdvice'),
+        title: t('assets.list.noAssets.all.title'),
+        advice: t('assets.list.noAssets.all.advice'),
       }}
     />
   );

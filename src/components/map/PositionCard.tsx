@@ -11,11 +11,11 @@ import { useAdapters } from '../../hooks/useAdapters';
 import { useConfirmedPosition } from '../../hooks/useConfirmedPosition';
 import { useDirections } from '../../hooks/useDirections';
 import { useOwnPosition } from '../../hooks/usePosition';
-import { joinDetails } from '../../i18n/createFormatter';
 import type { Coordinates } from '../../platform/serviceAdapters';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
+import { Row } from '../layout/Flex';
 
 const SPAN = { latDelta: 0.002, lonDelta: 0.002 };
 
@@ -36,10 +36,11 @@ export function PositionCard({
 }: PositionCardProps): ReactElement {
   const { t } = useTranslation();
   const { MapView, isMapAvailable } = useAdapters();
-  const own = useOwnPosition();
+  const ownPosition = useOwnPosition();
   const openDirections = useDirections();
   const confirmPosition = useConfirmedPosition();
   const point = hasCoordinates(position) ? { lat: position.lat, lon: position.lon } : null;
+  const distance = ownPosition.describeDistance(position);
 
   async function applyOwnPosition(): Promise<void> {
     const coordinates = await confirmPosition(label);
@@ -54,16 +55,17 @@ export function PositionCard({
             key={formatCoordinates(point)}
             initialRegion={{ ...point, ...SPAN }}
             pins={[{ ...point, id: label, tone, accessibilityLabel: label }]}
-            ownPosition={own.position}
+            ownPosition={ownPosition.position}
             isInteractive={false}
           />
         </View>
       )}
-      <AppText color="muted" selectable>
-        {point
-          ? joinDetails(formatCoordinates(point), own.describeDistance(point))
-          : t('map.position.none')}
-      </AppText>
+      <Row justify="space-between" canWrap>
+        <AppText color="muted" selectable>
+          {point ? formatCoordinates(point) : t('map.position.none')}
+        </AppText>
+        {distance ? <AppText variant="label">{distance}</AppText> : null}
+      </Row>
       {point && (
         <Button
           variant="outline"

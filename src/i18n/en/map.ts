@@ -15,11 +15,12 @@ export const map = {
     advice: 'Records appear here once they have a GPS position.',
   },
   noLayers: { title: 'Nothing to show', advice: 'Turn on another layer above.' },
-  noPermission: { title: 'Location is off', message: 'Tap to allow it and see where you are.' },
+  noPermission: { title: 'GPS access is off', message: 'Tap to allow it and see where you are.' },
   noKey: {
-    title: 'The map is not set up on this device',
-    message: 'Ask your administrator for a map key. The nearest records are listed instead.',
+    title: 'Nearest first',
+    message: 'To see a map here, ask your administrator to set one up.',
   },
+  select: { title: 'Choose from the list', advice: 'Its details open here.' },
   loadFailed: { title: 'Could not load this area', message: 'Tap to try again.' },
   position: {
     title: 'GPS position',

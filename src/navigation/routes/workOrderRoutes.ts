@@ -19,7 +19,7 @@ type FormParams = { woId: string; localId?: string };
 export type WorkOrderParamList = {
   WorkOrders: undefined;
   /** Exactly the work orders that match `filter`, such as those behind a count. */
-  FilteredWorkOrders: { title: string; filter: WorkOrderFilter };
+  FilteredWorkOrders: { title: string; filter: WorkOrderFilter; initialSelectedId?: string };
   WorkOrderDetail: { woId: string; wonum?: string; tab?: WorkOrderTabKey };
   /** Creates a work order with these initial values, or edits the queued creation `localId`. */
   WorkOrderForm: {

@@ -1,4 +1,3 @@
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,5 +9,5 @@ export function AuditDueBadge({ location }: { location: LocationSummary }): Reac
   const { t } = useTranslation();
   const getSiteDate = useSiteDate();
   if (location.assetCount === 0 || location.auditDueDate > getSiteDate()) return null;
-  return <Badge tone="warning" icon={CalendarClock} label={t('audits.list.due')} />;
+  return <Badge tone="warning" label={t('audits.list.due')} />;
 }

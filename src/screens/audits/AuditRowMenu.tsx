@@ -11,9 +11,13 @@ import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/overlays/Sheet';
 import type { AuditOutcome, AuditRow } from '../../domain/audits/auditDraft';
+import { hasCoordinates } from '../../domain/position/distance';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useConfirmedPosition } from '../../hooks/useConfirmedPosition';
+import { useOwnPosition } from '../../hooks/usePosition';
 import { useHasGrant } from '../../hooks/useProfile';
+import { useRecord } from '../../hooks/useRecord';
+import { joinDetails } from '../../i18n/createFormatter';
 import { useSavePosition } from '../assets/useSavePosition';
 
 interface AuditRowMenuProps {
@@ -32,6 +36,11 @@ export function AuditRowMenu({
   const canUpdate = useHasGrant('assets.update');
   const confirmPosition = useConfirmedPosition();
   const savePosition = useSavePosition();
+  const { describeDistance } = useOwnPosition();
+  const classification = useRecord('classification', asset.classification).data;
+  const positionText = hasCoordinates(asset)
+    ? describeDistance(asset)
+    : t('audits.session.noPosition');
 
   function changeOutcome(newOutcome: AuditOutcome): void {
     onClose();
@@ -62,6 +71,7 @@ export function AuditRowMenu({
       onClose={onClose}
       overline={asset.assetnum}
       title={asset.description}
+      subtitle={joinDetails(asset.serialNumber, positionText)}
       footer={footer}
     >
       <ListCard>
@@ -69,6 +79,9 @@ export function AuditRowMenu({
           <ListRow
             icon={Pencil}
             title={t('audits.session.edit')}
+            subtitle={
+              asset.classification ? classification?.description : t('assets.detail.unclassified')
+            }
             onPress={() => openScreen('AssetForm')}
           />
         )}

@@ -4,12 +4,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { HeaderProgress } from '../../components/HeaderProgress';
 import { IconButton } from '../../components/IconButton';
-import { Column, Row } from '../../components/layout/Flex';
 import { Screen } from '../../components/layout/Screen';
-import { ProgressBar } from '../../components/ProgressBar';
 import { HardwareScanner } from '../../components/scan/HardwareScanner';
 import { ScanSheet } from '../../components/scan/ScanSheet';
 import { buildAuditRows, setOutcome } from '../../domain/audits/auditDraft';
@@ -40,7 +38,16 @@ function LoadedAudit({ location, assets, refreshAssets }: AuditScope): ReactElem
   const menuRow = rows.find(({ id }) => id === menuRowId);
   const doneCount = rows.filter(({ outcome }) => outcome !== 'missing').length;
   const progressText = t('audits.session.progress', { done: doneCount, total: rows.length });
-  const resultNotice = lastResult && <ScanResultNotice {...lastResult} />;
+  const isComplete = doneCount > 0 && doneCount === rows.length;
+  const scannedRow = rows.find(({ id }) => id === lastResult?.code);
+  const resultNotice = lastResult && (
+    <ScanResultNotice result={lastResult} onPress={scannedRow && (() => openMenu(scannedRow.id))} />
+  );
+
+  function openMenu(assetnum: string): void {
+    camera.close();
+    setMenuRowId(assetnum);
+  }
 
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await confirm({
@@ -66,32 +73,20 @@ function LoadedAudit({ location, assets, refreshAssets }: AuditScope): ReactElem
           />
         )
       }
-      headerContent={
-        <Row gap="md">
-          <Column isFlexible>
-            <ProgressBar
-              progress={doneCount / rows.length}
-              accessibilityLabel={progressText}
-              color="onHeaderAccent"
-              trackColor="headerControl"
-            />
-          </Column>
-          <AppText variant="caption" color="onHeaderMuted">
-            {progressText}
-          </AppText>
-        </Row>
-      }
+      headerContent={<HeaderProgress progress={doneCount / rows.length} label={progressText} />}
       actionBar={
         <>
           <Button
-            variant="outline"
+            variant={isComplete ? 'primary' : 'outline'}
             label={t('audits.session.finish')}
+            isFlexible={isComplete}
             onPress={() => navigation.navigate('FinishAudit', { location: location.id })}
           />
           <Button
+            variant={isComplete ? 'outline' : 'primary'}
             icon={ScanBarcode}
             label={t('audits.session.scan')}
-            isFlexible
+            isFlexible={!isComplete}
             onPress={camera.open}
           />
         </>
@@ -100,7 +95,7 @@ function LoadedAudit({ location, assets, refreshAssets }: AuditScope): ReactElem
       <ExpectedAssets
         rows={rows}
         header={!camera.isOpen && resultNotice}
-        onOpen={setMenuRowId}
+        onOpen={openMenu}
         onScan={camera.open}
         onRefresh={refreshAssets}
       />

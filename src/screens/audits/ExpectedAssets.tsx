@@ -4,12 +4,12 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OUTCOME_APPEARANCES, OutcomeBadge } from '../../components/assets/OutcomeBadge';
-import { RecordCard } from '../../components/assets/RecordCard';
 import { Chip, ChipRow } from '../../components/Chip';
 import { SearchField } from '../../components/forms/SearchField';
 import { createCompleteList } from '../../components/lists/createCompleteList';
 import { ListToolbar } from '../../components/lists/ListToolbar';
 import { PagedList } from '../../components/lists/PagedList';
+import { RecordCard } from '../../components/RecordCard';
 import type { AuditRow } from '../../domain/audits/auditDraft';
 import { getSearchTerms } from '../../domain/records/searchText';
 import { joinDetails } from '../../i18n/createFormatter';

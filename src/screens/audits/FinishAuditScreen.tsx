@@ -1,19 +1,13 @@
 import { CommonActions } from '@react-navigation/native';
 import { without } from 'es-toolkit/array/without';
-import Cog from 'lucide-react-native/icons/cog';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { OUTCOME_APPEARANCES } from '../../components/assets/OutcomeBadge';
 import { Card } from '../../components/Card';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormTextField } from '../../components/forms/FormTextField';
-import { ListCard } from '../../components/ListCard';
-import { ListRow } from '../../components/ListRow';
-import { NoticeCard } from '../../components/NoticeCard';
 import { SectionLabel } from '../../components/SectionLabel';
-import type { AssetSummary } from '../../domain/assets/types';
 import { buildAuditRows, groupByOutcome } from '../../domain/audits/auditDraft';
 import type { PayloadOf } from '../../domain/transactions/types';
 import { useAdapters } from '../../hooks/useAdapters';
@@ -23,50 +17,16 @@ import { useQueuedTransaction } from '../../hooks/useQueuedTransaction';
 import { useSaveChanges } from '../../hooks/useSaveChanges';
 import type { ScreenProps } from '../../navigation/types';
 import { AuditLoader, type AuditScope } from './AuditLoader';
+import { MissingAssets } from './MissingAssets';
 import { OutcomeTiles } from './OutcomeTiles';
 import { UnknownTagsCard } from './UnknownTagsCard';
 import { useAuditDraft } from './useAuditDraft';
 
-const MAX_LISTED_MISSING_COUNT = 8;
 const MAX_NOTE_LENGTH = 2000;
 
 interface FormValues {
   note: string;
   unknownTags: string[];
-}
-
-function MissingAssets({
-  missing,
-  assets,
-}: {
-  missing: string[];
-  assets: AssetSummary[];
-}): ReactElement {
-  const { t } = useTranslation();
-  if (missing.length === 0)
-    return <NoticeCard {...OUTCOME_APPEARANCES.found} title={t('audits.finish.complete')} />;
-
-  const unlistedCount = missing.length - MAX_LISTED_MISSING_COUNT;
-  return (
-    <>
-      <NoticeCard
-        {...OUTCOME_APPEARANCES.missing}
-        title={t('audits.finish.missingTitle', { count: missing.length })}
-        message={t('audits.finish.missingMessage')}
-      />
-      <ListCard>
-        {missing.slice(0, MAX_LISTED_MISSING_COUNT).map((assetnum) => (
-          <ListRow
-            key={assetnum}
-            icon={Cog}
-            title={assets.find(({ id }) => id === assetnum)?.description ?? assetnum}
-            subtitle={assetnum}
-          />
-        ))}
-        {unlistedCount > 0 && <ListRow title={t('audits.finish.more', { count: unlistedCount })} />}
-      </ListCard>
-    </>
-  );
 }
 
 function FinishAuditForm({

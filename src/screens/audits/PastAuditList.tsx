@@ -3,11 +3,11 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OUTCOME_APPEARANCES } from '../../components/assets/OutcomeBadge';
-import { RecordCard } from '../../components/assets/RecordCard';
 import { Badge } from '../../components/Badge';
 import type { ListSelection } from '../../components/layout/ListDetailLayout';
 import { PagedList } from '../../components/lists/PagedList';
 import { NotSyncedBadge } from '../../components/NotSyncedBadge';
+import { RecordCard } from '../../components/RecordCard';
 import { AUDIT_OUTCOMES } from '../../domain/audits/auditDraft';
 import type { AuditFilter } from '../../domain/audits/listQuery';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -36,6 +36,7 @@ export function PastAuditList({
           icon={ScanSearch}
           title={audit.locationDescription}
           subtitle={joinDetails(formatDateTime(audit.finishedAt), audit.auditorName)}
+          hasBadgeRow
           isSelected={audit.id === selectedId}
           onPress={() => onOpen(audit.id)}
         >

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { OUTCOME_APPEARANCES } from '../../components/assets/OutcomeBadge';
 import { NoticeCard } from '../../components/NoticeCard';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { joinDetails } from '../../i18n/createFormatter';
 
 const APPEARANCES = {
   found: OUTCOME_APPEARANCES.found,
@@ -17,23 +18,36 @@ const APPEARANCES = {
   repeated: { tone: 'neutral', icon: CheckCheck },
   notMoved: { tone: 'neutral', icon: Undo2 },
   locationTag: { tone: 'neutral', icon: MapPin },
+  elsewhere: { tone: 'warning', icon: MapPin },
   unknown: { tone: 'warning', icon: Tag },
   failed: { tone: 'danger', icon: TriangleAlert },
 } as const;
 
 export interface ScanResult {
   type: keyof typeof APPEARANCES;
-  /** The asset's name, or the scanned code. */
-  subject: string;
+  /** The `assetnum` of the scanned asset, or else the scanned text. */
+  code: string;
+  description?: string;
 }
 
-export function describeScanResult({ type, subject }: ScanResult, t: TFunction): string {
-  return `${t(`audits.scan.${type}`)}: ${subject}`;
+export function describeScanResult({ type, code, description }: ScanResult, t: TFunction): string {
+  return `${t(`audits.scan.${type}`)}: ${joinDetails(code, description)}`;
 }
 
-export function ScanResultNotice({ type, subject }: ScanResult): ReactElement {
+interface ScanResultNoticeProps {
+  result: ScanResult;
+  onPress?: () => void;
+}
+
+export function ScanResultNotice({ result, onPress }: ScanResultNoticeProps): ReactElement {
   const { t } = useTranslation();
-  const title = t(`audits.scan.${type}`);
-  useAnnouncement(describeScanResult({ type, subject }, t));
-  return <NoticeCard {...APPEARANCES[type]} title={title} message={subject} />;
+  useAnnouncement(describeScanResult(result, t));
+  return (
+    <NoticeCard
+      {...APPEARANCES[result.type]}
+      title={t(`audits.scan.${result.type}`)}
+      message={joinDetails(result.code, result.description)}
+      onPress={onPress}
+    />
+  );
 }

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useCodeLookup } from '../../components/scan/useCodeLookup';
-import type { Asset, AssetSummary, Location } from '../../domain/assets/types';
+import type { Location } from '../../domain/assets/types';
 import {
   addUnknownTag,
   setOutcome,
@@ -11,17 +10,11 @@ import {
 } from '../../domain/audits/auditDraft';
 import { matchesCode } from '../../domain/scan/codes';
 import { useHapticFeedback } from '../../hooks/useHapticFeedback';
-import { useConfirm } from '../../hooks/useOverlays';
-import { useHasGrant } from '../../hooks/useProfile';
-import { useSaveChanges } from '../../hooks/useSaveChanges';
 import { useUserServices } from '../../hooks/useServices';
-import { joinDetails } from '../../i18n/createFormatter';
-import { readDescendants, readTreeNode } from '../../services/assets/readTrees';
-import { readInCurrentMode } from '../../services/records/readInCurrentMode';
 import { lookupCode } from '../../services/scan/lookupCode';
-import { describeMoveEffects } from '../assets/describeMoveEffects';
 import type { ScanResult } from './ScanResultNotice';
 import { useAuditDraft } from './useAuditDraft';
+import { useMoveOffer } from './useMoveOffer';
 
 interface AuditScanner {
   handleCode: (code: string) => Promise<void>;
@@ -30,76 +23,35 @@ interface AuditScanner {
   chooser: ReactElement | null;
 }
 
-function describeAsset({ assetnum, description }: AssetSummary): string {
-  return joinDetails(assetnum, description);
-}
-
 /** Turns each scan into a found asset, a move or an unknown tag. */
 export function useAuditScanner(location: Location, rows: AuditRow[]): AuditScanner {
-  const { t } = useTranslation();
   const services = useUserServices();
-  const confirm = useConfirm();
   const playFeedback = useHapticFeedback();
-  const canMove = useHasGrant('assets.move') && location.status !== 'DECOMMISSIONED';
-  const { saveChanges } = useSaveChanges();
+  const offerMove = useMoveOffer(location);
   const { updateDraft } = useAuditDraft(location);
   const [lastResult, setLastResult] = useState<ScanResult | null>(null);
   const lookup = useCodeLookup(['asset'], ({ id }) =>
-    handleAsset(id).catch(() => showResult('failed', id)),
+    handleAsset(id).catch(() => showResult({ type: 'failed', code: id })),
   );
 
-  function showResult(type: ScanResult['type'], subject: string): void {
-    playFeedback(type === 'found' || type === 'moved' ? 'success' : 'warning');
-    setLastResult({ type, subject });
+  function showResult(result: ScanResult): void {
+    playFeedback(result.type === 'found' || result.type === 'moved' ? 'success' : 'warning');
+    setLastResult(result);
   }
 
   async function recordResult(
-    type: ScanResult['type'],
-    subject: string,
+    result: ScanResult,
     update: (draft: AuditDraft) => AuditDraft,
   ): Promise<void> {
-    showResult((await updateDraft(update)) ? type : 'failed', subject);
-  }
-
-  function confirmMove(asset: Asset, descendants: string[]): Promise<boolean> {
-    const { assetnum, description, locationDescription } = asset;
-    const origin = locationDescription
-      ? t('audits.scan.moveMessage', { assetnum, description, location: locationDescription })
-      : t('audits.scan.moveMessageWithoutLocation', { assetnum, description });
-    return confirm({
-      title: t('audits.scan.moveTitle'),
-      message: [origin, ...describeMoveEffects(asset, descendants, t)].join(' '),
-      confirmLabel: t('audits.scan.move'),
-      cancelLabel: t('audits.scan.leave'),
-    });
-  }
-
-  /** Writes the draft first: an asset that arrives without an outcome would count as missing. */
-  async function saveMove({ assetnum, rowstamp }: Asset, descendants: string[]): Promise<boolean> {
-    const assetnums = [assetnum, ...descendants];
-    if (!(await updateDraft((draft) => setOutcome(draft, assetnums, 'moved')))) return false;
-
-    const payload = { assetnum, rowstamp, location: location.id, descendants };
-    const isSaved = await saveChanges([{ kind: 'asset.move', payload }], { isOneTapAction: true });
-    if (!isSaved) await updateDraft((draft) => setOutcome(draft, assetnums, 'missing'));
-    return isSaved;
-  }
-
-  async function offerMove(assetnum: string): Promise<void> {
-    const { asset, descendants } = await readInCurrentMode(services, async (origin) => ({
-      asset: await readTreeNode(services, { type: 'asset', id: assetnum }, origin),
-      descendants: await readDescendants(services, assetnum, origin),
-    }));
-    const isConfirmed = canMove && (await confirmMove(asset, descendants));
-    const isMoved = isConfirmed && (await saveMove(asset, descendants));
-    showResult(isMoved ? 'moved' : 'notMoved', describeAsset(asset));
+    showResult((await updateDraft(update)) ? result : { ...result, type: 'failed' });
   }
 
   async function handleAsset(assetnum: string): Promise<void> {
     const row = rows.find(({ id }) => id === assetnum);
-    if (!row) return offerMove(assetnum);
-    if (row.outcome !== 'missing') return showResult('repeated', describeAsset(row.asset));
-    return recordResult('found', describeAsset(row.asset), (draft) =>
+    if (!row) return showResult(await offerMove(assetnum));
+    const subject = { code: assetnum, description: row.asset.description };
+    if (row.outcome !== 'missing') return showResult({ type: 'repeated', ...subject });
+    return recordResult({ type: 'found', ...subject }, (draft) =>
       setOutcome(draft, [assetnum], 'found'),
     );
   }
@@ -116,12 +68,12 @@ export function useAuditScanner(location: Location, rows: AuditRow[]): AuditScan
     const [asset, ...otherAssets] = matches.filter(({ type }) => type === 'asset');
     if (otherAssets.length > 0) await lookup.handleCode(code);
     else if (asset) await handleAsset(asset.id);
-    else if (matches.length > 0) showResult('locationTag', code);
-    else await recordResult('unknown', code, (draft) => addUnknownTag(draft, code));
+    else if (matches.length > 0) showResult({ type: 'locationTag', code });
+    else await recordResult({ type: 'unknown', code }, (draft) => addUnknownTag(draft, code));
   }
 
   return {
-    handleCode: (code) => resolveCode(code).catch(() => showResult('failed', code)),
+    handleCode: (code) => resolveCode(code).catch(() => showResult({ type: 'failed', code })),
     lastResult,
     chooser: lookup.sheet,
   };

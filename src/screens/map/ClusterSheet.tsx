@@ -10,6 +10,7 @@ import { getMapRecordKey, type MapLayer, type MapRecord } from '../../domain/map
 import { readNearestRecords } from '../../services/map/mapReads';
 import { MapRecordRow } from './MapRecordRow';
 import { useMapRead } from './useMapRead';
+import { useOpenMapRecord } from './useOpenMapRecord';
 
 interface ClusterSheetProps {
   cluster: Cluster;
@@ -26,6 +27,7 @@ export function ClusterSheet({
   onClose,
 }: ClusterSheetProps): ReactElement {
   const { t } = useTranslation();
+  const openRecord = useOpenMapRecord();
   const { bounds, lat, lon, count } = cluster;
   const read = useMapRead(readNearestRecords, { layers, bounds, point: { lat, lon } });
   const records = read.data;
@@ -38,7 +40,10 @@ export function ClusterSheet({
               key={getMapRecordKey(record)}
               record={record}
               distance={describeDistance(record)}
-              onOpen={onClose}
+              onPress={() => {
+                onClose();
+                openRecord(record);
+              }}
             />
           ))}
           {count > records.length && (

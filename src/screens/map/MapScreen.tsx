@@ -43,26 +43,27 @@ export function MapScreen(): ReactElement {
 
   const layers = difference(permittedLayers, hiddenLayers);
   const siteRegion = fitRegion(siteCells.data.map(({ bounds }) => bounds).reduce(mergeBounds));
+  const toolbar = (
+    <ListToolbar>
+      <ChipRow>
+        {permittedLayers.map((layer) => (
+          <Chip
+            key={layer}
+            icon={LAYERS[layer].icon}
+            label={t(`map.layers.${layer}`)}
+            isSelected={layers.includes(layer)}
+            onPress={() => setHiddenLayers(xor(hiddenLayers, [layer]))}
+          />
+        ))}
+      </ChipRow>
+    </ListToolbar>
+  );
+  if (!isMapAvailable)
+    return <NearestList layers={layers} siteCenter={siteRegion} toolbar={toolbar} />;
   return (
     <Screen title={t('map.title')} layout="fill">
-      <ListToolbar>
-        <ChipRow>
-          {permittedLayers.map((layer) => (
-            <Chip
-              key={layer}
-              icon={LAYERS[layer].icon}
-              label={t(`map.layers.${layer}`)}
-              isSelected={layers.includes(layer)}
-              onPress={() => setHiddenLayers(xor(hiddenLayers, [layer]))}
-            />
-          ))}
-        </ChipRow>
-      </ListToolbar>
-      {isMapAvailable ? (
-        <SiteMap layers={layers} siteRegion={siteRegion} />
-      ) : (
-        <NearestList layers={layers} siteCenter={siteRegion} />
-      )}
+      {toolbar}
+      <SiteMap layers={layers} siteRegion={siteRegion} />
     </Screen>
   );
 }

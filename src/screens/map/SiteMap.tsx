@@ -23,7 +23,7 @@ import { readMapCells } from '../../services/map/mapReads';
 import { ClusterSheet } from './ClusterSheet';
 import { LAYERS } from './layers';
 import { LocationPermissionNotice } from './LocationPermissionNotice';
-import { MapRecordCard } from './MapRecordRow';
+import { MapRecordCard } from './MapRecordCard';
 import { useMapRead } from './useMapRead';
 
 const OWN_POSITION_SPAN = { latDelta: 0.0015, lonDelta: 0.0015 };

@@ -8,6 +8,7 @@ import {
 } from '../../../../dev/fakeServer/fixtures/assets';
 import { buildProfile } from '../../../../dev/fakeServer/fixtures/profile';
 import { fillField, pressButton, pressControl, renderApp } from '../../../../dev/testing/renderApp';
+import { scanWithHardware } from '../../../../dev/testing/scanning';
 import { createOfflineDevice, createSignedInDevice } from '../../../../dev/testing/signedInDevice';
 
 const FLOW = { name: 'Flow', type: 'number' as const, unit: 'gpm', domainValues: [] };
@@ -60,6 +61,14 @@ describe('lists', () => {
     await pressButton('Sublocations of Intake station');
 
     expect(await screen.findByText('Screen channel')).toBeOnTheScreen();
+  });
+
+  it('says that no asset is missing', async () => {
+    await renderApp(await createSignedInDevice(server), { route: { name: 'Assets' } });
+
+    await pressButton('Missing');
+
+    expect(await screen.findByText('No missing assets')).toBeOnTheScreen();
   });
 
   it('says that the assets are not downloaded', async () => {
@@ -151,11 +160,21 @@ describe('moves', () => {
     await renderApp(device, { route: { name: 'AssetDetail', params: { assetnum: 'P-102' } } });
 
     await pressButton('Move');
-    await pressButton('Move to: Choose');
+    await pressButton('Move to: Choose a location');
     await pressButton(/Screen channel/);
     await pressButton('Move asset');
 
     expect(await screen.findByText(/^From Intake station · Dana Okafor/)).toBeOnTheScreen();
+  });
+
+  it('takes the destination from a hardware scan', async () => {
+    await openAssetScreen('MoveAsset');
+
+    await scanWithHardware('SCREENS');
+
+    expect(
+      await screen.findByRole('button', { name: 'Move to: Screen channel' }),
+    ).toBeOnTheScreen();
   });
 
   it('refuses a move without a destination', async () => {

@@ -18,7 +18,9 @@ const TABS: DetailTab<Asset>[] = [
     key: 'work',
     grant: 'workorders.read',
     isList: true,
-    renderContent: ({ assetnum }) => <WorkTab assetnum={assetnum} />,
+    renderContent: ({ assetnum, description }) => (
+      <WorkTab title={description} assetnum={assetnum} />
+    ),
   },
   { key: 'meters', renderContent: ({ assetnum }) => <MetersPanel assetnum={assetnum} /> },
 ];

@@ -1,7 +1,6 @@
-import Cog from 'lucide-react-native/icons/cog';
 import CornerLeftUp from 'lucide-react-native/icons/corner-left-up';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OUTCOME_APPEARANCES } from '../../../components/assets/OutcomeBadge';
@@ -13,14 +12,12 @@ import { NoticeCard } from '../../../components/NoticeCard';
 import type { Asset } from '../../../domain/assets/types';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { usePagedList } from '../../../hooks/usePagedList';
 import { useHasGrant } from '../../../hooks/useProfile';
 import { useRecord } from '../../../hooks/useRecord';
-import { createAssetListSource } from '../../../services/assets/sources';
-import { InlineRows } from '../list/InlineRows';
 import { useSavePosition } from '../useSavePosition';
 import { ClassificationCard } from './ClassificationCard';
 import { HistoryCard } from './HistoryCard';
+import { SubassembliesCard } from './SubassembliesCard';
 
 const NAMEPLATE_FIELDS = ['manufacturer', 'model', 'serialNumber', 'barcode'] as const;
 
@@ -52,30 +49,6 @@ function PlacementCard({
   );
 }
 
-function ChildrenCard({ parentAssetnum }: { parentAssetnum: string }): ReactElement | null {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const list = usePagedList(
-    useMemo(() => createAssetListSource({ parentAssetnum }), [parentAssetnum]),
-  );
-  if (!list.data?.length) return null;
-  return (
-    <ListCard title={t('assets.detail.children')}>
-      <InlineRows
-        list={list}
-        renderRow={({ assetnum, description }) => (
-          <ListRow
-            icon={Cog}
-            title={description}
-            subtitle={assetnum}
-            onPress={() => navigation.push('AssetDetail', { assetnum })}
-          />
-        )}
-      />
-    </ListCard>
-  );
-}
-
 export function AssetOverview({ asset }: { asset: Asset }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
@@ -103,7 +76,7 @@ export function AssetOverview({ asset }: { asset: Asset }): ReactElement {
           />
         ))}
       </ListCard>
-      <ChildrenCard parentAssetnum={asset.assetnum} />
+      <SubassembliesCard asset={asset} />
       <PositionCard
         label={asset.description}
         position={asset}

@@ -2,7 +2,6 @@ import CornerLeftUp from 'lucide-react-native/icons/corner-left-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '../../../components/Card';
 import { DetailRow } from '../../../components/DetailRow';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
@@ -11,10 +10,10 @@ import type { Location } from '../../../domain/assets/types';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useHasGrant } from '../../../hooks/useProfile';
-import { LocationBranch } from '../list/LocationTree';
 import { useHasChildren } from '../list/useHasChildren';
 import { useSavePosition } from '../useSavePosition';
 import { HistoryCard } from './HistoryCard';
+import { SublocationsCard } from './SublocationsCard';
 
 export function LocationOverview({ location }: { location: Location }): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +23,6 @@ export function LocationOverview({ location }: { location: Location }): ReactEle
   const hasChildren = useHasChildren(location);
   const savePosition = useSavePosition();
   const { parentLocation, parentDescription, barcode, lastAuditedAt } = location;
-  const openLocation = (id: string): void => navigation.push('LocationDetail', { location: id });
 
   return (
     <>
@@ -34,7 +32,7 @@ export function LocationOverview({ location }: { location: Location }): ReactEle
             icon={CornerLeftUp}
             title={t('assets.detail.inside', { name: parentDescription ?? parentLocation })}
             subtitle={parentLocation}
-            onPress={() => openLocation(parentLocation)}
+            onPress={() => navigation.push('LocationDetail', { location: parentLocation })}
           />
         )}
         <DetailRow label={t('assets.fields.barcode')} value={barcode ?? t('assets.notSet')} />
@@ -43,11 +41,7 @@ export function LocationOverview({ location }: { location: Location }): ReactEle
           value={lastAuditedAt ? formatDay(lastAuditedAt) : t('assets.detail.never')}
         />
       </ListCard>
-      {hasChildren && (
-        <Card title={t('assets.detail.sublocations')} gap="none">
-          <LocationBranch location={location} depth={0} selectedId={null} onOpen={openLocation} />
-        </Card>
-      )}
+      {hasChildren && <SublocationsCard location={location} />}
       <PositionCard
         label={location.description}
         position={location}

@@ -4,11 +4,10 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Grant } from '../../../api/types';
-import { ActionTile } from '../../../components/ActionTile';
+import { ActionRow } from '../../../components/ActionRow';
 import { OperatingStatusBadge } from '../../../components/assets/OperatingStatusBadge';
 import { AttachmentsPanel } from '../../../components/attachments/AttachmentsPanel';
 import { Button } from '../../../components/Button';
-import { Grid } from '../../../components/layout/Grid';
 import { RecordHeading } from '../../../components/layout/RecordHeading';
 import { Screen } from '../../../components/layout/Screen';
 import { NotSyncedBadge } from '../../../components/NotSyncedBadge';
@@ -105,13 +104,7 @@ export function TabbedDetail<Type extends 'asset' | 'location'>({
       actionBar={primaryAction && <Button {...primaryAction} isFlexible />}
       onRefresh={read.refresh}
     >
-      {selectedKey === 'details' && tileActions.length > 0 && (
-        <Grid columnCount={tileActions.length}>
-          {tileActions.map((action) => (
-            <ActionTile key={action.label} {...action} />
-          ))}
-        </Grid>
-      )}
+      {selectedKey === 'details' && <ActionRow actions={tileActions} />}
       {selectedTab?.renderContent(record)}
     </Screen>
   );

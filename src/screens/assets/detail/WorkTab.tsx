@@ -4,6 +4,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow } from '../../../components/Chip';
+import { useNestedSelection } from '../../../components/layout/useNestedSelection';
 import { ListToolbar } from '../../../components/lists/ListToolbar';
 import { PagedList } from '../../../components/lists/PagedList';
 import { NoticeCard } from '../../../components/NoticeCard';
@@ -17,10 +18,12 @@ import { useWorkOrderList } from '../../../hooks/useWorkOrderList';
 const OPEN_FILTER: WorkOrderFilter = { status: OPEN_STATUSES, sort: 'due' };
 const HISTORY_FILTER: WorkOrderFilter = { status: ['COMP', 'CLOSE'], sort: 'newest' };
 
-export function WorkTab({
-  assetnum,
-  location,
-}: Pick<WorkOrderFilter, 'assetnum' | 'location'>): ReactElement {
+interface WorkTabProps extends Pick<WorkOrderFilter, 'assetnum' | 'location'> {
+  /** The name of the asset or the location. */
+  title: string;
+}
+
+export function WorkTab({ title, assetnum, location }: WorkTabProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { isServerEnabled } = useReadPolicy();
@@ -29,6 +32,15 @@ export function WorkTab({
     () => ({ ...(isHistory ? HISTORY_FILTER : OPEN_FILTER), assetnum, location }),
     [isHistory, assetnum, location],
   );
+  const list = useWorkOrderList(filter);
+  const { onOpen } = useNestedSelection({
+    openInTwoPanes: (initialSelectedId) =>
+      navigation.push('FilteredWorkOrders', { title, filter, initialSelectedId }),
+    openDetail(woId) {
+      const wonum = list.data?.find(({ id }) => id === woId)?.wonum;
+      navigation.push('WorkOrderDetail', { woId, wonum });
+    },
+  });
 
   return (
     <>
@@ -48,7 +60,7 @@ export function WorkTab({
       </ListToolbar>
       <PagedList
         accessibilityLabel={t('assets.tabs.work')}
-        list={useWorkOrderList(filter)}
+        list={list}
         filter={filter}
         header={
           !isServerEnabled && (
@@ -61,12 +73,7 @@ export function WorkTab({
           )
         }
         renderRow={(workOrder) => (
-          <WorkOrderCard
-            workOrder={workOrder}
-            onPress={() =>
-              navigation.push('WorkOrderDetail', { woId: workOrder.id, wonum: workOrder.wonum })
-            }
-          />
+          <WorkOrderCard workOrder={workOrder} onPress={() => onOpen(workOrder.id)} />
         )}
         emptyState={{
           icon: ClipboardCheck,

@@ -19,7 +19,8 @@ import {
   type AssetFormValues,
 } from './assetForm';
 import { ClassificationFields } from './ClassificationFields';
-import { IdentityFields, PositionFields } from './SharedFields';
+import { IdentityFields } from './IdentityFields';
+import { PositionFields } from './PositionFields';
 import { getChangedFields, MAX_CODE_LENGTH } from './sharedForm';
 
 const NAMEPLATE_FIELDS = ['manufacturer', 'model', 'serialNumber'] as const;

@@ -19,7 +19,8 @@ import { useUserServices } from '../../../hooks/useServices';
 import type { ScreenProps } from '../../../navigation/types';
 import { readLocationPath } from '../../../services/assets/readTrees';
 import { readInCurrentMode } from '../../../services/records/readInCurrentMode';
-import { IdentityFields, PositionFields } from './SharedFields';
+import { IdentityFields } from './IdentityFields';
+import { PositionFields } from './PositionFields';
 import {
   buildSharedValues,
   createSharedSchema,

@@ -1,19 +1,20 @@
 import Info from 'lucide-react-native/icons/info';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../../components/AppText';
 import { LocationPicker } from '../../../components/assets/LocationPicker';
 import { Card } from '../../../components/Card';
 import { FormLoader } from '../../../components/forms/FormLoader';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { SelectField } from '../../../components/forms/SelectField';
-import { Column } from '../../../components/layout/Flex';
+import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { NoticeCard } from '../../../components/NoticeCard';
-import { SectionLabel } from '../../../components/SectionLabel';
+import { RecordTitle } from '../../../components/RecordTitle';
+import { ScanField } from '../../../components/scan/ScanField';
 import type { Asset } from '../../../domain/assets/types';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useQueuedTransaction } from '../../../hooks/useQueuedTransaction';
@@ -70,23 +71,29 @@ function MoveAssetForm({ asset, localId }: { asset: Asset; localId?: string }): 
       onSubmit={saveMove}
       errorMessage={errorMessage}
     >
-      <Column gap="xs">
-        <SectionLabel title={assetnum} />
-        <AppText variant="heading">{asset.description}</AppText>
-      </Column>
-      <Card>
-        {!localId && (
+      <RecordTitle code={assetnum} description={asset.description} />
+      {!localId && (
+        <ListCard>
           <ListRow
             icon={MapPin}
             title={asset.locationDescription ?? t('assets.noLocation')}
             subtitle={t('assets.move.from')}
           />
-        )}
+        </ListCard>
+      )}
+      <Card gap="md">
         <SelectField
           label={t('assets.move.to')}
+          icon={Search}
+          placeholder={t('assets.picker.location')}
           valueText={destinationName || null}
           error={fieldState.error?.message}
           onPress={picker.open}
+        />
+        <ScanField
+          label={t('assets.move.scan')}
+          types={['location']}
+          onMatch={({ id }) => void field.onChange(id)}
         />
       </Card>
       {effects.length > 0 && (

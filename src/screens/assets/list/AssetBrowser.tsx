@@ -1,4 +1,5 @@
 import Cog from 'lucide-react-native/icons/cog';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,54 +21,67 @@ interface AssetBrowserProps {
   title: string;
   tabs?: ReactNode;
   filterChips?: ReactNode;
+  initialSelectedId?: string;
   renderRows: (search: string, selection: ListSelection) => ReactNode;
 }
 
-/** Assets or locations with search and scan, beside the open record on a wide window. */
-export function AssetBrowser({
+function useOpenDetailScreen(): (type: BrowsedType, id: string) => void {
+  const navigation = useAppNavigation();
+  return (type, id) =>
+    type === 'asset'
+      ? navigation.push('AssetDetail', { assetnum: id })
+      : navigation.push('LocationDetail', { location: id });
+}
+
+function ListPane({
   type,
   title,
   tabs,
   filterChips,
   renderRows,
-}: AssetBrowserProps): ReactElement {
+  selection,
+}: AssetBrowserProps & { selection: ListSelection }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const openDetailScreen = useOpenDetailScreen();
   const [search, setSearch] = useState('');
-  const lookup = useCodeLookup(RECORD_TYPES, (match) => openRecord(match.type, match.id));
-  const searchLabel = t(
-    type === 'asset' ? 'assets.list.searchAssets' : 'assets.list.searchLocations',
+  const lookup = useCodeLookup(RECORD_TYPES, (match) =>
+    match.type === type ? selection.onOpen(match.id) : openDetailScreen(match.type, match.id),
   );
+  return (
+    <Screen title={title} tabs={tabs} layout="fill">
+      <ListToolbar>
+        <ScanSearchField
+          placeholder={t(
+            type === 'asset' ? 'assets.list.searchAssets' : 'assets.list.searchLocations',
+          )}
+          scanHint={t('assets.list.scanHint')}
+          onSearch={setSearch}
+          onScan={lookup.handleCode}
+        />
+        {filterChips}
+      </ListToolbar>
+      {renderRows(search, selection)}
+      {lookup.sheet}
+    </Screen>
+  );
+}
 
-  function openRecord(recordType: BrowsedType, id: string): void {
-    if (recordType === 'asset') navigation.push('AssetDetail', { assetnum: id });
-    else navigation.push('LocationDetail', { location: id });
-  }
-
+/** Assets or locations with search and scan, beside the open record on a wide window. */
+export function AssetBrowser(props: AssetBrowserProps): ReactElement {
+  const { type, initialSelectedId } = props;
+  const { t } = useTranslation();
+  const openDetailScreen = useOpenDetailScreen();
   return (
     <ListDetailLayout
-      renderList={(selection) => (
-        <Screen title={title} tabs={tabs} layout="fill">
-          <ListToolbar>
-            <ScanSearchField
-              placeholder={searchLabel}
-              scanHint={t('assets.list.scanHint')}
-              onSearch={setSearch}
-              onScan={lookup.handleCode}
-            />
-            {filterChips}
-          </ListToolbar>
-          {renderRows(search, selection)}
-          {lookup.sheet}
-        </Screen>
-      )}
+      initialSelectedId={initialSelectedId}
+      renderList={(selection) => <ListPane {...props} selection={selection} />}
       renderDetail={(id) =>
         type === 'asset' ? <AssetDetail assetnum={id} /> : <LocationDetail location={id} />
       }
-      onNavigate={(id) => openRecord(type, id)}
+      onNavigate={(id) => openDetailScreen(type, id)}
       emptyDetail={{
-        icon: Cog,
-        title: t('assets.list.selectTitle'),
+        icon: type === 'asset' ? Cog : MapPin,
+        title: t(`assets.picker.${type}`),
         advice: t('assets.list.selectAdvice'),
       }}
     />

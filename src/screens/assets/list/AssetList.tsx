@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { OperatingStatusBadge } from '../../../components/assets/OperatingStatusBadge';
 import { OutcomeBadge } from '../../../components/assets/OutcomeBadge';
-import { RecordCard } from '../../../components/assets/RecordCard';
 import type { ListSelection } from '../../../components/layout/ListDetailLayout';
 import { PagedList } from '../../../components/lists/PagedList';
 import { NotSyncedBadge } from '../../../components/NotSyncedBadge';
+import { RecordCard } from '../../../components/RecordCard';
 import type { AssetFilter } from '../../../domain/assets/listQuery';
 import { usePagedList } from '../../../hooks/usePagedList';
 import { joinDetails } from '../../../i18n/createFormatter';
+import type { assets } from '../../../i18n/en/assets';
 import { createAssetListSource } from '../../../services/assets/sources';
 
 interface AssetListProps extends ListSelection {
@@ -19,11 +20,18 @@ interface AssetListProps extends ListSelection {
   search: string;
 }
 
+function getEmptyTextKey(filter: AssetFilter): keyof typeof assets.list.noAssets {
+  if (filter.missing) return 'missing';
+  if (filter.status) return 'status';
+  return filter.location ? 'location' : 'all';
+}
+
 export function AssetList({ filter, search, selectedId, onOpen }: AssetListProps): ReactElement {
   const { t } = useTranslation();
   const list = usePagedList(
     useMemo(() => createAssetListSource({ ...filter, search }), [filter, search]),
   );
+  const emptyTextKey = getEmptyTextKey(filter);
   return (
     <PagedList
       accessibilityLabel={t('assets.title')}
@@ -44,10 +52,8 @@ export function AssetList({ filter, search, selectedId, onOpen }: AssetListProps
       )}
       emptyState={{
         icon: Cog,
-        title: t('assets.list.noAssets'),
-        advice: t(
-          filter.location ? 'assets.detail.emptyLocationAdvice' : 'assets.list.noAssetsAdvice',
-        ),
+        title: t(`assets.list.noAssets.${emptyTextKey}.title`),
+        advice: t(`assets.list.noAssets.${emptyTextKey}.advice`),
       }}
     />
   );

@@ -12,7 +12,6 @@ import type { SheetOption } from '../../../components/overlays/OptionSheet';
 import { TopTabs } from '../../../components/TopTabs';
 import type { AssetFilter } from '../../../domain/assets/listQuery';
 import type { OperatingStatus } from '../../../domain/assets/types';
-import type { ScreenProps } from '../../../navigation/types';
 import { AssetBrowser, type BrowsedType } from './AssetBrowser';
 import { AssetList } from './AssetList';
 import { LocationList } from './LocationList';
@@ -77,32 +76,6 @@ export function AssetsScreen(): ReactElement {
           <LocationTree {...selection} />
         );
       }}
-    />
-  );
-}
-
-export function FilteredAssetsScreen({ route }: ScreenProps<'FilteredAssets'>): ReactElement {
-  const { title, filter } = route.params;
-  return (
-    <AssetBrowser
-      type="asset"
-      title={title}
-      renderRows={(search, selection) => (
-        <AssetList filter={filter} search={search} {...selection} />
-      )}
-    />
-  );
-}
-
-export function FilteredLocationsScreen({ route }: ScreenProps<'FilteredLocations'>): ReactElement {
-  const { title, filter } = route.params;
-  return (
-    <AssetBrowser
-      type="location"
-      title={title}
-      renderRows={(search, selection) => (
-        <LocationList filter={filter} search={search} {...selection} />
-      )}
     />
   );
 }

@@ -3,18 +3,17 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OperatingStatusBadge } from '../../../components/assets/OperatingStatusBadge';
-import { RecordCard } from '../../../components/assets/RecordCard';
 import type { ListSelection } from '../../../components/layout/ListDetailLayout';
 import { PagedList } from '../../../components/lists/PagedList';
 import { NotSyncedBadge } from '../../../components/NotSyncedBadge';
+import { RecordCard } from '../../../components/RecordCard';
 import type { LocationFilter } from '../../../domain/assets/listQuery';
-import type { LocationSummary } from '../../../domain/assets/types';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { usePagedList } from '../../../hooks/usePagedList';
-import { joinDetails } from '../../../i18n/createFormatter';
 import { createLocationListSource } from '../../../services/assets/sources';
 import { AuditDueBadge } from '../../audits/AuditDueBadge';
 import { describeAuditStatus } from '../../audits/describeAuditStatus';
+import { describeLocationContents } from './describeLocationContents';
 
 interface LocationListProps extends ListSelection {
   /** Must be memoized. Sorted by `auditDue`, each card shows its last audit. */
@@ -36,12 +35,8 @@ export function LocationList({
     useMemo(() => createLocationListSource({ ...filter, search }), [filter, search]),
   );
   const isForAudit = filter?.sort === 'auditDue';
-  const textPrefix = isForAudit ? 'audits' : 'assets';
-
-  function describeContents(location: LocationSummary): string {
-    if (isForAudit) return describeAuditStatus(location, t, formatter);
-    return joinDetails(location.location, t('assets.assetCount', { count: location.assetCount }));
-  }
+  const auditEmptyKey = filter?.auditDueBy ? 'audits.list.noneDue' : 'audits.list.noLocations';
+  const emptyKey = isForAudit ? auditEmptyKey : 'assets.list.noLocations';
 
   return (
     <PagedList
@@ -53,7 +48,11 @@ export function LocationList({
         <RecordCard
           icon={MapPin}
           title={location.description}
-          subtitle={describeContents(location)}
+          subtitle={
+            isForAudit
+              ? describeAuditStatus(location, t, formatter)
+              : describeLocationContents(location, t)
+          }
           isSelected={location.id === selectedId}
           onPress={() => onOpen(location.id)}
         >
@@ -64,8 +63,8 @@ export function LocationList({
       )}
       emptyState={{
         icon: MapPin,
-        title: t(`${textPrefix}.list.noLocations`),
-        advice: t(`${textPrefix}.list.noLocationsAdvice`),
+        title: t(emptyKey),
+        advice: t(`${emptyKey}Advice`),
       }}
     />
   );

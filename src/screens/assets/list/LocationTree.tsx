@@ -18,6 +18,7 @@ import { usePagedList } from '../../../hooks/usePagedList';
 import { createStyles } from '../../../hooks/useTheme';
 import { joinDetails } from '../../../i18n/createFormatter';
 import { createLocationListSource } from '../../../services/assets/sources';
+import { describeLocationContents } from './describeLocationContents';
 import { InlineRows } from './InlineRows';
 import { useHasChildren } from './useHasChildren';
 
@@ -33,7 +34,7 @@ interface NodeProps extends ListSelection {
 
 function LocationNode(props: NodeProps): ReactElement {
   const { location, depth, selectedId, onOpen } = props;
-  const { id, description, assetCount, status } = location;
+  const { id, description, status } = location;
   const { t } = useTranslation();
   const styles = useStyles();
   const hasChildren = useHasChildren(location);
@@ -62,8 +63,7 @@ function LocationNode(props: NodeProps): ReactElement {
           <ListRow
             title={description}
             subtitle={joinDetails(
-              id,
-              assetCount > 0 && t('assets.assetCount', { count: assetCount }),
+              describeLocationContents(location, t),
               status !== 'OPERATING' && t(`assets.status.${status}`),
             )}
             trailing={false}
@@ -81,7 +81,7 @@ function LocationNode(props: NodeProps): ReactElement {
 }
 
 /** The sublocations of `location`, each of which loads its own when it is expanded. */
-export function LocationBranch({ location: { id }, depth, ...selection }: NodeProps): ReactElement {
+function LocationBranch({ location: { id }, depth, ...selection }: NodeProps): ReactElement {
   const list = usePagedList(useMemo(() => createLocationListSource({ parentLocation: id }), [id]));
   return (
     <InlineRows

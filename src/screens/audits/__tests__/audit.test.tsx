@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { FakeServer } from '../../../../dev/fakeServer/FakeServer';
 import {
@@ -7,6 +7,7 @@ import {
   buildLocation,
 } from '../../../../dev/fakeServer/fixtures/assets';
 import { fillField, pressButton, renderApp } from '../../../../dev/testing/renderApp';
+import { scanWithHardware } from '../../../../dev/testing/scanning';
 import { createOfflineDevice } from '../../../../dev/testing/signedInDevice';
 import type { TestDevice } from '../../../../dev/testing/TestDevice';
 
@@ -32,10 +33,6 @@ function openAudit() {
   return renderApp(device, { route: { name: 'Audit', params: { location: 'INTAKE' } } });
 }
 
-async function scanCode(code: string) {
-  fireEvent(await screen.findByTestId('hardware-scanner-input'), 'scan', code);
-}
-
 function getQueuedPayloads() {
   return device.user.queueStore.getState().transactions.map(({ payload }) => payload);
 }
@@ -43,17 +40,46 @@ function getQueuedPayloads() {
 it('marks an asset as found by the EAN-13 form of its bar code', async () => {
   await openAudit();
 
-  await scanCode('0036000291452');
+  await scanWithHardware('0036000291452');
 
   expect(await screen.findByText('1 of 2 found')).toBeOnTheScreen();
 });
 
+it('opens the actions of the scanned asset from the result of its scan', async () => {
+  await openAudit();
+  await scanWithHardware('P-1');
+
+  await pressButton(/P-1 · First pump/);
+
+  expect(await screen.findByRole('button', { name: /Not classified/ })).toBeOnTheScreen();
+});
+
+it('starts the audit of a location from the list of those that are due', async () => {
+  const params = { title: 'Audits due', filter: { auditDueBy: '2026-01-01' } };
+  await renderApp(device, { route: { name: 'FilteredLocations', params } });
+
+  await pressButton(/Intake station/);
+
+  expect(await screen.findByText('0 of 2 found')).toBeOnTheScreen();
+});
+
+it('offers no move to a decommissioned location', async () => {
+  const changedFields = { status: 'DECOMMISSIONED' } as const;
+  const payload = { location: 'INTAKE', rowstamp: '1', changedFields };
+  await device.user.sync.saveChanges([{ kind: 'location.update', payload }]);
+  await openAudit();
+
+  await scanWithHardware('H-1');
+
+  expect(await screen.findByText('On record elsewhere')).toBeOnTheScreen();
+});
+
 it('says that an asset was already scanned', async () => {
   await openAudit();
-  await scanCode('P-1');
+  await scanWithHardware('P-1');
   await screen.findByText('P-1 · First pump');
 
-  await scanCode('p-1');
+  await scanWithHardware('p-1');
 
   expect(await screen.findByText('Already scanned')).toBeOnTheScreen();
 });
@@ -61,7 +87,7 @@ it('says that an asset was already scanned', async () => {
 it('moves an unexpected asset with its subassembly after confirmation', async () => {
   await openAudit();
 
-  await scanCode('H-1');
+  await scanWithHardware('H-1');
   await screen.findByText('Hoist (H-1) is on record in Workshop. 1 subassembly moves with it.');
   await pressButton('Move here');
 
@@ -74,7 +100,7 @@ it('moves an unexpected asset with its subassembly after confirmation', async ()
 it('warns that a subassembly that moves alone is detached', async () => {
   await openAudit();
 
-  await scanCode('H-1-M');
+  await scanWithHardware('H-1-M');
 
   expect(await screen.findByText(/It will no longer be part of H-1\.$/)).toBeOnTheScreen();
 });
@@ -82,7 +108,7 @@ it('warns that a subassembly that moves alone is detached', async () => {
 it('queues nothing when the move is declined', async () => {
   await openAudit();
 
-  await scanCode('H-1');
+  await scanWithHardware('H-1');
   await pressButton('Leave it');
 
   expect(await screen.findByText('Not moved')).toBeOnTheScreen();
@@ -92,7 +118,7 @@ it('queues nothing when the move is declined', async () => {
 it('does not note the tag of a location as unknown', async () => {
   await openAudit();
 
-  await scanCode('INTAKE');
+  await scanWithHardware('INTAKE');
 
   expect(await screen.findByText('That is a location tag')).toBeOnTheScreen();
 });
@@ -102,7 +128,7 @@ it('does not count a scan that the full disk could not store', async () => {
   await screen.findByText('0 of 2 found');
   device.sqlite.isDiskFull = true;
 
-  await scanCode('P-1');
+  await scanWithHardware('P-1');
 
   expect(await screen.findByText('Not recorded, scan it again')).toBeOnTheScreen();
   expect(screen.getByText('0 of 2 found')).toBeOnTheScreen();
@@ -119,7 +145,7 @@ it('marks an asset without a tag as found by hand', async () => {
 
 it('deletes the scans of a discarded audit', async () => {
   await openAudit();
-  await scanCode('P-1');
+  await scanWithHardware('P-1');
 
   await pressButton('Discard audit');
   await pressButton('Discard');
@@ -163,7 +189,7 @@ it('edits the note of a queued audit and keeps its results', async () => {
 
 it('counts an asset as moved when the disk fills up right after its move is queued', async () => {
   await openAudit();
-  await scanCode('H-1');
+  await scanWithHardware('H-1');
   device.user.queueStore.subscribe(({ transactions }) => {
     device.sqlite.isDiskFull = transactions.length > 0;
   });

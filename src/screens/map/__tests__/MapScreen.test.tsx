@@ -72,7 +72,7 @@ it('still shows the pins without the location permission', async () => {
 
   await renderApp(device, { route });
 
-  expect(await screen.findByText('Location is off')).toBeOnTheScreen();
+  expect(await screen.findByText('GPS access is off')).toBeOnTheScreen();
   expect(await screen.findByRole('button', PUMP_PIN)).toBeOnTheScreen();
 });
 
@@ -84,6 +84,19 @@ it('lists the records with their distances without a map key', async () => {
 
   expect(await screen.findByText(/^P-102 · .* away$/)).toBeOnTheScreen();
   expect(screen.queryByTestId('map-view')).toBeNull();
+});
+
+it('opens a listed record beside the list on a tablet', async () => {
+  await renderApp(await createSignedInDevice(server), {
+    route,
+    width: 1180,
+    viewAdapters: { isMapAvailable: false },
+  });
+
+  await pressButton(/Raw water pump 2/);
+
+  await screen.findByRole('heading', { name: 'P-102' });
+  expect(screen.getByText('Nearest first')).toBeOnTheScreen();
 });
 
 it('says that no record has a position', async () => {

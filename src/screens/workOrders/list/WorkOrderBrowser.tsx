@@ -22,6 +22,7 @@ interface WorkOrderBrowserProps {
   /** Must be memoized. */
   filter: WorkOrderFilter;
   filterChips?: ReactNode;
+  initialSelectedId?: string;
   /** Offered when the list is empty. */
   onClearFilter?: () => void;
 }
@@ -31,6 +32,7 @@ export function WorkOrderBrowser({
   title,
   filter,
   filterChips,
+  initialSelectedId,
   onClearFilter,
 }: WorkOrderBrowserProps): ReactElement {
   const { t } = useTranslation();
@@ -86,6 +88,7 @@ export function WorkOrderBrowser({
 
   return (
     <ListDetailLayout
+      initialSelectedId={initialSelectedId}
       renderList={renderList}
       renderDetail={(woId) => <WorkOrderDetail woId={woId} wonum={findWonum(woId)} />}
       onNavigate={(woId) =>

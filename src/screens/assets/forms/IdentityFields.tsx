@@ -1,24 +1,17 @@
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactElement } from 'react';
 import { Controller, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { OPERATING_STATUSES } from '../../../components/assets/OperatingStatusBadge';
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { FormTextField } from '../../../components/forms/FormTextField';
-import { SIGNED_NUMBER_KEYBOARD } from '../../../components/forms/keyboardTypes';
 import { PickerField } from '../../../components/forms/PickerField';
 import { IconButton } from '../../../components/IconButton';
 import { HardwareScanner } from '../../../components/scan/HardwareScanner';
 import { ScanSheet } from '../../../components/scan/ScanSheet';
-import { COORDINATE_DECIMAL_COUNT } from '../../../domain/map/coordinates';
 import { useDisclosure } from '../../../hooks/useDisclosure';
-import { useLocateDevice } from '../../../hooks/useLocateDevice';
 import { MAX_CODE_LENGTH, MAX_TEXT_LENGTH, type SharedFormValues } from './sharedForm';
-
-const COORDINATE_FIELDS = ['lat', 'lon'] as const;
 
 export function IdentityFields({ code }: { code: string }): ReactElement {
   const { t } = useTranslation();
@@ -72,41 +65,6 @@ export function IdentityFields({ code }: { code: string }): ReactElement {
       />
       <HardwareScanner onScan={fillBarcode} />
       <ScanSheet isOpen={scanner.isOpen} onClose={scanner.close} onScan={fillBarcode} />
-    </Card>
-  );
-}
-
-export function PositionFields(): ReactElement {
-  const { t } = useTranslation();
-  const { control, setValue, trigger } = useFormContext<SharedFormValues>();
-  const locateDevice = useLocateDevice();
-
-  async function fillOwnPosition(): Promise<void> {
-    const position = await locateDevice();
-    if (!position) return;
-    for (const field of COORDINATE_FIELDS) {
-      setValue(field, position[field].toFixed(COORDINATE_DECIMAL_COUNT), { shouldDirty: true });
-    }
-    await trigger(COORDINATE_FIELDS);
-  }
-
-  return (
-    <Card title={t('map.position.title')} gap="lg">
-      {COORDINATE_FIELDS.map((field) => (
-        <FormTextField
-          key={field}
-          control={control}
-          name={field}
-          label={t(`assets.fields.${field}`)}
-          keyboardType={SIGNED_NUMBER_KEYBOARD}
-        />
-      ))}
-      <Button
-        variant="outline"
-        icon={LocateFixed}
-        label={t('map.position.useMine')}
-        onPress={fillOwnPosition}
-      />
     </Card>
   );
 }
