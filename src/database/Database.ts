@@ -7,14 +7,19 @@ import bundledMigrations from './migrations/migrations';
 
 export type QueryRunner = SqliteRemoteDatabase;
 
+type Operation<Result> = (runner: QueryRunner) => Promise<Result>;
+
 // With `synchronous = FULL`, a committed change also survives a loss of power. The page cache
-// (16 MB) and the checkpoint interval (32 MB) hold the index pages that a download keeps changing.
+// (16 MB) and the checkpoint interval (4,000 pages) hold the index pages that a download keeps
+// changing. `page_size` applies to a new file only, and must precede `journal_mode`.
 const CONNECTION_SETTINGS = `
+  PRAGMA page_size = 16384;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;
   PRAGMA cache_size = -16000;
-  PRAGMA wal_autocheckpoint = 8000;`;
+  PRAGMA wal_autocheckpoint = 4000;
+  PRAGMA journal_size_limit = 4000000;`;
 
 /** One user's SQLite file. It has one connection, so a mutex keeps transactions from overlapping. */
 export class Database {
@@ -36,27 +41,44 @@ export class Database {
     return database;
   }
 
-  runQuery<Result>(query: (runner: QueryRunner) => Promise<Result>): Promise<Result> {
+  runQuery<Result>(query: Operation<Result>): Promise<Result> {
     return this.mutex.runExclusive(() => query(this.runner));
   }
 
-  runTransaction<Result>(write: (runner: QueryRunner) => Promise<Result>): Promise<Result> {
+  runTransaction<Result>(write: Operation<Result>): Promise<Result> {
+    return this.mutex.runExclusive(() => this.commitWrite(write));
+  }
+
+  /**
+   * Like `runTransaction`, for data that the server can send again. The commit does not wait for
+   * the disk, so a loss of power can undo it, until a later durable commit.
+   */
+  runCacheTransaction<Result>(write: Operation<Result>): Promise<Result> {
     return this.mutex.runExclusive(async () => {
-      await this.connection.executeScript('BEGIN IMMEDIATE');
+      await this.connection.executeScript('PRAGMA synchronous = NORMAL');
       try {
-        const result = await write(this.runner);
-        await this.connection.executeScript('COMMIT');
-        return result;
-      } catch (error) {
-        // On a full disk SQLite has already rolled back, and this error would hide that cause.
-        await this.connection.executeScript('ROLLBACK').catch(noop);
-        throw error;
+        return await this.commitWrite(write);
+      } finally {
+        await this.connection.executeScript('PRAGMA synchronous = FULL');
       }
     });
   }
 
   close(): Promise<void> {
     return this.mutex.runExclusive(() => this.connection.close());
+  }
+
+  private async commitWrite<Result>(write: Operation<Result>): Promise<Result> {
+    await this.connection.executeScript('BEGIN IMMEDIATE');
+    try {
+      const result = await write(this.runner);
+      await this.connection.executeScript('COMMIT');
+      return result;
+    } catch (error) {
+      // On a full disk SQLite has already rolled back, and this error would hide that cause.
+      await this.connection.executeScript('ROLLBACK').catch(noop);
+      throw error;
+    }
   }
 
   /** `user_version` counts the applied migrations, and commits together with each one. */
