@@ -1,12 +1,16 @@
-import { createHash } from 'node:crypto';
+import { crc32 } from 'node:zlib';
 
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { uniq } from 'es-toolkit/array/uniq';
+import { range } from 'es-toolkit/math/range';
 
 import type { DatasetName, Schemas, SyncRecord } from '../../src/api/types';
 import { getReferenceKey, type RecordReference } from '../../src/domain/records/recordKeys';
 import { FAKE_MODULES } from './modules';
 import { createJsonResponse } from './responses';
 import type { FakeRequest, FakeRoutes } from './types';
+
+const BUCKET_COUNT = 1024;
 
 function findDatasetRecords({ records, profile }: FakeRequest, name: DatasetName): SyncRecord[] {
   const predicates = FAKE_MODULES.flatMap(({ datasets }) => datasets?.[name] ?? []);
@@ -26,12 +30,24 @@ export const offlineRoutes: FakeRoutes = {
   },
 
   'GET /offline/{dataset}': (request) => {
-    const manifest = findDatasetRecords(request, request.path.dataset as DatasetName).map(
-      ({ type, data }) => ({ type, id: data.id, recordVersion: data.recordVersion }),
+    const entries = findDatasetRecords(request, request.path.dataset as DatasetName).map(
+      ({ type, data: { id, recordVersion } }) => ({
+        type,
+        id,
+        recordVersion,
+        bucket: crc32(id) % BUCKET_COUNT,
+      }),
     );
-    const etag = `"${createHash('sha1').update(JSON.stringify(manifest)).digest('hex')}"`;
+    const entriesByBucket = groupBy(entries, ({ bucket }) => bucket);
+    const checksums = range(BUCKET_COUNT).map((bucket) =>
+      crc32(JSON.stringify(entriesByBucket[bucket] ?? [])),
+    );
+    const etag = `"${crc32(checksums.join())}"`;
     if (request.headers.get('If-None-Match') === etag) return new Response(null, { status: 304 });
-    const body: Schemas['Manifest'] = { recordCount: manifest.length, manifest };
+
+    const buckets = request.query.buckets?.split(',');
+    const manifest = entries.filter(({ bucket }) => buckets?.includes(String(bucket)) ?? true);
+    const body: Schemas['Manifest'] = { recordCount: entries.length, checksums, manifest };
     return createJsonResponse(body, 200, { ETag: etag });
   },
 

@@ -6,6 +6,11 @@ export function hashText(text: string): string {
   return createHash('sha256').update(text).digest('base64url');
 }
 
+/** Returns a hash of `text` as an unsigned integer of 48 bits. */
+export function calculateChecksum(text: string): number {
+  return createHash('sha256').update(text).digest().readUIntBE(0, 6);
+}
+
 /** Returns a hash of the JSON form of `value` that does not depend on the order of object keys. */
 export function hashJson(value: object): string {
   return hashText(

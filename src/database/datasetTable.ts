@@ -1,6 +1,6 @@
-import { and, eq, isNull, notInArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lt, notInArray, sql } from 'drizzle-orm';
 
-import type { DatasetName } from '../api/types';
+import type { DatasetName, Schemas } from '../api/types';
 import type { RecordReference } from '../domain/records/recordKeys';
 import type { QueryRunner } from './Database';
 import { datasets, manifestEntries, records } from './schema';
@@ -10,10 +10,14 @@ export type DatasetStatus = typeof datasets.$inferSelect;
 /** `null` chooses all partitions. A data set that is omitted keeps its current choice. */
 export type PartitionChoices = Partial<Record<DatasetName, string[] | null>>;
 
-interface Manifest {
-  etag: string | null;
-  entries: (RecordReference & { recordVersion: string })[];
+export interface ManifestUpdate {
+  status: Pick<DatasetStatus, 'manifestEtag' | 'manifestChecksums' | 'recordCount'>;
+  /** The buckets whose entries are replaced; `undefined` for all of them. */
+  buckets: number[] | undefined;
+  entries: Schemas['ManifestEntry'][];
 }
+
+const SIZE_SAMPLE_RECORD_COUNT = 2_000;
 
 const IS_SAME_RECORD = and(
   eq(records.type, manifestEntries.type),
@@ -48,17 +52,27 @@ export async function pauseIncompleteDatasets(runner: QueryRunner): Promise<void
   await runner.update(datasets).set({ isPaused: true }).where(isNull(datasets.completedAt));
 }
 
-export async function replaceManifest(
+export async function updateManifest(
   runner: QueryRunner,
   name: DatasetName,
-  { etag, entries }: Manifest,
+  { status, buckets, entries }: ManifestUpdate,
 ): Promise<void> {
-  const rows = entries.map(({ type, id, recordVersion }) => [type, id, recordVersion]);
-  await runner.delete(manifestEntries).where(eq(manifestEntries.dataset, name));
+  const rows = entries.map(({ type, id, recordVersion, bucket }) => [
+    type,
+    id,
+    recordVersion,
+    bucket,
+  ]);
+  await runner
+    .delete(manifestEntries)
+    .where(
+      and(eq(manifestEntries.dataset, name), buckets && inArray(manifestEntries.bucket, buckets)),
+    );
   await runner.run(sql`
-    insert into ${manifestEntries} (dataset, type, id, record_version)
-    select ${name}, value ->> 0, value ->> 1, value ->> 2 from json_each(${JSON.stringify(rows)})`);
-  await updateDataset(runner, name, { manifestEtag: etag, recordCount: entries.length });
+    insert into ${manifestEntries} (dataset, type, id, record_version, bucket)
+    select ${name}, value ->> 0, value ->> 1, value ->> 2, value ->> 3
+    from json_each(${JSON.stringify(rows)})`);
+  await updateDataset(runner, name, status);
 }
 
 /** Returns the manifest entries whose record is missing or has another version, in manifest order. */
@@ -79,16 +93,19 @@ export function selectOutdatedReferences(
     .orderBy(sql`${manifestEntries}.rowid`);
 }
 
-export async function measureDatasetByteCount(
+/** Exact up to `SIZE_SAMPLE_RECORD_COUNT` records. Beyond, the first buckets are a random sample. */
+export async function estimateDatasetByteCount(
   runner: QueryRunner,
-  name: DatasetName,
+  { name, recordCount, manifestChecksums }: DatasetStatus,
 ): Promise<number> {
+  if (recordCount === 0) return 0;
+  const sampledBucketCount = (manifestChecksums.length * SIZE_SAMPLE_RECORD_COUNT) / recordCount;
   const [row] = await runner
-    .select({ byteCount: sql<number>`total(octet_length(${records.data}))` })
+    .select({ meanByteCount: sql<number | null>`avg(octet_length(${records.data}))` })
     .from(manifestEntries)
     .innerJoin(records, IS_SAME_RECORD)
-    .where(eq(manifestEntries.dataset, name));
-  return row?.byteCount ?? 0;
+    .where(and(eq(manifestEntries.dataset, name), lt(manifestEntries.bucket, sampledBucketCount)));
+  return Math.round((row?.meanByteCount ?? 0) * recordCount);
 }
 
 export async function updateDataset(

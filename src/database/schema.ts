@@ -53,6 +53,11 @@ export const records = sqliteTable(
 export const datasets = sqliteTable('datasets', {
   name: text().$type<DatasetName>().primaryKey(),
   manifestEtag: text('manifest_etag'),
+  /** The checksum of each bucket of the stored manifest; empty if there is none. */
+  manifestChecksums: text('manifest_checksums', { mode: 'json' })
+    .$type<number[]>()
+    .notNull()
+    .default([]),
   recordCount: integer('record_count').notNull().default(0),
   byteCount: integer('byte_count').notNull().default(0),
   /** `null` until the first download of this data set is complete. */
@@ -76,6 +81,7 @@ export const manifestEntries = sqliteTable(
       .notNull()
       .references(() => datasets.name, { onDelete: 'cascade' }),
     recordVersion: text('record_version').notNull(),
+    bucket: integer().notNull().default(0),
   },
   (table) => [primaryKey({ columns: [table.type, table.id, table.dataset] })],
 );

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 
 import { createSqliteAdapter } from '../../../dev/testing/createSqliteAdapter';
 import { Database } from '../Database';

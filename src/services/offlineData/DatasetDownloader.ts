@@ -1,8 +1,11 @@
+import { Semaphore } from 'async-mutex';
 import { chunk } from 'es-toolkit/array/chunk';
+import { compact } from 'es-toolkit/array/compact';
 import { sumBy } from 'es-toolkit/math/sumBy';
 
+import type { ApiClient } from '../../api/ApiClient';
 import { hasStatus } from '../../api/errors';
-import type { DatasetName } from '../../api/types';
+import type { DatasetName, SyncRecord } from '../../api/types';
 import {
   CONCURRENT_CHUNK_COUNT,
   DOWNLOAD_CHUNK_SIZE,
@@ -10,31 +13,36 @@ import {
 } from '../../constants/config';
 import {
   deleteDataset,
-  measureDatasetByteCount,
-  replaceManifest,
+  estimateDatasetByteCount,
   selectOutdatedReferences,
   updateDataset,
+  updateManifest,
   type DatasetStatus,
 } from '../../database/datasetTable';
 import type { RecordReference } from '../../domain/records/recordKeys';
 import type { UserContext } from '../context';
 import type { RecordStorage } from '../records/RecordStorage';
 import type { SyncService } from '../sync/SyncService';
+import { fetchManifestUpdate } from './fetchManifestUpdate';
 
 const TIMEOUT_MS_PER_RECORD = 100;
-/** The size of a manifest is not known before it arrives. */
-const MANIFEST_TIMEOUT_MS = 5 * 60_000;
+/** More workers than requests, so that the network stays busy while chunks are being stored. */
+const WORKER_COUNT = 2 * CONCURRENT_CHUNK_COUNT;
 
-interface DownloadPlan {
-  name: DatasetName;
-  partitions: string[] | null;
-  recordCount: number;
-  hasManifestChanged: boolean;
+interface DownloadPlan extends DatasetStatus {
   outdatedReferences: RecordReference[];
+}
+
+/** Like `Promise.all`, but reports a failure only when no task can write any more. */
+async function waitForAllTasks<Result>(tasks: Promise<Result>[]): Promise<Result[]> {
+  await Promise.allSettled(tasks);
+  return Promise.all(tasks);
 }
 
 /** First download, resume and refresh: compare each manifest with the store and fetch what differs. */
 export class DatasetDownloader {
+  private readonly requestSemaphore = new Semaphore(CONCURRENT_CHUNK_COUNT);
+
   constructor(
     private readonly context: UserContext,
     private readonly sync: SyncService,
@@ -45,16 +53,9 @@ export class DatasetDownloader {
   async downloadDatasets(datasets: DatasetStatus[], signal: AbortSignal): Promise<number> {
     const { queueStore, offlineDataStore } = this.context;
     const { appliedBatchCount } = queueStore.getState();
-    const plans: DownloadPlan[] = [];
-    for (const dataset of datasets) {
-      try {
-        plans.push(await this.planDownload(dataset, signal));
-      } catch (error) {
-        // The user lost the permission for this data set. The others still refresh.
-        if (!hasStatus(error, 403) || error.code !== 'forbidden') throw error;
-        await this.context.database.runQuery((runner) => deleteDataset(runner, dataset.name));
-      }
-    }
+    const plans = compact(
+      await waitForAllTasks(datasets.map((dataset) => this.planDownload(dataset, signal))),
+    );
 
     const totalCount = sumBy(plans, (plan) => plan.recordCount);
     const outdatedCount = sumBy(plans, (plan) => plan.outdatedReferences.length);
@@ -74,33 +75,28 @@ export class DatasetDownloader {
     return outdatedCount;
   }
 
-  private async planDownload(dataset: DatasetStatus, signal: AbortSignal): Promise<DownloadPlan> {
-    const { name, partitions, manifestEtag } = dataset;
-    const { data, response } = await this.sync.readFromServer((api) =>
-      api.fetchResult(
-        (client) =>
-          client.GET('/offline/{dataset}', {
-            params: { path: { dataset: name }, query: { partition: partitions ?? undefined } },
-            headers: { 'If-None-Match': manifestEtag },
-          }),
-        { signal, timeoutMs: MANIFEST_TIMEOUT_MS, expectedStatuses: [304] },
-      ),
-    );
-    const outdatedReferences = await this.context.database.runTransaction(async (runner) => {
-      if (data) {
-        const etag = response.headers.get('ETag');
-        await replaceManifest(runner, name, { etag, entries: data.manifest });
-      }
-      return selectOutdatedReferences(runner, name);
-    });
-    const { recordCount } = data ?? dataset;
-    return {
-      name,
-      partitions,
-      recordCount,
-      hasManifestChanged: data !== undefined,
-      outdatedReferences,
-    };
+  private readFromServer<Result>(read: (api: ApiClient) => Promise<Result>): Promise<Result> {
+    return this.requestSemaphore.runExclusive(() => this.sync.readFromServer(read));
+  }
+
+  /** Returns `null` for a data set that the user may no longer download, and removes it. */
+  private async planDownload(
+    dataset: DatasetStatus,
+    signal: AbortSignal,
+  ): Promise<DownloadPlan | null> {
+    const { database } = this.context;
+    try {
+      const update = await this.readFromServer((api) => fetchManifestUpdate(api, dataset, signal));
+      const outdatedReferences = await database.runTransaction(async (runner) => {
+        if (update) await updateManifest(runner, dataset.name, update);
+        return selectOutdatedReferences(runner, dataset.name);
+      });
+      return { ...dataset, ...update?.status, outdatedReferences };
+    } catch (error) {
+      if (!hasStatus(error, 403) || error.code !== 'forbidden') throw error;
+      await database.runQuery((runner) => deleteDataset(runner, dataset.name));
+      return null;
+    }
   }
 
   private async fetchOutdatedRecords(
@@ -111,22 +107,19 @@ export class DatasetDownloader {
     const pendingChunks = chunk(outdatedReferences, DOWNLOAD_CHUNK_SIZE);
     const runWorker = async (): Promise<void> => {
       for (let references = pendingChunks.shift(); references; references = pendingChunks.shift()) {
-        await this.fetchChunk(name, references, signal);
+        await this.storage.storeRecords(await this.fetchChunk(name, references, signal));
         onStored(references.length);
       }
     };
-    const workers = Array.from({ length: CONCURRENT_CHUNK_COUNT }, runWorker);
-    // Every worker ends before a failure is reported, so that none writes after the download.
-    await Promise.allSettled(workers);
-    await Promise.all(workers);
+    await waitForAllTasks(Array.from({ length: WORKER_COUNT }, runWorker));
   }
 
   private async fetchChunk(
     dataset: DatasetName,
     references: RecordReference[],
     signal: AbortSignal,
-  ): Promise<void> {
-    const { records } = await this.sync.readFromServer((api) =>
+  ): Promise<SyncRecord[]> {
+    const { records } = await this.readFromServer((api) =>
       api.fetchData(
         (client) =>
           client.POST('/offline/{dataset}/records', {
@@ -136,21 +129,17 @@ export class DatasetDownloader {
         { signal, timeoutMs: REQUEST_TIMEOUT_MS + references.length * TIMEOUT_MS_PER_RECORD },
       ),
     );
-    await this.storage.storeRecords(records);
+    return records;
   }
 
-  private async markComplete({ name, ...plan }: DownloadPlan): Promise<void> {
+  private async markComplete(dataset: DatasetStatus): Promise<void> {
     const { database, adapters } = this.context;
-    await database.runTransaction(async (runner) => {
-      await updateDataset(runner, name, {
+    await database.runTransaction(async (runner) =>
+      updateDataset(runner, dataset.name, {
         completedAt: adapters.getCurrentTime().toISOString(),
-        completedPartitions: plan.partitions,
-      });
-      if (plan.hasManifestChanged || plan.outdatedReferences.length > 0) {
-        await updateDataset(runner, name, {
-          byteCount: await measureDatasetByteCount(runner, name),
-        });
-      }
-    });
+        completedPartitions: dataset.partitions,
+        byteCount: await estimateDatasetByteCount(runner, dataset),
+      }),
+    );
   }
 }

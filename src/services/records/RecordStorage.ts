@@ -23,7 +23,9 @@ export class RecordStorage {
   /** Returns whether any of `records` was new or different. */
   async storeRecords(records: SyncRecord[]): Promise<boolean> {
     const { database, queueStore } = this.context;
-    const changedCount = await database.runCacheTransaction((runner) => upsertRecords(runner, records));
+    const changedCount = await database.runCacheTransaction((runner) =>
+      upsertRecords(runner, records),
+    );
     if (changedCount === 0) return false;
 
     const storedKeys = new Set(records.map(getRecordKey));

@@ -2,10 +2,18 @@ import { and, count, eq, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
 import { isAnyOf } from '../../database/queries.js';
+import type { RecordKey } from '../../database/schema/sync.js';
+import { calculateChecksum } from '../../hash.js';
 import { createTextSchema, idSchema } from '../../http/schemas.js';
 import type { GrantRequirement } from '../auth/grants.js';
 import type { SessionUser, UserContext } from '../auth/sessionUser.js';
 import { selectRecordVersion, type RecordData, type RecordType } from '../records/recordType.js';
+
+/**
+ * A manifest is divided into this many buckets by a hash of the record ID, so that a device can ask
+ * for only those that changed. A power of two.
+ */
+export const BUCKET_COUNT = 1024;
 
 /** A natural key can join several codes. */
 const naturalKeySchema = createTextSchema(500);
@@ -25,16 +33,35 @@ interface ScopeDefinition {
   listPartitions?: (context: UserContext) => Promise<Partition[]>;
 }
 
-export interface ScopeSummary {
+/** The manifest entries of one scope, in one bucket. */
+interface BucketSummary {
+  bucket: number;
   recordCount: number;
-  /** Changes whenever a record enters the scope, leaves it or changes. */
-  checksum: string | null;
-  listVersions: () => Promise<RecordData[]>;
+  /** 48 bits that change whenever a record enters the bucket, leaves it or changes. */
+  checksum: number;
+}
+
+export interface ManifestEntry extends RecordKey {
+  recordVersion: string;
+  bucket: number;
+}
+
+/** A filter that is `undefined` matches every record. */
+export interface ManifestFilter {
+  partitionKeys?: string[];
+  buckets?: number[];
+}
+
+interface ScopeManifest {
+  /** Of every bucket that has a record, whatever `ManifestFilter.buckets` is. */
+  bucketSummaries: BucketSummary[];
+  listEntries: () => Promise<ManifestEntry[]>;
 }
 
 /** The records of one type in one data set. A data set is all the scopes that name it. */
 export interface DatasetScope extends ScopeDefinition {
-  summarizeRecords(context: UserContext, partitionKeys?: string[]): Promise<ScopeSummary>;
+  countRecords(context: UserContext): Promise<number>;
+  readManifest(context: UserContext, filter: ManifestFilter): Promise<ScopeManifest>;
   /** Returns the records among `ids` that are in the scope. */
   loadRecords: RecordType['loadRecords'];
 }
@@ -63,26 +90,32 @@ export function defineTableScope({
   const keyColumn = naturalKey ?? table.id;
   const keySchema = naturalKey ? naturalKeySchema : idSchema;
   const id = sql<string>`${keyColumn}`;
-  const checksum = sql<string | null>`
-    sum(uuid_hash_extended(${table.id}, uuid_hash_extended(${table.recordVersion}, 0)))`;
+  const keyHash = naturalKey ? sql`hashtext(${naturalKey})` : sql`uuid_hash(${table.id})`;
+  const bucket = sql<number>`(${keyHash} & ${sql.raw(String(BUCKET_COUNT - 1))})`;
   const buildScopeCondition = (user: SessionUser, partitionKeys?: string[]): SQL | undefined =>
     and(eq(table.siteId, user.siteId), buildCondition?.(user, partitionKeys));
 
   return {
     ...definition,
-    async summarizeRecords({ database, user }, partitionKeys) {
+    countRecords: ({ database, user }) => database.$count(table, buildScopeCondition(user)),
+    async readManifest({ database, user }, { partitionKeys, buckets }) {
       const condition = buildScopeCondition(user, partitionKeys);
-      const [summary = { recordCount: 0, checksum: null }] = await database
-        .select({ recordCount: count(), checksum })
+      const versionHash = sql`
+        uuid_hash_extended(${table.recordVersion}, ${calculateChecksum(user.versionSalt)})`;
+      const checksum = sql`bit_xor(uuid_hash_extended(${table.id}, ${versionHash})) >> 16`;
+      const bucketSummaries = await database
+        .select({ bucket, recordCount: count(), checksum: checksum.mapWith(Number) })
         .from(table)
-        .where(condition);
-      const listVersions = (): Promise<RecordData[]> =>
+        .where(condition)
+        .groupBy(bucket);
+      const type = sql<string>`${definition.recordType.name}`;
+      const listEntries = (): Promise<ManifestEntry[]> =>
         database
-          .select({ id, recordVersion: selectRecordVersion(table, user) })
+          .select({ type, id, recordVersion: selectRecordVersion(table, user), bucket })
           .from(table)
-          .where(condition)
+          .where(and(condition, buckets && isAnyOf(bucket, buckets)))
           .orderBy(orderBy ?? keyColumn);
-      return { ...summary, listVersions };
+      return { bucketSummaries, listEntries };
     },
     async loadRecords(context, ids) {
       const validIds = ids.filter((candidate) => keySchema.safeParse(candidate).success);
@@ -109,12 +142,22 @@ export function defineComputedScope({
 }: ComputedScopeDefinition): DatasetScope {
   return {
     ...definition,
-    async summarizeRecords(context) {
-      const records = await loadAllRecords(context);
+    countRecords: async (context) => (await loadAllRecords(context)).length,
+    async readManifest(context, { buckets }) {
+      const entries = (await loadAllRecords(context)).map(({ id, recordVersion }) => ({
+        type: definition.recordType.name,
+        id,
+        recordVersion,
+        bucket: calculateChecksum(id) % BUCKET_COUNT,
+      }));
       return {
-        recordCount: records.length,
-        checksum: records.map((record) => record.recordVersion).join(),
-        listVersions: () => Promise.resolve(records),
+        bucketSummaries: entries.map(({ id, recordVersion, bucket }) => ({
+          bucket,
+          recordCount: 1,
+          checksum: calculateChecksum(id + recordVersion),
+        })),
+        listEntries: () =>
+          Promise.resolve(entries.filter(({ bucket }) => buckets?.includes(bucket) ?? true)),
       };
     },
     async loadRecords(context, ids) {

@@ -6,6 +6,7 @@ import { createRouter } from '../../http/router.js';
 import { codeSchema, describeBody, describeResponses } from '../../http/schemas.js';
 import { requireGrant } from '../auth/requireGrant.js';
 import { datasetScopes, recordTypes, syncRecordSchema } from '../registry.js';
+import { BUCKET_COUNT } from './datasetScope.js';
 import { getManifest, listDatasets, loadDatasetRecords } from './service.js';
 
 const MAX_RECORD_COUNT = 1000;
@@ -22,11 +23,19 @@ const recordKeyShape = {
 
 const partitionSchema = z.object({ key: z.string(), label: z.string() }).openapi('Partition');
 
+const bucketSchema = z.int().min(0).lt(BUCKET_COUNT);
+
 const manifestQuerySchema = z.object({
   partition: z
     .preprocess((keys) => [keys].flat(), z.array(codeSchema))
     .optional()
     .describe('The key of a partition to include. Repeatable. Default: all partitions'),
+  buckets: z
+    .string()
+    .transform((text) => (text === '' ? [] : text.split(',').map(Number)))
+    .pipe(z.array(bucketSchema))
+    .optional()
+    .describe('The buckets to list, separated by commas; empty for none. Default: all buckets'),
 });
 
 const datasetSummarySchema = z
@@ -39,9 +48,14 @@ const datasetSummarySchema = z
 
 const manifestSchema = z
   .object({
-    recordCount: z.int(),
+    recordCount: z.int().describe('The number of records in all buckets'),
+    checksums: z
+      .array(z.int())
+      .describe('For each bucket, a number that changes whenever its entries do'),
     manifest: z.array(
-      z.object({ ...recordKeyShape, recordVersion: z.string() }).openapi('ManifestEntry'),
+      z
+        .object({ ...recordKeyShape, recordVersion: z.string(), bucket: bucketSchema })
+        .openapi('ManifestEntry'),
     ),
   })
   .openapi('Manifest');
@@ -92,11 +106,11 @@ export const offlineRouter = createRouter()
   .openapi(manifestRoute, async (context) => {
     const { dataset } = context.req.valid('param');
     const knownEtag = context.req.header('If-None-Match');
-    const { partition } = context.req.valid('query');
-    const { etag, manifest } = await getManifest(context.var, dataset, knownEtag, partition);
+    const { partition, buckets } = context.req.valid('query');
+    const filter = { partitionKeys: partition, buckets };
+    const { etag, body } = await getManifest(context.var, dataset, filter, knownEtag);
     context.header('ETag', etag);
-    if (!manifest) return context.body(null, 304);
-    return context.json({ recordCount: manifest.length, manifest }, 200);
+    return body ? context.json(body, 200) : context.body(null, 304);
   })
   .openapi(recordsRoute, async (context) => {
     const { dataset } = context.req.valid('param');

@@ -1,15 +1,31 @@
-import { sumBy, uniq } from 'es-toolkit';
+import { groupBy, range, sumBy, uniq } from 'es-toolkit';
 
 import type { RecordKey } from '../../database/schema/sync.js';
-import { hashJson } from '../../hash.js';
+import { hashText } from '../../hash.js';
 import { ApiError } from '../../http/errors.js';
 import { FORBIDDEN_MESSAGE, hasGrant } from '../auth/grants.js';
 import type { SessionUser, UserContext } from '../auth/sessionUser.js';
 import { loadSyncRecords, readSnapshot, type SyncRecord } from '../records/recordType.js';
 import { datasetScopes } from '../registry.js';
-import type { DatasetScope, Partition, ScopeSummary } from './datasetScope.js';
+import {
+  BUCKET_COUNT,
+  type DatasetScope,
+  type ManifestEntry,
+  type ManifestFilter,
+  type Partition,
+} from './datasetScope.js';
 
-type ManifestEntry = RecordKey & { recordVersion: string };
+interface DatasetSummary {
+  dataset: string;
+  recordCount: number;
+  partitions?: Partition[];
+}
+
+interface Manifest {
+  recordCount: number;
+  checksums: number[];
+  manifest: ManifestEntry[];
+}
 
 function listPermittedScopes(user: SessionUser): DatasetScope[] {
   return datasetScopes.filter(
@@ -23,56 +39,46 @@ function getDatasetScopes(user: SessionUser, dataset: string): DatasetScope[] {
   return scopes;
 }
 
-async function summarizeDataset(
-  context: UserContext,
-  dataset: string,
-  partitionKeys?: string[],
-): Promise<{ recordCount: number; etag: string; summaries: (ScopeSummary & { type: string })[] }> {
-  const summaries = [];
+async function summarizeDataset(context: UserContext, dataset: string): Promise<DatasetSummary> {
+  const summary: DatasetSummary = { dataset, recordCount: 0 };
   for (const scope of getDatasetScopes(context.user, dataset)) {
-    const summary = await scope.summarizeRecords(context, partitionKeys);
-    summaries.push({ ...summary, type: scope.recordType.name });
+    summary.recordCount += await scope.countRecords(context);
+    summary.partitions ??= await scope.listPartitions?.(context);
   }
-  const checksums = summaries.map(({ recordCount, checksum }) => [recordCount, checksum]);
-  return {
-    recordCount: sumBy(summaries, (summary) => summary.recordCount),
-    etag: `W/"${hashJson([context.user.versionSalt, checksums])}"`,
-    summaries,
-  };
+  return summary;
 }
 
-export async function listDatasets(
-  context: UserContext,
-): Promise<{ dataset: string; recordCount: number; partitions?: Partition[] }[]> {
-  const items = [];
-  for (const dataset of uniq(listPermittedScopes(context.user).map((scope) => scope.dataset))) {
-    const { recordCount } = await summarizeDataset(context, dataset);
-    const scope = getDatasetScopes(context.user, dataset).find(
-      ({ listPartitions }) => listPartitions,
-    );
-    items.push({ dataset, recordCount, partitions: await scope?.listPartitions?.(context) });
-  }
-  return items;
+export function listDatasets(context: UserContext): Promise<DatasetSummary[]> {
+  const datasets = uniq(listPermittedScopes(context.user).map((scope) => scope.dataset));
+  return Promise.all(datasets.map((dataset) => summarizeDataset(context, dataset)));
 }
 
-/** Returns the ETag of `dataset`, with a `null` manifest if that ETag equals `knownEtag`. */
+/** Returns the ETag of `dataset`, with a `null` body if that ETag equals `knownEtag`. */
 export function getManifest(
   context: UserContext,
   dataset: string,
+  filter: ManifestFilter,
   knownEtag: string | undefined,
-  partitionKeys?: string[],
-): Promise<{ etag: string; manifest: ManifestEntry[] | null }> {
+): Promise<{ etag: string; body: Manifest | null }> {
   return readSnapshot(context, async (snapshot) => {
-    const { etag, summaries } = await summarizeDataset(snapshot, dataset, partitionKeys);
-    if (etag === knownEtag) return { etag, manifest: null };
-
-    const manifest: ManifestEntry[] = [];
-    for (const { type, listVersions } of summaries) {
-      for (const { id, recordVersion } of await listVersions()) {
-        manifest.push({ type, id, recordVersion });
-      }
+    const scopeManifests = [];
+    for (const scope of getDatasetScopes(context.user, dataset)) {
+      scopeManifests.push(await scope.readManifest(snapshot, filter));
     }
-    return { etag, manifest };
+    const summaries = scopeManifests.flatMap(({ bucketSummaries }) => bucketSummaries);
+    const summariesByBucket = groupBy(summaries, ({ bucket }) => bucket);
+    const checksums = range(BUCKET_COUNT).map((bucket) =>
+      sumBy(summariesByBucket[bucket] ?? [], ({ checksum }) => checksum),
+    );
+    const etag = `W/"${hashText(checksums.join())}"`;
+    if (etag === knownEtag) return { etag, body: null };
+
+    const entryLists: ManifestEntry[][] = [];
+    if (filter.buckets?.length !== 0) {
+      for (const { listEntries } of scopeManifests) entryLists.push(await listEntries());
+    }
+    const recordCount = sumBy(summaries, (summary) => summary.recordCount);
+    return { etag, body: { recordCount, checksums, manifest: entryLists.flat() } };
   });
 }
 

@@ -194,7 +194,10 @@ describe('a data set with chosen partitions', () => {
     await device.user.offlineData.prepareDatasets(['workorders']);
 
     expect(manifestRoute).toHaveBeenCalledWith(
-      expect.objectContaining({ path: { dataset: 'workorders' }, query: { partition: 'NORTH' } }),
+      expect.objectContaining({
+        path: { dataset: 'workorders' },
+        query: { partition: 'NORTH', buckets: '' },
+      }),
     );
   });
 
