@@ -1,9 +1,7 @@
-import type { Command } from 'commander';
 import { pino } from 'pino';
 
 import type { Config } from '../config.js';
 import { openDatabase, type Database } from '../database/client.js';
-import { InputError } from '../modules/administration/errors.js';
 
 /** What the commands use of the process. Tests pass their own. */
 export interface CliContext {
@@ -34,12 +32,4 @@ export function runInTransaction<Result>(
   run: (database: Database) => Promise<Result>,
 ): Promise<Result> {
   return runWithDatabase(context, (database) => database.transaction(run));
-}
-
-/** A `preAction` hook for an update command, whose options are all optional. */
-export function assertAnyOption(command: Command): void {
-  if (Object.keys(command.opts()).length === 0) {
-    const flags = command.options.map(({ long }) => long).join(', ');
-    throw new InputError(`Nothing to change. Add one of ${flags}.`);
-  }
 }

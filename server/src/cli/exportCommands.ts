@@ -6,14 +6,12 @@ import type { Command } from 'commander';
 import { formatCount } from '../formatNumbers.js';
 import { InputError } from '../modules/administration/errors.js';
 import { exportRows } from '../modules/importExport/exportRows.js';
-import { getInputFields, type NamedField } from '../modules/importExport/fieldOptions.js';
 import { formatCsv } from '../modules/importExport/files/csv.js';
 import type { OutputRow } from '../modules/importExport/files/table.js';
 import { writeTableFile } from '../modules/importExport/files/tableFile.js';
 import type { ImportType } from '../modules/importExport/importType.js';
 import { runWithDatabase, type CliContext } from './context.js';
-import { formatTable } from './formatTable.js';
-import { createTypeArgument, IMPORT_TYPES } from './importTypeArgument.js';
+import { createTypeArgument } from './importTypeArgument.js';
 
 interface Destination {
   file?: string;
@@ -34,12 +32,6 @@ async function writeRows(
   }
   await writeTableFile(path, table);
   printOutput(`Wrote the header and ${formatCount(rows.length, 'row')} to ${path}.`);
-}
-
-function describeField({ name, type, labels = [], isKey, isRequired }: NamedField): string {
-  const role = isKey ? ' (key)' : isRequired ? ' (required)' : '';
-  const headers = labels.length > 0 ? `\n  Other headers: ${labels.join(', ')}` : '';
-  return `${name}${role}: ${type.description}${headers}`;
 }
 
 export function addExportCommands(program: Command, context: CliContext): void {
@@ -71,24 +63,4 @@ export function addExportCommands(program: Command, context: CliContext): void {
     .action((type: ImportType, file: string | undefined, options: Destination) =>
       writeRows(context, type, [], { ...options, file }),
     );
-
-  program
-    .command('types')
-    .description('list the types, in the order in which to import them')
-    .action(() => {
-      const rows = IMPORT_TYPES.map(({ name, description, isShared }) => [
-        name,
-        isShared ? 'all sites' : 'one site',
-        description,
-      ]);
-      context.printOutput(formatTable(['Type', 'Scope', 'Records'], rows));
-    });
-
-  program
-    .command('fields')
-    .description('list the fields of a type, with their values and recognized headers')
-    .addArgument(createTypeArgument())
-    .action((type: ImportType) => {
-      context.printOutput(getInputFields(type).map(describeField).join('\n'));
-    });
 }

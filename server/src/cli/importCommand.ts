@@ -4,9 +4,13 @@ import { Option, type Command } from 'commander';
 
 import { formatNumber } from '../formatNumbers.js';
 import { InputError } from '../modules/administration/errors.js';
-import { DATE_ORDERS, DECIMAL_SEPARATORS } from '../modules/importExport/context.js';
-import type { ImportContext, ImportOptions } from '../modules/importExport/context.js';
+import type { ImportContext } from '../modules/importExport/context.js';
 import { importFile } from '../modules/importExport/importFile.js';
+import {
+  DATE_ORDERS,
+  DECIMAL_SEPARATORS,
+  type ImportOptions,
+} from '../modules/importExport/importOptions.js';
 import type { ImportType } from '../modules/importExport/importType.js';
 import { runWithDatabase, type CliContext } from './context.js';
 import { formatCounts, formatNotices, formatPasswords, formatProblems } from './formatReport.js';
@@ -24,11 +28,11 @@ function appendValue(value: string, previousValues: string[] = []): string[] {
 /** Prints about every tenth of a large import, and nothing for a small one. */
 function createProgressPrinter({ printError }: CliContext): ImportContext['reportProgress'] {
   let printedCount = 0;
-  return (savedCount, totalCount) => {
+  return (processedCount, totalCount) => {
     const step = Math.max(MIN_PROGRESS_STEP, totalCount / PROGRESS_STEP_COUNT);
-    if (savedCount - printedCount < step || savedCount === totalCount) return;
-    printedCount = savedCount;
-    printError(`Processed ${formatNumber(savedCount)} of ${formatNumber(totalCount)} records`);
+    if (processedCount - printedCount < step || processedCount === totalCount) return;
+    printedCount = processedCount;
+    printError(`Processed ${formatNumber(processedCount)} of ${formatNumber(totalCount)} records`);
   };
 }
 
@@ -65,7 +69,7 @@ export function addImportCommand(program: Command, context: CliContext): void {
     .addOption(new Option('--date-order <order>', 'how to read 01/02/2026').choices(DATE_ORDERS))
     .addOption(new Option('--decimal <separator>', 'how to read 1.234').choices(DECIMAL_SEPARATORS))
     .option('--dry-run', 'check the file and count the changes, but save nothing')
-    .option('--all-errors', 'list every error, not only the first of each column')
+    .option('--all-errors', 'list every error, not only the first 20 of each column')
     .action((type: ImportType, file: string, options: CommandOptions) =>
       runImport(context, type, { ...options, path: resolve(context.workingDirectory, file) }),
     );

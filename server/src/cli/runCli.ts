@@ -9,6 +9,7 @@ import { addExportCommands } from './exportCommands.js';
 import { addGroupCommands } from './groupCommands.js';
 import { addImportCommand } from './importCommand.js';
 import { addSiteCommands } from './siteCommands.js';
+import { addTypeCommands } from './typeCommands.js';
 import { addUserCommands } from './userCommands.js';
 
 function createProgram(context: CliContext): Command {
@@ -33,6 +34,7 @@ function createProgram(context: CliContext): Command {
   addGroupCommands(program, context);
   addImportCommand(program, context);
   addExportCommands(program, context);
+  addTypeCommands(program, context);
   addAttachCommand(program, context);
   return program;
 }

@@ -6,7 +6,8 @@ import {
   updateSite,
   type SiteSettings,
 } from '../modules/administration/sites.js';
-import { assertAnyOption, runInTransaction, runWithDatabase, type CliContext } from './context.js';
+import { assertAnyOption } from './assertAnyOption.js';
+import { runInTransaction, runWithDatabase, type CliContext } from './context.js';
 import { formatTable } from './formatTable.js';
 
 type SiteOptions = Omit<SiteSettings, 'allowsNegativeBalances'> & {

@@ -1,9 +1,9 @@
 import type { Command } from 'commander';
 
+import { generatePassword } from '../modules/administration/generatePassword.js';
 import { getSite } from '../modules/administration/sites.js';
 import {
   createUser,
-  generatePassword,
   getUser,
   listUsers,
   setPassword,
@@ -11,7 +11,8 @@ import {
   type UserAccount,
   type UserSettings,
 } from '../modules/administration/users.js';
-import { assertAnyOption, runInTransaction, runWithDatabase, type CliContext } from './context.js';
+import { assertAnyOption } from './assertAnyOption.js';
+import { runInTransaction, runWithDatabase, type CliContext } from './context.js';
 import { formatTable } from './formatTable.js';
 
 interface UserOptions {
@@ -33,7 +34,7 @@ function describeState(user: UserAccount): string {
   return user.mustChangePassword ? 'must change password' : 'active';
 }
 
-function addPasswordCommands(users: Command, context: CliContext): void {
+function addCreateCommand(users: Command, context: CliContext): void {
   users
     .command('create <username>')
     .description('create a user, with a password from a prompt or standard input')
@@ -53,7 +54,9 @@ function addPasswordCommands(users: Command, context: CliContext): void {
       });
       context.printOutput(`Created user ${username.toLowerCase()}.`);
     });
+}
 
+function addResetCommand(users: Command, context: CliContext): void {
   users
     .command('reset-password <username>')
     .description('set a temporary password, and sign the user out everywhere')
@@ -74,7 +77,8 @@ export function addUserCommands(program: Command, context: CliContext): void {
   const saveSettings = (username: string, settings: Partial<UserSettings>): Promise<void> =>
     runInTransaction(context, (database) => updateUser(database, username, settings));
 
-  addPasswordCommands(users, context);
+  addCreateCommand(users, context);
+  addResetCommand(users, context);
 
   users
     .command('update <username>')

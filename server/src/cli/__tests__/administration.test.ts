@@ -17,8 +17,15 @@ function runCreateUser(username: string, groupIds: string, password?: string) {
 }
 
 describe('sites', () => {
-  it('creates a site and changes only the given settings', async () => {
-    await runCommand('sites create EAST --name East --time-zone europe/berlin --currency eur');
+  it('stores the time zone and currency of a new site in their standard spelling', async () => {
+    await runCommand('sites create WEST --name West --time-zone europe/lisbon --currency eur');
+
+    expect((await runCommand('sites list')).output).toMatch(/WEST +West +Europe\/Lisbon +EUR/);
+  });
+
+  it('changes only the given settings', async () => {
+    await runCommand('sites create EAST --name East --time-zone Europe/Berlin --currency EUR');
+
     await runCommand('sites update east --negative-balances allow');
 
     expect((await runCommand('sites list')).output).toMatch(
@@ -86,13 +93,20 @@ describe('users', () => {
     expect((await logIn('cy', 'long enough secret')).status).toBe(401);
   });
 
+  it('enables a disabled user', async () => {
+    const { username } = await createUser('technician', { isDisabled: true });
+
+    await runCommand(`users enable ${username}`);
+
+    expect(await selectSiteRows(users)).toMatchObject([{ isDisabled: false }]);
+  });
+
   it('keeps tokens revoked after a disabled user is enabled', async () => {
     const user = await createUser('technician');
 
     await runCommand(`users disable ${user.username}`);
     await runCommand(`users enable ${user.username}`);
 
-    expect(await selectSiteRows(users)).toMatchObject([{ isDisabled: false }]);
     expect((await getJson(user, '/workorders')).status).toBe(401);
   });
 
@@ -104,12 +118,19 @@ describe('users', () => {
     expect((await getJson(user, '/workorders')).status).toBe(401);
   });
 
-  it('generates a password that must be changed', async () => {
+  it('generates a password that signs in', async () => {
     const { username } = await createUser('technician');
 
     const { output } = await runCommand(`users reset-password ${username} --generate`);
 
     expect((await logIn(username, output.split(' ').at(-1)!)).status).toBe(200);
+  });
+
+  it('makes the user change a reset password', async () => {
+    const { username } = await createUser('technician');
+
+    await runCommand(`users reset-password ${username}`);
+
     expect(await selectSiteRows(users)).toMatchObject([{ mustChangePassword: true }]);
   });
 

@@ -41,12 +41,20 @@ export function listGroups(database: Database): Promise<Group[]> {
     .orderBy(securityGroups.groupId);
 }
 
-export async function getGroup(database: Database, groupId: string): Promise<Group> {
-  const groups = await listGroups(database);
+/** Returns the entry of `groups` whose ID is `groupId` in any letter case, or throws. */
+export function resolveGroup(groups: Group[], groupId: string): Group {
   const group = groups.find((group) => group.groupId === groupId.toLowerCase());
   if (group) return group;
   const groupIds = groups.map((group) => group.groupId).join(', ');
   throw new InputError(`Unknown group "${groupId}". The groups are ${groupIds}.`);
+}
+
+export async function getGroup(database: Database, groupId: string): Promise<Group> {
+  return resolveGroup(await listGroups(database), groupId);
+}
+
+function parseGrants(grants: string[]): Grant[] {
+  return grants.map((grant) => parseInput(grantSchema, grant));
 }
 
 /** Adds `grants` to the group. Its members have them from their next request. */
@@ -56,10 +64,10 @@ export async function addGrants(
   grants: string[],
 ): Promise<void> {
   const group = await getGroup(database, groupId);
-  for (const grant of grants) {
+  for (const grant of parseGrants(grants)) {
     await database
       .insert(groupGrants)
-      .values({ groupId: group.groupId, grant: parseInput(grantSchema, grant) })
+      .values({ groupId: group.groupId, grant })
       .onConflictDoNothing();
   }
 }
@@ -70,10 +78,8 @@ export async function removeGrants(
   grants: string[],
 ): Promise<void> {
   const group = await getGroup(database, groupId);
-  const validGrants = grants.map((grant) => parseInput(grantSchema, grant));
-  await database
-    .delete(groupGrants)
-    .where(and(eq(groupGrants.groupId, group.groupId), isAnyOf(groupGrants.grant, validGrants)));
+  const isRemoved = isAnyOf(groupGrants.grant, parseGrants(grants));
+  await database.delete(groupGrants).where(and(eq(groupGrants.groupId, group.groupId), isRemoved));
 }
 
 export async function createGroup(

@@ -1,19 +1,16 @@
-import { randomInt } from 'node:crypto';
-
 import { eq, sql } from 'drizzle-orm';
+import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { Database } from '../../database/client.js';
+import { insertRows, isAnyOf } from '../../database/queries.js';
 import { sessions, userGroups, users } from '../../database/schema/security.js';
 import { createTextSchema } from '../../http/schemas.js';
 import { hashPassword } from '../auth/service.js';
 import { InputError, parseInput } from './errors.js';
-import { getGroup } from './groups.js';
+import { listGroups, resolveGroup } from './groups.js';
 import { nameSchema, newPasswordSchema, usernameSchema } from './schemas.js';
 import { getSite } from './sites.js';
-
-/** Easy to type on a phone, and without the look-alikes 0, o, 1, i and l. */
-const PASSWORD_ALPHABET = 'abcdefghjkmnpqrstuvwxyz23456789';
 
 export type UserAccount = Pick<
   typeof users.$inferSelect,
@@ -31,18 +28,11 @@ const settingsSchema = z.object({
 });
 export type UserSettings = z.input<typeof settingsSchema>;
 
-/** Returns 12 random characters (59 bits) in three groups. */
-export function generatePassword(): string {
-  const pickCharacter = (): string => PASSWORD_ALPHABET.charAt(randomInt(PASSWORD_ALPHABET.length));
-  return 'xxxx-xxxx-xxxx'.replace(/x/g, pickCharacter);
-}
+/** The sorted group IDs of a row of `users`. */
+export const userGroupIds = sql<string[]>`array(
+  select ${userGroups.groupId} from ${userGroups} where ${eq(userGroups.userId, users.id)} order by 1)`;
 
 export function listUsers(database: Database, siteId?: string): Promise<UserAccount[]> {
-  const groupsQuery = database
-    .select({ groupId: userGroups.groupId })
-    .from(userGroups)
-    .where(eq(userGroups.userId, users.id))
-    .orderBy(userGroups.groupId);
   return database
     .select({
       username: users.username,
@@ -52,7 +42,7 @@ export function listUsers(database: Database, siteId?: string): Promise<UserAcco
       isDisabled: users.isDisabled,
       mustChangePassword: users.mustChangePassword,
       hasPassword: sql<boolean>`${users.passwordHash} is not null`,
-      groups: sql<string[]>`array${groupsQuery}`,
+      groups: userGroupIds,
     })
     .from(users)
     .where(siteId ? eq(users.siteId, siteId) : undefined)
@@ -71,20 +61,23 @@ export async function getUser(
   return user;
 }
 
-async function replaceGroups(
+/** Makes each of `members` a member of exactly its `groups`. */
+export async function replaceGroups(
   database: Database,
-  userId: string,
-  groupIds: string[],
+  members: { id: string; groups: string[] }[],
 ): Promise<void> {
-  await database.delete(userGroups).where(eq(userGroups.userId, userId));
-  for (const requestedId of groupIds) {
-    const { groupId } = await getGroup(database, requestedId);
-    await database.insert(userGroups).values({ userId, groupId }).onConflictDoNothing();
-  }
+  const allGroups = await listGroups(database);
+  const memberships = members.flatMap(({ id, groups }) => {
+    const groupIds = groups.map((groupId) => resolveGroup(allGroups, groupId).groupId);
+    return uniq(groupIds).map((groupId) => ({ userId: id, groupId }));
+  });
+  const userIds = members.map(({ id }) => id);
+  await database.delete(userGroups).where(isAnyOf(userGroups.userId, userIds));
+  await insertRows(database, userGroups, memberships);
 }
 
-async function revokeTokens(database: Database, userId: string): Promise<void> {
-  await database.delete(sessions).where(eq(sessions.userId, userId));
+export async function revokeTokens(database: Database, userIds: string[]): Promise<void> {
+  await database.delete(sessions).where(isAnyOf(sessions.userId, userIds));
 }
 
 /** Creates a user who can be assigned work, and who can sign in after `setPassword`. */
@@ -103,7 +96,7 @@ export async function createUser(
   if (!user) {
     throw new InputError(`User "${values.username}" already exists, at this site or another.`);
   }
-  await replaceGroups(database, user.id, groups);
+  await replaceGroups(database, [{ id: user.id, groups }]);
 }
 
 /** Changes the given settings. Disabling a user revokes the user's tokens. */
@@ -118,8 +111,8 @@ export async function updateUser(
     .update(users)
     .set({ ...values, displayName: values.displayName ?? displayName })
     .where(eq(users.id, id));
-  if (groups) await replaceGroups(database, id, groups);
-  if (values.isDisabled) await revokeTokens(database, id);
+  if (groups) await replaceGroups(database, [{ id, groups }]);
+  if (values.isDisabled) await revokeTokens(database, [id]);
 }
 
 /** Replaces the user's password and revokes the user's tokens. */
@@ -131,5 +124,5 @@ export async function setPassword(
   const { id } = await getUser(database, username);
   const passwordHash = await hashPassword(parseInput(newPasswordSchema, password));
   await database.update(users).set({ passwordHash, mustChangePassword }).where(eq(users.id, id));
-  await revokeTokens(database, id);
+  await revokeTokens(database, [id]);
 }

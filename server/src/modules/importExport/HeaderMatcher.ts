@@ -1,9 +1,9 @@
 import { difference, groupBy } from 'es-toolkit';
 
 import { InputError } from '../administration/errors.js';
-import type { ImportOptions } from './context.js';
 import { parseFieldArguments, type NamedField } from './fieldOptions.js';
 import type { TableRow } from './files/table.js';
+import type { ImportOptions } from './importOptions.js';
 import { getCellText, normalizeLabel } from './values/valueType.js';
 
 /** "Asset No." and "Asset ID" mean "Asset". */

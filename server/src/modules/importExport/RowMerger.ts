@@ -1,11 +1,12 @@
 import type { ImportContext } from './context.js';
-import type { Field, ImportType, Row } from './importType.js';
-import type { ParsedRow } from './parseRows.js';
+import { createEmptyRow, type Field, type ImportType, type Row } from './importType.js';
+import type { ParsedRow } from './rowParser.js';
 import { isSameValue } from './values/isSameValue.js';
 
 /** Applies the values of a row to its stored record. A default fills only what would stay empty. */
 export class RowMerger {
   private readonly fields: [name: string, field: Field][];
+  private readonly emptyRow: Row;
 
   constructor(
     private readonly context: ImportContext,
@@ -14,11 +15,12 @@ export class RowMerger {
     private readonly defaults: Row,
   ) {
     this.fields = Object.entries(type.fields);
+    this.emptyRow = createEmptyRow(Object.keys(type.fields));
   }
 
   /** Returns `undefined`, after reporting it, if a required field has no value. */
   mergeRow(parsedRow: ParsedRow, storedRow: Row | undefined): Row | undefined {
-    const row = { ...storedRow };
+    const row = { ...(storedRow ?? this.emptyRow) };
     let isComplete = true;
     for (const [name, field] of this.fields) {
       if (field.isKey && storedRow) continue;

@@ -13,7 +13,6 @@ import type { OwnerType } from '../attachments/schemas.js';
 import { createAttachment } from '../attachments/service.js';
 import { createSiteContext } from './context.js';
 import { assetReference, locationReference, workOrderReference } from './types/references.js';
-import { loadReferencedRecords } from './values/references.js';
 import { normalizeCode } from './values/text.js';
 
 const REFERENCES = {
@@ -38,8 +37,10 @@ export async function attachDocument(
   const context = await createSiteContext(database, site);
   const { siteId } = context.getSite();
   const reference = REFERENCES[ownerType];
-  const records = await loadReferencedRecords(context, reference);
-  const owner = records.find(({ code }) => normalizeCode(code) === normalizeCode(ownerCode));
+  const records = await context.loadReferencedRecords(reference);
+  const owner = [...records.values()].find(
+    ({ code }) => normalizeCode(code) === normalizeCode(ownerCode),
+  );
   if (!owner) throw new InputError(`"${ownerCode}" is not ${reference.noun} at ${siteId}.`);
 
   const ownerId = ownerType === 'workorder' ? owner.id : owner.code;

@@ -1,46 +1,52 @@
-import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
-import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
-import { groupBy, mapValues, omit, pick } from 'es-toolkit';
+import { and, eq, getTableColumns, is, sql, type SQL } from 'drizzle-orm';
+import { PgColumn, type PgTable } from 'drizzle-orm/pg-core';
+import { difference, mapValues, pick, uniq } from 'es-toolkit';
 
 import type { Database } from '../../database/client.js';
-import type { SiteContext } from './context.js';
+import type { SiteScope } from './context.js';
 import type { Row } from './importType.js';
 
 function selectInput(key: string): SQL {
   return sql`input.${sql.identifier(key)}`;
 }
 
-/** Returns `rows`, which all have the same keys, as the relation `input`, and its join to `table`. */
-function buildInput(table: PgTable, keyNames: string[], rows: Row[]): { input: SQL; join?: SQL } {
-  const columns = getTableColumns(table);
-  const definitions = Object.entries(pick(columns, Object.keys(rows[0] ?? {}))).map(
-    ([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
+/** Returns `rows` as the relation `input`, with the columns `names` of `table` and `absentNames`. */
+function buildInput(table: PgTable, names: string[], rows: Row[]): SQL {
+  const definitions = Object.entries(pick(getTableColumns(table), names)).map(
+    ([name, column]) => sql`${sql.identifier(name)} ${sql.raw(column.getSQLType())}`,
   );
-  return {
-    input: sql`json_to_recordset(${JSON.stringify(rows)}) as input ${definitions}`,
-    join: and(
-      ...Object.entries(pick(columns, keyNames)).map(([key, column]) =>
-        eq(column, selectInput(key)),
-      ),
-    ),
-  };
+  const allDefinitions = [...definitions, sql`"absentNames" text[]`];
+  return sql`json_to_recordset(${JSON.stringify(rows)}) as input ${allDefinitions}`;
 }
 
-/** Sets only the columns that each row has. Returns the number of rows that matched a key. */
+function buildInputJoin(table: PgTable, keyNames: string[]): SQL | undefined {
+  const keyColumns = Object.entries(pick(getTableColumns(table), keyNames));
+  return and(...keyColumns.map(([name, column]) => eq(column, selectInput(name))));
+}
+
+/** Sets the columns that each row has, with one statement. Returns the number of matched rows. */
 export async function updateRows(
   database: Database,
   table: PgTable,
   keyNames: string[],
   rows: Row[],
 ): Promise<number> {
-  let matchedCount = 0;
-  for (const group of Object.values(groupBy(rows, (row) => Object.keys(row).join()))) {
-    const { input, join } = buildInput(table, keyNames, group);
-    const values = mapValues(omit(group[0] ?? {}, keyNames), (_value, key) => selectInput(key));
-    const { rowCount } = await database.update(table).set(values).from(input).where(join);
-    matchedCount += rowCount ?? 0;
-  }
-  return matchedCount;
+  const names = uniq(rows.flatMap(Object.keys));
+  const inputRows = rows.map((row) => ({
+    ...row,
+    absentNames: names.filter((name) => !(name in row)),
+  }));
+  const values = mapValues(
+    pick(getTableColumns(table), difference(names, keyNames)),
+    (column, name) =>
+      sql`case when ${name} = any(input."absentNames") then ${column} else ${selectInput(name)} end`,
+  );
+  const { rowCount } = await database
+    .update(table)
+    .set(values)
+    .from(buildInput(table, names, inputRows))
+    .where(buildInputJoin(table, keyNames));
+  return rowCount ?? 0;
 }
 
 export async function deleteRowsByKey(
@@ -49,14 +55,46 @@ export async function deleteRowsByKey(
   keyNames: string[],
   rows: Row[],
 ): Promise<void> {
-  const keys = rows.map((row) => pick(row, keyNames));
-  const { input, join } = buildInput(table, keyNames, keys);
-  await database.execute(sql`delete from ${table} using ${input} where ${join}`);
+  const input = buildInput(table, keyNames, rows);
+  await database.execute(
+    sql`delete from ${table} using ${input} where ${buildInputJoin(table, keyNames)}`,
+  );
 }
 
-export function loadSiteRows<Table extends PgTable & { siteId: PgColumn }>(
-  { database, getSite }: SiteContext,
+/**
+ * Returns `selection` for the site's rows of `table`, or for all rows of a table without a site. It
+ * decodes column by column, because Drizzle's own decoding inspects the column again for each value.
+ */
+export async function selectRows<Result = Row>(
+  { database, getSite }: SiteScope,
+  table: PgTable,
+  selection: Record<string, PgColumn | SQL>,
+): Promise<Result[]> {
+  const { siteId } = getTableColumns(table);
+  const { rows } = await database.execute(
+    database
+      .select(mapValues(selection, (value, key) => sql`${value}`.as(key)))
+      .from(table)
+      .where(siteId && eq(siteId, getSite().siteId)),
+  );
+  for (const [key, column] of Object.entries(selection)) {
+    if (!is(column, PgColumn)) continue;
+    for (const row of rows) {
+      if (row[key] !== null) row[key] = column.mapFromDriverValue(row[key]);
+    }
+  }
+  return rows as Result[];
+}
+
+/** Returns the columns `columnNames`, or all columns, of the site's rows of `table`. */
+export function loadSiteRows<
+  Table extends PgTable & { siteId: PgColumn },
+  Name extends keyof Table['$inferSelect'] & string = keyof Table['$inferSelect'] & string,
+>(
+  scope: SiteScope,
   table: Table,
-): Promise<Table['$inferSelect'][]> {
-  return database.select().from<PgTable>(table).where(eq(table.siteId, getSite().siteId));
+  columnNames?: Name[],
+): Promise<Pick<Table['$inferSelect'], Name>[]> {
+  const columns = getTableColumns<PgTable>(table);
+  return selectRows(scope, table, columnNames ? pick(columns, columnNames) : columns);
 }

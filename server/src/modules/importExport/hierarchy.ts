@@ -5,7 +5,7 @@ import type { ImportReport } from './ImportReport.js';
 import type { Change, Row } from './importType.js';
 import type { Source } from './readSource.js';
 import { normalizeCode } from './values/text.js';
-import { getCellText, InvalidValue, type ValueType } from './values/valueType.js';
+import { getCellText, InvalidValue, type CellParser, type ValueType } from './values/valueType.js';
 
 /** The fields of a type whose records form a tree. */
 export interface Hierarchy {
@@ -19,12 +19,7 @@ export function findHierarchy(fields: NamedField[]): Hierarchy | undefined {
   return keyField && parentField && { keyField, parentField };
 }
 
-/** Reads a cell as the key of a record that is stored or anywhere in the file. */
-export function createParentType(
-  { keyField, parentField }: Hierarchy,
-  source: Source,
-  storedRows: Row[],
-): ValueType {
+function createParentParser(keyField: NamedField, source: Source, storedRows: Row[]): CellParser {
   const column = source.columnsByField.get(keyField);
   const fileCells = source.rows.map(({ cells }) => column && cells[column.index]).filter(isNotNil);
   // Later entries win: the stored spelling of a code, then its first in the file.
@@ -35,19 +30,35 @@ export function createParentType(
     ].map((code) => [normalizeCode(code), code]),
   );
   const unknownCode = new InvalidValue('is neither stored nor in this file. Add a row for it.');
+  return (cell) => codes.get(normalizeCode(getCellText(cell))) ?? unknownCode;
+}
+
+/** Reads a cell as the key of a record that is stored or anywhere in the file. */
+export function createParentType(
+  { keyField, parentField }: Hierarchy,
+  source: Source,
+  storedRows: Row[],
+): ValueType {
   return {
     ...parentField.type,
-    createParser: () => (cell) => codes.get(normalizeCode(getCellText(cell))) ?? unknownCode,
+    createParser: () => createParentParser(keyField, source, storedRows),
   };
+}
+
+export function isParentChanged({ parentField }: Hierarchy, { changedFields }: Change): boolean {
+  return changedFields.includes(parentField.name);
 }
 
 /** Returns `changes` with parents first, and reports each record that would be its own ancestor. */
 export function sortByDepth(
   report: ImportReport,
-  { keyField, parentField }: Hierarchy,
+  hierarchy: Hierarchy,
   changes: Change[],
   storedRows: Row[],
 ): Change[] {
+  if (!changes.some((change) => isParentChanged(hierarchy, change))) return changes;
+
+  const { keyField, parentField } = hierarchy;
   const parentsByCode = new Map(
     [...storedRows, ...changes.map(({ row }) => row)].map((row) => [
       row[keyField.name],

@@ -1,3 +1,5 @@
+import type { PgTable } from 'drizzle-orm/pg-core';
+
 import type { ImportContext, SiteContext } from './context.js';
 import type { Value, ValueType } from './values/valueType.js';
 
@@ -34,15 +36,29 @@ export interface Change<TypeRow = Row> {
 
 export interface StoredRecords<TypeRow> {
   storedRows: TypeRow[];
-  /** The `storedRows` that the file does not list. */
-  omittedRows: TypeRow[];
+  /** Whether the file has no row for `storedRow`. */
+  isOmitted(this: void, storedRow: TypeRow): boolean;
 }
 
 export type ProblemCollector = (fieldName: string, message: string) => void;
 
-interface RowAdjuster<TypeRow> {
-  /** Returns `change.row` with the values that follow from the type's rules. */
-  adjustRow(change: Omit<Change<TypeRow>, 'changedFields'>): TypeRow;
+/** The rules of a type that need other records or the report. */
+export interface RowRules<TypeRow> {
+  /** Returns `change.row` with the values that follow from the rules. */
+  adjustRow?(change: Omit<Change<TypeRow>, 'changedFields'>): TypeRow;
+  checkRow?(change: Change<TypeRow>, addProblem: ProblemCollector): void;
+}
+
+/** How a change to one record changes others of its type. */
+export interface Cascade<TypeRow> {
+  /** Whether `expandChanges` needs `change`. Other changes may be saved before it runs. */
+  isCascading(change: Change<TypeRow>): boolean;
+  /** Returns `changes` with the changes that they cause, such as to records that the file omits. */
+  expandChanges(
+    context: ImportContext,
+    changes: Change<TypeRow>[],
+    stored: StoredRecords<TypeRow>,
+  ): Change<TypeRow>[];
 }
 
 /** One kind of record that the importer reads and the exporter writes. */
@@ -52,22 +68,22 @@ export interface ImportType<TypeRow = Row> {
   /** Whether the records apply to every site. */
   isShared?: boolean;
   fields: Record<string, Field>;
+  /** The table that gains a row for each new record, if one does. */
+  table?: PgTable;
+  cascade?: Cascade<TypeRow>;
   loadRows(context: SiteContext): Promise<TypeRow[]>;
-  createRowAdjuster?(context: ImportContext): RowAdjuster<TypeRow> | Promise<RowAdjuster<TypeRow>>;
-  /** Returns `changes` with the changes that they cause, such as to records that the file omits. */
-  expandChanges?(
-    context: ImportContext,
-    changes: Change<TypeRow>[],
-    stored: StoredRecords<TypeRow>,
-  ): Change<TypeRow>[];
   /** Checks the rules that need only the changed row. */
   checkRow?(change: Change<TypeRow>, addProblem: ProblemCollector, context: SiteContext): void;
-  /** Checks the rules that need other records, and adds each problem to `context.report`. */
-  checkChanges?(context: ImportContext, changes: Change<TypeRow>[]): Promise<void>;
-  /** Receives parents before their children. */
+  createRowRules?(context: ImportContext): RowRules<TypeRow> | Promise<RowRules<TypeRow>>;
+  /** Saves one batch. A new parent is in the batch of its children or in an earlier one. */
   saveChanges(context: ImportContext, changes: Change<TypeRow>[]): Promise<void>;
   /** A type with this method accepts a `delete` column. */
   deleteRows?(context: ImportContext, storedRows: TypeRow[]): Promise<void>;
+}
+
+/** Returns a row to copy. V8 is several times slower on an object that gains its keys one by one. */
+export function createEmptyRow(fieldNames: string[]): Row {
+  return Object.fromEntries(fieldNames.map((name) => [name, undefined]));
 }
 
 export function getKeyFieldNames({ fields }: Pick<ImportType, 'fields'>): string[] {

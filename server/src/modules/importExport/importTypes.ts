@@ -1,14 +1,16 @@
 import type { PortletSource } from '../portlets/portletSource.js';
 import type { ImportType } from './importType.js';
+import { assetAttributesType } from './types/assetAttributes.js';
 import { assetsType, classificationsType, locationsType } from './types/assets.js';
-import { assetAttributesType, classAttributesType } from './types/attributes.js';
 import { absencesType, shiftsType } from './types/availability.js';
 import { balancesType } from './types/balances.js';
+import { classAttributesType } from './types/classAttributes.js';
 import { createStartCentersType, failureCodesType, workflowType } from './types/configuration.js';
 import { itemsType, storeroomsType } from './types/inventory.js';
 import { metersType } from './types/meters.js';
 import { purchaseOrderLinesType, purchaseOrdersType } from './types/purchaseOrders.js';
-import { questionsType, routeStopsType, routesType } from './types/routes.js';
+import { questionsType } from './types/questions.js';
+import { routeStopsType, routesType } from './types/routes.js';
 import { usersType } from './types/users.js';
 import { workOrdersType } from './types/workOrders.js';
 import { plannedMaterialsType, safetyPlansType, tasksType } from './types/workPlans.js';

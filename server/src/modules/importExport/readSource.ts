@@ -1,12 +1,13 @@
 import { isEqual, maxBy, minBy } from 'es-toolkit';
 
 import { InputError } from '../administration/errors.js';
-import type { ImportOptions } from './context.js';
 import type { NamedField } from './fieldOptions.js';
 import { HEADER_SEARCH_ROW_COUNT, type TableRow } from './files/table.js';
 import { readTableFile } from './files/tableFile.js';
-import { getColumns, HeaderMatcher, type Column } from './HeaderMatcher.js';
+import { describeHeader, getColumns, HeaderMatcher, type Column } from './HeaderMatcher.js';
+import type { ImportOptions } from './importOptions.js';
 import type { ImportReport } from './ImportReport.js';
+import type { Row } from './importType.js';
 
 export interface Source {
   header: TableRow;
@@ -48,6 +49,18 @@ function selectDataRows(report: ImportReport, header: TableRow, allRows: TableRo
     if (cells.length < columnCount) report.addNotice('The row ends before the last column.', line);
     return true;
   });
+}
+
+/** Throws if no column and no default gives a part of the key. */
+export function assertKeyColumns(source: Source, fields: NamedField[], defaults: Row): void {
+  for (const field of fields) {
+    const hasValues = source.columnsByField.has(field) || field.name in defaults;
+    if (field.isKey && !hasValues) {
+      throw new InputError(
+        `No column holds ${field.name}. Add one, or name it with --map ${field.name}=<column>. ${describeHeader(source.header)}`,
+      );
+    }
+  }
 }
 
 /** Reads the file, finds its header, and returns the rows below it. */

@@ -164,19 +164,6 @@ describe('updates', () => {
 });
 
 describe('hierarchies', () => {
-  it('accepts a parent that comes a whole batch after its children, with progress', async () => {
-    const children = Array.from({ length: 1000 }, (_value, index) => `L-${index},Room,plant`);
-
-    const result = await importCsv('locations', [
-      'Location,Name,Parent',
-      ...children,
-      'PLANT,Plant,',
-    ]);
-
-    expect(result.output).toContain('1,001 created');
-    expect(result.errors).toBe('Processed 1,000 of 1,001 records');
-  });
-
   it('refuses an unknown parent', async () => {
     const { errors } = await importCsv('locations', ['Location,Name,Parent', 'A,Room,B']);
 

@@ -9,11 +9,16 @@ import { inventoryMovements } from '../../../database/schema/inventory.js';
 import { users } from '../../../database/schema/security.js';
 
 describe('users', () => {
-  it('prints a password that signs in and must be changed', async () => {
+  it('prints a password that signs in', async () => {
     const { output } = await importCsv('users', ['Login,Name,Role', 'Ada,Ada Reyes,Technician']);
 
     const password = /^ada +(\S+)$/m.exec(output)![1];
     expect((await postJson(null, '/auth/login', { username: 'ada', password })).status).toBe(200);
+  });
+
+  it('makes a new user change the password', async () => {
+    await importCsv('users', ['Login,Name,Role', 'eli,Eli Park,clerk']);
+
     expect(await selectSiteRows(users)).toMatchObject([{ mustChangePassword: true }]);
   });
 
@@ -25,6 +30,14 @@ describe('users', () => {
     expect(await selectSiteRows(users)).toMatchObject([
       { craft: 'Welder', passwordHash: 'stored' },
     ]);
+  });
+
+  it('replaces the groups of a stored user', async () => {
+    const { username } = await createUser('clerk');
+
+    await importCsv('users', ['Login,Groups', `${username},technician|auditor`]);
+
+    expect(await exportRecords('users')).toMatchObject([{ groups: 'auditor | technician' }]);
   });
 
   it('prints no password in a dry run', async () => {

@@ -22,8 +22,9 @@ function decodeUtf8(bytes: Buffer): string {
 }
 
 function parseCell(rawText: string): string | null {
+  const text = normalizeText(rawText);
   // ="007" is how exports keep a spreadsheet from reading a code as a number.
-  const text = normalizeText(rawText).replace(/^="([^"]*)"$/, '$1');
+  if (text.startsWith('="')) return text.replace(/^="([^"]*)"$/, '$1') || null;
   if (text.startsWith("'") && FORMULA_PATTERN.test(text)) return text.slice(1);
   return text || null;
 }

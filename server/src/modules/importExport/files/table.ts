@@ -14,10 +14,13 @@ export type HeaderScorer = (cells: TableRow['cells']) => number;
 /** The header is among this many rows from the top. */
 export const HEADER_SEARCH_ROW_COUNT = 30;
 
+const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
+
 export type OutputRow = (string | number | null)[];
 
 /** Removes what saving a file adds to a text: surrounding space and the kind of line end. */
 export function normalizeText(text: string): string {
+  if (PRINTABLE_ASCII_PATTERN.test(text)) return text.trim();
   return text
     .replace(/\r\n?/g, '\n')
     .replace(/[\u200B\uFEFF]/g, '')

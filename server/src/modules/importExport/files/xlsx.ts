@@ -9,15 +9,20 @@ import type { HeaderScorer, OutputRow, TableRow } from './table.js';
 const COLUMN_WIDTH = 22;
 const MIN_HEADER_SCORE = 2;
 
-/** The start of a cell element, and its attribute `t="e"`, which marks a formula error. */
+/** The attribute that marks a formula error, alone and with the start of its cell element. */
+const ERROR_TYPE_PATTERN = /t=["']e["']/;
 const ERROR_CELL_PATTERN = /(<(?:\w+:)?c\b[^>]*\s)t=["']e["']/g;
 
 /** Retypes each error cell as text, such as "#REF!", because read-excel-file reads it as blank. */
 function convertErrorCellsToText(workbook: Buffer): Buffer {
   const parts = unzipSync(workbook);
-  for (const [path, content] of Object.entries(parts)) {
-    if (!path.endsWith('.xml')) continue;
-    parts[path] = strToU8(strFromU8(content).replace(ERROR_CELL_PATTERN, '$1t="str"'));
+  const errorParts = Object.entries(parts)
+    .filter(([path]) => path.endsWith('.xml'))
+    .map(([path, content]) => ({ path, xml: strFromU8(content) }))
+    .filter(({ xml }) => ERROR_TYPE_PATTERN.test(xml));
+  if (errorParts.length === 0) return workbook;
+  for (const { path, xml } of errorParts) {
+    parts[path] = strToU8(xml.replace(ERROR_CELL_PATTERN, '$1t="str"'));
   }
   return Buffer.from(zipSync(parts, { level: 0 }));
 }

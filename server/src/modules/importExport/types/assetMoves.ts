@@ -4,12 +4,13 @@ import { insertRows } from '../../../database/queries.js';
 import { assetMoves, locations } from '../../../database/schema/assets.js';
 import { recordHistory } from '../../../database/schema/sync.js';
 import { assetRecordType } from '../../assets/assetRecords.js';
-import type { AssetRow, LocationRow } from '../../assets/handlers/locks.js';
+import type { AssetRow } from '../../assets/handlers/locks.js';
 import { moveAssetHandler } from '../../assets/handlers/moveAsset.js';
 import { groupByParent } from '../../records/recordType.js';
 import { loadSiteRows } from '../bulkQueries.js';
 import type { ImportContext, SiteContext } from '../context.js';
-import type { Change, StoredRecords } from '../importType.js';
+import type { Cascade, Change, RowRules, StoredRecords } from '../importType.js';
+import { locationReference } from './references.js';
 
 type AssetChange = Change<AssetRow>;
 type Move = AssetChange & { row: { location: string }; storedRow: AssetRow };
@@ -44,14 +45,15 @@ function listDescendantMoves(
 }
 
 /** Children move with their parent, and a child that moves alone is detached from it. */
-export function expandMoves(
+function expandMoves(
   context: ImportContext,
   changes: AssetChange[],
-  { storedRows, omittedRows }: StoredRecords<AssetRow>,
+  { storedRows, isOmitted }: StoredRecords<AssetRow>,
 ): AssetChange[] {
   const moves = changes.filter(isMove);
   if (moves.length === 0) return changes;
 
+  const omittedRows = storedRows.filter(isOmitted);
   const allChanges = [...changes, ...listDescendantMoves(context, moves, omittedRows)];
   const finalRows = [...storedRows, ...allChanges.map(({ row }) => row)];
   const locationsByAssetnum = new Map(finalRows.map((row) => [row.assetnum, row.location]));
@@ -72,26 +74,30 @@ export function expandMoves(
   });
 }
 
-async function loadLocationsByCode(context: SiteContext): Promise<Map<string | null, LocationRow>> {
-  return new Map((await loadSiteRows(context, locations)).map((row) => [row.location, row]));
-}
+export const moveCascade: Cascade<AssetRow> = {
+  isCascading: ({ row, storedRow }) =>
+    storedRow !== undefined && row.location !== storedRow.location,
+  expandChanges: expandMoves,
+};
 
-export async function checkDestinations(
-  context: ImportContext,
-  changes: AssetChange[],
-): Promise<void> {
-  const locationsByCode = await loadLocationsByCode(context);
-  for (const { line, row } of changes.filter(isMove)) {
-    if (locationsByCode.get(row.location)?.status === 'DECOMMISSIONED') {
-      const message = `${row.location} is decommissioned, so assets cannot move there.`;
-      context.report.addProblem(line, 'location', message);
-    }
-  }
+export async function createMoveRules(context: SiteContext): Promise<RowRules<AssetRow>> {
+  const locationRows = await loadSiteRows(context, locations, ['location', 'status']);
+  const statusesByLocation = new Map(locationRows.map((row) => [row.location, row.status]));
+  return {
+    checkRow(change, addProblem) {
+      if (isMove(change) && statusesByLocation.get(change.row.location) === 'DECOMMISSIONED') {
+        addProblem(
+          'location',
+          `${change.row.location} is decommissioned, so assets cannot move there.`,
+        );
+      }
+    },
+  };
 }
 
 export async function saveMoveHistory(context: SiteContext, changes: AssetChange[]): Promise<void> {
   const moves = changes.filter(isMove);
-  const locationsByCode = await loadLocationsByCode(context);
+  const locationsByCode = await context.loadReferencedRecords(locationReference);
   const localId = randomUUID();
   const at = new Date().toISOString();
 
@@ -102,9 +108,9 @@ export async function saveMoveHistory(context: SiteContext, changes: AssetChange
       assetId: row.id,
       localId,
       fromLocation: storedRow.location,
-      fromDescription: locationsByCode.get(storedRow.location)?.description,
+      fromDescription: locationsByCode.get(storedRow.location)?.name,
       toLocation: row.location,
-      toDescription: locationsByCode.get(row.location)?.description ?? row.location,
+      toDescription: locationsByCode.get(row.location)?.name ?? row.location,
     })),
   );
   await insertRows(

@@ -1,10 +1,10 @@
 import { assets, classifications, locations } from '../../../database/schema/assets.js';
 import type { AssetRow } from '../../assets/handlers/locks.js';
 import type { Field, ImportType } from '../importType.js';
-import { defineTableType } from '../tableType.js';
+import { defineTableType } from '../tables/tableType.js';
 import { createEnumType } from '../values/choices.js';
 import { barcodeType, createTextType } from '../values/text.js';
-import { checkDestinations, expandMoves, saveMoveHistory } from './assetMoves.js';
+import { createMoveRules, moveCascade, saveMoveHistory } from './assetMoves.js';
 import {
   assetField,
   classificationField,
@@ -84,8 +84,8 @@ const assetTableType = defineTableType<AssetRow>({
 
 export const assetsType: ImportType<AssetRow> = {
   ...assetTableType,
-  expandChanges: expandMoves,
-  checkChanges: checkDestinations,
+  cascade: moveCascade,
+  createRowRules: createMoveRules,
   async saveChanges(context, changes) {
     await assetTableType.saveChanges(context, changes);
     await saveMoveHistory(context, changes);

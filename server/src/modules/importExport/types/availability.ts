@@ -1,14 +1,14 @@
 import { absences, shifts } from '../../../database/schema/assignments.js';
 import type { Field } from '../importType.js';
-import { defineTableType } from '../tableType.js';
+import { defineTableType } from '../tables/tableType.js';
 import { createChoiceType } from '../values/choices.js';
 import { dateType } from '../values/dates.js';
 import { createHoursType } from '../values/numbers.js';
 import { createReferenceType } from '../values/references.js';
 import { createTextType } from '../values/text.js';
 import type { ValueType } from '../values/valueType.js';
+import { USERNAME_LABELS } from './commonFields.js';
 import { userReference } from './references.js';
-import { USERNAME_LABELS } from './users.js';
 
 const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 
@@ -20,7 +20,7 @@ const weekdayType: ValueType = {
   formatValue: (weekday: number) => WEEKDAYS[weekday - 1] ?? weekday,
 };
 
-const username: Field = {
+const usernameField: Field = {
   type: createReferenceType(userReference),
   isKey: true,
   labels: USERNAME_LABELS,
@@ -32,7 +32,7 @@ export const shiftsType = defineTableType({
   table: shifts,
   canDelete: true,
   fields: {
-    username,
+    username: usernameField,
     weekday: { type: weekdayType, isKey: true, labels: ['Day', 'Day of week'] },
     hours: { type: createHoursType({ max: 24 }), isRequired: true, labels: ['WORKHOURS'] },
   },
@@ -44,7 +44,7 @@ export const absencesType = defineTableType({
   table: absences,
   canDelete: true,
   fields: {
-    username,
+    username: usernameField,
     date: { type: dateType, isKey: true, labels: ['WORKDATE'] },
     hours: { type: createHoursType({ min: 0.01, max: 24 }), labels: ['WORKHOURS'] },
     reason: { type: createTextType(200) },

@@ -2,11 +2,10 @@ import { partition, pick, round } from 'es-toolkit';
 
 import { insertRows, isAnyOf } from '../../../database/queries.js';
 import { inventoryBalances, inventoryMovements } from '../../../database/schema/inventory.js';
-import { ConcurrentChangeError } from '../ConcurrentChangeError.js';
 import type { SiteContext } from '../context.js';
 import type { Change, ImportType } from '../importType.js';
-import { saveInBatches } from '../saveInBatches.js';
-import { defineTableType } from '../tableType.js';
+import { ConcurrentChangeError } from '../tables/ConcurrentChangeError.js';
+import { defineTableType } from '../tables/tableType.js';
 import { signedQuantityType } from '../values/numbers.js';
 import { createKeyField, itemField } from './commonFields.js';
 import { checkKeyPart, storeroomField } from './inventory.js';
@@ -78,10 +77,9 @@ async function postAdjustments(context: SiteContext, changes: Change<BalanceRow>
 
 export const balancesType: ImportType<BalanceRow> = {
   ...balanceTableType,
-  saveChanges: (context, changes) =>
-    saveInBatches(context, inventoryBalances, changes, async (batch) => {
-      const [creations, updates] = partition(batch, ({ storedRow }) => !storedRow);
-      await createBins(context, creations);
-      await postAdjustments(context, updates);
-    }),
+  async saveChanges(context, changes) {
+    const [creations, updates] = partition(changes, ({ storedRow }) => !storedRow);
+    await createBins(context, creations);
+    await postAdjustments(context, updates);
+  },
 };

@@ -11,6 +11,16 @@ import {
   workOrderReference,
 } from './references.js';
 
+export const USERNAME_LABELS = [
+  'LOGINID',
+  'USERID',
+  'PERSONID',
+  'LABORCODE',
+  'Login',
+  'User',
+  'Person',
+];
+
 /** Returns the key field of the type that `referenceField` refers to, with the same labels. */
 export function createKeyField({ labels = [] }: Pick<Field, 'labels'>): Field {
   return { type: codeType, isKey: true, labels };

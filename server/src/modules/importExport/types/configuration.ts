@@ -7,7 +7,7 @@ import {
 import { GRANTS } from '../../auth/grants.js';
 import type { PortletSource } from '../../portlets/portletSource.js';
 import type { ImportType } from '../importType.js';
-import { defineTableType } from '../tableType.js';
+import { defineTableType } from '../tables/tableType.js';
 import { createEnumType } from '../values/choices.js';
 import { createNumberType } from '../values/numbers.js';
 import { createReferenceType } from '../values/references.js';

@@ -1,6 +1,6 @@
 import { items, storerooms } from '../../../database/schema/inventory.js';
 import type { Field, ProblemCollector } from '../importType.js';
-import { defineTableType } from '../tableType.js';
+import { defineTableType } from '../tables/tableType.js';
 import { moneyType, quantityType } from '../values/numbers.js';
 import { createReferenceType } from '../values/references.js';
 import { barcodeType } from '../values/text.js';

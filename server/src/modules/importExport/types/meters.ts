@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 
 import { meterReadings, meters, meterType } from '../../../database/schema/meters.js';
-import { defineTableType } from '../tableType.js';
+import { defineTableType } from '../tables/tableType.js';
 import { createEnumType } from '../values/choices.js';
 import { measurementType } from '../values/numbers.js';
 import {

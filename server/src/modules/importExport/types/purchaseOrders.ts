@@ -5,7 +5,7 @@ import {
 } from '../../../database/schema/purchasing.js';
 import { getSiteDate } from '../../../siteDates.js';
 import type { Field } from '../importType.js';
-import { defineTableType } from '../tableType.js';
+import { defineTableType } from '../tables/tableType.js';
 import { createEnumType } from '../values/choices.js';
 import { dateType } from '../values/dates.js';
 import { moneyType, positiveQuantityType, wholeNumberType } from '../values/numbers.js';
@@ -45,7 +45,7 @@ export const purchaseOrdersType = defineTableType<PurchaseOrderRow>({
   },
   extraSelection: { hasAppStatus: selectHasAppStatus(purchaseOrders.id) },
   getExtraValues: getChangeStamp,
-  createRowAdjuster: ({ report }) => ({
+  createRowRules: ({ report }) => ({
     adjustRow({ line, row, storedRow }) {
       if (!storedRow?.hasAppStatus || row.status !== 'WAPPR') return row;
       report.addNotice('The status stays, because the order was decided in the app.', line);

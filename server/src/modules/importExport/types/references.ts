@@ -4,7 +4,7 @@ import { purchaseOrders } from '../../../database/schema/purchasing.js';
 import { routes } from '../../../database/schema/routes.js';
 import { securityGroups, users } from '../../../database/schema/security.js';
 import { workOrders } from '../../../database/schema/workOrders.js';
-import type { Reference } from '../values/references.js';
+import type { Reference } from '../reference.js';
 
 export const locationReference: Reference = {
   noun: 'a location',

@@ -1,29 +1,23 @@
+import { pick } from 'es-toolkit';
+
+import { users } from '../../../database/schema/security.js';
+import { generatePassword } from '../../administration/generatePassword.js';
 import { usernameSchema } from '../../administration/schemas.js';
-import {
-  createUser,
-  generatePassword,
-  listUsers,
-  setPassword,
-  updateUser,
-  type UserAccount,
-} from '../../administration/users.js';
-import type { ImportType } from '../importType.js';
+import { replaceGroups, revokeTokens, userGroupIds } from '../../administration/users.js';
+import { hashPassword } from '../../auth/service.js';
+import type { ImportContext } from '../context.js';
+import type { ImportReport } from '../ImportReport.js';
+import type { ImportType, RowRules } from '../importType.js';
+import { defineTableType } from '../tables/tableType.js';
 import { booleanType } from '../values/choices.js';
 import { createListType } from '../values/lists.js';
 import { createReferenceType } from '../values/references.js';
 import { createTextType } from '../values/text.js';
 import { getCellText, InvalidValue, type ValueType } from '../values/valueType.js';
+import { USERNAME_LABELS } from './commonFields.js';
 import { groupReference } from './references.js';
 
-export const USERNAME_LABELS = [
-  'LOGINID',
-  'USERID',
-  'PERSONID',
-  'LABORCODE',
-  'Login',
-  'User',
-  'Person',
-];
+type UserRow = typeof users.$inferSelect & { groups: string[] };
 
 const usernameType: ValueType = {
   description: 'username',
@@ -33,9 +27,37 @@ const usernameType: ValueType = {
   },
 };
 
-export const usersType: ImportType<UserAccount> = {
+async function createUserRules({ database, report }: ImportContext): Promise<RowRules<UserRow>> {
+  const allUsers = await database
+    .select({ username: users.username, siteId: users.siteId })
+    .from(users);
+  const siteIdsByUsername = new Map(allUsers.map((user) => [user.username, user.siteId]));
+  return {
+    adjustRow: ({ row }) => ({ ...row, groups: row.groups.toSorted() }),
+    checkRow({ line, row, storedRow }, addProblem) {
+      const siteId = siteIdsByUsername.get(row.username);
+      if (!storedRow && siteId) {
+        addProblem(
+          'username',
+          `"${row.username}" is a user at ${siteId}. Choose another username.`,
+        );
+      }
+      if (row.groups.length === 0) report.addNotice('A user without groups sees no data.', line);
+    },
+  };
+}
+
+async function addTemporaryPassword(report: ImportReport, newUser: UserRow): Promise<void> {
+  const password = generatePassword();
+  report.passwordsByUsername.set(newUser.username, password);
+  newUser.mustChangePassword = true;
+  newUser.passwordHash = await hashPassword(password);
+}
+
+const userTableType = defineTableType<UserRow>({
   name: 'users',
   description: 'Users and their security groups',
+  table: users,
   fields: {
     username: { type: usernameType, isKey: true, labels: USERNAME_LABELS },
     displayName: { type: createTextType(200), isRequired: true, labels: ['Name', 'Full name'] },
@@ -47,39 +69,26 @@ export const usersType: ImportType<UserAccount> = {
     craft: { type: createTextType(100), labels: ['Trade'] },
     isDisabled: { type: booleanType, labels: ['Disabled', 'Inactive'], defaultValue: false },
   },
+  extraSelection: { groups: userGroupIds },
+  // `username` gives the statement a column to set when only the groups change.
+  getExtraValues: ({ row }) => pick(row, ['username', 'passwordHash', 'mustChangePassword']),
+  createRowRules: createUserRules,
+});
 
-  loadRows: ({ database, getSite }) => listUsers(database, getSite().siteId),
-
-  createRowAdjuster: () => ({
-    adjustRow: ({ row }) => ({ ...row, groups: row.groups.toSorted() }),
-  }),
-
-  async checkChanges({ database, report }, changes) {
-    const siteIds = new Map(
-      (await listUsers(database)).map((user) => [user.username, user.siteId]),
-    );
-    for (const { line, row, storedRow } of changes) {
-      if (!storedRow && siteIds.has(row.username)) {
-        const message = `"${row.username}" is a user at ${siteIds.get(row.username)}. Choose another username.`;
-        report.addProblem(line, 'username', message);
-      }
-      if (row.groups.length === 0) report.addNotice('A user without groups sees no data.', line);
+export const usersType: ImportType<UserRow> = {
+  ...userTableType,
+  async saveChanges(context, changes) {
+    const newUsers = changes.filter(({ storedRow }) => !storedRow).map(({ row }) => row);
+    if (!context.options.dryRun) {
+      await Promise.all(newUsers.map((user) => addTemporaryPassword(context.report, user)));
     }
-  },
+    await userTableType.saveChanges(context, changes);
 
-  async saveChanges({ database, getSite, options, report, reportProgress }, changes) {
-    for (const [index, { row, storedRow }] of changes.entries()) {
-      if (storedRow) {
-        await updateUser(database, row.username, row);
-      } else {
-        await createUser(database, { ...row, siteId: getSite().siteId });
-      }
-      if (!storedRow && !options.dryRun) {
-        const password = generatePassword();
-        await setPassword(database, row.username, { password, mustChangePassword: true });
-        report.passwordsByUsername.set(row.username, password);
-      }
-      reportProgress(index + 1, changes.length);
-    }
+    const regroupedUsers = changes
+      .filter(({ changedFields }) => changedFields.includes('groups'))
+      .map(({ row }) => row);
+    await replaceGroups(context.database, regroupedUsers);
+    const disabledIds = changes.filter(({ row }) => row.isDisabled).map(({ row }) => row.id);
+    await revokeTokens(context.database, disabledIds);
   },
 };

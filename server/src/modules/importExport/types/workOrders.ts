@@ -1,17 +1,14 @@
-import { eq } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
 import { pick } from 'es-toolkit';
 
-import { assets, locations } from '../../../database/schema/assets.js';
 import { workOrders, workOrderStatus } from '../../../database/schema/workOrders.js';
 import { hasActuals } from '../../workOrders/record.js';
 import { FINAL_STATUSES } from '../../workOrders/statusRules.js';
-import type { SiteContext } from '../context.js';
 import type { Change } from '../importType.js';
-import { defineTableType } from '../tableType.js';
+import { defineTableType } from '../tables/tableType.js';
 import { checkCoordinates, getChangeStamp, selectHasAppStatus } from './commonRules.js';
 import { workOrderReference } from './references.js';
 import { workOrderFields } from './workOrderFields.js';
+import { createLocationResolver } from './workOrderLocations.js';
 
 type WorkOrderRow = typeof workOrders.$inferSelect & { hasActuals: boolean; hasAppStatus: boolean };
 
@@ -38,42 +35,6 @@ function applyStatusRules(
   return row;
 }
 
-async function loadPositions(
-  { database, getSite }: SiteContext,
-  table: typeof assets | typeof locations,
-  code: PgColumn,
-): Promise<Map<unknown, Pick<WorkOrderRow, 'location' | 'lat' | 'lon'>>> {
-  const rows = await database
-    .select({ code, location: table.location, lat: table.lat, lon: table.lon })
-    .from(table)
-    .where(eq(table.siteId, getSite().siteId));
-  return new Map(rows.map((row) => [row.code, row]));
-}
-
-/**
- * Returns a function that gives a new work order its asset's location and position, as the app
- * does. A stored one keeps what it inherited, so that repeating an import changes nothing.
- */
-async function createLocationResolver(
-  context: SiteContext,
-): Promise<(row: WorkOrderRow, storedRow?: WorkOrderRow) => WorkOrderRow> {
-  const assetsByCode = await loadPositions(context, assets, assets.assetnum);
-  const locationsByCode = await loadPositions(context, locations, locations.location);
-
-  return (row, storedRow) => {
-    const result = { ...row };
-    const asset = assetsByCode.get(row.assetnum);
-    if (asset && (!storedRow || storedRow.location === asset.location)) {
-      result.location ??= asset.location;
-    }
-    const origin = asset && asset.lat !== null ? asset : locationsByCode.get(result.location);
-    const isInherited =
-      !storedRow || (storedRow.lat === origin?.lat && storedRow.lon === origin.lon);
-    const canInherit = origin && isInherited && row.lat === null && row.lon === null;
-    return canInherit ? { ...result, lat: origin.lat, lon: origin.lon } : result;
-  };
-}
-
 /**
  * Whether the row describes another job than the one to which the app gave its `wonum`. An export,
  * edited or not, shows by its `reportedAt` that it is the same job.
@@ -95,15 +56,19 @@ export const workOrdersType = defineTableType<WorkOrderRow>({
   idColumns: [
     { fieldName: 'parentWonum', columnName: 'parentWoId', reference: workOrderReference },
   ],
-  extraSelection: { hasActuals, hasAppStatus: selectHasAppStatus(workOrders.id) },
+  extraSelection: {
+    reportedBy: workOrders.reportedBy,
+    hasActuals,
+    hasAppStatus: selectHasAppStatus(workOrders.id),
+  },
   // The `changedAt` of a closed work order decides which notes and labor may still sync.
   getExtraValues: (change) => (isStillFinal(change) ? {} : getChangeStamp()),
 
-  async createRowAdjuster(context) {
+  async createRowRules(context) {
     const resolveLocation = await createLocationResolver(context);
     return {
       adjustRow: ({ line, row, storedRow }) =>
-        applyStatusRules(resolveLocation(row, storedRow), storedRow, (message) =>
+        applyStatusRules({ ...row, ...resolveLocation(row, storedRow) }, storedRow, (message) =>
           context.report.addNotice(message, line),
         ),
     };

@@ -4,7 +4,7 @@ import {
   safetyItemType,
   workOrderTasks,
 } from '../../../database/schema/workOrders.js';
-import { defineTableType } from '../tableType.js';
+import { defineTableType } from '../tables/tableType.js';
 import { createEnumType } from '../values/choices.js';
 import { positiveQuantityType, wholeNumberType } from '../values/numbers.js';
 import { createTextType } from '../values/text.js';
@@ -17,7 +17,7 @@ import {
 } from './commonFields.js';
 import { statusType } from './workOrderFields.js';
 
-const wonum = { ...workOrderField, isKey: true };
+const workOrderKeyField = { ...workOrderField, isKey: true };
 
 export const tasksType = defineTableType({
   name: 'tasks',
@@ -26,7 +26,7 @@ export const tasksType = defineTableType({
   idColumns: [workOrderIdColumn],
   canDelete: true,
   fields: {
-    wonum,
+    wonum: workOrderKeyField,
     taskId: { type: wholeNumberType, isKey: true, labels: ['Task', 'Sequence', 'Step'] },
     description: createDescriptionField('Task description', 'Summary'),
     status: { type: statusType, defaultValue: 'APPR' },
@@ -40,7 +40,7 @@ export const plannedMaterialsType = defineTableType({
   idColumns: [workOrderIdColumn],
   canDelete: true,
   fields: {
-    wonum,
+    wonum: workOrderKeyField,
     itemnum: { ...itemField, isKey: true },
     qty: { type: positiveQuantityType, isRequired: true, labels: ['ITEMQTY', 'Quantity'] },
   },
@@ -53,7 +53,7 @@ export const safetyPlansType = defineTableType({
   idColumns: [workOrderIdColumn],
   canDelete: true,
   fields: {
-    wonum,
+    wonum: workOrderKeyField,
     position: { ...positionField, isKey: true },
     type: {
       type: createEnumType(safetyItemType.enumValues, { lockout: ['Tag out', 'LOTO'] }),

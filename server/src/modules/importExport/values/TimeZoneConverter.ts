@@ -2,6 +2,8 @@ import { tzOffset } from '@date-fns/tz';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { memoize } from 'es-toolkit';
 
+import { formatIsoTime } from './formatIsoTime.js';
+
 /** A date and time as a cell writes it. */
 export interface DateTime {
   /** The wall time, counted as if it were UTC. */
@@ -33,7 +35,7 @@ export class TimeZoneConverter {
       const instantMs = this.getInstantMs(dateTime);
       wallTimeMs = instantMs + this.getOffsetMs(instantMs);
     }
-    return new Date(wallTimeMs).toISOString().slice(0, 16);
+    return formatIsoTime(wallTimeMs).slice(0, 16);
   }
 
   private getOffsetMs(instantMs: number): number {

@@ -1,3 +1,6 @@
+import { memoize } from 'es-toolkit';
+
+import type { Cell } from '../files/table.js';
 import { getCellText, InvalidValue, normalizeLabel } from './valueType.js';
 import type { ValueType } from './valueType.js';
 
@@ -19,15 +22,13 @@ export function createChoiceType(
   const unknownChoice = new InvalidValue(
     `is not one of: ${description}. Correct it, or name its meaning with --translate.`,
   );
-  return {
-    description,
-    createParser: () => (cell) => {
-      const text = getCellText(cell);
-      // Punctuation matters in a number: "2.0" is 2, and "-2" is not.
-      const spelling = /\p{L}/u.test(text) ? normalizeLabel(text) : text.replace(/[.,]00?$/, '');
-      return valuesBySpelling.get(spelling) ?? unknownChoice;
-    },
+  const parseChoice = (cell: Cell): Choice[0] | InvalidValue => {
+    const text = getCellText(cell);
+    // Punctuation matters in a number: "2.0" is 2, and "-2" is not.
+    const spelling = /\p{L}/u.test(text) ? normalizeLabel(text) : text.replace(/[.,]00?$/, '');
+    return valuesBySpelling.get(spelling) ?? unknownChoice;
   };
+  return { description, createParser: () => memoize(parseChoice) };
 }
 
 /** A choice among `values`, each of which may have `wordsByValue`. */

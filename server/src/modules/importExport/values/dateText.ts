@@ -1,6 +1,7 @@
-import { format, isValid, parse } from 'date-fns';
+import { format, parse } from 'date-fns';
+import { memoize } from 'es-toolkit';
 
-import type { DateOrder } from '../context.js';
+import type { DateOrder } from '../importOptions.js';
 
 const MIN_YEAR = 1900;
 const MAX_YEAR = 2199;
@@ -56,8 +57,11 @@ function getFormats(text: string, order: DateOrder): string[] {
   return order === 'ymd' && /^\d /.test(text) ? [] : NUMERIC_FORMATS[order];
 }
 
-/** Returns the date as `yyyy-MM-dd`. `order` matters only if the text does not show its own. */
-export function readDate(dateText: string, order: DateOrder): string | undefined {
+export function isSupportedYear(year: number): boolean {
+  return year >= MIN_YEAR && year <= MAX_YEAR;
+}
+
+function parseDate(dateText: string, order: DateOrder): string | undefined {
   const text = dateText
     .normalize('NFKC')
     .replace(/^(mon|tue|wed|thu|fri|sat|sun)[a-z]*|(?<=\d)(st|nd|rd|th)\b|(?<=sep)t\b/gi, '')
@@ -65,6 +69,16 @@ export function readDate(dateText: string, order: DateOrder): string | undefined
     .trim();
   const date = getFormats(text, order)
     .map((dateFormat) => parse(text, dateFormat, new Date()))
-    .find((date) => isValid(date) && date.getFullYear() >= MIN_YEAR);
-  return date && date.getFullYear() <= MAX_YEAR ? format(date, 'yyyy-MM-dd') : undefined;
+    .find((date) => isSupportedYear(date.getFullYear()));
+  return date && format(date, 'yyyy-MM-dd');
+}
+
+// A large file repeats a few thousand dates, and date-fns takes long to parse each.
+const getDateReader = memoize((dateText: string) =>
+  memoize((order: DateOrder) => parseDate(dateText, order)),
+);
+
+/** Returns the date as `yyyy-MM-dd`. `order` matters only if the text does not show its own. */
+export function readDate(dateText: string, order: DateOrder): string | undefined {
+  return getDateReader(dateText)(order);
 }

@@ -1,15 +1,31 @@
 import { TZDate } from '@date-fns/tz';
 
-import { DATE_ORDERS, type DateOrder, type ImportContext } from '../context.js';
+import type { ImportContext } from '../context.js';
 import type { Cell } from '../files/table.js';
-import { readDate, splitDateTime } from './dateText.js';
+import { DATE_ORDERS, type DateOrder } from '../importOptions.js';
+import { isSupportedYear, readDate, splitDateTime } from './dateText.js';
+import { formatIsoTime } from './formatIsoTime.js';
 import { createNotationParser } from './notation.js';
 import { TimeZoneConverter, type DateTime } from './TimeZoneConverter.js';
 import { getCellText, InvalidValue, type Value, type ValueType } from './valueType.js';
 
 /** A workbook stores a time as a fraction of a day, which is exact only to about a second. */
-function getDateCellText(cell: Cell): string {
-  return getCellText(cell instanceof Date ? new Date(Math.round(+cell / 1000) * 1000) : cell);
+function getRoundedTimeMs(cell: Date): number {
+  return Math.round(cell.getTime() / 1000) * 1000;
+}
+
+function splitCell(cell: Cell): ReturnType<typeof splitDateTime> {
+  return splitDateTime(getCellText(cell instanceof Date ? new Date(getRoundedTimeMs(cell)) : cell));
+}
+
+function* generateDateTexts(cells: Cell[]): Generator<string> {
+  for (const cell of cells) yield splitCell(cell).dateText;
+}
+
+/** Returns the wall time of a workbook's date cell, which has no notation to settle. */
+function readDateCell(cell: Cell): DateTime | undefined {
+  const isDate = cell instanceof Date && isSupportedYear(cell.getUTCFullYear());
+  return isDate ? { wallTimeMs: getRoundedTimeMs(cell) } : undefined;
 }
 
 /**
@@ -23,11 +39,10 @@ function readUnorderedDate(dateText: string, order: DateOrder): string | undefin
 
 function createDateTimeParser(
   { options, getSite }: ImportContext,
-  cells: Cell[],
+  getCells: () => Cell[],
   convert: (dateTime: DateTime, converter: TimeZoneConverter) => string,
 ): (cell: Cell) => string | InvalidValue {
   const converter = new TimeZoneConverter(getSite().timeZone);
-  const dateTexts = cells.map((cell) => splitDateTime(getDateCellText(cell)).dateText);
   const parseDate = createNotationParser(
     {
       candidates: options.dateOrder ? [options.dateOrder] : DATE_ORDERS,
@@ -35,10 +50,12 @@ function createDateTimeParser(
       expectation: `a date${options.dateOrder ? ` in the order ${options.dateOrder}` : ''}. Write it as 2026-03-31 or 2026-03-31 14:30`,
       readText: options.dateOrder ? readDate : readUnorderedDate,
     },
-    dateTexts,
+    () => generateDateTexts(getCells()),
   );
   return (cell) => {
-    const { dateText, time } = splitDateTime(getDateCellText(cell));
+    const dateTime = readDateCell(cell);
+    if (dateTime) return convert(dateTime, converter);
+    const { dateText, time } = splitCell(cell);
     const date = parseDate(dateText);
     if (date instanceof InvalidValue) return date;
     const wallTimeMs = Date.parse(date) + (time?.milliseconds ?? 0);
@@ -48,8 +65,8 @@ function createDateTimeParser(
 
 export const dateType: ValueType = {
   description: 'date',
-  createParser: (context, cells) =>
-    createDateTimeParser(context, cells, (dateTime, converter) =>
+  createParser: (context, getCells) =>
+    createDateTimeParser(context, getCells, (dateTime, converter) =>
       converter.formatWallTime(dateTime).slice(0, 10),
     ),
 };
@@ -57,8 +74,8 @@ export const dateType: ValueType = {
 /** The time of day in a column of `dateType`, which reports the column's invalid cells. */
 export const timeOfDateType: ValueType = {
   description: 'date and time',
-  createParser(context, cells) {
-    const parseSiteTime = createDateTimeParser(context, cells, (dateTime, converter) =>
+  createParser(context, getCells) {
+    const parseSiteTime = createDateTimeParser(context, getCells, (dateTime, converter) =>
       converter.formatWallTime(dateTime),
     );
     return (cell) => {
@@ -71,16 +88,16 @@ export const timeOfDateType: ValueType = {
 
 export const instantType: ValueType = {
   description: 'date and time',
-  createParser: (context, cells) =>
-    createDateTimeParser(context, cells, (dateTime, converter) =>
-      new Date(converter.getInstantMs(dateTime)).toISOString(),
+  createParser: (context, getCells) =>
+    createDateTimeParser(context, getCells, (dateTime, converter) =>
+      formatIsoTime(converter.getInstantMs(dateTime)),
     ),
   formatValue: (instant: string, { getSite }) =>
     new TZDate(instant, getSite().timeZone).toISOString().replace('.000', ''),
 };
 
 function parseTime(cell: Cell): Value | InvalidValue {
-  const { dateText, time } = splitDateTime(getDateCellText(cell));
+  const { dateText, time } = splitCell(cell);
   const isTime = cell instanceof Date || (time && !dateText && time.offsetMinutes === undefined);
   if (!isTime) return new InvalidValue('is not a time of day. Write it as 14:30 or 2:30 PM.');
   return new Date(time?.milliseconds ?? 0).toISOString().slice(11, 16);

@@ -25,8 +25,8 @@ function formatList(items: string[]): string {
 export function createListType(itemType: ValueType, description: string): ValueType {
   return {
     description: `${description}, separated by | or ; or ,`,
-    async createParser(context, cells) {
-      const parseItem = await itemType.createParser(context, cells.flatMap(splitList));
+    async createParser(context, getCells) {
+      const parseItem = await itemType.createParser(context, () => getCells().flatMap(splitList));
       return (cell) => {
         const values: string[] = [];
         for (const item of splitList(cell)) {

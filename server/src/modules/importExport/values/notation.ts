@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize, once } from 'es-toolkit';
 
 import { InvalidValue } from './valueType.js';
 
@@ -12,17 +12,14 @@ export interface NotationSet<Notation extends string, Result> {
   readText: (text: string, notation: Notation) => Result | undefined;
 }
 
-/**
- * Returns a parser for one of `texts`. The first text that only some notations can read rules out
- * the others. A text on which the remaining notations disagree is refused.
- */
-export function createNotationParser<Notation extends string, Result extends string | number>(
-  { candidates, optionName, expectation, readText }: NotationSet<Notation, Result>,
-  texts: string[],
-): (text: string) => Result | InvalidValue {
+/** The first text that only some notations can read rules out the others. */
+function inferNotations<Notation extends string, Result>(
+  { candidates, readText }: NotationSet<Notation, Result>,
+  texts: Iterable<string>,
+): { notations: readonly Notation[]; decidingText: string } {
   let notations = candidates;
   let decidingText = '';
-  for (const text of new Set(texts)) {
+  for (const text of texts) {
     if (notations.length === 1) break;
     const validNotations = notations.filter((notation) => readText(text, notation) !== undefined);
     if (validNotations.length > 0 && validNotations.length < notations.length) {
@@ -30,17 +27,33 @@ export function createNotationParser<Notation extends string, Result extends str
       decidingText = text;
     }
   }
+  return { notations, decidingText };
+}
+
+/**
+ * Returns a parser for one text of a column. It calls `getTexts` only for a text whose notation
+ * matters, and refuses that text if the notations that fit the column disagree on it.
+ */
+export function createNotationParser<Notation extends string, Result extends string | number>(
+  notationSet: NotationSet<Notation, Result>,
+  getTexts: () => Iterable<string>,
+): (text: string) => Result | InvalidValue {
+  const { candidates, optionName, expectation, readText } = notationSet;
+  const getColumnNotations = once(() => inferNotations(notationSet, getTexts()));
 
   return memoize((text: string) => {
+    const results = candidates.map((notation) => readText(text, notation));
+    if (results.every((result) => result === results[0])) {
+      return results[0] ?? new InvalidValue(`is not ${expectation}.`);
+    }
+    const { notations, decidingText } = getColumnNotations();
     const readings = notations
       .map((notation) => ({ notation, result: readText(text, notation) }))
       .filter(({ result }) => result !== undefined);
     const firstResult = readings[0]?.result;
     if (firstResult === undefined) {
       return new InvalidValue(
-        candidates.some((notation) => readText(text, notation) !== undefined)
-          ? `is not written like "${decidingText}" in the same column. Use one format.`
-          : `is not ${expectation}.`,
+        `is not written like "${decidingText}" in the same column. Use one format.`,
       );
     }
     if (readings.every(({ result }) => result === firstResult)) return firstResult;

@@ -1,9 +1,11 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { isString, round } from 'es-toolkit';
 
-import { DECIMAL_SEPARATORS, type DecimalSeparator, type ImportContext } from '../context.js';
+import type { ImportContext } from '../context.js';
 import type { Cell } from '../files/table.js';
+import { DECIMAL_SEPARATORS } from '../importOptions.js';
 import { createNotationParser } from './notation.js';
+import { readNumber } from './numberText.js';
 import { getCellText, InvalidValue, type CellParser, type ValueType } from './valueType.js';
 
 const MAX_MAGNITUDE = 999_999_999;
@@ -11,12 +13,6 @@ const MAX_MAGNITUDE = 999_999_999;
 const ROUNDING_TOLERANCE = 1e-6;
 /** Day 0 of a workbook. A cell formatted as a duration is read as a date after it. */
 const WORKBOOK_EPOCH_MS = Date.UTC(1899, 11, 30);
-
-/** Digits are grouped in threes, or in India in twos before the last three. */
-const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
-  point: /^([+-]?)(\d*|[1-9]\d{0,2}(?:[, ']\d{2,3})*[, ']\d{3})(?:\.(\d*))?(e[+-]?\d+)?$/i,
-  comma: /^([+-]?)(\d*|[1-9]\d{0,2}(?:[. ']\d{3})+)(?:,(\d*))?(e[+-]?\d+)?$/i,
-};
 
 interface NumberRules {
   min?: number;
@@ -27,19 +23,6 @@ interface NumberRules {
   unitPattern?: RegExp;
   /** Whether no value reaches 1,000, so that the separator in "41.878" cannot group digits. */
   isBelowThousand?: boolean;
-}
-
-function readNumber(text: string, separator: DecimalSeparator): number | undefined {
-  const signedText = text
-    .normalize('NFKC')
-    .trim()
-    .replace(/’/g, "'")
-    .replace(/^[−–-]\s*/, '-')
-    .replace(/^\(\s*(.+?)\s*\)$|^(.+)-$/, '-$1$2');
-  const [, sign, whole, fraction = '', exponent = ''] =
-    NUMBER_PATTERNS[separator].exec(signedText) ?? [];
-  if (!whole && !fraction) return undefined;
-  return Number(`${sign}${whole?.replace(/\D/g, '')}.${fraction}${exponent}`);
 }
 
 function checkNumber(
@@ -60,7 +43,7 @@ function checkNumber(
 
 function createNumberParser(
   { options }: ImportContext,
-  cells: Cell[],
+  getCells: () => Cell[],
   rules: NumberRules,
 ): CellParser<number> {
   const parseText = createNotationParser(
@@ -73,7 +56,7 @@ function createNumberParser(
         return rules.isBelowThousand && Math.abs(value ?? 0) >= 1000 ? undefined : value;
       },
     },
-    cells.filter(isString),
+    () => getCells().filter(isString),
   );
   return (cell) => {
     const value = typeof cell === 'number' ? cell : parseText(getCellText(cell));
@@ -84,7 +67,7 @@ function createNumberParser(
 export function createNumberType(description: string, rules: NumberRules): ValueType {
   return {
     description,
-    createParser: (context, cells) => createNumberParser(context, cells, rules),
+    createParser: (context, getCells) => createNumberParser(context, getCells, rules),
   };
 }
 
@@ -104,9 +87,9 @@ export const signedQuantityType = createNumberType('number', {
 
 export const moneyType: ValueType = {
   description: "amount in the site's currency",
-  createParser(context, cells) {
+  createParser(context, getCells) {
     const unitPattern = new RegExp(`\\p{Sc}|${context.getSite().currency}`, 'u');
-    return createNumberParser(context, cells, { decimalCount: 2, unitPattern });
+    return createNumberParser(context, getCells, { decimalCount: 2, unitPattern });
   },
 };
 
@@ -135,8 +118,8 @@ export function createHoursType(range: Pick<NumberRules, 'min' | 'max'>): ValueT
   const rules = { ...range, unitPattern: /(h|hrs?|hours?)$/i };
   return {
     description: 'hours, as 1.5 or 1:30',
-    createParser(context, cells) {
-      const parseNumber = createNumberParser(context, cells, rules);
+    createParser(context, getCells) {
+      const parseNumber = createNumberParser(context, getCells, rules);
       return (cell) => {
         const duration = readDuration(cell);
         const hours = duration === undefined ? parseNumber(cell) : checkNumber(duration, rules);

@@ -1,6 +1,8 @@
 import type { ImportContext, SiteContext } from '../context.js';
 import type { Cell } from '../files/table.js';
 
+const MAX_QUOTED_LENGTH = 60;
+
 export type Value = string | number | boolean | string[] | null;
 
 /** Why a cell was refused. `reason` continues a sentence that starts with the cell's text. */
@@ -14,8 +16,8 @@ export type CellParser<Result = Value> = (cell: Cell) => Result | InvalidValue |
 export interface ValueType {
   /** The accepted values, as the `fields` command shows them. */
   description: string;
-  /** `cells` is the whole column, whose other values may settle how an ambiguous one is read. */
-  createParser(context: ImportContext, cells: Cell[]): CellParser | Promise<CellParser>;
+  /** `getCells` returns the column, whose other values may settle how an ambiguous one is read. */
+  createParser(context: ImportContext, getCells: () => Cell[]): CellParser | Promise<CellParser>;
   /** Needed unless the stored value is the exported cell. */
   formatValue?(value: unknown, context: SiteContext): string | number;
 }
@@ -32,6 +34,14 @@ export function isFormulaError(cell: Cell): boolean {
 
 export function getCellText(cell: Cell): string {
   return cell instanceof Date ? cell.toISOString().replace(/(T00:00:00)?(\.000)?Z/, '') : `${cell}`;
+}
+
+/** Returns the text of `cell` for a message. */
+export function quoteCell(cell: Cell): string {
+  const text = getCellText(cell);
+  return JSON.stringify(
+    text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text,
+  );
 }
 
 /** Returns the form in which headers and choices are compared: lowercase letters and digits. */

@@ -1,4 +1,4 @@
-import { InputError } from '../administration/errors.js';
+import { InputError } from '../../administration/errors.js';
 
 /** A stored record changed after the import had checked the file against it. */
 export class ConcurrentChangeError extends InputError {
