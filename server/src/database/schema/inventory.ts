@@ -89,8 +89,9 @@ function buildItemReference(name: string, table: ColumnsOf<never>): ForeignKeyBu
   });
 }
 
+/** The foreign key to the item or the balance also checks `siteId`. */
 const binColumns = () => ({
-  siteId: siteReference(),
+  siteId: code().notNull(),
   itemnum: code().notNull(),
   storeroom: code().notNull(),
   bin: code().notNull(),
@@ -145,7 +146,9 @@ export const inventoryBalances = pgTable(
       table.shelfKey,
       table.balanceKey,
     ),
-    index('inventory_balances_count_status').on(table.siteId, table.countStatus),
+    index('inventory_balances_count_status')
+      .on(table.siteId, table.countStatus)
+      .where(sql`${table.countStatus} is not null`),
     index('inventory_balances_search').using('gin', table.searchText.op('gin_trgm_ops')),
   ],
 );
@@ -206,8 +209,12 @@ export const inventoryMovements = pgTable(
       table.movementKey,
     ),
     index('inventory_movements_by_time').on(table.siteId, table.occurredAt, table.movementKey),
-    index('inventory_movements_work_order').on(table.woId),
-    index('inventory_movements_issue').on(table.issueLocalId),
+    index('inventory_movements_work_order')
+      .on(table.woId)
+      .where(sql`${table.woId} is not null`),
+    index('inventory_movements_issue')
+      .on(table.issueLocalId)
+      .where(sql`${table.issueLocalId} is not null`),
   ],
 );
 
