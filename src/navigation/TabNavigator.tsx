@@ -1,6 +1,7 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { HIDDEN_TAB_BAR_STYLE } from '../components/layout/ListDetailLayout';
 import { useBreakpoint } from '../hooks/useBreakpoint';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
@@ -11,18 +12,20 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 export function TabNavigator(): ReactElement {
   const tabs = useTabs();
   const hasRail = useBreakpoint() === 'expanded';
+
+  function renderTabBar({
+    state,
+    descriptors,
+    navigation,
+  }: BottomTabBarProps): ReactElement | null {
+    const route = state.routes[state.index];
+    const style = route && descriptors[route.key]?.options.tabBarStyle;
+    if (hasRail || style === HIDDEN_TAB_BAR_STYLE) return null;
+    return <TabBar selectedName={route?.name} onSelect={(name) => navigation.navigate(name)} />;
+  }
+
   return (
-    <Tabs.Navigator
-      screenOptions={{ headerShown: false }}
-      tabBar={({ state, navigation }) =>
-        !hasRail && (
-          <TabBar
-            selectedName={state.routeNames[state.index]}
-            onSelect={(name) => navigation.navigate(name)}
-          />
-        )
-      }
-    >
+    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
       {tabs.map(({ name, screen }) => (
         <Tabs.Screen key={name} name={name} component={screen} />
       ))}

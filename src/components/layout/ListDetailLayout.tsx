@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 
@@ -8,6 +8,9 @@ import { createStyles } from '../../hooks/useTheme';
 import { StateView } from '../StateView';
 import { PaneContext } from './paneContext';
 import { Screen } from './Screen';
+
+/** A detail that covers its list also replaces the tab bar, as a detail screen does. */
+export const HIDDEN_TAB_BAR_STYLE = { display: 'none' } as const;
 
 export interface ListSelection {
   /** The record in the detail pane, for `Card`'s `isSelected`. */
@@ -36,11 +39,18 @@ export function ListDetailLayout({
   initialSelectedId,
 }: ListDetailLayoutProps): ReactElement {
   const styles = useStyles();
+  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const hasTwoPanes = useBreakpoint() === 'expanded';
   const [selectedId, setSelectedId] = useState(initialSelectedId ?? null);
   // When rotation narrows the window, the open detail covers the list, so both keep their state.
   const isListCovered = !hasTwoPanes && selectedId !== null;
+
+  useEffect(() => {
+    if (!isListCovered) return;
+    navigation.setOptions({ tabBarStyle: HIDDEN_TAB_BAR_STYLE });
+    return () => navigation.setOptions({ tabBarStyle: undefined });
+  }, [navigation, isListCovered]);
 
   useEffect(() => {
     if (!isListCovered || !isFocused) return;
