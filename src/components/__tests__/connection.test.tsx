@@ -10,6 +10,7 @@ import {
   createSignedInDevice,
 } from '../../../dev/testing/signedInDevice';
 
+const announce = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions);
 const workOrder = buildWorkOrder();
 let server: FakeServer;
 
@@ -74,9 +75,19 @@ it('points to a change that the server rejected', async () => {
 it('announces the return to Online', async () => {
   const device = await createOfflineDevice(server);
   await renderApp(device);
-  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  announce.mockClear();
 
   device.user.connection.dispatchEvent('workOfflineEnded');
 
-  await waitFor(() => expect(announce).toHaveBeenCalledWith('Connection: Online'));
+  await waitFor(() => expect(announce).toHaveBeenCalledWith('Connection: Online', { queue: true }));
+});
+
+it("announces the server's reason for a rejection", async () => {
+  await renderReconnectedApp();
+  server.batches.findRuleViolation = () => ({ code: 'invalidStatus', message: 'Cancelled.' });
+  await pressButton('Sync');
+
+  await pressButton('Review');
+
+  await waitFor(() => expect(announce).toHaveBeenCalledWith('Cancelled.', { queue: true }));
 });

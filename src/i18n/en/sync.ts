@@ -74,9 +74,12 @@ export const sync = {
   discard: {
     action: 'Discard',
     title: 'Discard this change?',
-    message: 'It will never reach the server. Unrelated changes stay.',
-    dependents_one: '1 change that needs it goes too',
-    dependents_other: '{{count, number}} changes that need it go too',
+    message_zero: 'It will never reach the server. Unrelated changes stay.',
+    message_one: 'It and 1 attachment will never reach the server. Unrelated changes stay.',
+    message_other:
+      'It and {{count, number}} attachments will never reach the server. Unrelated changes stay.',
+    dependents_one: 'Also discards 1 change',
+    dependents_other: 'Also discards {{count, number}} changes',
     moreDependents: 'And {{count, number}} more',
     confirm_one: 'Discard change',
     confirm_other: 'Discard {{count, number}} changes',

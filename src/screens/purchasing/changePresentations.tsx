@@ -1,3 +1,4 @@
+import type { SyncRecord } from '../../api/types';
 import type { purchasingReducers } from '../../domain/purchasing/reducers';
 import type { DocumentStatus } from '../../domain/purchasing/types';
 import type { PayloadOf } from '../../domain/transactions/types';
@@ -12,12 +13,13 @@ type RequisitionKind = Exclude<PurchasingKind, 'purchaseOrder.changeStatus'>;
 const describeField: ChangePresentation<PurchasingKind>['describeField'] = (
   field,
   value,
-  { t, formatter, getRecord },
+  { t, formatter, getRecord, record },
 ) => {
   if (field === 'status') {
+    const reason = record && 'rejectionReason' in record ? record.rejectionReason : null;
     return {
       label: t('purchasing.fields.status'),
-      content: <DocumentStatusBadge status={value as DocumentStatus} />,
+      content: <DocumentStatusBadge status={value as DocumentStatus} rejectionReason={reason} />,
     };
   }
   if (field === 'description')
@@ -43,12 +45,17 @@ function isRejection({ reason }: { reason?: string | null }): boolean {
   return Boolean(reason);
 }
 
+function isUndecided(document: SyncRecord['data']): boolean {
+  return 'status' in document && (document.status === 'draft' || document.status === 'WAPPR');
+}
+
 const REQUISITION_PRESENTATION: ChangePresentation<RequisitionKind> = {
   icon: DOCUMENT_ICONS.requisition,
   openRecord: (navigation, { prId }) =>
     navigation.navigate('PurchasingDetail', { type: 'requisition', id: prId }),
   openEditor: (navigation, _payload, localId) =>
     navigation.navigate('RequisitionForm', { localId }),
+  canReapply: isUndecided,
   describeField,
 };
 
@@ -68,6 +75,7 @@ export const purchasingPresentations: ChangePresentations<PurchasingKind> = {
     hasInput: isRejection,
     openEditor: (navigation, { poId: id }, localId) =>
       navigation.navigate('RejectionForm', { type: 'purchaseOrder', id, localId }),
+    canReapply: isUndecided,
     describeField,
   },
 };

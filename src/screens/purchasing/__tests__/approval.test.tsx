@@ -76,14 +76,45 @@ it('shows who rejected the order, and why', async () => {
   expect(screen.getByText('The quote has expired')).toBeVisible();
 });
 
-it('offers no Edit for a queued approval, which has no input', async () => {
-  const device = await createOfflineDevice(createServer(null), ['purchasing']);
-  const payload = { poId: order.id, rowstamp: order.rowstamp, status: 'APPR' } as const;
-  await device.user.sync.saveChanges([{ kind: 'purchaseOrder.changeStatus', payload }]);
-  await renderApp(device, { route: { name: 'Tabs', params: { screen: 'Sync' } } });
+describe('a queued approval', () => {
+  let server: FakeServer;
 
-  await pressButton(/PO-2001/);
+  beforeEach(async () => {
+    server = createServer(null);
+    const device = await createOfflineDevice(server, ['purchasing']);
+    const payload = { poId: order.id, rowstamp: order.rowstamp, status: 'APPR' } as const;
+    await device.user.sync.saveChanges([{ kind: 'purchaseOrder.changeStatus', payload }]);
+    await renderApp(device, { route: { name: 'Tabs', params: { screen: 'Sync' } } });
+  });
 
-  await screen.findByRole('button', { name: 'Discard' });
-  expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
+  async function syncAfterOtherUserChanges(values: Partial<typeof order>) {
+    server.records.putRecords('purchaseOrder', { ...order, ...values, rowstamp: '2' });
+    await pressButton('Sync 1 change');
+    await screen.findByText('Changed by another user');
+  }
+
+  it('offers no Edit, since it has no input', async () => {
+    await pressButton(/PO-2001/);
+
+    await screen.findByRole('button', { name: 'Discard' });
+    expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
+  });
+
+  it('can be re-applied to an order that still awaits approval', async () => {
+    await syncAfterOtherUserChanges({ description: 'Bearings' });
+
+    expect(screen.getByRole('button', { name: 'Re-apply my change' })).toBeOnTheScreen();
+  });
+
+  it('offers no Re-apply once someone else has decided', async () => {
+    await syncAfterOtherUserChanges({ status: 'CAN', rejectionReason: 'Duplicate' });
+
+    expect(screen.queryByRole('button', { name: 'Re-apply my change' })).toBeNull();
+  });
+
+  it("shows someone else's rejection as Rejected", async () => {
+    await syncAfterOtherUserChanges({ status: 'CAN', rejectionReason: 'Duplicate' });
+
+    expect(screen.getByText('Rejected')).toBeOnTheScreen();
+  });
 });

@@ -106,10 +106,14 @@ describe('discarding a new work order', () => {
     await pressButton('Discard');
   });
 
-  it('first lists its changes and attachments', async () => {
-    expect(await screen.findByText('1 change that needs it goes too')).toBeOnTheScreen();
-    expect(screen.getByText(/Sam Ruiz/)).toBeOnTheScreen();
+  it('first lists the changes that depend on it', async () => {
+    expect(await screen.findByText('Also discards 1 change')).toBeOnTheScreen();
     expect(getQueuedPayloads()).toHaveLength(3);
+  });
+
+  it('first counts and lists its attachments', async () => {
+    expect(await screen.findByText(/^It and 1 attachment/)).toBeOnTheScreen();
+    expect(screen.getByText(/Sam Ruiz/)).toBeOnTheScreen();
   });
 
   it('keeps the unrelated changes', async () => {

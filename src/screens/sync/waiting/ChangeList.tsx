@@ -15,6 +15,7 @@ import { SectionLabel } from '../../../components/SectionLabel';
 import { spacing } from '../../../constants/theme';
 import type { PendingTransaction } from '../../../domain/transactions/types';
 import { useConnectionStatus } from '../../../hooks/useConnectionStatus';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { useSyncAction } from '../../../hooks/useSyncAction';
 import { listStyles } from '../listStyles';
 import { ChangeCard } from './ChangeCard';
@@ -35,8 +36,8 @@ export function ChangeList({ transactions, onOpenSheet }: ChangeListProps): Reac
   const { sendingCount, isQueueNearLimit } = useConnectionStatus();
   const syncQueue = useSyncAction();
   const rejectedIndex = transactions.findIndex(({ state }) => state === 'rejected');
-  const pinnedItem =
-    rejectedIndex > MAX_PRECEDING_ROW_COUNT ? transactions[rejectedIndex] : undefined;
+  const maxPrecedingRowCount = useIsShortWindow() ? 0 : MAX_PRECEDING_ROW_COUNT;
+  const pinnedItem = rejectedIndex > maxPrecedingRowCount ? transactions[rejectedIndex] : undefined;
   const rows = useMemo(
     () => (pinnedItem ? [pinnedItem, ...without(transactions, pinnedItem)] : transactions),
     [transactions, pinnedItem],
@@ -45,7 +46,9 @@ export function ChangeList({ transactions, onOpenSheet }: ChangeListProps): Reac
   const idleState = sentItem ? getChangeState(sentItem, 0) : 'queued';
   const batchState = sendingCount > 0 ? 'sending' : idleState;
   const count = sendingCount || transactions.length;
-  const isLong = transactions.length > MAX_PRECEDING_ROW_COUNT;
+  const isButtonAtTop =
+    transactions.length >
+    (batchState === 'rejected' ? MAX_PRECEDING_ROW_COUNT : maxPrecedingRowCount);
 
   const syncButton = (
     <Button
@@ -75,7 +78,7 @@ export function ChangeList({ transactions, onOpenSheet }: ChangeListProps): Reac
           message={t('sync.nearLimit.message')}
         />
       )}
-      {isLong && syncButton}
+      {isButtonAtTop && syncButton}
     </Column>
   );
 
@@ -117,7 +120,7 @@ export function ChangeList({ transactions, onOpenSheet }: ChangeListProps): Reac
         renderItem={renderRow}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={header}
-        ListFooterComponent={isLong ? null : syncButton}
+        ListFooterComponent={isButtonAtTop ? null : syncButton}
         contentContainerStyle={listStyles.content}
       />
     </View>

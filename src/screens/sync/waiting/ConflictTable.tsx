@@ -6,7 +6,7 @@ import type { SyncRecord } from '../../../api/types';
 import { AppText } from '../../../components/AppText';
 import { Column, Row } from '../../../components/layout/Flex';
 import { radius, spacing } from '../../../constants/theme';
-import { createRecordLookup } from '../../../domain/records/recordKeys';
+import { createRecordLookup, getRecordKey } from '../../../domain/records/recordKeys';
 import { getFieldConflicts, getLastChange } from '../../../domain/transactions/conflicts';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useUserServices } from '../../../hooks/useServices';
@@ -46,8 +46,14 @@ export function ConflictTable({ currentRecord }: { currentRecord: SyncRecord }):
     t,
     formatter,
     getRecord: createRecordLookup(pendingRecords, serverCopies),
+    record: pendingRecords.get(getRecordKey(currentRecord))?.data,
   };
-  const serverContext = { t, formatter, getRecord: createRecordLookup(serverCopies) };
+  const serverContext = {
+    t,
+    formatter,
+    getRecord: createRecordLookup(serverCopies),
+    record: currentRecord.data,
+  };
   const { userName, at } = getLastChange(currentRecord);
   const name = userName ?? t('saving.anotherUser');
 

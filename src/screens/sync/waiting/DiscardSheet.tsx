@@ -8,10 +8,12 @@ import { Button } from '../../../components/Button';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/overlays/Sheet';
+import { findDependentUploads } from '../../../domain/attachments/attachmentItems';
 import { findDependents } from '../../../domain/transactions/dependents';
 import type { PendingTransaction } from '../../../domain/transactions/types';
 import { useDeviceAction } from '../../../hooks/useDeviceAction';
 import { useUserServices } from '../../../hooks/useServices';
+import { useUploads } from '../../../hooks/useUploads';
 import { discardChange } from '../../../services/discardChange';
 import { ChangeRow } from './ChangeRow';
 
@@ -32,6 +34,8 @@ export function DiscardSheet({ transaction, onClose }: DiscardSheetProps): React
   const dependents = findDependents(transactions, transaction.localId);
   const unlistedCount = dependents.length - MAX_LISTED_DEPENDENT_COUNT;
   const count = dependents.length + 1;
+  // On a small window the list of attachments is out of view, so the message counts them.
+  const uploadCount = findDependentUploads(useUploads(), transactions, transaction.localId).length;
 
   async function confirmDiscard(): Promise<string> {
     onClose();
@@ -51,7 +55,7 @@ export function DiscardSheet({ transaction, onClose }: DiscardSheetProps): React
   );
   return (
     <Sheet isOpen title={t('sync.discard.title')} onClose={onClose} footer={buttons}>
-      <AppText color="muted">{t('sync.discard.message')}</AppText>
+      <AppText color="muted">{t('sync.discard.message', { count: uploadCount })}</AppText>
       <ListCard>
         <ChangeRow transaction={transaction} />
       </ListCard>

@@ -12,6 +12,7 @@ import { getReferenceKey } from '../../../domain/records/recordKeys';
 import { getLocalIds } from '../../../domain/transactions/localIds';
 import { getSubjectReference } from '../../../domain/transactions/reducers';
 import type { PendingTransaction } from '../../../domain/transactions/types';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDeviceAction } from '../../../hooks/useDeviceAction';
 import { useUserServices } from '../../../hooks/useServices';
@@ -32,12 +33,14 @@ export function RejectedCard({ transaction, onOpenSheet }: RejectedCardProps): R
   const navigation = useAppNavigation();
   const runAction = useDeviceAction();
   const { kind, payload, localId, error } = transaction;
-  const { openEditor } = getPresentation(kind);
+  const presentation = getPresentation(kind);
   const currentRecord = useStore(queueStore, ({ serverCopies }) =>
     serverCopies.get(getReferenceKey(getSubjectReference(transaction))),
   );
   const isConflict = error?.code === 'conflict' && currentRecord !== undefined;
+  const canReapply = isConflict && (presentation.canReapply?.(currentRecord.data) ?? true);
   const canEdit = !isConflict && hasEditor(transaction);
+  useAnnouncement(error?.message);
 
   async function reapplyChange(): Promise<string> {
     await queue.reapplyChange(localId);
@@ -62,18 +65,18 @@ export function RejectedCard({ transaction, onOpenSheet }: RejectedCardProps): R
       <Row>
         <Button
           variant="outline"
-          isFlexible={!isConflict && !canEdit}
+          isFlexible={!canReapply && !canEdit}
           label={t('sync.discard.action')}
           onPress={() => onOpenSheet('discard')}
         />
-        {isConflict && (
+        {canReapply && (
           <Button isFlexible label={t('saving.reapply')} onPress={() => runAction(reapplyChange)} />
         )}
         {canEdit && (
           <Button
             isFlexible
             label={t('sync.edit')}
-            onPress={() => openEditor?.(navigation, payload, localId)}
+            onPress={() => presentation.openEditor?.(navigation, payload, localId)}
           />
         )}
       </Row>
