@@ -5,7 +5,7 @@ import { spacing, type ColorName } from '../constants/theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
 
-/** Below this window width, the labels of three tiles in a row need some of the padding. */
+/** Below this window width at the default text size, the labels of three tiles in a row need some of the padding. */
 const FULL_PADDING_MIN_WIDTH = 360;
 
 interface CountTileProps {
@@ -24,7 +24,8 @@ export function CountTile({
   isSelected,
   onPress,
 }: CountTileProps): ReactElement {
-  const isNarrow = useWindowDimensions().width < FULL_PADDING_MIN_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < FULL_PADDING_MIN_WIDTH;
   return (
     <Card
       gap="none"
@@ -44,6 +45,6 @@ export function CountTile({
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, paddingVertical: spacing.md, paddingLeft: 14, paddingRight: 0 },
+  tile: { flexGrow: 1, paddingVertical: spacing.md, paddingLeft: 14, paddingRight: spacing.xs },
   narrowTile: { paddingLeft: 9 },
 });

@@ -28,6 +28,7 @@ export function StateView({
   action,
 }: StateViewProps): ReactElement {
   const { colors } = useTheme();
+  const backgroundColor = tone === 'accent' ? colors.illustration : colors[`${tone}Tint`];
   const isFullSize = !useIsShortWindow();
   const size = isFullSize ? 128 : 80;
   return (
@@ -38,8 +39,8 @@ export function StateView({
       style={[styles.container, isFullSize && styles.fullSize]}
     >
       <View style={[styles.illustration, { width: size, height: size }]}>
-        <View style={[styles.innerCircle, { backgroundColor: colors[`${tone}Tint`] }]} />
-        <View style={[styles.outerCircle, { backgroundColor: colors[tone] }]} />
+        <View style={[styles.outerCircle, { backgroundColor }]} />
+        <View style={[styles.innerCircle, { backgroundColor }]} />
         <Icon icon={icon} color={tone} size={isFullSize ? 44 : 30} />
       </View>
       <Column gap="sm" style={styles.text}>
@@ -65,7 +66,7 @@ const styles = StyleSheet.create({
   container: { flexGrow: 1, padding: spacing.lg },
   fullSize: { paddingTop: spacing.xl, paddingBottom: 64 },
   illustration: { alignItems: 'center', justifyContent: 'center' },
-  outerCircle: { position: 'absolute', inset: 0, borderRadius: radius.pill, opacity: 0.06 },
+  outerCircle: { position: 'absolute', inset: 0, borderRadius: radius.pill, opacity: 0.45 },
   innerCircle: { position: 'absolute', width: '80%', height: '80%', borderRadius: radius.pill },
   text: { maxWidth: 340 },
   action: { minWidth: 160, marginTop: spacing.sm },

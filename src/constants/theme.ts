@@ -22,6 +22,8 @@ const lightColors = {
   accent: '#BC4508',
   onAccent: '#FFFFFF',
   accentTint: '#FDEEE3',
+  /** Replaces `accentTint` behind a picture on `background`, where that tint hardly shows. */
+  illustration: '#FADFCB',
   success: '#17663A',
   successTint: '#DFF3E5',
   warning: '#855200',
@@ -51,6 +53,7 @@ const darkColors: typeof lightColors = {
   accent: '#FF9A4D',
   onAccent: '#1F1204',
   accentTint: '#42291A',
+  illustration: '#42291A',
   success: '#7FDCA2',
   successTint: '#143D2B',
   warning: '#F7CB6B',

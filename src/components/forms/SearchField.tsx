@@ -21,8 +21,6 @@ interface SearchFieldProps {
   onSearch: (text: string) => void;
   /** Shows the scan button. */
   onScan?: () => void;
-  /** Receives the trimmed text on Enter, which also ends the input of a hardware scanner. */
-  onSubmit?: (text: string) => void;
   initialText?: string;
   autoFocus?: boolean;
   accessibilityLabel?: string;
@@ -32,7 +30,6 @@ export function SearchField({
   placeholder,
   onSearch,
   onScan,
-  onSubmit,
   initialText = '',
   autoFocus,
   accessibilityLabel = placeholder,
@@ -57,10 +54,9 @@ export function SearchField({
     runDebounced.flush();
   }
 
-  function submitText(submittedText: string): void {
+  function submitText(): void {
     runDebounced.flush();
     requestScannerFocus();
-    onSubmit?.(submittedText.trim());
   }
 
   return (
@@ -81,7 +77,7 @@ export function SearchField({
         autoCorrect={false}
         enterKeyHint="search"
         onChangeText={changeText}
-        onSubmitEditing={({ nativeEvent }) => submitText(nativeEvent.text)}
+        onSubmitEditing={submitText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={styles.input}

@@ -17,7 +17,7 @@ import type { DragController } from './drag/DragController';
 
 /** Widths at the default text size. */
 const MIN_COLUMN_WIDTH = 125;
-const MIN_WIDE_COLUMN_WIDTH = 240;
+const MIN_WIDE_COLUMN_WIDTH = 220;
 const MIN_AVATAR_COLUMN_WIDTH = 185;
 
 interface CrewPanelProps {

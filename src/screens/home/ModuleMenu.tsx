@@ -53,6 +53,6 @@ export function ModuleMenu(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.sm },
+  card: { paddingVertical: spacing.sm, paddingHorizontal: 2 },
   item: { alignItems: 'center', gap: 6, paddingVertical: spacing.sm },
 });
