@@ -1,12 +1,15 @@
 import {
+  dragAfterLongPress,
   getCrewCard,
   getUnassignedJob,
   movePointer,
   openAssignments,
   startJobDrag,
 } from '../steps/assignments';
-import { getButton, openTab } from '../steps/navigation';
+import { acceptOfflineInvitation, getButton, openTab } from '../steps/navigation';
+import { tapSync } from '../steps/sync';
 import { test } from '../support/screenshotTest';
+import { VARIANTS } from '../support/variants';
 
 test('the assignment manager', async ({ page, signIn, capture }) => {
   await signIn('supervisor');
@@ -40,6 +43,47 @@ test('the assignment manager', async ({ page, signIn, capture }) => {
   await startJobDrag(page, 'WO-1061');
   await movePointer(page, getCrewCard(page, 'Priya Nair'), 0.9);
   await capture('drag');
+});
+
+test('assigning by touch while offline', async ({
+  page,
+  signIn,
+  cutNetwork,
+  restoreNetwork,
+  queryDatabase,
+  capture,
+}) => {
+  await signIn('supervisor');
+  await acceptOfflineInvitation(page);
+  await cutNetwork();
+  await getButton(page, 'Connection: Offline').waitFor();
+  await openAssignments(page);
+  await dragAfterLongPress(page, getUnassignedJob(page, 'WO-1061'), getCrewCard(page, 'Tom Berg'));
+  await getButton(page, 'Undo').waitFor();
+  await capture('over-assigned-offline');
+
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Sync');
+  await getButton(page, /^Assign to Tom Berg/).click();
+  await getButton(page, 'Edit').click();
+  await getButton(page, /Lee Marsh/).waitFor();
+  await capture('form');
+  await getButton(page, /Lee Marsh/).click();
+
+  await queryDatabase("update work_orders set assigned_to = 'dana' where wonum = 'WO-1061'");
+  await restoreNetwork();
+  await tapSync(page);
+  await page.getByText('Changed by another user').waitFor();
+  await capture('conflict');
+});
+
+test("a person's work beside the crew", async ({ page, signIn, capture }) => {
+  await signIn('supervisor');
+  await page.setViewportSize(VARIANTS.tablet.viewport);
+  await openAssignments(page);
+  await getCrewCard(page, 'Mei Tanaka').click();
+  await page.getByText('Shift', { exact: true }).waitFor();
+  await capture('person-two-panes');
 });
 
 test('the assignment manager without work or crew', async ({

@@ -32,7 +32,11 @@ test('Start Center while the server fails', async ({
   restartApp,
   capture,
 }) => {
+  await setFault({ fault: 'noResponse', pathPrefix: '/portlets', count: 1 });
   await signIn('technician');
+  await capture('loading');
+
+  await restartApp();
   await setFault({ fault: 'noResponse', pathPrefix: '/offline/workorders/records' });
   await getButton(page, 'Download').click();
   await page.getByText(/of [\d,]+ records/).waitFor();

@@ -1,6 +1,7 @@
 import { getButton } from '../steps/navigation';
 import { addRequisitionItem, openDocument } from '../steps/purchasing';
 import { test } from '../support/screenshotTest';
+import { VARIANTS } from '../support/variants';
 
 test('requisitions and purchase orders', async ({ page, signIn, capture }) => {
   const goBack = (): Promise<void> => getButton(page, 'Back').click();
@@ -8,6 +9,8 @@ test('requisitions and purchase orders', async ({ page, signIn, capture }) => {
   await getButton(page, 'Requisitions').click();
   await page.getByText('PR-1008').waitFor();
   await capture('requisitions');
+  await page.setViewportSize(VARIANTS.tablet.viewport);
+  await page.getByText('Choose a requisition').waitFor();
   await openDocument(page, 'PR-1006');
   await getButton(page, 'Approve').waitFor();
   await capture('requisition');
@@ -28,6 +31,9 @@ test('requisitions and purchase orders', async ({ page, signIn, capture }) => {
   await capture('form-empty');
   await addRequisitionItem(page, 'BRG-6205');
   await page.getByLabel('Quantity').fill('12');
+  await getButton(page, 'Work order: None').click();
+  await getButton(page, /WO-1042/).click();
+  await getButton(page, /^Work order: WO-1042/).waitFor();
   await capture('form');
   await getButton(page, 'Save draft').click();
   await getButton(page, 'Edit').waitFor();

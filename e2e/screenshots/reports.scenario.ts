@@ -1,5 +1,6 @@
 import { acceptOfflineInvitation, getButton, openTab } from '../steps/navigation';
 import { getFirstPdfPage, openReports } from '../steps/reports';
+import { stubResponse } from '../steps/responses';
 import { test } from '../support/screenshotTest';
 
 test('reports', async ({ page, signIn, capture, cutNetwork, setDeviceConditions }) => {
@@ -49,4 +50,38 @@ test('reports', async ({ page, signIn, capture, cutNetwork, setDeviceConditions 
   await capture('offline-list');
   await getButton(page, 'Show saved reports').click();
   await capture('saved');
+});
+
+test('reports that fail', async ({ page, signIn, setFault, capture }) => {
+  const runButton = getButton(page, 'Run report');
+  await signIn('supervisor');
+  await openReports(page);
+  await getButton(page, /^Work order report/).click();
+  await runButton.click();
+  await capture('missing-choice');
+  await getButton(page, 'Back').click();
+
+  await getButton(page, /^Work backlog/).click();
+  await setFault({ fault: 'serverError', pathPrefix: '/reports/', count: 1 });
+  await runButton.click();
+  await page.getByRole('alert').waitFor();
+  await capture('run-failed');
+
+  // The viewer logs why it cannot parse the file.
+  page.removeAllListeners('console');
+  await stubResponse(page, '/reports/backlog', { body: '%%EOF' });
+  await runButton.click();
+  await page.getByText('Could not show this report').waitFor();
+  await capture('viewer-failed');
+  await getButton(page, 'Back').click();
+
+  await page.unrouteAll();
+  await setFault({ fault: 'noResponse', pathPrefix: '/reports/' });
+  await runButton.click();
+  await capture('running');
+  await getButton(page, 'Back').click();
+
+  await openTab(page, 'Saved 1');
+  await getButton(page, 'Delete Work backlog').click();
+  await capture('delete');
 });

@@ -18,3 +18,18 @@ for (const [role, title] of LAST_PORTLET_TITLES) {
     await capture(`${role}-scrolled`);
   });
 }
+
+test('the work behind a KPI', async ({ page, signIn, queryDatabase, capture }) => {
+  await queryDatabase(
+    "update start_center_portlets set target = 2 where source = 'meanTimeToRepair'",
+  );
+  await signIn('supervisor');
+  await getButton(page, /^Mean time to repair/).evaluate((element) =>
+    element.scrollIntoView({ block: 'center' }),
+  );
+  await capture('kpi-missed-target');
+
+  await getButton(page, /^Mean time to repair/).click();
+  await page.getByRole('list', { name: 'Mean time to repair' }).waitFor();
+  await capture('kpi-list');
+});

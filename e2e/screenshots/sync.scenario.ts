@@ -147,11 +147,19 @@ test('changes that belong together', async ({
   await getButton(page, /Raise follow-up “Realign the blower”/).click();
   await getButton(page, 'Discard').click();
   await capture('waiting-discard-dependents');
+  await page.getByRole('dialog').getByRole('button', { name: 'Photo' }).scrollIntoViewIfNeeded();
+  await capture('waiting-discard-attachments');
   await getButton(page, 'Discard 2 changes').click();
 
   await editAsOtherUser('WO-1038');
   await restoreNetwork();
-  await tapSync(page);
+  await openTab(page, 'Home');
+  await page.getByText('Connection is back').waitFor();
+  await capture('banner-reconnected');
+  await getButton(page, 'Sync').click();
+  await getButton(page, 'Review').waitFor();
+  await capture('banner-rejected');
+  await getButton(page, 'Review').click();
   await page.getByText('Changed by another user').waitFor();
   await capture('waiting-conflict-fields');
 });
