@@ -82,7 +82,7 @@ test('work orders without offline data', async ({
   const list = getWorkOrderList(page);
   await list.waitFor();
   await setFault({ fault: 'noResponse', pathPrefix: '/workorders/' });
-  await list.getByText('WO-1042').click();
+  await list.getByText('WO-1038').click();
   await capture('detail-loading');
 
   await cutNetwork();
