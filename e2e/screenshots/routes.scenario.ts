@@ -39,6 +39,10 @@ test('pump round', async ({ page, signIn, capture, scanWithCamera }) => {
   await fillTextbox(page, 'What is wrong?', 'Two bolts are missing');
   await getButton(page, 'Create work order').scrollIntoViewIfNeeded();
   await capture('stop-failed');
+  await getButton(page, 'Create work order').click();
+  await getButton(page, 'Location: Intake station').waitFor();
+  await capture('stop-work-order-form');
+  await getButton(page, 'Back').click();
   await getButton(page, 'Next stop').click();
   await capture('stop-out-of-range');
   await getButton(page, 'Save anyway').click();

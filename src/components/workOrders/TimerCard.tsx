@@ -62,7 +62,7 @@ export function TimerCard({ woId, timer, status }: TimerCardProps): ReactElement
   }
 
   return (
-    <Card title={t(isRunning ? 'workOrders.timer.running' : 'workOrders.timer.paused')}>
+    <Card gap="md" title={t(isRunning ? 'workOrders.timer.running' : 'workOrders.timer.paused')}>
       <Row>
         <Column gap="none" isFlexible>
           <ElapsedTime timer={timer} />

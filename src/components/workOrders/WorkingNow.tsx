@@ -46,7 +46,11 @@ function JobCard({ woId, timer }: { woId: string; timer?: LaborTimer }): ReactEl
           {description}
         </AppText>
         <AppText variant="caption" color="muted">
-          {joinDetails(wonum, assetDescription ?? locationDescription)}
+          {joinDetails(
+            wonum,
+            status !== 'INPRG' && t(`workOrderStatus.${status}`),
+            assetDescription ?? locationDescription,
+          )}
         </AppText>
       </Column>
       {count > 0 && (

@@ -52,3 +52,19 @@ export function getSignatureViewBox(
   const width = height * aspectRatio;
   return { x: (left + right - width) / 2, y: (top + bottom - height) / 2, width, height };
 }
+
+/** Returns the largest scale, up to 1, at which `strokes` fit a pad of `size` around its `anchor`. */
+export function calculateFitScale(
+  strokes: Stroke[],
+  anchor: Point,
+  size: { width: number; height: number },
+): number {
+  const pointScales = strokes
+    .flat()
+    .flatMap(({ x, y }) => [
+      (x < 0 ? anchor.x : size.width - anchor.x) / Math.abs(x),
+      (y < 0 ? anchor.y : size.height - anchor.y) / Math.abs(y),
+    ]);
+  // A pad that is not laid out has a size of 0.
+  return Math.min(1, ...pointScales) || 1;
+}

@@ -1,10 +1,14 @@
 import { parseDecimal } from '../parseNumber';
 import type { Limits } from './types';
 
+export const MAX_INTEGER_DIGIT_COUNT = 11;
+
+const MEASUREMENT_PATTERN = new RegExp(`^-?\\d{1,${MAX_INTEGER_DIGIT_COUNT}}(\\.\\d{1,4})?$`);
+
 /** Parses typed `text`. Returns `null` unless it is a number of at most 11 digits and 4 decimals. */
 export function parseMeasurement(text: string): number | null {
   const value = parseDecimal(text);
-  return /^-?\d{1,11}(\.\d{1,4})?$/.test(String(value)) ? value : null;
+  return MEASUREMENT_PATTERN.test(String(value)) ? value : null;
 }
 
 export function isOutsideLimits(value: number, { min, max }: Limits): boolean {

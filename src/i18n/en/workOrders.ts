@@ -98,7 +98,7 @@ export const workOrders = {
   main: {
     draft: {
       title: 'Draft until approved',
-      message: 'Work can start once a supervisor approves it.',
+      message: 'A supervisor must approve it before anyone can start work.',
     },
     readOnly: {
       title: 'Read-only',
@@ -206,7 +206,7 @@ export const workOrders = {
     log: 'Log this time',
     logElsewhere: 'Log on another job',
     notAccepted: 'This job is now {{status}}, so it takes no labor. Your time is kept.',
-    workOrderUnavailable: 'Its work order is not available. Your time is kept.',
+    workOrderUnavailable: 'Its work order cannot be opened, but your time is kept.',
     hoursHint: 'From your timer',
     discard: 'Discard timer',
     discardTitle: 'Discard the timer?',

@@ -8,6 +8,7 @@ import { AppText } from '../../components/AppText';
 import { lightTheme, radius, spacing } from '../../constants/theme';
 import {
   buildStrokePath,
+  calculateFitScale,
   getSignatureViewBox,
   type Point,
   type Stroke,
@@ -64,6 +65,7 @@ export function SignaturePad({
   const [size, setSize] = useState({ width: 0, height: 0 });
   // Points are relative to the middle of the line, so the strokes stay on it when the device rotates.
   const anchor = { x: size.width / 2, y: (size.height * BASELINE_PERCENT) / 100 };
+  const scale = calculateFitScale(strokes, anchor, size);
   const [activeStroke, setActiveStroke] = useState<Stroke>([]);
   // Several touch events can arrive between two renders.
   const touch = useRef<{ origin: Point; stroke: Stroke }>({ origin: { x: 0, y: 0 }, stroke: [] });
@@ -78,8 +80,8 @@ export function SignaturePad({
   function extendStroke({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
     const { origin, stroke } = touch.current;
     const point = {
-      x: clamp(pageX - origin.x, 0, size.width) - anchor.x,
-      y: clamp(pageY - origin.y, 0, size.height) - anchor.y,
+      x: (clamp(pageX - origin.x, 0, size.width) - anchor.x) / scale,
+      y: (clamp(pageY - origin.y, 0, size.height) - anchor.y) / scale,
     };
     touch.current.stroke = [...stroke, point];
     setActiveStroke(touch.current.stroke);
@@ -115,7 +117,7 @@ export function SignaturePad({
           </AppText>
         </View>
         <Svg width="100%" height="100%">
-          <G transform={`translate(${anchor.x} ${anchor.y})`}>
+          <G transform={`translate(${anchor.x} ${anchor.y}) scale(${scale})`}>
             <StrokePath strokes={[...strokes, activeStroke]} />
           </G>
         </Svg>

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildMeter } from '../../../../dev/fakeServer/fixtures/meters';
 import {
@@ -7,6 +7,7 @@ import {
   createInspectorServer,
 } from '../../../../dev/fakeServer/fixtures/routes';
 import { fillField, pressButton, pressControl, renderApp } from '../../../../dev/testing/renderApp';
+import { pressEnter, scanIntoField, scanWithHardware } from '../../../../dev/testing/scanning';
 import { createOfflineDevice } from '../../../../dev/testing/signedInDevice';
 import type { Meter } from '../../../domain/meters/types';
 import type { Question } from '../../../domain/routes/types';
@@ -36,7 +37,7 @@ it('moves to the next stop when the Enter key confirms the only reading', async 
   const { getQueue } = await startRoute([], [buildMeter()]);
 
   await fillField('Run hours', '510');
-  fireEvent(screen.getByLabelText('Run hours'), 'submitEditing');
+  await pressEnter('Run hours');
 
   await screen.findByText('Stop 2 of 2');
   expect(getQueue()[1]?.payload).toMatchObject({ value: '510', seq: 10 });
@@ -47,7 +48,7 @@ it('moves to the next stop when the Enter key confirms a reading after the answe
   await pressControl('radio', 'Pass');
 
   await fillField('Run hours', '510');
-  fireEvent(screen.getByLabelText('Run hours'), 'submitEditing');
+  await pressEnter('Run hours');
 
   expect(await screen.findByText('Stop 2 of 2')).toBeOnTheScreen();
 });
@@ -56,7 +57,7 @@ it('leaves an optional question open when the Enter key confirms a reading', asy
   const { getQueue } = await startRoute([buildQuestion({ isRequired: false })], [buildMeter()]);
   await fillField('Run hours', '510');
 
-  fireEvent(screen.getByLabelText('Run hours'), 'submitEditing');
+  await pressEnter('Run hours');
   await pressControl('radio', 'Pass');
   await pressButton('Next stop');
 
@@ -78,17 +79,28 @@ it('does not repeat an unchanged reading when a stop is saved again', async () =
   await pressButton('Next stop');
   await screen.findByText('Stop 2 of 2');
 
-  fireEvent(screen.getByTestId('hardware-scanner-input'), 'scan', 'p-102');
+  await scanWithHardware('p-102');
   await pressButton('Next stop');
 
   await screen.findByText('Stop 2 of 2');
   expect(getQueue().filter(({ kind }) => kind === 'meterReading.create')).toHaveLength(1);
 });
 
+it('keeps the typed reading when a hardware scanner types the next tag into its field', async () => {
+  await startRoute([], [buildMeter()]);
+  await fillField('Run hours', '510');
+
+  await scanIntoField('Run hours', '510P-103');
+  await screen.findByText('Stop 2 of 2');
+  await scanWithHardware('P-102');
+
+  expect(await screen.findByLabelText('Run hours')).toHaveDisplayValue('510');
+});
+
 it('says so when a scanned code is not on the route', async () => {
   await startRoute();
 
-  fireEvent(screen.getByTestId('hardware-scanner-input'), 'scan', 'B-201');
+  await scanWithHardware('B-201');
 
   expect(await screen.findByText('B-201 is not a stop on this route.')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { noop } from 'es-toolkit/function/noop';
 import { omit } from 'es-toolkit/object/omit';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { getDraftKey, type InspectionDraft, type StopInput } from '../../../domain/routes/draft';
 import { findNextSeq } from '../../../domain/routes/progress';
@@ -36,12 +36,19 @@ export function useInspectionRun(inspection: Inspection): InspectionRun {
   const [draft, setDraft] = useState<InspectionDraft>(
     storedDraft ?? { seq: findNextSeq(inspection), inputs: {} },
   );
+  // A scan into a field restores its text and opens another stop before the next render.
+  const latestDraft = useRef(draft);
   const getGpsStamp = useGpsStamp();
   const { saveChanges } = useSaveChanges();
 
+  function showDraft(nextDraft: InspectionDraft): void {
+    latestDraft.current = nextDraft;
+    setDraft(nextDraft);
+  }
+
   function updateDraft(changes: Partial<InspectionDraft>): void {
-    setDraft({ ...draft, ...changes });
-    storeDraft({ ...draft, ...changes }).catch(noop);
+    showDraft({ ...latestDraft.current, ...changes });
+    storeDraft(latestDraft.current).catch(noop);
   }
 
   async function saveWithDraft(
@@ -50,7 +57,7 @@ export function useInspectionRun(inspection: Inspection): InspectionRun {
   ): Promise<boolean> {
     const storedValues = { [draftKey]: nextDraft };
     const isSaved = await saveChanges(changes, { storedValues, isOneTapAction: true });
-    if (isSaved && nextDraft) setDraft(nextDraft);
+    if (isSaved && nextDraft) showDraft(nextDraft);
     return isSaved;
   }
 

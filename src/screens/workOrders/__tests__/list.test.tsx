@@ -108,6 +108,18 @@ it('names a search that has no results', async () => {
   expect(await screen.findByText('No results for “turbine”')).toBeVisible();
 });
 
+it('returns to My assignments when a search of all work orders is cleared', async () => {
+  const server = createServerWith(buildWorkOrder({ wonum: 'WO-2', assignedTo: 'lee' }));
+  await renderApp(await createSignedInDevice(server), { route });
+  await fillField('Search work orders', 'seal');
+  await pressButton('Search all work orders');
+  await screen.findByText('WO-2');
+
+  await pressButton('Clear search');
+
+  expect(await screen.findByText('No work orders here')).toBeOnTheScreen();
+});
+
 it('retries a page that failed', async () => {
   const server = createServerWith(...buildWorkOrders(60));
   await renderApp(await createSignedInDevice(server), { route });

@@ -15,12 +15,19 @@ import { useRecord } from '../../../hooks/useRecord';
 import { ClearableField } from './ClearableField';
 import type { WorkOrderForm } from './useWorkOrderForm';
 
-export function AssetFields({ form: { control } }: { form: WorkOrderForm }): ReactElement {
+interface AssetFieldsProps {
+  form: WorkOrderForm;
+  /** A new work order without a location takes that of its asset. */
+  isNew?: boolean;
+}
+
+export function AssetFields({ form: { control }, isNew }: AssetFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { field: assetField } = useController({ control, name: 'assetnum' });
   const { field: locationField } = useController({ control, name: 'location' });
   const asset = useRecord('asset', assetField.value).data;
-  const location = useRecord('location', locationField.value).data;
+  const inheritedLocation = isNew ? asset?.location : null;
+  const location = useRecord('location', locationField.value ?? inheritedLocation ?? null).data;
   const assetPicker = useDisclosure();
   const locationPicker = useDisclosure();
   const assetLabel = t('workOrders.form.asset');

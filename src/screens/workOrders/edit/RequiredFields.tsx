@@ -9,6 +9,9 @@ import { describePriority } from '../../../components/workOrders/describePriorit
 import { MAX_DESCRIPTION_LENGTH, PRIORITIES } from '../../../domain/workOrders/fieldValues';
 import type { WorkOrderForm } from './useWorkOrderForm';
 
+/** A longer initial description, such as that of a failed inspection, gets a box that shows it all. */
+const MAX_SINGLE_LINE_LENGTH = 36;
+
 interface RequiredFieldsProps {
   form: WorkOrderForm;
   autoFocus?: boolean;
@@ -17,6 +20,7 @@ interface RequiredFieldsProps {
 /** The two fields that every work order needs. */
 export function RequiredFields({ form, autoFocus }: RequiredFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const initialLength = form.formState.defaultValues?.description?.length ?? 0;
   return (
     <Card gap="lg">
       <FormTextField
@@ -25,6 +29,8 @@ export function RequiredFields({ form, autoFocus }: RequiredFieldsProps): ReactE
         label={t('workOrders.form.description')}
         placeholder={t('workOrders.form.descriptionPlaceholder')}
         maxLength={MAX_DESCRIPTION_LENGTH}
+        multiline={initialLength > MAX_SINGLE_LINE_LENGTH}
+        submitBehavior="blurAndSubmit"
         enterKeyHint="done"
         autoFocus={autoFocus}
       />

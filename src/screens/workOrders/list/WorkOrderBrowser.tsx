@@ -25,6 +25,7 @@ interface WorkOrderBrowserProps {
   initialSelectedId?: string;
   /** Offered when the list is empty. */
   onClearFilter?: () => void;
+  onClearSearch?: () => void;
 }
 
 /** A searchable list of work orders, beside the open one on a wide window. */
@@ -34,6 +35,7 @@ export function WorkOrderBrowser({
   filterChips,
   initialSelectedId,
   onClearFilter,
+  onClearSearch,
 }: WorkOrderBrowserProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -53,11 +55,20 @@ export function WorkOrderBrowser({
     />
   );
 
+  function changeSearch(text: string): void {
+    setSearch(text);
+    if (text === '') onClearSearch?.();
+  }
+
   function renderList({ selectedId, onOpen }: ListSelection): ReactElement {
     return (
       <Screen title={title} layout="fill" headerActions={createButton}>
         <ListToolbar>
-          <WorkOrderSearchField totalCount={list.totalCount} onSearch={setSearch} onOpen={onOpen} />
+          <WorkOrderSearchField
+            totalCount={list.totalCount}
+            onSearch={changeSearch}
+            onOpen={onOpen}
+          />
           {filterChips}
         </ListToolbar>
         <PagedList

@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
+import { useNestedSelection } from '../../../components/layout/useNestedSelection';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { STATUS_APPEARANCES } from '../../../components/workOrders/StatusBadge';
@@ -17,9 +18,14 @@ export function FollowUpsCard({ workOrder: { id } }: WorkOrderProps): ReactEleme
   const navigation = useAppNavigation();
   const filter = useMemo(() => ({ parentWoId: id, sort: 'newest' as const }), [id]);
   const followUps = useWorkOrderList(filter).data ?? [];
+  const title = t('workOrders.main.followUps');
+  const { onOpen } = useNestedSelection({
+    openInTwoPanes: (initialSelectedId) =>
+      navigation.push('FilteredWorkOrders', { title, filter, initialSelectedId }),
+    openDetail: (woId) => navigation.push('WorkOrderDetail', { woId }),
+  });
   if (followUps.length === 0) return null;
 
-  const title = t('workOrders.main.followUps');
   return (
     <ListCard title={title}>
       {followUps.slice(0, MAX_ROW_COUNT).map(({ id: woId, wonum, description, status }) => (
@@ -28,7 +34,7 @@ export function FollowUpsCard({ workOrder: { id } }: WorkOrderProps): ReactEleme
           {...STATUS_APPEARANCES[status]}
           title={description}
           subtitle={joinDetails(wonum, t(`workOrderStatus.${status}`))}
-          onPress={() => navigation.push('WorkOrderDetail', { woId, wonum })}
+          onPress={() => onOpen(woId)}
         />
       ))}
       {followUps.length > MAX_ROW_COUNT && (
