@@ -112,6 +112,12 @@ test('refused reads', async ({ page, signIn, capture, queryDatabase }) => {
   await capture('detail-not-permitted');
 });
 
+test('unassigned work, for a supervisor', async ({ page, signIn, capture }) => {
+  await signIn('supervisor');
+  await openWorkOrder(page, 'WO-1061');
+  await capture('detail-unassigned');
+});
+
 test('a slow save', async ({ page, signIn, capture, setFault }) => {
   await signIn('technician');
   await openWorkOrder(page, 'WO-1042');

@@ -13,3 +13,7 @@ export function hasLockout({ safetyItems }: WorkOrder): boolean {
 export function getLoggedHours({ labor }: WorkOrder): number {
   return sumBy(labor, ({ hours }) => hours);
 }
+
+export function isAwaitingAssignment({ status, assignedTo }: WorkOrder): boolean {
+  return status === 'APPR' && assignedTo === null;
+}

@@ -63,7 +63,6 @@ export const workOrders = {
     followUp: 'Follow-up',
     reading: 'Reading',
     edit: 'Edit',
-    assign: 'Assign',
   },
   statusAction: {
     WAPPR: 'Return for approval',

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildPlannerProfile } from '../../../../dev/fakeServer/fixtures/assignments';
 import { pressButton, pressControl } from '../../../../dev/testing/renderApp';
 import { renderWorkOrder } from '../../../../dev/testing/renderWorkOrder';
 import { createSignedInDevice } from '../../../../dev/testing/signedInDevice';
@@ -51,6 +52,21 @@ it('has no actions on a closed work order', async () => {
 
   expect(screen.queryByRole('button', { name: /Add labor|Change status/ })).toBeNull();
 });
+
+it.each([
+  ['Assign', 2, null],
+  ['Reassign', 1, 'tom'],
+])(
+  'gives a planner the %s button %d times when assignedTo is %s',
+  async (name, expectedCount, assignedTo) => {
+    await renderWorkOrder({ assignedTo }, (server) => {
+      server.profiles = [buildPlannerProfile()];
+      return createSignedInDevice(server);
+    });
+
+    expect(screen.getAllByRole('button', { name })).toHaveLength(expectedCount);
+  },
+);
 
 it('opens the safety plan from its summary', async () => {
   await renderDetail({ safetyItems: [{ type: 'lockout', text: 'Lock breaker MCC-2' }] });

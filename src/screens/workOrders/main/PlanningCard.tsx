@@ -5,17 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { DetailRow } from '../../../components/DetailRow';
 import { ListCard } from '../../../components/ListCard';
-import { OPEN_STATUSES } from '../../../domain/workOrders/statusRules';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { useHasGrant } from '../../../hooks/useProfile';
 import { joinDetails } from '../../../i18n/createFormatter';
 import type { WorkOrderProps } from '../detail/types';
+import { useWorkOrderPermissions } from '../detail/useWorkOrderPermissions';
 
 export function PlanningCard({ workOrder }: WorkOrderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const canAssign = useHasGrant('assignments.assign') && OPEN_STATUSES.includes(workOrder.status);
+  const { canAssign } = useWorkOrderPermissions(workOrder);
   const { formatDay, formatHours } = useFormatter();
   const { workType, assignedToName, dueDate, dueTime, scheduledDate, estimatedHours } = workOrder;
   return (
@@ -44,7 +43,7 @@ export function PlanningCard({ workOrder }: WorkOrderProps): ReactElement {
         <Button
           variant="text"
           icon={UserRoundPlus}
-          label={t('workOrders.actions.assign')}
+          label={t(workOrder.assignedTo ? 'assignments.reassign' : 'assignments.assign')}
           onPress={() => navigation.navigate('AssignmentForm', { woId: workOrder.id })}
         />
       )}

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { WorkOrderStatus } from '../../../api/types';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
-import { hasLockout } from '../../../domain/workOrders/selectors';
+import { hasLockout, isAwaitingAssignment } from '../../../domain/workOrders/selectors';
 import { getNextStatus, getOtherStatuses } from '../../../domain/workOrders/statusRules';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDisclosure } from '../../../hooks/useDisclosure';
@@ -22,7 +22,7 @@ import { DOUBLE_TAP_INTERVAL_MS } from './useDoubleTapGuard';
 export function WorkOrderActions({ workOrder }: WorkOrderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { canReport } = useWorkOrderPermissions(workOrder);
+  const { canReport, canAssign } = useWorkOrderPermissions(workOrder);
   const { changeStatus } = useChangeStatus(workOrder);
   const statusSheet = useDisclosure();
   const safetySheet = useDisclosure();
@@ -30,6 +30,7 @@ export function WorkOrderActions({ workOrder }: WorkOrderProps): ReactElement {
   const { id: woId, rowstamp } = workOrder;
   const nextStatus = getNextStatus(workOrder);
   const hasTimerButton = canReport && workOrder.status === 'INPRG';
+  const hasAssignButton = canAssign && isAwaitingAssignment(workOrder);
 
   async function saveStatus(status: WorkOrderStatus): Promise<void> {
     safetySheet.close();
@@ -57,10 +58,19 @@ export function WorkOrderActions({ workOrder }: WorkOrderProps): ReactElement {
       {hasTimerButton && <TimerButton woId={woId} />}
       {nextStatus && (
         <Button
+          variant={hasAssignButton ? 'outline' : 'primary'}
           isFlexible
           label={t(`workOrders.statusAction.${nextStatus}`)}
           isDisabled={isChanging}
           onPress={() => requestStatus(nextStatus)}
+        />
+      )}
+      {hasAssignButton && (
+        <Button
+          isFlexible
+          label={t('assignments.assign')}
+          isDisabled={isChanging}
+          onPress={() => navigation.navigate('AssignmentForm', { woId })}
         />
       )}
       {getOtherStatuses(workOrder).length > 0 && renderSheetButton()}
