@@ -1,5 +1,6 @@
 import {
   useInfiniteQuery,
+  useQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
@@ -45,9 +46,8 @@ function usePages<Row>(
     {
       queryKey: [origin, 'pages', source.query],
       queryFn: async ({ pageParam: cursor, signal, queryKey }): Promise<Snapshot<Page<Row>>> => {
-        const snapshot = await (origin === 'server'
-          ? records.fetchPage(source, cursor, signal)
-          : records.loadPage(source, cursor));
+        if (origin === 'local') return records.loadPage(source, cursor);
+        const snapshot = await records.fetchPage(source, cursor, signal);
         // Only the first page has the count. The others inherit it, so it outlives that page.
         const totalCount =
           snapshot.data.totalCount ??
@@ -66,6 +66,22 @@ function usePages<Row>(
     },
     queryClient,
   );
+}
+
+/** Counts the stored rows after `firstPage` is shown, unless that page holds them all. */
+function useLocalRowCount<Row>(source: ListSource<Row>, firstPage: Page<Row> | undefined): number | undefined {
+  const { records, queryClient } = useUserServices();
+  const hasOtherPages = Boolean(firstPage?.nextCursor ?? firstPage?.previousCursor);
+  const { data: rowCount } = useQuery(
+    {
+      queryKey: ['local', 'rowCount', source.query],
+      queryFn: () => records.countStoredRows(source),
+      gcTime: 0,
+      enabled: hasOtherPages,
+    },
+    queryClient,
+  );
+  return hasOtherPages ? rowCount : firstPage?.items.length;
 }
 
 /**
@@ -98,7 +114,10 @@ export function usePagedList<Row extends IdentifiedRow>(
     () => getRowCountChange(query, serverCopies, pendingRecords),
     [query, serverCopies, pendingRecords],
   );
-  const storedCount = snapshots?.[0]?.data.totalCount ?? undefined;
+  const isLocal = read === local;
+  const firstPage = snapshots?.[0]?.data;
+  const localRowCount = useLocalRowCount(source, isLocal ? firstPage : undefined);
+  const storedCount = firstPage?.totalCount ?? localRowCount;
 
   function refreshFromFirstRow(): Promise<unknown> {
     const origin = policy.isServerEnabled ? 'server' : 'local';
@@ -112,7 +131,7 @@ export function usePagedList<Row extends IdentifiedRow>(
   return {
     data: rows,
     error: rows || read.isFetching ? null : read.error,
-    isLocal: read === local,
+    isLocal,
     refresh: refreshFromFirstRow,
     totalCount: storedCount === undefined ? undefined : Math.max(0, storedCount + rowCountChange),
     next: {

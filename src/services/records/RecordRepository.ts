@@ -126,20 +126,20 @@ export class RecordRepository {
     this.assertDownloaded(source.datasets, source.partition);
     const appliedBatchCount = this.getAppliedBatchCount();
     const offset = Number(cursor ?? 0);
-    const data = await this.context.database.runQuery(async (runner) => {
-      const range = { offset, limit: PAGE_SIZE + 1 };
-      const records = await selectRecordsByQuery(runner, source.query, range);
-      const hasNextPage = records.length > PAGE_SIZE;
-      const page: Page<Row> = {
-        items: records.slice(0, PAGE_SIZE).map((record) => record.data as Row),
-        nextCursor: hasNextPage ? String(offset + PAGE_SIZE) : null,
-        previousCursor: offset > 0 ? String(offset - PAGE_SIZE) : null,
-      };
-      if (offset > 0) return page;
-      const totalCount = hasNextPage ? await countRecords(runner, source.query) : records.length;
-      return { ...page, totalCount };
-    });
+    const records = await this.context.database.runQuery((runner) =>
+      selectRecordsByQuery(runner, source.query, { offset, limit: PAGE_SIZE + 1 }),
+    );
+    const data: Page<Row> = {
+      items: records.slice(0, PAGE_SIZE).map((record) => record.data as Row),
+      nextCursor: records.length > PAGE_SIZE ? String(offset + PAGE_SIZE) : null,
+      previousCursor: offset > 0 ? String(offset - PAGE_SIZE) : null,
+    };
     return { data, appliedBatchCount };
+  }
+
+  /** Separate from `loadPage`, because counting a long list takes several times as long as a page. */
+  countStoredRows<Row>({ query }: ListSource<Row>): Promise<number> {
+    return this.context.database.runQuery((runner) => countRecords(runner, query));
   }
 
   async loadAllRows<Row>(source: ListSource<Row>): Promise<Snapshot<Row[]>> {

@@ -27,9 +27,8 @@ function getReadiness(device: TestDevice) {
   return getOfflineReadiness(device.user.offlineDataStore.getState(), new Date());
 }
 
-async function countStoredWorkOrders(device: TestDevice) {
-  const { data } = await device.user.records.loadPage(createWorkOrderListSource({}, 'dana'));
-  return data.totalCount;
+function countStoredWorkOrders(device: TestDevice) {
+  return device.user.records.countStoredRows(createWorkOrderListSource({}, 'dana'));
 }
 
 /** Calls `action` once, when the download has stored at least `storedCount` records. */
