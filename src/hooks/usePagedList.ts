@@ -69,7 +69,10 @@ function usePages<Row>(
 }
 
 /** Counts the stored rows after `firstPage` is shown, unless that page holds them all. */
-function useLocalRowCount<Row>(source: ListSource<Row>, firstPage: Page<Row> | undefined): number | undefined {
+function useLocalRowCount<Row>(
+  source: ListSource<Row>,
+  firstPage: Page<Row> | undefined,
+): number | undefined {
   const { records, queryClient } = useUserServices();
   const hasOtherPages = Boolean(firstPage?.nextCursor ?? firstPage?.previousCursor);
   const { data: rowCount } = useQuery(

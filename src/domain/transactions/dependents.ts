@@ -23,3 +23,21 @@ export function findDependents<Item extends Transaction>(
   }
   return dependents;
 }
+
+/** Keeps the order of `transactions`, except that a creation moves ahead of the first use of its ID. */
+export function sortByDependency<Item extends Transaction>(transactions: Item[]): Item[] {
+  const creatorsById = new Map<unknown, Item>(
+    transactions.flatMap((item) => getCreatedIds(item).map((id) => [id, item] as const)),
+  );
+  const visited = new Set<Item>();
+  const sorted: Item[] = [];
+  function visitTransaction(transaction: Item | undefined): void {
+    if (!transaction || visited.has(transaction)) return;
+    visited.add(transaction);
+    for (const value of Object.values(transaction.payload))
+      visitTransaction(creatorsById.get(value));
+    sorted.push(transaction);
+  }
+  transactions.forEach(visitTransaction);
+  return sorted;
+}

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { differenceBy } from 'es-toolkit/array/differenceBy';
+import { dropWhile } from 'es-toolkit/array/dropWhile';
 
 import type { SyncRecord } from '../../api/types';
 import type { QueryRunner } from '../../database/Database';
@@ -14,7 +15,7 @@ import {
 import { createRecordMap, getRecordKey, getReferenceKey } from '../../domain/records/recordKeys';
 import { getBatchLimitStatus, measureByteCount } from '../../domain/transactions/batchLimits';
 import { rebaseChanges } from '../../domain/transactions/conflicts';
-import { findDependents } from '../../domain/transactions/dependents';
+import { findDependents, sortByDependency } from '../../domain/transactions/dependents';
 import {
   getReferences,
   getSubjectReference,
@@ -77,6 +78,7 @@ export class TransactionQueue {
     return this.commitWrite(async (runner, { transactions }) => {
       getEditableTransaction(transactions, localId);
       await updateTransactions(runner, [localId], { kind, payload, ...QUEUED });
+      await restoreDependencyOrder(runner);
       return this.readState(runner);
     });
   }
@@ -89,6 +91,7 @@ export class TransactionQueue {
         const payload = { ...item.payload, woId };
         await updateTransactions(runner, [item.localId], { payload, ...QUEUED });
       }
+      await restoreDependencyOrder(runner);
       return this.readState(runner);
     });
   }
@@ -193,6 +196,17 @@ export class TransactionQueue {
       pendingRecords,
     };
   }
+}
+
+/** An edit can point a change at a record that a later change creates. */
+async function restoreDependencyOrder(runner: QueryRunner): Promise<void> {
+  const transactions = await selectTransactions(runner);
+  const reordered = dropWhile(
+    sortByDependency(transactions),
+    (item, index) => item === transactions[index],
+  );
+  await deleteTransactions(runner, getLocalIds(reordered));
+  await insertTransactions(runner, reordered);
 }
 
 /** The server may already have applied an item that is `sending`, so it cannot change. */
