@@ -27,5 +27,6 @@ export function describeError(error: unknown): string {
   if (code === 'ECONNREFUSED' || code === 'ENOTFOUND') {
     return `Cannot connect to PostgreSQL (${code}). ${CONNECTION_ADVICE}`;
   }
+  if (code === 'EISDIR') return 'The path is a directory. Name a file.';
   return code === 'ENOENT' && path ? `No such file or directory: ${path}` : cause.message;
 }

@@ -1,7 +1,6 @@
 import type { Command } from 'commander';
 
 import {
-  copyGroup,
   createGroup,
   deleteGroup,
   listGroups,
@@ -28,12 +27,12 @@ export function addGroupCommands(program: Command, context: CliContext): void {
     .description('create a security group')
     .requiredOption('--name <name>', 'the name of the group')
     .option(...APPROVAL_LIMIT_OPTION)
-    .option('--copy-from <groupId>', 'start with the grants and start center of this group')
+    .option(
+      '--copy-from <groupId>',
+      'start with the grants, approval limit and start center of this group',
+    )
     .action(async (groupId: string, options: GroupSettings & { copyFrom?: string }) => {
-      await runInTransaction(context, async (database) => {
-        await createGroup(database, groupId, options);
-        if (options.copyFrom) await copyGroup(database, options.copyFrom, groupId);
-      });
+      await runInTransaction(context, (database) => createGroup(database, groupId, options));
       context.printOutput(`Created group ${groupId.toLowerCase()}.`);
     });
 

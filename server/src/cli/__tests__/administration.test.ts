@@ -23,6 +23,12 @@ describe('sites', () => {
     expect((await runCommand('sites list')).output).toMatch(/WEST +West +Europe\/Lisbon +EUR/);
   });
 
+  it('does not replace a time zone with its legacy name', async () => {
+    await runCommand('sites create PUNE --name Pune --time-zone Asia/Kolkata --currency INR');
+
+    expect((await runCommand('sites list')).output).toMatch(/PUNE +Pune +Asia\/Kolkata/);
+  });
+
   it('changes only the given settings', async () => {
     await runCommand('sites create EAST --name East --time-zone Europe/Berlin --currency EUR');
 
@@ -169,6 +175,22 @@ describe('groups', () => {
     const { body } = await getJson(await createUser('fitter'), '/portlets');
 
     expect(body.items[0].title).toBe('My work');
+  });
+
+  it('copies the approval limit of another group', async () => {
+    await runCommand('groups create buyer --name Buyer --approval-limit 2500');
+
+    await runCommand('groups create deputy --name Deputy --copy-from buyer');
+
+    expect((await runCommand('groups list')).output).toMatch(/^deputy .* 2500\.00$/m);
+  });
+
+  it('prefers a given approval limit to the copied one', async () => {
+    await runCommand('groups create foreman --name Foreman --approval-limit 2500');
+
+    await runCommand('groups create chief --name Chief --copy-from foreman --approval-limit none');
+
+    expect((await runCommand('groups list')).output).toMatch(/^chief .* none$/m);
   });
 
   it.each(['2500.50', 'none'])('sets the approval limit %s', async (limit) => {

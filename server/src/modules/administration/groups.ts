@@ -82,39 +82,43 @@ export async function removeGrants(
   await database.delete(groupGrants).where(and(eq(groupGrants.groupId, group.groupId), isRemoved));
 }
 
+/** With `copyFrom`, the group gets that group's grants and start center, and by default its approval limit. */
 export async function createGroup(
   database: Database,
   groupId: string,
-  settings: GroupSettings,
+  { copyFrom, ...settings }: GroupSettings & { copyFrom?: string },
 ): Promise<void> {
   const schema = settingsSchema.extend({ groupId: identifierSchema.toLowerCase() });
+  const source = copyFrom ? await getGroup(database, copyFrom) : undefined;
   const [group] = await database
     .insert(securityGroups)
-    .values(parseInput(schema, { ...settings, groupId }))
+    .values({
+      approvalLimit: source?.approvalLimit,
+      ...parseInput(schema, { ...settings, groupId }),
+    })
     .onConflictDoNothing()
     .returning();
   if (!group) {
     throw new InputError(`Group "${groupId}" already exists. Change it with "groups update".`);
   }
+  if (!source) return;
+  await addGrants(database, group.groupId, source.grants);
+  await copyStartCenter(database, source.groupId, group.groupId);
 }
 
-/** Gives the new group `groupId` the grants and the start center of `sourceGroupId`. */
-export async function copyGroup(
+async function copyStartCenter(
   database: Database,
   sourceGroupId: string,
   groupId: string,
 ): Promise<void> {
-  const source = await getGroup(database, sourceGroupId);
-  const target = await getGroup(database, groupId);
-  await addGrants(database, groupId, source.grants);
   const portlets = await database
     .select()
     .from(startCenterPortlets)
-    .where(eq(startCenterPortlets.groupId, source.groupId));
+    .where(eq(startCenterPortlets.groupId, sourceGroupId));
   await insertRows(
     database,
     startCenterPortlets,
-    portlets.map((portlet) => ({ ...portlet, groupId: target.groupId })),
+    portlets.map((portlet) => ({ ...portlet, groupId })),
   );
 }
 

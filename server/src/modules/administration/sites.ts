@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 
@@ -9,24 +9,17 @@ import { identifierSchema, nameSchema } from './schemas.js';
 
 export type Site = typeof sites.$inferSelect;
 
-function getCanonicalTimeZone(timeZone: string): string {
-  return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
-}
-
 /** Intl also accepts abbreviations, and takes "BST" for Bangladesh. */
 function isIanaTimeZone(timeZone: string): boolean {
-  const [error] = attempt(() => getCanonicalTimeZone(timeZone));
+  const [error] = attempt(() => new Intl.DateTimeFormat('en', { timeZone }));
   return error === null && /\/|^UTC$/i.test(timeZone);
 }
 
 const settingsSchema = z.object({
   name: nameSchema,
-  timeZone: z
-    .string()
-    .refine(isIanaTimeZone, {
-      error: ({ input }) => `"${String(input)}" is not an IANA time zone, such as America/Chicago.`,
-    })
-    .transform(getCanonicalTimeZone),
+  timeZone: z.string().refine(isIanaTimeZone, {
+    error: ({ input }) => `"${String(input)}" is not an IANA time zone, such as America/Chicago.`,
+  }),
   currency: z
     .string()
     .toUpperCase()
@@ -36,6 +29,22 @@ const settingsSchema = z.object({
   allowsNegativeBalances: z.boolean().optional(),
 });
 export type SiteSettings = z.input<typeof settingsSchema>;
+
+/**
+ * Returns PostgreSQL's spelling of `timeZone`, which reports and KPIs pass to it. Intl's can be a
+ * legacy name, such as Asia/Calcutta, that the database's system lacks.
+ */
+async function resolveTimeZone(database: Database, timeZone: string): Promise<string> {
+  const {
+    rows: [zone],
+  } = await database.execute<{ name: string }>(
+    sql`select name from pg_timezone_names where lower(name) = lower(${timeZone})`,
+  );
+  if (zone) return zone.name;
+  throw new InputError(
+    `PostgreSQL does not know the time zone "${timeZone}". Use its current IANA name.`,
+  );
+}
 
 export function listSites(database: Database): Promise<Site[]> {
   return database.select().from(sites).orderBy(sites.siteId);
@@ -69,7 +78,8 @@ export async function createSite(
   if (findSite(await listSites(database), siteId)) {
     throw new InputError(`Site "${siteId}" already exists. Change it with "sites update".`);
   }
-  await database.insert(sites).values(site);
+  const timeZone = await resolveTimeZone(database, site.timeZone);
+  await database.insert(sites).values({ ...site, timeZone });
 }
 
 export async function updateSite(
@@ -78,8 +88,10 @@ export async function updateSite(
   settings: Partial<SiteSettings>,
 ): Promise<void> {
   const site = await getSite(database, siteId);
+  const values = parseInput(settingsSchema.partial(), settings);
+  const timeZone = values.timeZone && (await resolveTimeZone(database, values.timeZone));
   await database
     .update(sites)
-    .set(parseInput(settingsSchema.partial(), settings))
+    .set({ ...values, timeZone })
     .where(eq(sites.siteId, site.siteId));
 }

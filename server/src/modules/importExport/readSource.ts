@@ -57,7 +57,7 @@ export function assertKeyColumns(source: Source, fields: NamedField[], defaults:
     const hasValues = source.columnsByField.has(field) || field.name in defaults;
     if (field.isKey && !hasValues) {
       throw new InputError(
-        `No column holds ${field.name}. Add one, or name it with --map ${field.name}=<column>. ${describeHeader(source.header)}`,
+        `No column holds ${field.name}. Add one, name it with --map ${field.name}=<column>, or add --default ${field.name}=<value>. ${describeHeader(source.header)}`,
       );
     }
   }

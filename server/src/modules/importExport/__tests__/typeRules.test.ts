@@ -83,6 +83,15 @@ describe('balances', () => {
     ]);
   });
 
+  it("adds the adjustments of an item's bins to its total", async () => {
+    await importCsv('balances', [header, 'B-1,MAIN,A-1,10', 'B-1,MAIN,A-2,5']);
+
+    await importCsv('balances', [header, 'B-1,MAIN,A-1,7', 'B-1,MAIN,A-2,6']);
+
+    const { body } = await getJson(await createUser('clerk'), '/items/B-1');
+    expect(body).toMatchObject({ totalBal: 13, balances: [{ currentBal: 7 }, { currentBal: 6 }] });
+  });
+
   it('refuses a negative balance that the site does not allow', async () => {
     expect((await importCsv('balances', [header, 'B-1,MAIN,A-1,-2'])).errors).toContain(
       '-2 is negative.',

@@ -57,7 +57,10 @@ export const itemsType = defineTableType({
         'Price',
       ],
     },
-    reorderPoint: { type: quantityType, labels: ['MINLEVEL', 'Reorder level', 'Minimum', 'Min'] },
+    reorderPoint: {
+      type: quantityType,
+      labels: ['MINLEVEL', 'Reorder level', 'Minimum', 'Min', 'Min qty'],
+    },
     barcode: { type: barcodeType, labels: ['UPC', 'EAN', 'GTIN'] },
   },
 });

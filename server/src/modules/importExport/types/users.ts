@@ -60,7 +60,11 @@ const userTableType = defineTableType<UserRow>({
   table: users,
   fields: {
     username: { type: usernameType, isKey: true, labels: USERNAME_LABELS },
-    displayName: { type: createTextType(200), isRequired: true, labels: ['Name', 'Full name'] },
+    displayName: {
+      type: createTextType(200),
+      isRequired: true,
+      labels: ['Name', 'Full name', 'Employee name'],
+    },
     groups: {
       type: createListType(createReferenceType(groupReference), 'security groups'),
       labels: ['GROUPNAME', 'Group', 'Security groups', 'Security group', 'Roles', 'Role'],

@@ -78,7 +78,16 @@ export const workOrderFields: Record<string, Field> = {
   },
   reportedAt: {
     type: instantType,
-    labels: ['REPORTDATE', 'Reported date', 'Date reported', 'Reported', 'Created', 'Created on'],
+    labels: [
+      'REPORTDATE',
+      'Reported date',
+      'Date reported',
+      'Reported',
+      'Created',
+      'Created on',
+      'Date created',
+      'Created date',
+    ],
     // History would otherwise sort as the newest work, reported after it was finished.
     defaultValue: ({ startedAt, finishedAt }) =>
       [startedAt, finishedAt].find(isString) ?? new Date().toISOString(),
@@ -93,7 +102,15 @@ export const workOrderFields: Record<string, Field> = {
   startedAt: { type: instantType, labels: ['ACTSTART', 'Actual start', 'Started'] },
   finishedAt: {
     type: instantType,
-    labels: ['ACTFINISH', 'Actual finish', 'Finished', 'Completed on', 'Completed date'],
+    labels: [
+      'ACTFINISH',
+      'Actual finish',
+      'Finished',
+      'Completed on',
+      'Completed date',
+      'Date completed',
+      'Completion date',
+    ],
   },
   ...coordinateFields,
 };
