@@ -28,14 +28,15 @@ export function buildLocationTreeCondition(
   location: string | undefined,
 ): SQL | undefined {
   if (!location) return undefined;
-  return sql`${column} in (
+  // With `in`, PostgreSQL overestimates the subtree and does not use an index on `column`.
+  return sql`${column} = any(array(
     with recursive subtree as (
       select location from ${locations} where site_id = ${siteId} and location = ${location}
       union
       select child.location from ${locations} child
       join subtree on child.site_id = ${siteId} and child.parent_location = subtree.location
     )
-    select location from subtree)`;
+    select location from subtree))`;
 }
 
 export function buildBinCondition(

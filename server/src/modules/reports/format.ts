@@ -1,5 +1,6 @@
 import { tz } from '@date-fns/tz';
 import { format, parseISO } from 'date-fns';
+import { memoize } from 'es-toolkit';
 
 import { formatNumber } from '../../formatNumbers.js';
 import type { SessionUser } from '../auth/sessionUser.js';
@@ -28,7 +29,7 @@ export function createSiteFormatter({ timeZone, currency }: SessionUser['site'])
     signDisplay: 'negative',
   });
   return {
-    formatDate: (value) => format(parseISO(value, inSiteZone), 'd MMM yyyy'),
+    formatDate: memoize((value: string) => format(parseISO(value, inSiteZone), 'd MMM yyyy')),
     formatDateTime: (instant) => format(instant, 'd MMM yyyy, HH:mm', inSiteZone),
     formatMoney: (amount) => (amount === null ? '–' : moneyFormat.format(amount)),
   };

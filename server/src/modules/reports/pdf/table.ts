@@ -22,20 +22,21 @@ function layOutRow(pdf: Pdf, columns: Column[], row: Cell[], rowStyle: TextStyle
   const scale = getContentWidth(pdf) / sumBy(columns, ({ width }) => width);
   const cells = columns.map(({ width, align }, index) => {
     const value = row[index] ?? '';
-    const cell: StyledCell = typeof value === 'string' ? { text: value } : value;
+    const { text, detail, tone }: StyledCell = typeof value === 'string' ? { text: value } : value;
     const offset = sumBy(columns.slice(0, index), (column) => column.width);
     return {
-      ...cell,
+      text,
+      detail,
       align,
       x: MARGINS.left + offset * scale + PADDING,
       width: width * scale - 2 * PADDING,
-      style: { ...rowStyle, color: cell.tone ?? rowStyle.color },
+      style: tone ? { ...rowStyle, color: tone } : rowStyle,
     };
   });
   const cellHeights = cells.map(
     ({ text, detail, style, width }) =>
       measureTextHeight(pdf, text, style, width) +
-      measureTextHeight(pdf, detail ?? '', TEXT_STYLES.caption, width),
+      (detail ? measureTextHeight(pdf, detail, TEXT_STYLES.caption, width) : 0),
   );
   return { cells, height: Math.min(Math.max(...cellHeights) + 2 * PADDING, MAX_ROW_HEIGHT) };
 }

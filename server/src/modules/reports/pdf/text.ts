@@ -1,5 +1,7 @@
 import { createRequire } from 'node:module';
 
+import { openSync } from 'fontkit';
+
 import { COLORS, type TextStyle } from './theme.js';
 
 export type Pdf = PDFKit.PDFDocument;
@@ -14,12 +16,18 @@ interface TextBox {
 }
 
 const require = createRequire(import.meta.url);
-const REGULAR_FONT_PATH = require.resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed.ttf');
-const BOLD_FONT_PATH = require.resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed-Bold.ttf');
+const REGULAR_FONT = openFont('DejaVuSansCondensed');
+const BOLD_FONT = openFont('DejaVuSansCondensed-Bold');
 const LINE_GAP = 1.5;
 
+/** Documents share the result, so its tables are parsed once. PDFKit's types omit this source. */
+function openFont(name: string): PDFKit.Mixins.PDFFontSource {
+  const font: unknown = openSync(require.resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`));
+  return font as PDFKit.Mixins.PDFFontSource;
+}
+
 function selectFont(pdf: Pdf, { size, isBold }: TextStyle): Pdf {
-  return pdf.font(isBold ? BOLD_FONT_PATH : REGULAR_FONT_PATH).fontSize(size);
+  return pdf.font(isBold ? BOLD_FONT : REGULAR_FONT).fontSize(size);
 }
 
 /** The font would draw a tab or a carriage return as a box. */
@@ -34,13 +42,15 @@ export function measureTextHeight(pdf: Pdf, text: string, style: TextStyle, widt
 
 /** Draws wrapped text, and leaves `pdf.y` below it. */
 export function drawText(pdf: Pdf, text: string, style: TextStyle, box: TextBox): void {
-  const { x, y, ...options } = box;
+  const { x, y, width, height, align } = box;
   selectFont(pdf, style)
     .fillColor(COLORS[style.color ?? 'text'])
     .text(replaceControlCharacters(text), x, y, {
-      ...options,
+      width,
+      height,
+      align,
       lineGap: LINE_GAP,
-      ellipsis: box.height !== undefined,
+      ellipsis: height !== undefined,
     });
 }
 
