@@ -1,5 +1,6 @@
 import { desc, eq } from 'drizzle-orm';
 
+import { definePreparedQuery } from '../../database/preparedQuery.js';
 import { startCenterPortlets } from '../../database/schema/portlets.js';
 import { groupGrants, securityGroups, userGroups } from '../../database/schema/security.js';
 import { hashJson } from '../../hash.js';
@@ -7,6 +8,28 @@ import { hasGrant } from '../auth/grants.js';
 import type { UserContext } from '../auth/sessionUser.js';
 import type { PortletSource } from './portletSource.js';
 import type { Portlet } from './schemas.js';
+
+const selectUserPortlets = definePreparedQuery(['userId'], (database, { userId }) => {
+  const grantCount = database.$count(groupGrants, eq(groupGrants.groupId, securityGroups.groupId));
+  return database
+    .select({
+      groupId: startCenterPortlets.groupId,
+      source: startCenterPortlets.source,
+      title: startCenterPortlets.title,
+      target: startCenterPortlets.target,
+      groupName: securityGroups.name,
+    })
+    .from(startCenterPortlets)
+    .innerJoin(securityGroups, eq(securityGroups.groupId, startCenterPortlets.groupId))
+    .innerJoin(userGroups, eq(userGroups.groupId, securityGroups.groupId))
+    .where(eq(userGroups.userId, userId))
+    .orderBy(
+      desc(grantCount),
+      securityGroups.groupId,
+      startCenterPortlets.position,
+      startCenterPortlets.source,
+    );
+});
 
 /**
  * Computes the permitted portlets of each of the user's groups, in display order. The group with
@@ -18,26 +41,7 @@ export async function loadPortlets(
   ids?: string[],
 ): Promise<Portlet[]> {
   const { database, user } = context;
-  const grantCount = database.$count(groupGrants, eq(groupGrants.groupId, securityGroups.groupId));
-  const rows = await database
-    .select({
-      groupId: startCenterPortlets.groupId,
-      source: startCenterPortlets.source,
-      title: startCenterPortlets.title,
-      target: startCenterPortlets.target,
-      groupName: securityGroups.name,
-    })
-    .from(startCenterPortlets)
-    .innerJoin(securityGroups, eq(securityGroups.groupId, startCenterPortlets.groupId))
-    .innerJoin(userGroups, eq(userGroups.groupId, securityGroups.groupId))
-    .where(eq(userGroups.userId, user.id))
-    .orderBy(
-      desc(grantCount),
-      securityGroups.groupId,
-      startCenterPortlets.position,
-      startCenterPortlets.source,
-    );
-
+  const rows = await selectUserPortlets(database, { userId: user.id });
   const permittedRows = rows.flatMap((row) => {
     const source = sources.find(({ name }) => name === row.source);
     return source && hasGrant(user, source.grant) ? [{ ...row, source }] : [];

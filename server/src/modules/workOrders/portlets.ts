@@ -1,12 +1,9 @@
-import { workOrders } from '../../database/schema/workOrders.js';
 import { getSiteDate } from '../../siteDates.js';
 import type { UserContext } from '../auth/sessionUser.js';
+import { computeCounts } from '../portlets/counts.js';
 import type { PortletContent, PortletSource } from '../portlets/portletSource.js';
 import { UNASSIGNED_WORK_FILTER } from '../portlets/resultSets.js';
-import type { ListLink, PortletCount } from '../portlets/schemas.js';
 import { computeMeanTimeToRepair, computePlannedWorkOnTime } from './kpis.js';
-import { buildWorkOrderCondition } from './list.js';
-import { workOrderQuerySchema } from './schemas.js';
 
 const OPEN_STATUSES = 'WAPPR,APPR,WMATL,INPRG';
 
@@ -18,22 +15,6 @@ const PRIORITIES = [
   { label: 'P5 Planned', tone: 'neutral' },
 ] as const;
 
-type CountDefinition = Pick<PortletCount, 'label' | 'tone'> & Pick<ListLink, 'filter'>;
-
-// Each figure is computed by parsing its own link, so the list always shows the same records.
-async function computeCounts(
-  { database, user }: UserContext,
-  definitions: CountDefinition[],
-): Promise<Extract<PortletContent, { type: 'counts' }>> {
-  const counts: PortletCount[] = [];
-  for (const { label, tone, filter } of definitions) {
-    const condition = buildWorkOrderCondition(user, workOrderQuerySchema.parse(filter));
-    const link: ListLink = { list: 'workorders', filter };
-    counts.push({ label, tone, link, count: await database.$count(workOrders, condition) });
-  }
-  return { type: 'counts', payload: { counts } };
-}
-
 function computeMyWorkCounts(context: UserContext): Promise<PortletContent> {
   const today = getSiteDate(context.user.site);
   const yesterday = getSiteDate(context.user.site, -1);
@@ -42,25 +23,42 @@ function computeMyWorkCounts(context: UserContext): Promise<PortletContent> {
     {
       label: 'Due today',
       tone: 'neutral',
+      list: 'workorders',
       filter: { ...myOpenWork, dueFrom: today, dueTo: today },
     },
-    { label: 'Overdue', tone: 'danger', filter: { ...myOpenWork, dueTo: yesterday } },
-    { label: 'Need parts', tone: 'warning', filter: { mine: 'true', status: 'WMATL' } },
+    {
+      label: 'Overdue',
+      tone: 'danger',
+      list: 'workorders',
+      filter: { ...myOpenWork, dueTo: yesterday },
+    },
+    {
+      label: 'Need parts',
+      tone: 'warning',
+      list: 'workorders',
+      filter: { mine: 'true', status: 'WMATL' },
+    },
   ]);
 }
 
 function computeSiteWorkCounts(context: UserContext): Promise<PortletContent> {
   const yesterday = getSiteDate(context.user.site, -1);
   return computeCounts(context, [
-    { label: 'To approve', tone: 'neutral', filter: { status: 'WAPPR' } },
-    { label: 'Overdue', tone: 'danger', filter: { status: OPEN_STATUSES, dueTo: yesterday } },
-    { label: 'To assign', tone: 'warning', filter: UNASSIGNED_WORK_FILTER },
+    { label: 'To approve', tone: 'neutral', list: 'workorders', filter: { status: 'WAPPR' } },
+    {
+      label: 'Overdue',
+      tone: 'danger',
+      list: 'workorders',
+      filter: { status: OPEN_STATUSES, dueTo: yesterday },
+    },
+    { label: 'To assign', tone: 'warning', list: 'workorders', filter: UNASSIGNED_WORK_FILTER },
   ]);
 }
 
 async function computeBacklogByPriority(context: UserContext): Promise<PortletContent> {
   const definitions = PRIORITIES.map((appearance, index) => ({
     ...appearance,
+    list: 'workorders' as const,
     filter: { status: OPEN_STATUSES, priority: String(index + 1) },
   }));
   const { type, payload } = await computeCounts(context, definitions);
