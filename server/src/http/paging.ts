@@ -2,11 +2,10 @@ import { z } from '@hono/zod-openapi';
 import { and, asc, desc, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgTable, SelectedFields } from 'drizzle-orm/pg-core';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
-import { attempt } from 'es-toolkit';
 
 import type { Database } from '../database/client.js';
 import { isDataException } from '../database/queries.js';
-import { ApiError } from './errors.js';
+import { createCursorError, decodeCursor, encodeCursor, START_CURSOR } from './pageCursor.js';
 
 const DEFAULT_PAGE_SIZE = 50;
 const MAX_PAGE_SIZE = 200;
@@ -19,7 +18,7 @@ export const pageQuerySchema = z.object({
 
 export interface Page<Item> {
   items: Item[];
-  /** Set on the first page only. */
+  /** Exact or `null`. Set on the first page only. */
   totalCount: number | null;
   nextCursor: string | null;
   previousCursor: string | null;
@@ -46,32 +45,8 @@ interface PageSource<Fields> {
   fields: Fields;
   where: SQL | undefined;
   sortOrder: SortOrder;
-}
-
-/** A `null` boundary is the start of the list, or its end when `isBackward`. */
-const cursorSchema = z.object({
-  isBackward: z.boolean(),
-  boundary: z.array(z.string()).nullable(),
-});
-type Cursor = z.infer<typeof cursorSchema>;
-
-const START_CURSOR: Cursor = { isBackward: false, boundary: null };
-
-function createCursorError(): ApiError {
-  return new ApiError(400, 'invalidCursor', 'This page is no longer valid. Refresh the list.');
-}
-
-function encodeCursor(cursor: Cursor): string {
-  return Buffer.from(JSON.stringify(cursor)).toString('base64url');
-}
-
-function decodeCursor(text: string, keyCount: number): Cursor {
-  const [, cursor] = attempt(() =>
-    cursorSchema.parse(JSON.parse(Buffer.from(text, 'base64url').toString())),
-  );
-  if (!cursor || (cursor.boundary && cursor.boundary.length !== keyCount))
-    throw createCursorError();
-  return cursor;
+  /** Replaces the plain count of the rows. Returns `null` if they are too costly to count. */
+  countRows?: () => Promise<number | null>;
 }
 
 /** Skips `offset` rows by reading only their sort keys, which an index holds. */
@@ -92,7 +67,7 @@ export async function fetchPage<Fields extends SelectedFields>(
   source: PageSource<Fields>,
   { limit = DEFAULT_PAGE_SIZE, offset = 0, cursor }: z.infer<typeof pageQuerySchema>,
 ): Promise<Page<SelectResultFields<Fields>>> {
-  const { table, fields, where } = source;
+  const { table, fields, where, countRows = () => database.$count(table, where) } = source;
   const { keys, direction } = source.sortOrder;
   const { isBackward, boundary } = cursor ? decodeCursor(cursor, keys.length) : START_CURSOR;
   const isFirstPage = !cursor && offset === 0;
@@ -102,7 +77,7 @@ export async function fetchPage<Fields extends SelectedFields>(
   const keyTexts = keys.map((key) => sql`(${key})::text`);
   const selection: SelectedFields = {
     ...fields,
-    sortKey: sql`array[${sql.join(keyTexts, sql`, `)}]`,
+    sortKey: sql`json_build_array${keyTexts}`,
   };
 
   const selectedRows = await database
@@ -116,8 +91,8 @@ export async function fetchPage<Fields extends SelectedFields>(
     });
 
   const hasMoreRows = selectedRows.length > limit;
-  const countRows = async (): Promise<number> =>
-    hasMoreRows ? database.$count(table, where) : selectedRows.length;
+  const getTotalCount = async (): Promise<number | null> =>
+    hasMoreRows ? countRows() : selectedRows.length;
   const rows = selectedRows.slice(0, limit).map(({ sortKey, ...item }) => ({
     sortKey: sortKey as string[],
     item: item as SelectResultFields<Fields>,
@@ -128,7 +103,7 @@ export async function fetchPage<Fields extends SelectedFields>(
 
   return {
     items: rows.map(({ item }) => item),
-    totalCount: isFirstPage ? await countRows() : null,
+    totalCount: isFirstPage ? await getTotalCount() : null,
     nextCursor: hasNextPage
       ? encodeCursor({ isBackward: false, boundary: rows.at(-1)?.sortKey ?? null })
       : null,

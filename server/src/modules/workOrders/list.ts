@@ -6,6 +6,7 @@ import { buildDueDateKey, workOrders } from '../../database/schema/workOrders.js
 import { fetchPage, type Page, type SortOrder } from '../../http/paging.js';
 import { selectDisplayName } from '../auth/displayName.js';
 import type { SessionUser, UserContext } from '../auth/sessionUser.js';
+import { isBroadSearch } from './broadSearch.js';
 import type { WorkOrderQuery, WorkOrderSort, WorkOrderSummary } from './schemas.js';
 
 const dueDateKey = buildDueDateKey(workOrders.dueDate);
@@ -68,15 +69,27 @@ export function buildWorkOrderCondition(user: SessionUser, query: WorkOrderQuery
   );
 }
 
-export function listWorkOrders(
+async function countWorkOrders(
   { database, user }: UserContext,
+  query: WorkOrderQuery,
+): Promise<number | null> {
+  const { search, exactCount, ...filter } = query;
+  if (search?.trim() && !exactCount) {
+    if (await isBroadSearch(database, buildWorkOrderCondition(user, filter), search)) return null;
+  }
+  return database.$count(workOrders, buildWorkOrderCondition(user, query));
+}
+
+export function listWorkOrders(
+  context: UserContext,
   query: WorkOrderQuery,
 ): Promise<Page<WorkOrderSummary>> {
   const source = {
     table: workOrders,
     fields: summaryFields,
-    where: buildWorkOrderCondition(user, query),
+    where: buildWorkOrderCondition(context.user, query),
     sortOrder: SORT_ORDERS[query.sort ?? 'priority'],
+    countRows: () => countWorkOrders(context, query),
   };
-  return fetchPage(database, source, query);
+  return fetchPage(context.database, source, query);
 }

@@ -129,6 +129,9 @@ export const workOrderQuerySchema = searchQuerySchema
     finishedFrom: instantSchema,
     finishedTo: instantSchema,
     sort: sortSchema,
+    exactCount: booleanParamSchema.describe(
+      'Without it, a search for a common term among more than 100,000 work orders has no totalCount',
+    ),
   })
   .partial();
 export type WorkOrderQuery = z.infer<typeof workOrderQuerySchema>;
