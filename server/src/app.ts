@@ -24,6 +24,8 @@ const MAX_BODY_MEGABYTES = 10;
 /** A login body is parsed before the caller is known. */
 const MAX_AUTH_BODY_KILOBYTES = 16;
 const EXPOSED_HEADERS = ['Content-Disposition', 'ETag', 'Retry-After', 'X-Request-Id'];
+/** Looking for a body builds a whole `Request`, which a read does not need. */
+const BODY_METHODS = ['POST', 'PUT', 'PATCH', 'DELETE'];
 const UPLOAD_PATH = '/attachments';
 const MULTIPART_OVERHEAD_BYTES = 64 * 1024;
 
@@ -32,14 +34,12 @@ function createBodyLimit(
   unit: keyof typeof UNIT_BYTES,
   overheadBytes = 0,
 ): MiddlewareHandler {
-  const limitBody = bodyLimit({
+  return bodyLimit({
     maxSize: size * UNIT_BYTES[unit] + overheadBytes,
     onError: () => {
       throw new ApiError(413, 'bodyTooLarge', `The request is larger than ${size} ${unit}.`);
     },
   });
-  // Looking for a body builds a whole `Request`, which a read does not need.
-  return except(({ req }) => req.method === 'GET', limitBody);
 }
 
 /** Returns every route, without the dependencies that the handlers need. */
@@ -89,9 +89,13 @@ export function createApp(
   );
   if (corsOrigins.length > 0)
     app.use(cors({ origin: corsOrigins, exposeHeaders: EXPOSED_HEADERS }));
-  app.use('/auth/*', createBodyLimit(MAX_AUTH_BODY_KILOBYTES, 'KB'));
-  app.use(except(UPLOAD_PATH, createBodyLimit(MAX_BODY_MEGABYTES, 'MB')));
-  app.use(UPLOAD_PATH, createBodyLimit(MAX_FILE_MEGABYTES, 'MB', MULTIPART_OVERHEAD_BYTES));
+  app.on(BODY_METHODS, '/auth/*', createBodyLimit(MAX_AUTH_BODY_KILOBYTES, 'KB'));
+  app.on(BODY_METHODS, '*', except(UPLOAD_PATH, createBodyLimit(MAX_BODY_MEGABYTES, 'MB')));
+  app.on(
+    BODY_METHODS,
+    UPLOAD_PATH,
+    createBodyLimit(MAX_FILE_MEGABYTES, 'MB', MULTIPART_OVERHEAD_BYTES),
+  );
   app.route('/', createApiRouter());
   app.notFound((context) =>
     context.json({ code: 'notFound', message: 'The server has no such address.' }, 404),

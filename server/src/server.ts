@@ -20,6 +20,8 @@ const REQUEST_TIMEOUT_MS = 20 * 60_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
+/** A smaller response fits in three packets, and compressing it costs as much as its queries. */
+const MIN_COMPRESSED_BYTES = 4096;
 
 type Middleware = (request: IncomingMessage, response: ServerResponse, next: () => void) => void;
 
@@ -53,13 +55,15 @@ export async function startServer(config: Config, logger: Logger): Promise<Runni
 
   const database = openDatabase(databaseUrl, logger, {
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    // A new connection would have to prepare every statement again.
+    idleTimeoutMillis: 0,
     // Compiling a query takes longer than running any query of a request.
     options: '-c jit=off',
   });
   const app = createApp({ database, logger, mediaDirectory }, config);
   const handleRequest = getRequestListener(app.fetch);
   // Hono's `compress` pipes each response through web streams, at several times the CPU time.
-  const compressResponse = compression() as Middleware;
+  const compressResponse = compression({ threshold: MIN_COMPRESSED_BYTES }) as Middleware;
   const server = createServer(
     { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, requestTimeout: REQUEST_TIMEOUT_MS },
     (request, response) =>

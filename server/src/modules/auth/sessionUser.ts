@@ -3,7 +3,7 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Database } from '../../database/client.js';
 import { definePreparedQuery } from '../../database/preparedQuery.js';
 import { groupGrants, sessions, sites, userGroups, users } from '../../database/schema/security.js';
-import { hashJson, hashText } from '../../hash.js';
+import { hashText } from '../../hash.js';
 import { ApiError } from '../../http/errors.js';
 import type { Grant } from './grants.js';
 import type { SessionProfile } from './schemas.js';
@@ -42,7 +42,7 @@ const selectSessionUser = definePreparedQuery(['tokenHash'], (database, { tokenH
       siteId: users.siteId,
       site: sites,
       mustChangePassword: users.mustChangePassword,
-      grants: sql<Grant[]>`array${grantsQuery}`,
+      grants: sql<Grant[]>`to_json(array${grantsQuery})`,
       session: { tokenHash: sessions.tokenHash, expiresAt: sessions.expiresAt },
     })
     .from(sessions)
@@ -57,5 +57,5 @@ export async function getSessionUser(database: Database, token: string): Promise
   if (!row) throw new ApiError(401, 'unauthorized', 'Your session has expired. Sign in again.');
 
   const { sharedVersion, ...site } = row.site;
-  return { ...row, site, versionSalt: hashJson([sharedVersion, row.grants]) };
+  return { ...row, site, versionSalt: hashText(JSON.stringify([sharedVersion, row.grants])) };
 }
