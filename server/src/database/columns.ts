@@ -4,9 +4,11 @@ import { customType, doublePrecision, integer, numeric, uuid } from 'drizzle-orm
 /** An identifier such as `wonum`. It compares bytewise, as it does in SQLite on the device. */
 export const code = customType<{ data: string }>({ dataType: () => 'text COLLATE "C"' });
 
+export const INSTANT_SQL_TYPE = 'timestamp (3) with time zone';
+
 /** A point in time with millisecond precision, read and written as an ISO 8601 string. */
 export const instant = customType<{ data: string; driverData: string }>({
-  dataType: () => 'timestamp (3) with time zone',
+  dataType: () => INSTANT_SQL_TYPE,
   fromDriver: (value) => new Date(value).toISOString(),
 });
 

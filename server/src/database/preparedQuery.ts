@@ -1,4 +1,5 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import { hashText } from '../hash.js';
 import type { Database } from './client.js';
@@ -19,8 +20,8 @@ export type PreparedQuery<Name extends string, Result> = (
 ) => Promise<Result>;
 
 /**
- * Defines a query that is built and planned once per connection. For a query that reads or writes a
- * few rows by key, building and planning cost more than running.
+ * Defines a query that is built and parsed once per connection. For a query that reads or writes a
+ * few rows by key, that costs more than running it.
  */
 export function definePreparedQuery<Name extends string, Result>(
   parameterNames: Name[],
@@ -41,4 +42,30 @@ export function definePreparedQuery<Name extends string, Result>(
     }
     return statement.execute(values);
   };
+}
+
+/**
+ * Defines a prepared query for the rows whose `keyColumn` is among some keys. One key has its own
+ * statement, because PostgreSQL reuses the plan of `= $1` but plans each `= any($1)` again.
+ */
+export function defineQueryByKeys<Name extends string, Result>(
+  keyColumn: PgColumn,
+  parameterNames: Name[],
+  buildQuery: (
+    database: Database,
+    hasKey: SQL,
+    parameters: Record<Name, SQL>,
+  ) => PreparableQuery<Result>,
+): (database: Database, keys: string[], values: Record<Name, unknown>) => Promise<Result> {
+  const defineStatement = (hasKey: SQL): PreparedQuery<Name, Result> =>
+    definePreparedQuery(parameterNames, (database, parameters) =>
+      buildQuery(database, hasKey, parameters),
+    );
+  const selectByKey = defineStatement(eq(keyColumn, sql.placeholder('key')));
+  const selectByKeys = defineStatement(eq(keyColumn, sql`any(${sql.placeholder('keys')})`));
+
+  return (database, keys, values) =>
+    keys.length === 1
+      ? selectByKey(database, { ...values, key: keys[0] })
+      : selectByKeys(database, { ...values, keys });
 }

@@ -26,6 +26,14 @@ export function buildSearchCondition(lowercaseText: SQLWrapper, search = ''): SQ
   );
 }
 
+function collectDefinedKeys(rows: Record<string, unknown>[]): Set<string> {
+  const keys = new Set<string>();
+  for (const row of rows) {
+    for (const key in row) if (row[key] !== undefined) keys.add(key);
+  }
+  return keys;
+}
+
 /**
  * Inserts `rows` in order, with one statement and one parameter. A column that no row sets takes
  * its default; a column that only some rows set is `null` in the others.
@@ -36,8 +44,9 @@ export async function insertRows<Table extends PgTable>(
   rows: Table['$inferInsert'][],
 ): Promise<void> {
   if (rows.length === 0) return;
+  const definedKeys = collectDefinedKeys(rows);
   const columns = Object.entries(getTableColumns<PgTable>(table)).filter(([key]) =>
-    rows.some((row: Record<string, unknown>) => row[key] !== undefined),
+    definedKeys.has(key),
   );
   const names = columns.map(([, column]) => sql.identifier(toSnakeCase(column.name)));
   const definitions = columns.map(

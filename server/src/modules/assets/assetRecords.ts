@@ -1,13 +1,14 @@
 import { and, eq, inArray, isNotNull, type SQL } from 'drizzle-orm';
 
-import { definePreparedQuery } from '../../database/preparedQuery.js';
-import { buildSearchCondition, isAnyOf } from '../../database/queries.js';
+import { selectChildRows } from '../../database/childRows.js';
+import { buildSearchCondition } from '../../database/queries.js';
 import { assetMoves, assets, buildAssetSearchText } from '../../database/schema/assets.js';
 import { fetchPage, type Page, type SortOrder } from '../../http/paging.js';
-import { loadAttachments } from '../attachments/loadAttachments.js';
+import { selectAttachments } from '../attachments/selectAttachments.js';
 import type { SessionUser, UserContext } from '../auth/sessionUser.js';
-import { loadHistory } from '../records/history.js';
-import { defineChildLoader, type RecordType } from '../records/recordType.js';
+import { selectHistory } from '../records/history.js';
+import { defineRecordLoader } from '../records/recordLoader.js';
+import type { RecordType } from '../records/recordType.js';
 import { selectVersionFields } from '../records/versionFields.js';
 import {
   assetSchema,
@@ -51,57 +52,34 @@ export function listAssets(
   return fetchPage(database, { table: assets, fields: summaryFields, where, sortOrder }, query);
 }
 
-const loadMoves = defineChildLoader((database, assetIds) => {
-  const { assetId, localId, fromLocation, fromDescription, toLocation, toDescription } = assetMoves;
-  return database
-    .select({
-      parentId: assetId,
-      localId,
-      fromLocation,
-      fromDescription,
-      toLocation,
-      toDescription,
-    })
-    .from(assetMoves)
-    .where(isAnyOf(assetId, assetIds))
-    .orderBy(assetMoves.sequence);
+const moves = selectChildRows({
+  fields: {
+    localId: assetMoves.localId,
+    fromLocation: assetMoves.fromLocation,
+    fromDescription: assetMoves.fromDescription,
+    toLocation: assetMoves.toLocation,
+    toDescription: assetMoves.toDescription,
+  },
+  from: assetMoves,
+  where: eq(assetMoves.assetId, assets.id),
+  orderBy: [assetMoves.sequence],
 });
-
-const selectAssets = definePreparedQuery(
-  ['siteId', 'versionSalt', 'assetnums'],
-  (database, { siteId, versionSalt, assetnums }) =>
-    database
-      .select({
-        ...summaryFields,
-        ...selectVersionFields(assets, { versionSalt }),
-        rowId: assets.id,
-        manufacturer: assets.manufacturer,
-        model: assets.model,
-        attributes: assets.attributes,
-      })
-      .from(assets)
-      .where(and(eq(assets.siteId, siteId), isAnyOf(assets.assetnum, assetnums))),
-);
-
-async function loadAssets(context: UserContext, assetnums: string[]): Promise<Asset[]> {
-  const { database, user } = context;
-  const rows = await selectAssets(database, { ...user, assetnums });
-  const rowIds = rows.map(({ rowId }) => rowId);
-  const moves = await loadMoves(database, rowIds);
-  const history = await loadHistory<AuditOutcome>(database, assetRecordType.name, rowIds);
-  const attachments = await loadAttachments(context, 'asset', assetnums);
-
-  return rows.map(({ rowId, ...row }) => ({
-    ...row,
-    moves: moves.get(rowId) ?? [],
-    history: history.get(rowId) ?? [],
-    attachments: attachments.get(row.assetnum) ?? [],
-  }));
-}
 
 export const assetRecordType: RecordType<Asset> = {
   name: 'asset',
   schema: assetSchema,
   grant: 'assets.read',
-  loadRecords: loadAssets,
+  loadRecords: defineRecordLoader({
+    table: assets,
+    fields: {
+      ...summaryFields,
+      ...selectVersionFields(assets),
+      manufacturer: assets.manufacturer,
+      model: assets.model,
+      attributes: assets.attributes,
+      moves,
+      history: selectHistory<AuditOutcome>('asset', assets.id),
+      attachments: selectAttachments('asset'),
+    },
+  }),
 };

@@ -1,12 +1,13 @@
 import { and, eq, inArray, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
-import { buildSearchCondition, isAnyOf } from '../../database/queries.js';
+import { buildSearchCondition } from '../../database/queries.js';
 import { assets, buildLocationSearchText, locations } from '../../database/schema/assets.js';
 import { fetchPage, type Page, type SortOrder } from '../../http/paging.js';
-import { loadAttachments } from '../attachments/loadAttachments.js';
+import { selectAttachments } from '../attachments/selectAttachments.js';
 import type { SessionUser, UserContext } from '../auth/sessionUser.js';
-import { loadHistory } from '../records/history.js';
+import { selectHistory } from '../records/history.js';
+import { defineRecordLoader } from '../records/recordLoader.js';
 import type { RecordType } from '../records/recordType.js';
 import { selectVersionFields } from '../records/versionFields.js';
 import {
@@ -64,26 +65,17 @@ export function listLocations(
   return fetchPage(database, { table: locations, fields: summaryFields, where, sortOrder }, query);
 }
 
-async function loadLocations(context: UserContext, codes: string[]): Promise<Location[]> {
-  const { database, user } = context;
-  const rows = await database
-    .select({ ...summaryFields, ...selectVersionFields(locations, user), rowId: locations.id })
-    .from(locations)
-    .where(and(eq(locations.siteId, user.siteId), isAnyOf(locations.location, codes)));
-  const rowIds = rows.map(({ rowId }) => rowId);
-  const history = await loadHistory<AuditOutcome>(database, locationRecordType.name, rowIds);
-  const attachments = await loadAttachments(context, 'location', codes);
-
-  return rows.map(({ rowId, ...row }) => ({
-    ...row,
-    history: history.get(rowId) ?? [],
-    attachments: attachments.get(row.location) ?? [],
-  }));
-}
-
 export const locationRecordType: RecordType<Location> = {
   name: 'location',
   schema: locationSchema,
   grant: 'assets.read',
-  loadRecords: loadLocations,
+  loadRecords: defineRecordLoader({
+    table: locations,
+    fields: {
+      ...summaryFields,
+      ...selectVersionFields(locations),
+      history: selectHistory<AuditOutcome>('location', locations.id),
+      attachments: selectAttachments('location'),
+    },
+  }),
 };

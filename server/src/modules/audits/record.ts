@@ -1,11 +1,13 @@
 import { and, eq, sql } from 'drizzle-orm';
 
-import { buildSearchCondition, isAnyOf } from '../../database/queries.js';
+import { selectChildRows } from '../../database/childRows.js';
+import { buildSearchCondition } from '../../database/queries.js';
 import { auditResults, audits } from '../../database/schema/assets.js';
 import { fetchPage, type Page, type SortOrder } from '../../http/paging.js';
 import { selectDisplayName } from '../auth/displayName.js';
 import type { UserContext } from '../auth/sessionUser.js';
-import { groupByParent, selectRecordVersion, type RecordType } from '../records/recordType.js';
+import { defineRecordLoader } from '../records/recordLoader.js';
+import type { RecordType } from '../records/recordType.js';
 import { auditSchema, type Audit, type AuditQuery, type AuditSummary } from './schemas.js';
 
 const sortOrder: SortOrder = { keys: [audits.finishedAt, audits.id], direction: 'desc' };
@@ -36,28 +38,31 @@ export function listAudits(
   return fetchPage(database, { table: audits, fields: summaryFields, where, sortOrder }, query);
 }
 
-async function loadAudits({ database, user }: UserContext, ids: string[]): Promise<Audit[]> {
-  const { startedAt, unknownTags, note, lat, lon } = audits;
-  const recordVersion = selectRecordVersion(audits, user);
-  const rows = await database
-    .select({ ...summaryFields, recordVersion, startedAt, unknownTags, note, lat, lon })
-    .from(audits)
-    .where(and(eq(audits.siteId, user.siteId), isAnyOf(audits.id, ids)));
-
-  const { auditId, assetnum, description, outcome } = auditResults;
-  const results = groupByParent(
-    await database
-      .select({ parentId: auditId, assetnum, description, outcome })
-      .from(auditResults)
-      .where(isAnyOf(auditId, ids))
-      .orderBy(assetnum),
-  );
-  return rows.map((row) => ({ ...row, results: results.get(row.id) ?? [] }));
-}
+const results = selectChildRows({
+  fields: {
+    assetnum: auditResults.assetnum,
+    description: auditResults.description,
+    outcome: auditResults.outcome,
+  },
+  from: auditResults,
+  where: eq(auditResults.auditId, audits.id),
+  orderBy: [auditResults.assetnum],
+});
 
 export const auditRecordType: RecordType<Audit> = {
   name: 'audit',
   schema: auditSchema,
   grant: 'audits.read',
-  loadRecords: loadAudits,
+  loadRecords: defineRecordLoader({
+    table: audits,
+    fields: {
+      ...summaryFields,
+      startedAt: audits.startedAt,
+      unknownTags: audits.unknownTags,
+      note: audits.note,
+      lat: audits.lat,
+      lon: audits.lon,
+      results,
+    },
+  }),
 };

@@ -1,10 +1,11 @@
 import { and, eq, gte, inArray, isNull, lt, or, type SQL } from 'drizzle-orm';
 
-import { buildSearchCondition, isAnyOf } from '../../database/queries.js';
+import { buildSearchCondition } from '../../database/queries.js';
 import { inventoryBalances as balances, items } from '../../database/schema/inventory.js';
 import { fetchPage, type Page } from '../../http/paging.js';
 import { selectDisplayName } from '../auth/displayName.js';
 import type { SessionUser, UserContext } from '../auth/sessionUser.js';
+import { defineRecordLoader } from '../records/recordLoader.js';
 import { selectRecordVersion, type RecordType } from '../records/recordType.js';
 import { selectBinLabel, selectItemLabel, selectItemValue } from './labelFields.js';
 import { balanceSchema, type Balance, type BalanceQuery } from './schemas.js';
@@ -68,9 +69,5 @@ export const balanceRecordType: RecordType<Balance> = {
   name: 'balance',
   schema: balanceSchema,
   grant: 'inventory.read',
-  loadRecords: async ({ database, user }, ids) =>
-    database
-      .select({ ...balanceFields, recordVersion: selectRecordVersion(balances, user) })
-      .from(balances)
-      .where(and(eq(balances.siteId, user.siteId), isAnyOf(balances.balanceKey, ids))),
+  loadRecords: defineRecordLoader({ table: balances, fields: balanceFields }),
 };

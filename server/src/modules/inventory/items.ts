@@ -1,10 +1,12 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 
-import { buildSearchCondition, isAnyOf } from '../../database/queries.js';
+import { selectChildRows } from '../../database/childRows.js';
+import { buildSearchCondition } from '../../database/queries.js';
 import { inventoryBalances as balances, items } from '../../database/schema/inventory.js';
 import { fetchPage, type Page } from '../../http/paging.js';
 import type { SessionUser, UserContext } from '../auth/sessionUser.js';
-import { groupByParent, selectRecordVersion, type RecordType } from '../records/recordType.js';
+import { defineRecordLoader } from '../records/recordLoader.js';
+import type { RecordType } from '../records/recordType.js';
 import { binStockFields, SHELF_ORDER } from './balances.js';
 import { itemSchema, type Item, type ItemQuery, type ItemSummary } from './schemas.js';
 
@@ -44,24 +46,19 @@ export function listItems(
   );
 }
 
-async function loadItems({ database, user }: UserContext, itemnums: string[]): Promise<Item[]> {
-  const rows = await database
-    .select({ ...summaryFields, recordVersion: selectRecordVersion(items, user) })
-    .from(items)
-    .where(and(eq(items.siteId, user.siteId), isAnyOf(items.itemnum, itemnums)));
-  const balancesByItemnum = groupByParent(
-    await database
-      .select({ parentId: balances.itemnum, ...binStockFields })
-      .from(balances)
-      .where(and(eq(balances.siteId, user.siteId), isAnyOf(balances.itemnum, itemnums)))
-      .orderBy(...SHELF_ORDER),
-  );
-  return rows.map((row) => ({ ...row, balances: balancesByItemnum.get(row.itemnum) ?? [] }));
-}
+const itemBalances = selectChildRows({
+  fields: binStockFields,
+  from: balances,
+  where: and(eq(balances.siteId, items.siteId), eq(balances.itemnum, items.itemnum)),
+  orderBy: SHELF_ORDER,
+});
 
 export const itemRecordType: RecordType<Item> = {
   name: 'item',
   schema: itemSchema,
   grant: 'inventory.read',
-  loadRecords: loadItems,
+  loadRecords: defineRecordLoader({
+    table: items,
+    fields: { ...summaryFields, balances: itemBalances },
+  }),
 };

@@ -1,12 +1,12 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
-import { isAnyOf } from '../../database/queries.js';
 import { inventoryMovements as movements } from '../../database/schema/inventory.js';
 import { workOrders } from '../../database/schema/workOrders.js';
 import { fetchPage, type Page } from '../../http/paging.js';
 import { selectDisplayName } from '../auth/displayName.js';
 import type { UserContext } from '../auth/sessionUser.js';
+import { defineRecordLoader } from '../records/recordLoader.js';
 import { selectRecordVersion, type RecordType } from '../records/recordType.js';
 import { selectBinLabel } from './labelFields.js';
 import { movementSchema, type Movement, type MovementQuery } from './schemas.js';
@@ -40,6 +40,15 @@ const movementFields = {
     select ${workOrders.wonum} from ${workOrders} where ${eq(workOrders.id, movements.woId)})`,
 };
 
+/** Equals `returnableQty > 0`, but sums the returns once instead of once for each issue. */
+function buildReturnableCondition(siteId: string): SQL {
+  return sql`${eq(movements.type, 'issue')} and not exists (
+    select from (
+      select issue_local_id, sum(qty) as qty from ${movements}
+      where site_id = ${siteId} and issue_local_id is not null group by issue_local_id) returned
+    where returned.issue_local_id = ${movements.localId} and returned.qty >= -${movements.qty})`;
+}
+
 /** Lists the ledger, newest first. */
 export function listMovements(
   { database, user }: UserContext,
@@ -53,7 +62,7 @@ export function listMovements(
       where: and(
         eq(movements.siteId, user.siteId),
         query.itemnum ? eq(movements.itemnum, query.itemnum) : undefined,
-        query.returnable ? gt(returnableQty, 0) : undefined,
+        query.returnable ? buildReturnableCondition(user.siteId) : undefined,
       ),
       sortOrder: { keys: [movements.occurredAt, movements.movementKey], direction: 'desc' },
     },
@@ -65,9 +74,5 @@ export const movementRecordType: RecordType<Movement> = {
   name: 'movement',
   schema: movementSchema,
   grant: 'inventory.read',
-  loadRecords: async ({ database, user }, ids) =>
-    database
-      .select({ ...movementFields, recordVersion: selectRecordVersion(movements, user) })
-      .from(movements)
-      .where(and(eq(movements.siteId, user.siteId), isAnyOf(movements.movementKey, ids))),
+  loadRecords: defineRecordLoader({ table: movements, fields: movementFields }),
 };

@@ -1,9 +1,8 @@
 import { z } from '@hono/zod-openapi';
-import { and, eq } from 'drizzle-orm';
 
-import { isAnyOf } from '../../database/queries.js';
 import { workOrders } from '../../database/schema/workOrders.js';
-import { selectRecordVersion, type RecordType } from '../records/recordType.js';
+import { defineRecordLoader } from '../records/recordLoader.js';
+import type { RecordType } from '../records/recordType.js';
 import { summaryFields } from '../workOrders/list.js';
 import { workOrderSummarySchema } from '../workOrders/schemas.js';
 
@@ -16,9 +15,5 @@ export const workOrderSummaryRecordType: RecordType<z.infer<typeof summaryRecord
   name: 'workOrderSummary',
   schema: summaryRecordSchema,
   grant: 'inventory.findWorkOrder',
-  loadRecords: async ({ database, user }, ids) =>
-    database
-      .select({ ...summaryFields, recordVersion: selectRecordVersion(workOrders, user) })
-      .from(workOrders)
-      .where(and(eq(workOrders.siteId, user.siteId), isAnyOf(workOrders.id, ids))),
+  loadRecords: defineRecordLoader({ table: workOrders, fields: summaryFields }),
 };

@@ -1,13 +1,15 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 
-import { buildSearchCondition, isAnyOf } from '../../database/queries.js';
-import { items } from '../../database/schema/inventory.js';
+import { selectChildRows } from '../../database/childRows.js';
+import { buildSearchCondition } from '../../database/queries.js';
 import { purchaseOrderLines, purchaseOrders } from '../../database/schema/purchasing.js';
 import { fetchPage, type Page } from '../../http/paging.js';
 import type { SessionUser, UserContext } from '../auth/sessionUser.js';
-import { loadHistory } from '../records/history.js';
-import { groupByParent, type RecordType } from '../records/recordType.js';
+import { selectItemLabel } from '../inventory/labelFields.js';
+import { selectHistory } from '../records/history.js';
+import { defineRecordLoader } from '../records/recordLoader.js';
+import type { RecordType } from '../records/recordType.js';
 import { selectVersionFields } from '../records/versionFields.js';
 import {
   purchaseOrderSchema,
@@ -55,53 +57,28 @@ export function listPurchaseOrders(
   );
 }
 
-async function loadPurchaseOrders(
-  { database, user }: UserContext,
-  ids: string[],
-): Promise<PurchaseOrder[]> {
-  const rows = await database
-    .select({
-      ...summaryFields,
-      ...selectVersionFields(purchaseOrders, user),
-    })
-    .from(purchaseOrders)
-    .where(and(buildPurchaseOrderCondition(user), isAnyOf(purchaseOrders.id, ids)));
-  const lines = groupByParent(
-    await database
-      .select({
-        parentId: purchaseOrderLines.poId,
-        itemnum: items.itemnum,
-        description: items.description,
-        issueUnit: items.issueUnit,
-        qty: purchaseOrderLines.qty,
-        unitCost: purchaseOrderLines.unitCost,
-      })
-      .from(purchaseOrderLines)
-      .innerJoin(
-        items,
-        and(
-          eq(items.siteId, purchaseOrderLines.siteId),
-          eq(items.itemnum, purchaseOrderLines.itemnum),
-        ),
-      )
-      .where(isAnyOf(purchaseOrderLines.poId, ids))
-      .orderBy(purchaseOrderLines.lineNum),
-  );
-  const history = await loadHistory<PurchaseOrder['status']>(
-    database,
-    purchaseOrderRecordType.name,
-    ids,
-  );
-  return rows.map((row) => ({
-    ...row,
-    lines: lines.get(row.id) ?? [],
-    history: history.get(row.id) ?? [],
-  }));
-}
+const lines = selectChildRows({
+  fields: {
+    ...selectItemLabel(purchaseOrderLines),
+    qty: purchaseOrderLines.qty,
+    unitCost: purchaseOrderLines.unitCost,
+  },
+  from: purchaseOrderLines,
+  where: eq(purchaseOrderLines.poId, purchaseOrders.id),
+  orderBy: [purchaseOrderLines.lineNum],
+});
 
 export const purchaseOrderRecordType: RecordType<PurchaseOrder> = {
   name: 'purchaseOrder',
   schema: purchaseOrderSchema,
   grant: 'purchaseorders.read',
-  loadRecords: loadPurchaseOrders,
+  loadRecords: defineRecordLoader({
+    table: purchaseOrders,
+    fields: {
+      ...summaryFields,
+      ...selectVersionFields(purchaseOrders),
+      lines,
+      history: selectHistory<PurchaseOrder['status']>('purchaseOrder', purchaseOrders.id),
+    },
+  }),
 };

@@ -1,14 +1,16 @@
 import { and, eq, inArray, isNotNull, or, sql, type SQL } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 
-import { buildSearchCondition, isAnyOf } from '../../database/queries.js';
+import { selectChildRows } from '../../database/childRows.js';
+import { buildSearchCondition } from '../../database/queries.js';
 import { requisitionLines, requisitions } from '../../database/schema/purchasing.js';
 import { workOrders } from '../../database/schema/workOrders.js';
 import { fetchPage, type Page } from '../../http/paging.js';
 import { selectDisplayName } from '../auth/displayName.js';
 import type { SessionUser, UserContext } from '../auth/sessionUser.js';
-import { loadHistory } from '../records/history.js';
-import { groupByParent, type RecordType } from '../records/recordType.js';
+import { selectHistory } from '../records/history.js';
+import { defineRecordLoader } from '../records/recordLoader.js';
+import type { RecordType } from '../records/recordType.js';
 import { selectVersionFields } from '../records/versionFields.js';
 import {
   requisitionSchema,
@@ -41,14 +43,17 @@ const isSubmitted = or(
 );
 
 /** A requisition that was never submitted is visible to its requester only. */
+function buildVisibilityCondition({ username }: { username: string | SQL }): SQL | undefined {
+  return or(eq(requisitions.requestedBy, username), isSubmitted);
+}
+
 export function buildRequisitionCondition(
   user: SessionUser,
   { status, mine, search }: RequisitionQuery = {},
 ): SQL | undefined {
-  const isOwn = eq(requisitions.requestedBy, user.username);
   return and(
     eq(requisitions.siteId, user.siteId),
-    mine ? isOwn : or(isOwn, isSubmitted),
+    mine ? eq(requisitions.requestedBy, user.username) : buildVisibilityCondition(user),
     status && eq(requisitions.status, status),
     buildSearchCondition(requisitions.searchText, search),
   );
@@ -70,47 +75,32 @@ export function listRequisitions(
   );
 }
 
-async function loadRequisitions(
-  { database, user }: UserContext,
-  ids: string[],
-): Promise<Requisition[]> {
-  const rows = await database
-    .select({
-      ...summaryFields,
-      ...selectVersionFields(requisitions, user),
-    })
-    .from(requisitions)
-    .where(and(buildRequisitionCondition(user), isAnyOf(requisitions.id, ids)));
-  const lines = groupByParent(
-    await database
-      .select({
-        parentId: requisitionLines.prId,
-        itemnum: requisitionLines.itemnum,
-        description: requisitionLines.description,
-        issueUnit: requisitionLines.issueUnit,
-        qty: requisitionLines.qty,
-        unitCost: requisitionLines.unitCost,
-        requiredDate: requisitionLines.requiredDate,
-      })
-      .from(requisitionLines)
-      .where(isAnyOf(requisitionLines.prId, ids))
-      .orderBy(requisitionLines.lineNum),
-  );
-  const history = await loadHistory<Requisition['status']>(
-    database,
-    requisitionRecordType.name,
-    ids,
-  );
-  return rows.map((row) => ({
-    ...row,
-    lines: lines.get(row.id) ?? [],
-    history: history.get(row.id) ?? [],
-  }));
-}
+const lines = selectChildRows({
+  fields: {
+    itemnum: requisitionLines.itemnum,
+    description: requisitionLines.description,
+    issueUnit: requisitionLines.issueUnit,
+    qty: requisitionLines.qty,
+    unitCost: requisitionLines.unitCost,
+    requiredDate: requisitionLines.requiredDate,
+  },
+  from: requisitionLines,
+  where: eq(requisitionLines.prId, requisitions.id),
+  orderBy: [requisitionLines.lineNum],
+});
 
 export const requisitionRecordType: RecordType<Requisition> = {
   name: 'requisition',
   schema: requisitionSchema,
   grant: 'requisitions.read',
-  loadRecords: loadRequisitions,
+  loadRecords: defineRecordLoader({
+    table: requisitions,
+    fields: {
+      ...summaryFields,
+      ...selectVersionFields(requisitions),
+      lines,
+      history: selectHistory<Requisition['status']>('requisition', requisitions.id),
+    },
+    buildCondition: buildVisibilityCondition,
+  }),
 };

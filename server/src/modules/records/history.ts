@@ -1,13 +1,11 @@
 import { z } from '@hono/zod-openapi';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 
-import type { Database } from '../../database/client.js';
-import { definePreparedQuery } from '../../database/preparedQuery.js';
-import { isAnyOf } from '../../database/queries.js';
+import { selectChildRows } from '../../database/childRows.js';
 import { users } from '../../database/schema/security.js';
 import { recordHistory } from '../../database/schema/sync.js';
 import { instantSchema } from '../../http/schemas.js';
-import { groupByParent } from './recordType.js';
 
 /** The `userName` of a change that no user made. */
 const IMPORT_AUTHOR_NAME = 'Data import';
@@ -34,29 +32,24 @@ export function createHistoryEntrySchema<Status>(
   });
 }
 
-const selectEntries = definePreparedQuery(['recordType', 'ids'], (database, { recordType, ids }) =>
-  database
-    .select({
-      parentId: recordHistory.recordId,
+/** Returns a scalar subquery for the history of the row whose UUID is `idColumn`, oldest first. */
+export function selectHistory<Status extends string>(
+  recordType: string,
+  idColumn: PgColumn,
+): SQL<HistoryEntry<Status>[]> {
+  return selectChildRows({
+    fields: {
       localId: recordHistory.localId,
       kind: recordHistory.kind,
       at: recordHistory.at,
-      userName: sql<string>`coalesce(${users.displayName}, ${IMPORT_AUTHOR_NAME})`,
-      status: recordHistory.status,
+      userName: sql<string>`coalesce(
+        (select ${users.displayName} from ${users} where ${eq(users.id, recordHistory.userId)}),
+        ${IMPORT_AUTHOR_NAME})`,
+      status: sql<Status | null>`${recordHistory.status}`,
       memo: recordHistory.memo,
-    })
-    .from(recordHistory)
-    .leftJoin(users, eq(users.id, recordHistory.userId))
-    .where(and(eq(recordHistory.recordType, recordType), isAnyOf(recordHistory.recordId, ids)))
-    .orderBy(recordHistory.at, recordHistory.sequence),
-);
-
-/** Returns the history of each record in `ids`, oldest first. */
-export async function loadHistory<Status extends string>(
-  database: Database,
-  recordType: string,
-  ids: string[],
-): Promise<Map<string, HistoryEntry<Status>[]>> {
-  const rows = await selectEntries(database, { recordType, ids });
-  return groupByParent(rows) as Map<string, HistoryEntry<Status>[]>;
+    },
+    from: recordHistory,
+    where: and(eq(recordHistory.recordType, recordType), eq(recordHistory.recordId, idColumn)),
+    orderBy: [recordHistory.at, recordHistory.sequence],
+  });
 }

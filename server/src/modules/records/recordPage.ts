@@ -5,7 +5,7 @@ import { sortBy } from 'es-toolkit';
 
 import { fetchPage, type Page, type pageQuerySchema, type SortOrder } from '../../http/paging.js';
 import type { UserContext } from '../auth/sessionUser.js';
-import { readSnapshot, type RecordData, type RecordType } from './recordType.js';
+import type { RecordData, RecordType } from './recordType.js';
 
 interface RecordPageSource<Data extends RecordData> {
   recordType: RecordType<Data>;
@@ -25,6 +25,6 @@ export async function fetchRecordPage<Data extends RecordData>(
   const fields = { id: sql<string>`${idColumn}` };
   const page = await fetchPage(context.database, { ...source, fields }, query);
   const ids = page.items.map(({ id }) => id);
-  const records = await readSnapshot(context, (snapshot) => recordType.loadRecords(snapshot, ids));
+  const records = await recordType.loadRecords(context, ids);
   return { ...page, items: sortBy(records, [({ id }) => ids.indexOf(id)]) };
 }

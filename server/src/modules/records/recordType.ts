@@ -3,8 +3,6 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { pascalCase } from 'es-toolkit';
 
-import type { Database } from '../../database/client.js';
-import { definePreparedQuery, type PreparableQuery } from '../../database/preparedQuery.js';
 import type { RecordKey } from '../../database/schema/sync.js';
 import { ApiError } from '../../http/errors.js';
 import type { GrantRequirement } from '../auth/grants.js';
@@ -26,7 +24,10 @@ export interface RecordType<Data extends RecordData = RecordData> {
   schema: z.ZodType<Data>;
   /** A user without this grant never receives a record of this type. */
   grant: GrantRequirement;
-  /** Returns the records among `ids` that belong to the user's site, in any order. */
+  /**
+   * Returns the records among `ids` that belong to the user's site, in any order. A version must
+   * agree with its record: read both in one statement, or compute the version from the record.
+   */
   loadRecords: (context: UserContext, ids: string[]) => Promise<Data[]>;
 }
 
@@ -38,7 +39,7 @@ export function selectRecordVersion(
   return sql`left(md5(${table.id}::text || ${table.recordVersion} || ${user.versionSalt}), 16)`;
 }
 
-/** Runs `read` on one snapshot, so that a record's version, fields and children agree. */
+/** Runs `read` on one snapshot, so that the results of its queries agree. */
 export function readSnapshot<Result>(
   { database, user }: UserContext,
   read: (context: UserContext) => Promise<Result>,
@@ -55,9 +56,7 @@ export async function getRecord<Data extends RecordData>(
   recordType: RecordType<Data>,
   id: string,
 ): Promise<Data> {
-  const [record] = await readSnapshot(context, (snapshot) =>
-    recordType.loadRecords(snapshot, [id]),
-  );
+  const [record] = await recordType.loadRecords(context, [id]);
   if (!record) throw new ApiError(404, 'notFound', 'This record was not found.');
   return record;
 }
@@ -73,16 +72,6 @@ export function groupByParent<Row extends { parentId: string }>(
     childrenByParentId.set(parentId, children);
   }
   return childrenByParentId;
-}
-
-/** Defines a prepared query whose rows are grouped as by `groupByParent`. */
-export function defineChildLoader<Row extends { parentId: string }>(
-  buildQuery: (database: Database, parentIds: SQL) => PreparableQuery<Row[]>,
-): (database: Database, parentIds: string[]) => Promise<Map<string, Omit<Row, 'parentId'>[]>> {
-  const selectRows = definePreparedQuery(['parentIds'], (database, { parentIds }) =>
-    buildQuery(database, parentIds),
-  );
-  return async (database, parentIds) => groupByParent(await selectRows(database, { parentIds }));
 }
 
 export function createSyncRecordSchema(recordTypes: RecordType[]): z.ZodType<SyncRecord> {

@@ -4,16 +4,11 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import { instantSchema } from '../../http/schemas.js';
 import { selectDisplayName } from '../auth/displayName.js';
-import { selectRecordVersion } from './recordType.js';
 
-/** A table with `recordColumns` and `changeColumns`. */
-type VersionedTable = Record<
-  'id' | 'recordVersion' | 'rowstamp' | 'changedBy' | 'changedAt',
-  PgColumn
->;
+/** A table with `changeColumns`. */
+type VersionedTable = Record<'rowstamp' | 'changedBy' | 'changedAt', PgColumn>;
 
 interface VersionFields<Table extends VersionedTable> {
-  recordVersion: SQL<string>;
   rowstamp: SQL<string>;
   changedByName: SQL<string | null>;
   changedAt: Table['changedAt'];
@@ -29,10 +24,8 @@ export const versionShape = {
 
 export function selectVersionFields<Table extends VersionedTable>(
   table: Table,
-  user: { versionSalt: string | SQL },
 ): VersionFields<Table> {
   return {
-    recordVersion: selectRecordVersion(table, user),
     rowstamp: sql`${table.rowstamp}::text`,
     changedByName: selectDisplayName(table.changedBy),
     changedAt: table.changedAt,

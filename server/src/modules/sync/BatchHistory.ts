@@ -1,8 +1,8 @@
 import { and, eq, isNotNull } from 'drizzle-orm';
 
 import { INITIAL_ROWSTAMP } from '../../database/columns.js';
-import { definePreparedQuery } from '../../database/preparedQuery.js';
-import { insertRows, isAnyOf } from '../../database/queries.js';
+import { defineQueryByKeys } from '../../database/preparedQuery.js';
+import { insertRows } from '../../database/queries.js';
 import { recordHistory } from '../../database/schema/sync.js';
 import type { UserContext } from '../auth/sessionUser.js';
 import type { RecordType } from '../records/recordType.js';
@@ -24,9 +24,10 @@ export interface RecordChange
   recordType: RecordType;
 }
 
-const selectDeviceChanges = definePreparedQuery(
-  ['recordIds', 'userId', 'deviceId'],
-  (database, { recordIds, userId, deviceId }) =>
+const selectDeviceChanges = defineQueryByKeys(
+  recordHistory.recordId,
+  ['userId', 'deviceId'],
+  (database, hasRecordId, { userId, deviceId }) =>
     database
       .select({
         recordType: recordHistory.recordType,
@@ -37,7 +38,7 @@ const selectDeviceChanges = definePreparedQuery(
       .from(recordHistory)
       .where(
         and(
-          isAnyOf(recordHistory.recordId, recordIds),
+          hasRecordId,
           eq(recordHistory.userId, userId),
           eq(recordHistory.deviceId, deviceId),
           isNotNull(recordHistory.rowstamp),
@@ -63,8 +64,7 @@ export class BatchHistory {
   /** Loads the changes that this device made to `recordIds` in earlier batches. */
   async loadOwnChanges(recordIds: string[]): Promise<void> {
     const { database, user } = this.context;
-    const changes = await selectDeviceChanges(database, {
-      recordIds,
+    const changes = await selectDeviceChanges(database, recordIds, {
       userId: user.id,
       deviceId: this.deviceId,
     });

@@ -1,9 +1,8 @@
-import { and, eq, getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, getTableName, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { isUndefined, memoize, omitBy, sortBy, uniq } from 'es-toolkit';
 
-import { definePreparedQuery } from '../../database/preparedQuery.js';
-import { isAnyOf } from '../../database/queries.js';
+import { defineQueryByKeys } from '../../database/preparedQuery.js';
 import { updateRow } from '../../database/rowWrites.js';
 import type { UserContext } from '../auth/sessionUser.js';
 import { BusinessRuleError } from './errors.js';
@@ -14,8 +13,8 @@ type Row = Record<string, unknown>;
 /** How payloads identify the rows of `table`. */
 export interface RowLock<Table extends LockableTable = LockableTable> {
   table: Table;
-  /** An indexed column or expression that is unique within a site. */
-  key: PgColumn | SQL;
+  /** An indexed column that is unique within a site. */
+  key: PgColumn;
   describeMissingRow(key: string): string;
 }
 
@@ -25,11 +24,11 @@ export interface LockRequest {
 }
 
 const getLockQuery = memoize(({ table, key }: RowLock) =>
-  definePreparedQuery(['siteId', 'keys'], (database, { siteId, keys }) =>
+  defineQueryByKeys(key, ['siteId'], (database, hasKey, { siteId }) =>
     database
       .select({ lockKey: sql<string>`${key}`, row: getTableColumns(table) })
       .from(table)
-      .where(and(eq(table.siteId, siteId), isAnyOf(key, keys)))
+      .where(and(eq(table.siteId, siteId), hasKey))
       .orderBy(table.id)
       .for('no key update'),
   ),
@@ -106,7 +105,7 @@ export class LockedRows {
 
   private async lockRows(lock: RowLock, keys: string[]): Promise<void> {
     const { database, user } = this.context;
-    const results = await getLockQuery(lock)(database, { siteId: user.siteId, keys });
+    const results = await getLockQuery(lock)(database, keys, { siteId: user.siteId });
     for (const { lockKey, row } of results) this.getCache(lock).set(lockKey, row);
   }
 }

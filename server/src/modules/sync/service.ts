@@ -14,7 +14,7 @@ import {
 import { ApiError } from '../../http/errors.js';
 import { hasGrant } from '../auth/grants.js';
 import type { UserContext } from '../auth/sessionUser.js';
-import { loadSyncRecords, readSnapshot, type SyncRecord } from '../records/recordType.js';
+import { loadSyncRecords, type SyncRecord } from '../records/recordType.js';
 import { recordTypes } from '../registry.js';
 import { applyTransactions, TransactionError } from './applyTransactions.js';
 import { BusinessRuleError, isDeadlock } from './errors.js';
@@ -89,7 +89,7 @@ function loadPermittedRecords(
   recordKeys: RecordKey[],
 ): Promise<SyncRecord[]> {
   const permittedTypes = recordTypes.filter(({ grant }) => hasGrant(context.user, grant));
-  return readSnapshot(context, (snapshot) => loadSyncRecords(snapshot, permittedTypes, recordKeys));
+  return loadSyncRecords(context, permittedTypes, recordKeys);
 }
 
 /** Applies all the transactions of `request`, or none. */
