@@ -1,6 +1,5 @@
 import type { MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
-import { except } from 'hono/combine';
 import { cors } from 'hono/cors';
 import { requestId } from 'hono/request-id';
 import { secureHeaders } from 'hono/secure-headers';
@@ -24,9 +23,6 @@ const MAX_BODY_MEGABYTES = 10;
 /** A login body is parsed before the caller is known. */
 const MAX_AUTH_BODY_KILOBYTES = 16;
 const EXPOSED_HEADERS = ['Content-Disposition', 'ETag', 'Retry-After', 'X-Request-Id'];
-/** Looking for a body builds a whole `Request`, which a read does not need. */
-const BODY_METHODS = ['POST', 'PUT', 'PATCH', 'DELETE'];
-const UPLOAD_PATH = '/attachments';
 const MULTIPART_OVERHEAD_BYTES = 64 * 1024;
 
 function createBodyLimit(
@@ -41,6 +37,18 @@ function createBodyLimit(
     },
   });
 }
+
+const limitAuthBody = createBodyLimit(MAX_AUTH_BODY_KILOBYTES, 'KB');
+const limitUploadBody = createBodyLimit(MAX_FILE_MEGABYTES, 'MB', MULTIPART_OVERHEAD_BYTES);
+const limitOtherBody = createBodyLimit(MAX_BODY_MEGABYTES, 'MB');
+
+const limitBody: MiddlewareHandler = (context, next) => {
+  const { method, path } = context.req;
+  // Looking for a body builds a whole `Request`, which a read does not need.
+  if (method === 'GET') return next();
+  if (path.startsWith('/auth/')) return limitAuthBody(context, next);
+  return path === '/attachments' ? limitUploadBody(context, next) : limitOtherBody(context, next);
+};
 
 /** Returns every route, without the dependencies that the handlers need. */
 export function createApiRouter(): Router {
@@ -89,13 +97,7 @@ export function createApp(
   );
   if (corsOrigins.length > 0)
     app.use(cors({ origin: corsOrigins, exposeHeaders: EXPOSED_HEADERS }));
-  app.on(BODY_METHODS, '/auth/*', createBodyLimit(MAX_AUTH_BODY_KILOBYTES, 'KB'));
-  app.on(BODY_METHODS, '*', except(UPLOAD_PATH, createBodyLimit(MAX_BODY_MEGABYTES, 'MB')));
-  app.on(
-    BODY_METHODS,
-    UPLOAD_PATH,
-    createBodyLimit(MAX_FILE_MEGABYTES, 'MB', MULTIPART_OVERHEAD_BYTES),
-  );
+  app.use(limitBody);
   app.route('/', createApiRouter());
   app.notFound((context) =>
     context.json({ code: 'notFound', message: 'The server has no such address.' }, 404),

@@ -113,11 +113,11 @@ describe('the database', () => {
 it('compresses a response for a client that accepts gzip', async () => {
   const { url } = await startInstance();
   const { token } = await createUser('technician');
-  await Promise.all(range(5).map(() => createWorkOrder()));
+  await Promise.all(range(10).map(() => createWorkOrder()));
   const headers = { Authorization: `Bearer ${token}`, 'Accept-Encoding': 'gzip' };
 
   const response = await fetch(`${url}/workorders`, { headers });
 
   expect(response.headers.get('Content-Encoding')).toBe('gzip');
-  expect(await response.json()).toMatchObject({ totalCount: 5 });
+  expect(await response.json()).toMatchObject({ totalCount: 10 });
 });
