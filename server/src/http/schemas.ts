@@ -64,8 +64,13 @@ export const idSchema = z.uuid().toLowerCase();
 
 export const idParamsSchema = z.object({ id: idSchema });
 
-/** A calendar date. PostgreSQL has no year 0. */
-export const dateSchema = z.iso.date().refine((date) => !date.startsWith('0000'), 'Invalid year');
+/** PostgreSQL has no year 0. */
+const hasValidYear = (isoText: string): boolean => !isoText.startsWith('0000');
+
+export const dateSchema = z.iso.date().refine(hasValidYear, 'Invalid year');
+
+/** An instant that a query can use as it is. PostgreSQL refuses the largest offsets. */
+export const utcInstantSchema = z.iso.datetime().refine(hasValidYear, 'Invalid year');
 
 export const instantSchema = z.iso.datetime({ offset: true });
 

@@ -9,6 +9,7 @@ import {
   createCommaListSchema,
   createTextSchema,
   instantSchema,
+  utcInstantSchema,
 } from '../../http/schemas.js';
 
 const stockStatusSchema = z.enum(STOCK_STATUSES).openapi('StockStatus');
@@ -110,10 +111,6 @@ export const itemQuerySchema = searchQuerySchema
 export type ItemQuery = z.infer<typeof itemQuerySchema>;
 
 // PostgreSQL has no year 0, and refuses some of the offsets that ISO 8601 allows.
-const utcInstantSchema = z.iso
-  .datetime()
-  .refine((text) => !text.startsWith('0000'), 'Invalid year');
-
 export const balanceQuerySchema = searchQuerySchema
   .extend({
     itemnum: codeSchema,

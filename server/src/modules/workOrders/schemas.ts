@@ -9,6 +9,7 @@ import {
   dateSchema,
   idSchema,
   instantSchema,
+  utcInstantSchema,
 } from '../../http/schemas.js';
 import { attachmentSchema } from '../attachments/schemas.js';
 import { materialSchema, plannedMaterialSchema } from '../inventory/schemas.js';
@@ -126,8 +127,8 @@ export const workOrderQuerySchema = searchQuerySchema
     parentWoId: idSchema,
     dueFrom: dateSchema,
     dueTo: dateSchema,
-    finishedFrom: instantSchema,
-    finishedTo: instantSchema,
+    finishedFrom: utcInstantSchema,
+    finishedTo: utcInstantSchema,
     sort: sortSchema,
     exactCount: booleanParamSchema.describe(
       'Without it, a search for a common term among more than 100,000 work orders has no totalCount',
