@@ -13,6 +13,7 @@ import { useRefreshControl } from '../layout/useRefreshControl';
 import { ReadFallback } from '../ReadFallback';
 import { StateView } from '../StateView';
 import { ListCell } from './ListCell';
+import { ListScrollView } from './ListScrollView';
 import { PageLoader } from './PageLoader';
 import { MIN_ANCHORED_ITEM_COUNT, useAnchoredItems } from './useAnchoredItems';
 
@@ -77,6 +78,7 @@ export function PagedList<Item extends { id: string }>({
         data={items}
         keyExtractor={(item) => item.id}
         CellRendererComponent={ListCell}
+        renderScrollComponent={ListScrollView}
         renderItem={({ item }) => <View style={styles.cell}>{renderRow(item)}</View>}
         numColumns={columnCount ?? paneColumnCount}
         onEndReached={() => next.hasMore && !next.hasFailed && next.loadPage()}
