@@ -4,6 +4,8 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+import { startOfMinute } from 'date-fns/startOfMinute';
+import { memoize } from 'es-toolkit/function/memoize';
 import type { TFunction } from 'i18next';
 
 /** An ISO 8601 timestamp, or a date without a time (`2027-01-15`), which no time zone shifts. */
@@ -54,7 +56,9 @@ function getSiteDay(instant: Date, timeZone: string): Date {
 export function createFormatter({ t, timeZone, getCurrentTime }: FormatterOptions): Formatter {
   const inSiteZone = { in: tz(timeZone) };
   const parseDate = (value: IsoString): Date => parseISO(value, inSiteZone);
-  const getToday = (): Date => getSiteDay(getCurrentTime(), timeZone);
+  // A row asks for today several times, and on a phone each `Intl` call runs in a polyfill.
+  const getDayAtMinute = memoize((minuteMs: number) => getSiteDay(new Date(minuteMs), timeZone));
+  const getToday = (): Date => getDayAtMinute(startOfMinute(getCurrentTime()).getTime());
   const parseDay = (value: IsoString): Date =>
     value.endsWith('Z')
       ? getSiteDay(new Date(value), timeZone)

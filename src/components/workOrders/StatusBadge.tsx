@@ -6,7 +6,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Package from 'lucide-react-native/icons/package';
 import Timer from 'lucide-react-native/icons/timer';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { WorkOrderStatus } from '../../api/types';
@@ -23,7 +23,8 @@ export const STATUS_APPEARANCES: Record<WorkOrderStatus, { icon: LucideIcon; ton
   CAN: { icon: CircleX, tone: 'neutral' },
 };
 
-export function StatusBadge({ status }: { status: WorkOrderStatus }): ReactElement {
+/** Memoized, because a recycled row often keeps its status. */
+export const StatusBadge = memo(function StatusBadge({ status }: { status: WorkOrderStatus }): ReactElement {
   const { t } = useTranslation();
   return <Badge {...STATUS_APPEARANCES[status]} label={t(`workOrderStatus.${status}`)} />;
-}
+});

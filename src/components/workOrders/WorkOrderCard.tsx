@@ -35,8 +35,6 @@ export function WorkOrderCard({
 const CardContent = memo(function CardContent({
   workOrder,
 }: Pick<WorkOrderCardProps, 'workOrder'>): ReactElement {
-  const { t } = useTranslation();
-  const priority = describePriority(workOrder.priority, t);
   const assetAndLocation = joinDetails(workOrder.assetDescription, workOrder.locationDescription);
 
   return (
@@ -48,12 +46,7 @@ const CardContent = memo(function CardContent({
           </AppText>
           <Row canWrap>
             <NotSyncedBadge type="workOrder" id={workOrder.id} />
-            <Row gap="xs">
-              <Icon icon={priority.icon} color={priority.tone} size={14} />
-              <AppText variant="captionStrong" color={priority.tone}>
-                {priority.label}
-              </AppText>
-            </Row>
+            <PriorityLabel priority={workOrder.priority} />
           </Row>
         </Row>
         <AppText variant="cardTitle" numberOfLines={2}>
@@ -70,6 +63,22 @@ const CardContent = memo(function CardContent({
         <DueText workOrder={workOrder} />
       </Row>
     </>
+  );
+});
+
+/** Memoized, because a recycled row often keeps its priority. */
+const PriorityLabel = memo(function PriorityLabel({
+  priority,
+}: Pick<WorkOrderSummary, 'priority'>): ReactElement {
+  const { t } = useTranslation();
+  const { icon, tone, label } = describePriority(priority, t);
+  return (
+    <Row gap="xs">
+      <Icon icon={icon} color={tone} size={14} />
+      <AppText variant="captionStrong" color={tone}>
+        {label}
+      </AppText>
+    </Row>
   );
 });
 
