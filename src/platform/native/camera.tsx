@@ -1,6 +1,6 @@
-import { Camera, CameraView, type BarcodeSettings } from 'expo-camera';
-import { useImperativeHandle, useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Camera, CameraView, type BarcodeSettings, type CameraViewProps } from 'expo-camera';
+import { useImperativeHandle, useRef, useState, type ReactElement } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 
 import type { PhotoCameraViewProps, ScannerViewProps } from '../platformAdapters';
 import type { PermissionAdapter } from '../serviceAdapters';
@@ -26,14 +26,22 @@ export const camera: PermissionAdapter = {
   requestPermission: () => Camera.requestCameraPermissionsAsync().then(toPermissionState),
 };
 
+/** Starts the back camera. Android reports an error where there is none, as on most Chromebooks. */
+function useCameraSelection(onError: () => void): Pick<CameraViewProps, 'facing' | 'onMountError'> {
+  const [facing, setFacing] = useState<CameraViewProps['facing']>('back');
+  const canTryFront = Platform.OS === 'android' && facing === 'back';
+  return { facing, onMountError: () => (canTryFront ? setFacing('front') : onError()) };
+}
+
 export function ScannerView({ isTorchOn, onScan, onError }: ScannerViewProps): ReactElement {
+  const cameraSelection = useCameraSelection(onError);
   return (
     <CameraView
       style={StyleSheet.absoluteFill}
       enableTorch={isTorchOn}
       barcodeScannerSettings={BARCODE_SETTINGS}
       onBarcodeScanned={({ data }) => onScan(data)}
-      onMountError={() => onError()}
+      {...cameraSelection}
     />
   );
 }
@@ -45,6 +53,7 @@ export function PhotoCameraView({
   onError,
 }: PhotoCameraViewProps): ReactElement {
   const cameraRef = useRef<CameraView>(null);
+  const cameraSelection = useCameraSelection(onError);
 
   useImperativeHandle(ref, () => ({
     async takePhoto() {
@@ -61,7 +70,7 @@ export function PhotoCameraView({
       enableTorch={isTorchOn}
       responsiveOrientationWhenOrientationLocked
       onCameraReady={onReady}
-      onMountError={() => onError()}
+      {...cameraSelection}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
 import { createRef } from 'react';
+import { Platform } from 'react-native';
 
 import type { PhotoCameraHandle } from '../../platformAdapters';
 import { PhotoCameraView, ScannerView } from '../camera';
@@ -10,6 +11,12 @@ function renderScanner(isTorchOn = false) {
   render(<ScannerView isTorchOn={isTorchOn} {...callbacks} />);
   return callbacks;
 }
+
+function reportMountError() {
+  fireEvent(screen.root, 'mountError', { nativeEvent: { message: 'No camera' } });
+}
+
+afterEach(() => jest.restoreAllMocks());
 
 it('reports the text of a scanned bar code', () => {
   const { onScan } = renderScanner();
@@ -28,7 +35,27 @@ it('turns the torch on', () => {
 it('reports a camera that cannot start', () => {
   const { onError } = renderScanner();
 
-  fireEvent(screen.root, 'mountError', { nativeEvent: { message: 'No camera' } });
+  reportMountError();
+
+  expect(onError).toHaveBeenCalledTimes(1);
+});
+
+it('uses the front camera of an Android device without a back camera', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const { onError } = renderScanner();
+
+  reportMountError();
+
+  expect(screen.UNSAFE_getByType(CameraView).props.facing).toBe('front');
+  expect(onError).not.toHaveBeenCalled();
+});
+
+it('reports an Android device without any camera', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const { onError } = renderScanner();
+
+  reportMountError();
+  reportMountError();
 
   expect(onError).toHaveBeenCalledTimes(1);
 });

@@ -1,5 +1,7 @@
 import { tzOffset } from '@date-fns/tz';
 
+const NODE_TIME_ZONES = Intl.supportedValuesOf('timeZone');
+
 beforeAll(() => {
   // Hermes lacks the first two. Without the third, only the polyfill can answer.
   for (const name of ['Locale', 'supportedValuesOf', 'DateTimeFormat']) {
@@ -16,4 +18,10 @@ it.each([
   ['UTC', '2027-01-09T12:00:00Z', 0],
 ])('gives %s at %s an offset of %i minutes', (timeZone, instant, expectedOffset) => {
   expect(tzOffset(timeZone, new Date(instant))).toBe(expectedOffset);
+});
+
+it("has an offset for every time zone that the server's runtime lists", () => {
+  const instant = new Date('2027-01-09T12:00:00Z');
+
+  expect(NODE_TIME_ZONES.filter((zone) => Number.isNaN(tzOffset(zone, instant)))).toEqual([]);
 });
