@@ -81,6 +81,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // Playwright requires a fixture to destructure its first parameter.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+  {
     files: ['**/__tests__/**/*.{ts,tsx}', '**/*.{test,spec}.{ts,tsx}'],
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'off',

@@ -13,14 +13,12 @@ import { test as appTest, expect } from './support/test';
 
 /** Replaces the dev server and the demo data with a production build and an empty database. */
 const test = appTest.extend<{ releaseDirectory: string }>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.
   databaseName: async ({}, provide) => {
     const databaseName = await copyDatabase('template0');
     await provide(databaseName);
     await dropDatabase(databaseName);
   },
 
-  // eslint-disable-next-line no-empty-pattern -- As above.
   releaseDirectory: async ({}, provide) => {
     const directory = await buildRelease();
     await provide(directory);

@@ -1,6 +1,6 @@
 import { chromium } from '@playwright/test';
-import which from 'which';
 
+import { findChromiumPath } from '../e2e/support/browser';
 import { MARK } from '../src/constants/mark';
 import { lightTheme } from '../src/constants/theme';
 
@@ -27,9 +27,7 @@ function drawImage(markSize: number, isOpaque: boolean): string {
 }
 
 async function generateIcons(): Promise<void> {
-  const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-  });
+  const browser = await chromium.launch({ executablePath: findChromiumPath() });
   const page = await browser.newPage({ viewport: { width: IMAGE_SIZE, height: IMAGE_SIZE } });
   for (const { path, markSize, isOpaque } of IMAGES) {
     await page.setContent(drawImage(markSize, isOpaque));

@@ -13,6 +13,7 @@ export default defineConfig({
   test: {
     include: ['*.test.ts'],
     globalSetup: './support/globalSetup.ts',
+    maxWorkers: '100%',
     testTimeout: 300_000,
     hookTimeout: 300_000,
   },

@@ -18,7 +18,7 @@ export interface DevServer {
   stop(): Promise<void>;
 }
 
-function getMediaDirectory(databaseName: string): string {
+export function getMediaDirectory(databaseName: string): string {
   return path.join(tmpdir(), `${databaseName}_media`);
 }
 

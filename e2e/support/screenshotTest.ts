@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import { z } from 'zod';
 
+import { runWithBrowser } from './browser';
 import { findAccessibilityProblems } from './findAccessibilityProblems';
 import { ROOT_DIRECTORY } from './paths';
 import { expect, test as appTest } from './test';
@@ -24,6 +25,9 @@ interface ScreenshotFixtures {
 }
 
 export const test = appTest.extend<ScreenshotFixtures>({
+  // Each scenario has its own browser, so it may set the clock.
+  context: ({ deviceScaleFactor }, provide) => runWithBrowser(provide, deviceScaleFactor),
+
   capture: async ({ context, page }, provide, { file }) => {
     const session = await context.newCDPSession(page);
     const outputDirectory = path.join(

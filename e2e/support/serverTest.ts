@@ -8,7 +8,8 @@ import { createServerControls, type ServerControls } from '../../dev/serverContr
 import type { Role } from './accounts';
 import { createApiUser, type ApiUser } from './apiUser';
 import { runQuery } from './databases';
-import { copyServerData, deleteServerData, startDevServer, type DevServer } from './devServer';
+import { copyServerData, deleteServerData, type DevServer } from './devServer';
+import { forkServerProcess, type ServerProcess } from './serverProcess';
 
 interface ServerFixtures {
   /** The test's own copy of the demo database. */
@@ -21,8 +22,16 @@ interface ServerFixtures {
 }
 
 /** Gives each test its own dev server, database and media directory. */
-export const serverTest = baseTest.extend<ServerFixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.
+export const serverTest = baseTest.extend<ServerFixtures, { serverProcess: ServerProcess }>({
+  serverProcess: [
+    async ({}, provide) => {
+      const serverProcess = await forkServerProcess();
+      await provide(serverProcess);
+      serverProcess.disconnect();
+    },
+    { scope: 'worker' },
+  ],
+
   databaseName: async ({}, provide) => {
     const templateName = process.env.E2E_TEMPLATE_NAME;
     invariant(templateName, 'The global setup did not set E2E_TEMPLATE_NAME');
@@ -31,8 +40,8 @@ export const serverTest = baseTest.extend<ServerFixtures>({
     await deleteServerData(databaseName);
   },
 
-  server: async ({ databaseName }, provide, testInfo) => {
-    const server = await startDevServer(databaseName);
+  server: async ({ serverProcess, databaseName }, provide, testInfo) => {
+    const server = await serverProcess.startServer(databaseName);
     await provide(server);
     await server.stop();
     if (testInfo.status !== 'passed') {

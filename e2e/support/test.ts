@@ -1,15 +1,12 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-
-import { expect, type ConsoleMessage } from '@playwright/test';
-import which from 'which';
+import { expect, type BrowserContext, type ConsoleMessage } from '@playwright/test';
 
 import type { DeviceConditions } from '../../dev/preview/deviceConditions';
 import { signInAs } from '../steps/signIn';
 import type { Role } from './accounts';
+import { buildAppUrl, resetBrowser, runWithBrowser } from './browser';
 import { serverTest } from './serverTest';
-import { VARIANTS } from './variants';
+
+const previewUrl = String(process.env.E2E_PREVIEW_URL);
 
 interface AppFixtures {
   /** Goes from Server setup or Sign-in to the Start Center. */
@@ -33,31 +30,24 @@ function isConsoleProblem(message: ConsoleMessage): boolean {
 }
 
 /** Gives each test a fresh install of the app. A page error or console warning fails the test. */
-export const test = serverTest.extend<AppFixtures>({
-  context: async ({ playwright, deviceScaleFactor }, provide) => {
-    const profileDirectory = await mkdtemp(path.join(tmpdir(), 'keyway-profile-'));
-    // SQLite is several times faster in a persistent profile than in an incognito one.
-    const context = await playwright.chromium.launchPersistentContext(profileDirectory, {
-      executablePath: process.env.CHROMIUM_PATH ?? (await which('chromium')),
-      viewport: VARIANTS.light.viewport,
-      deviceScaleFactor,
-      reducedMotion: 'reduce',
-    });
-    await provide(context);
-    await context.close();
-    await rm(profileDirectory, { recursive: true, maxRetries: 3 });
+export const test = serverTest.extend<AppFixtures, { workerContext: BrowserContext }>({
+  workerContext: [({}, provide) => runWithBrowser(provide), { scope: 'worker' }],
+
+  // A worker's tests share one browser, so they must not set its clock, routes or init scripts.
+  context: async ({ workerContext }, provide) => {
+    await provide(workerContext);
+    await resetBrowser(workerContext, previewUrl);
   },
 
   page: async ({ context, server }, provide) => {
-    const page = context.pages()[0] ?? (await context.newPage());
+    const page = await context.newPage();
     const problems: string[] = [];
     page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
     page.on('console', (message) => {
       if (isConsoleProblem(message)) problems.push(message.text());
     });
 
-    const query = new URLSearchParams({ serverUrl: server.url, menu: 'hidden' });
-    await page.goto(`${process.env.E2E_PREVIEW_URL}/?${query}`);
+    await page.goto(buildAppUrl(previewUrl, server.url));
     await provide(page);
     expect(problems, 'page errors and console warnings').toEqual([]);
   },
