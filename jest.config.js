@@ -4,22 +4,36 @@ const TRANSFORMED_PACKAGES = [
   '@react-native',
   '@?expo',
   '@react-navigation',
-  '@shopify/flash-list',
   'standard-navigation',
   '@formatjs',
   'supercluster',
   'kdbush',
 ];
 
+/** Runs the tests in `directories` with the source files of `platform`. */
+function defineProject(platform, directories) {
+  return {
+    preset: `jest-expo/${platform}`,
+    roots: directories.map((directory) => `<rootDir>/${directory}`),
+    testMatch: ['**/*.test.{ts,tsx}'],
+    setupFiles: ['<rootDir>/dev/testing/jestSetup.ts'],
+    moduleNameMapper: {
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+    transformIgnorePatterns: [
+      `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+      'node_modules/.*/lib/commonjs/.*\\.js$',
+    ],
+  };
+}
+
 module.exports = {
-  preset: 'jest-expo',
-  roots: ['<rootDir>/src', '<rootDir>/dev'],
-  testMatch: ['**/*.test.{ts,tsx}'],
-  setupFiles: ['<rootDir>/dev/testing/jestSetup.ts'],
+  projects: [
+    defineProject('ios', ['src', 'dev', '__tests__']),
+    defineProject('android', ['__tests__']),
+  ],
+  maxWorkers: '100%',
+  testSequencer: '<rootDir>/dev/testing/AndroidFirstSequencer.js',
   testTimeout: 30_000,
-  moduleNameMapper: {
-    '^lucide-react-native/icons/(.*)$':
-      '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
-  },
-  transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
 };
