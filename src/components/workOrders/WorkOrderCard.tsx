@@ -40,14 +40,12 @@ const CardContent = memo(function CardContent({
   return (
     <>
       <View style={styles.summary}>
-        <Row justify="space-between" canWrap>
-          <AppText variant="captionStrong" color="muted">
+        <Row canWrap>
+          <AppText variant="captionStrong" color="muted" style={styles.wonum}>
             {workOrder.wonum}
           </AppText>
-          <Row canWrap>
-            <NotSyncedBadge type="workOrder" id={workOrder.id} />
-            <PriorityLabel priority={workOrder.priority} />
-          </Row>
+          <NotSyncedBadge type="workOrder" id={workOrder.id} />
+          <PriorityLabel priority={workOrder.priority} />
         </Row>
         <AppText variant="cardTitle" numberOfLines={2}>
           {workOrder.description}
@@ -85,4 +83,5 @@ const PriorityLabel = memo(function PriorityLabel({
 const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: 'space-between', paddingVertical: 14 },
   summary: { gap: 2 },
+  wonum: { flexGrow: 1 },
 });
