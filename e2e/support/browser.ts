@@ -32,11 +32,11 @@ export async function runWithBrowser<Result>(
   }
 }
 
-/** Closes the tabs that were opened after the launch, and deletes all that `origin` has stored. */
+/** Replaces the open tabs with one blank tab, and deletes all that `origin` has stored. */
 export async function resetBrowser(context: BrowserContext, origin: string): Promise<void> {
-  const [initialPage = await context.newPage(), ...openedPages] = context.pages();
-  for (const page of openedPages) await page.close();
-  const session = await context.newCDPSession(initialPage);
+  const previousPages = context.pages();
+  const session = await context.newCDPSession(await context.newPage());
+  for (const page of previousPages) await page.close();
   await session.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
   await session.detach();
 }

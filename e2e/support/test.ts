@@ -35,12 +35,12 @@ export const test = serverTest.extend<AppFixtures, { workerContext: BrowserConte
 
   // A worker's tests share one browser, so they must not set its clock, routes or init scripts.
   context: async ({ workerContext }, provide) => {
-    await provide(workerContext);
     await resetBrowser(workerContext, previewUrl);
+    await provide(workerContext);
   },
 
   page: async ({ context, server }, provide) => {
-    const page = await context.newPage();
+    const page = context.pages()[0] ?? (await context.newPage());
     const problems: string[] = [];
     page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
     page.on('console', (message) => {
