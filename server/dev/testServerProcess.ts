@@ -17,7 +17,9 @@ const logger = pino({ level: 'warn' });
 /** Sends its port to the parent process, and serves until the parent's next message. */
 async function serveTest({ databaseUrl, mediaDirectory }: TestSettings): Promise<void> {
   const database = openDatabase(databaseUrl, logger);
-  const handleRequest = getRequestListener(createDevApp({ database, logger, mediaDirectory }).fetch);
+  const handleRequest = getRequestListener(
+    createDevApp({ database, logger, mediaDirectory }).fetch,
+  );
   const server = createServer((request, response) => void handleRequest(request, response));
   await once(server.listen(0, '127.0.0.1'), 'listening');
   process.send?.((server.address() as AddressInfo).port);

@@ -24,7 +24,11 @@ export const STATUS_APPEARANCES: Record<WorkOrderStatus, { icon: LucideIcon; ton
 };
 
 /** Memoized, because a recycled row often keeps its status. */
-export const StatusBadge = memo(function StatusBadge({ status }: { status: WorkOrderStatus }): ReactElement {
+export const StatusBadge = memo(function StatusBadge({
+  status,
+}: {
+  status: WorkOrderStatus;
+}): ReactElement {
   const { t } = useTranslation();
   return <Badge {...STATUS_APPEARANCES[status]} label={t(`workOrderStatus.${status}`)} />;
 });
