@@ -1,20 +1,31 @@
 import * as SplashScreen from 'expo-splash-screen';
-import { StatusBar } from 'expo-status-bar';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { spacing } from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useTheme } from '../hooks/useTheme';
-import { Column } from './layout/Flex';
+import { AppText } from './AppText';
+import { Column, Row } from './layout/Flex';
+import { Mark } from './Mark';
 import { StateView } from './StateView';
 
 function RecoveryScreen({ onRetry }: { onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
+  const paddingTop = useSafeAreaInsets().top + spacing.lg;
+  useAnnouncement(t('common.crash.title'));
   return (
     <Column isFlexible style={{ backgroundColor: colors.background }}>
-      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <Row style={{ padding: spacing.lg, paddingTop, backgroundColor: colors.header }}>
+        <Mark size={28} />
+        <AppText variant="heading" color="onHeader" maxFontSizeMultiplier={1.2}>
+          {t('common.appName')}
+        </AppText>
+      </Row>
       <StateView
         icon={TriangleAlert}
         tone="danger"

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { ErrorBoundary } from '../components/ErrorBoundary';
 import { HIDDEN_TAB_BAR_STYLE } from '../components/layout/ListDetailLayout';
 import { useBreakpoint } from '../hooks/useBreakpoint';
 import { TabBar } from './TabBar';
@@ -25,7 +26,12 @@ export function TabNavigator(): ReactElement {
   }
 
   return (
-    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={renderTabBar}
+      // A tab that cannot render must not keep the user from Sync.
+      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+    >
       {tabs.map(({ name, screen }) => (
         <Tabs.Screen key={name} name={name} component={screen} />
       ))}
