@@ -9,6 +9,7 @@ import {
 import { buildWorkOrder } from '../../../../dev/fakeServer/fixtures/workOrders';
 import { getQueuedLocalId } from '../../../../dev/testing/deviceState';
 import { fillField, pressButton, pressControl, renderApp } from '../../../../dev/testing/renderApp';
+import { scanWithHardware } from '../../../../dev/testing/scanning';
 import { createOfflineDevice, createSignedInDevice } from '../../../../dev/testing/signedInDevice';
 import type { TestDevice } from '../../../../dev/testing/TestDevice';
 import type { RootParamList } from '../../../navigation/types';
@@ -83,6 +84,14 @@ it('asks for an item after the last one is removed', async () => {
   await pressButton('Submit');
 
   expect(await screen.findByText('Add at least one item.')).toBeVisible();
+});
+
+it('adds the item of a hardware scan', async () => {
+  await openForm({}, await createOfflineDevice(server, ['purchasing', 'storerooms']));
+
+  await scanWithHardware(itemnum);
+
+  expect(await screen.findByText('Ball bearing 6205')).toBeVisible();
 });
 
 it('does not add an item twice', async () => {

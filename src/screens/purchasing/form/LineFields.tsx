@@ -22,6 +22,7 @@ import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
 import { useToast } from '../../../hooks/useOverlays';
 import { joinDetails } from '../../../i18n/createFormatter';
 import { TotalRow } from '../TotalRow';
+import { ItemScanner } from './ItemScanner';
 import {
   buildLineValues,
   MAX_LINE_COUNT,
@@ -102,6 +103,7 @@ export function LineFields({ control, defaultDate }: LineFieldsProps): ReactElem
   const { fields, append, remove } = useFieldArray({ control, name: 'lines' });
   const lines = useWatch({ control, name: 'lines' });
   const linesError = useFormState({ control, name: 'lines' }).errors.lines;
+  const canAddLine = lines.length < MAX_LINE_COUNT;
 
   function addItem(item: ItemSummary): void {
     if (lines.some(({ itemnum }) => itemnum === item.itemnum)) {
@@ -128,7 +130,7 @@ export function LineFields({ control, defaultDate }: LineFieldsProps): ReactElem
         />
       ))}
       <ListCard>
-        {lines.length < MAX_LINE_COUNT && (
+        {canAddLine && (
           <ListRow
             icon={PackagePlus}
             tone="accent"
@@ -151,6 +153,7 @@ export function LineFields({ control, defaultDate }: LineFieldsProps): ReactElem
       </ListCard>
       <FieldError message={(linesError?.root ?? linesError)?.message} />
       <ItemPicker isOpen={picker.isOpen} onClose={picker.close} onSelect={addItem} />
+      {canAddLine && <ItemScanner onScan={addItem} />}
     </>
   );
 }
