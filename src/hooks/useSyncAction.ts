@@ -14,7 +14,8 @@ export function useSyncAction(): () => Promise<SendResult['outcome']> {
     const { outcome } = await sync.syncQueue();
     const tone = outcome === 'applied' ? 'success' : 'warning';
     adapters.haptics.playFeedback(tone);
-    showToast({ message: t(`saving.syncOutcome.${outcome}`), tone });
+    // The banner and Sync Center report a rejection until it is resolved.
+    if (outcome !== 'rejected') showToast({ message: t(`saving.syncOutcome.${outcome}`), tone });
     return outcome;
   };
 }

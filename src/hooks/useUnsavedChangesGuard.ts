@@ -1,11 +1,11 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from './useOverlays';
 
 /** Returns a function that asks whether to discard unsaved input, for a form in a sheet. */
-export function useDiscardConfirmation(): () => Promise<boolean> {
+export function useDiscardConfirmation(signal?: AbortSignal): () => Promise<boolean> {
   const { t } = useTranslation();
   const confirm = useConfirm();
   return () =>
@@ -15,23 +15,22 @@ export function useDiscardConfirmation(): () => Promise<boolean> {
       confirmLabel: t('common.unsavedChanges.discard'),
       cancelLabel: t('common.unsavedChanges.keepEditing'),
       isDestructive: true,
+      signal,
     });
 }
 
 /**
  * While `isEdited`, asks before the screen closes by any route: header, hardware Back or swipe.
- * Returns a function that lifts the guard. Call it after a save, before navigating.
+ * Returns a function that disables the guard and closes its question. Call it after a save.
  */
 export function useUnsavedChangesGuard(isEdited: boolean): () => void {
   const navigation = useNavigation();
-  const confirmDiscard = useDiscardConfirmation();
-  const isLifted = useRef(false);
+  const [guard] = useState(() => new AbortController());
+  const confirmDiscard = useDiscardConfirmation(guard.signal);
 
   usePreventRemove(isEdited, async ({ data }) => {
-    if (isLifted.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (guard.signal.aborted || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
-  return () => {
-    isLifted.current = true;
-  };
+  return () => guard.abort();
 }

@@ -16,6 +16,8 @@ export interface ConfirmationOptions {
   /** Defaults to "Cancel". `null` leaves only the confirm button. */
   cancelLabel?: string | null;
   isDestructive?: boolean;
+  /** Withdraws the question, as if the user had cancelled. */
+  signal?: AbortSignal;
 }
 
 interface Confirmation extends ConfirmationOptions {
@@ -82,6 +84,7 @@ export function createOverlayStore(): StoreApi<OverlayState> {
             resolvePromise(isConfirmed);
           },
         };
+        options.signal?.addEventListener('abort', () => confirmation.resolve(false));
         set(({ confirmations }) => ({ confirmations: [...confirmations, confirmation] }));
       }),
     showToast: (toast) => set({ toast }),

@@ -72,6 +72,16 @@ it('points to a change that the server rejected', async () => {
   expect(await screen.findByRole('button', { name: 'Review' })).toBeVisible();
 });
 
+it('closes the connection sheet when its Sync is rejected', async () => {
+  await renderReconnectedApp();
+  server.batches.findRuleViolation = () => ({ code: 'invalidStatus', message: 'Closed.' });
+  await pressButton('Connection: Offline');
+
+  await pressButton('Sync now');
+
+  await waitFor(() => expect(screen.queryAllByText('Sync now')).toHaveLength(0));
+});
+
 it('announces the return to Online', async () => {
   const device = await createOfflineDevice(server);
   await renderApp(device);

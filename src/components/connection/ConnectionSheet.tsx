@@ -41,13 +41,20 @@ export function ConnectionSheet({ title, status, onClose }: ConnectionSheetProps
     openSyncTab('offlineData');
   }
 
+  async function syncAndShowRejection(): Promise<void> {
+    // This sheet covers the banner that reports it.
+    if ((await syncQueue()) === 'rejected') onClose();
+  }
+
   return (
     <Sheet
       isOpen
       overline={t('connection.title')}
       title={title}
       onClose={onClose}
-      footer={<Button label={t('connection.syncNow')} icon={RefreshCw} onPress={syncQueue} />}
+      footer={
+        <Button label={t('connection.syncNow')} icon={RefreshCw} onPress={syncAndShowRejection} />
+      }
     >
       <AppText color="muted">{explainStatus(status, t)}</AppText>
       <ListCard>

@@ -42,7 +42,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   const navigation = useNavigation();
   const playFeedback = useHapticFeedback();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
-  const liftGuard = useUnsavedChangesGuard(isDirty);
+  const disableGuard = useUnsavedChangesGuard(isDirty);
   // The button can still be tapped during the closing transition.
   const isSaved = useRef(false);
   const canSubmit = !isSubmitDisabled && !isSubmitting;
@@ -51,7 +51,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   async function saveValues(values: Output, save: typeof onSubmit): Promise<void> {
     if (isSaved.current || !(await save(values))) return;
     isSaved.current = true;
-    liftGuard();
+    disableGuard();
     if (navigation.isFocused()) (onSaved ?? navigation.goBack)();
   }
 

@@ -12,7 +12,6 @@ export const saving = {
   keepTheirs: 'Not now',
   syncOutcome: {
     applied: 'Sync complete',
-    rejected: 'One change needs your attention',
     unanswered: 'Could not sync. Your changes are safe on this device.',
   },
 } as const;
