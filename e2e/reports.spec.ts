@@ -1,5 +1,6 @@
+import { getPdfPage } from './steps/attachments';
 import { acceptOfflineInvitation, getButton } from './steps/navigation';
-import { getFirstPdfPage, openReports } from './steps/reports';
+import { openReports } from './steps/reports';
 import { openWorkOrder } from './steps/workOrders';
 import { expect, test } from './support/test';
 
@@ -15,8 +16,8 @@ test('a report is run and e-mailed, and opens offline after a restart', async ({
   await getButton(page, /^Work backlog/).click();
   await page.getByRole('switch', { name: 'Overdue only' }).click();
   await getButton(page, 'Run report').click();
-  await expect(getFirstPdfPage(page)).toContainText('WO-1038');
-  await expect(getFirstPdfPage(page)).toContainText('Overdue only');
+  await expect(getPdfPage(page)).toContainText('WO-1038');
+  await expect(getPdfPage(page)).toContainText('Overdue only');
 
   await getButton(page, 'E-mail').click();
   const mailApp = page.getByRole('dialog', { name: 'Mail app' });
@@ -29,7 +30,7 @@ test('a report is run and e-mailed, and opens offline after a restart', async ({
   await getButton(page, 'Connection: Offline').waitFor();
   await openReports(page);
   await getButton(page, /^Work backlog Overdue only/).click();
-  await expect(getFirstPdfPage(page)).toContainText('WO-1038');
+  await expect(getPdfPage(page)).toContainText('WO-1038');
 });
 
 test('a work order opens its report, and offline its saved copy', async ({
@@ -41,11 +42,11 @@ test('a work order opens its report, and offline its saved copy', async ({
   await acceptOfflineInvitation(page);
   await openWorkOrder(page, 'WO-1042');
   await getButton(page, 'Work order report').click();
-  await expect(getFirstPdfPage(page)).toContainText('Replace mechanical seal');
+  await expect(getPdfPage(page)).toContainText('Replace mechanical seal');
   await getButton(page, 'Back').click();
 
   await cutNetwork();
   await getButton(page, 'Connection: Offline').waitFor();
   await getButton(page, 'Work order report').click();
-  await expect(getFirstPdfPage(page)).toContainText('Replace mechanical seal');
+  await expect(getPdfPage(page)).toContainText('Replace mechanical seal');
 });

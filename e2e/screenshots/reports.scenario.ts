@@ -1,12 +1,13 @@
+import { getPdfPage } from '../steps/attachments';
 import { acceptOfflineInvitation, getButton, openTab } from '../steps/navigation';
-import { getFirstPdfPage, openReports } from '../steps/reports';
+import { openReports } from '../steps/reports';
 import { stubResponse } from '../steps/responses';
 import { test } from '../support/screenshotTest';
 
 test('reports', async ({ page, signIn, capture, cutNetwork, setDeviceConditions }) => {
   async function runReport(): Promise<void> {
     await getButton(page, 'Run report').click();
-    await getFirstPdfPage(page).filter({ hasText: 'Keyway' }).waitFor();
+    await getPdfPage(page).filter({ hasText: 'Keyway' }).waitFor();
   }
 
   async function returnToList(): Promise<void> {

@@ -61,7 +61,9 @@ test('the states of a save', async ({
   await capture('storage-full');
 
   await setDeviceConditions({ hasFreeStorage: true });
-  await queryDatabase("update requisitions set description = 'Oil' where prnum = 'PR-1006'");
+  await queryDatabase(
+    "update requisitions set description = 'Gearbox parts' where prnum = 'PR-1006'",
+  );
   await submitButton.click();
   await page.getByText('Changed by another user').waitFor();
   await capture('conflict');
@@ -71,7 +73,7 @@ test('the states of a save', async ({
   await getButton(page, 'Connection: Syncing 1').waitFor();
   await capture('saving');
 
-  await getButton(page, 'Retry').waitFor();
+  await getButton(page, 'Sync').waitFor();
   await capture('saved-on-device');
 });
 

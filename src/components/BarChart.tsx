@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { spacing } from '../constants/theme';
 import { createStyles } from '../hooks/useTheme';
 
+const CHART_HEIGHT = 66;
 const MIN_BAR_HEIGHT = 4;
 
 interface BarChartProps {
@@ -11,21 +12,20 @@ interface BarChartProps {
   values: number[];
   /** States the trend in words. */
   accessibilityLabel: string;
-  height?: number;
 }
 
-export function BarChart({ values, accessibilityLabel, height = 66 }: BarChartProps): ReactElement {
+export function BarChart({ values, accessibilityLabel }: BarChartProps): ReactElement {
   const styles = useStyles();
   const maxValue = Math.max(...values, Number.MIN_VALUE);
   return (
-    <View accessible role="img" aria-label={accessibilityLabel} style={[styles.chart, { height }]}>
+    <View accessible role="img" aria-label={accessibilityLabel} style={styles.chart}>
       {values.map((value, index) => (
         <View
           key={index}
           style={[
             styles.bar,
             index === values.length - 1 && styles.latestBar,
-            { height: Math.max(MIN_BAR_HEIGHT, (value / maxValue) * height) },
+            { height: Math.max(MIN_BAR_HEIGHT, (value / maxValue) * CHART_HEIGHT) },
           ]}
         />
       ))}
@@ -35,6 +35,7 @@ export function BarChart({ values, accessibilityLabel, height = 66 }: BarChartPr
 
 const useStyles = createStyles(({ colors }) => ({
   chart: {
+    height: CHART_HEIGHT,
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'flex-end',

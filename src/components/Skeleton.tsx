@@ -9,6 +9,7 @@ import { Card } from './Card';
 import { Column } from './layout/Flex';
 import { Grid } from './layout/Grid';
 
+const CARD_COUNT = 4;
 const LINE_SIZES = [
   { width: '28%', height: 12 },
   { width: '78%', height: 18 },
@@ -17,13 +18,13 @@ const LINE_SIZES = [
 ] as const;
 
 /** The loading state of a list or a detail screen: cards that fade toward the bottom. */
-export function Skeleton({ cardCount = 4 }: { cardCount?: number }): ReactElement {
+export function Skeleton(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Column accessible role="progressbar" aria-label={t('common.loading')} aria-busy>
-      {range(cardCount).map((cardIndex) => (
-        <Card key={cardIndex} gap="md" style={{ opacity: 1 - cardIndex / (cardCount + 1) }}>
+      {range(CARD_COUNT).map((cardIndex) => (
+        <Card key={cardIndex} gap="md" style={{ opacity: 1 - cardIndex / (CARD_COUNT + 1) }}>
           {LINE_SIZES.map((size) => (
             <View key={size.width} style={[styles.line, size]} />
           ))}

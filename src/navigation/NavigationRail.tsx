@@ -6,7 +6,7 @@ import { Mark } from '../components/Mark';
 import { sizes, spacing } from '../constants/theme';
 import { createStyles } from '../hooks/useTheme';
 import type { TabBarProps } from './TabBar';
-import { TabButton } from './TabButton';
+import { TabBarItem } from './TabBarItem';
 import { useTabs } from './useTabs';
 
 /** Replaces the tab bar on a wide window. */
@@ -26,7 +26,7 @@ export function NavigationRail({ selectedName, onSelect }: TabBarProps): ReactEl
         contentContainerStyle={styles.tabs}
       >
         {tabs.map((tab) => (
-          <TabButton
+          <TabBarItem
             key={tab.name}
             tab={tab}
             isSelected={tab.name === selectedName}

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, Row } from '../components/layout/Flex';
 import { useToastOffset } from '../components/overlays/useToastOffset';
 import { useTheme } from '../hooks/useTheme';
-import { TabButton } from './TabButton';
+import { TabBarItem } from './TabBarItem';
 import type { TabName } from './types';
 import { useTabs } from './useTabs';
 
@@ -20,6 +20,7 @@ export function TabBar({ selectedName, onSelect }: TabBarProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { colors } = useTheme();
   const tabs = useTabs();
+  const hasMiddleTab = tabs.length % 2 === 1;
   useToastOffset(TAB_BAR_HEIGHT);
   return (
     <Row
@@ -29,10 +30,10 @@ export function TabBar({ selectedName, onSelect }: TabBarProps): ReactElement {
     >
       {tabs.map((tab) => (
         <Column key={tab.name} isFlexible>
-          <TabButton
+          <TabBarItem
             tab={tab}
             isSelected={tab.name === selectedName}
-            isRaised={tab.name === 'Scan'}
+            isRaised={tab.name === 'Scan' && hasMiddleTab}
             onPress={() => onSelect(tab.name)}
           />
         </Column>

@@ -21,7 +21,7 @@ export interface ListSelection {
 interface ListDetailLayoutProps {
   /** Both functions return a `Screen`. */
   renderList: (selection: ListSelection) => ReactNode;
-  renderDetail: (id: string) => ReactNode;
+  renderDetail: (id: string, onOpen: ListSelection['onOpen']) => ReactNode;
   /** Navigates to the detail screen, on a window too narrow for two panes. */
   onNavigate: (id: string) => void;
   /** Fills the detail pane until a record is opened. */
@@ -82,7 +82,7 @@ export function ListDetailLayout({
                 <StateView tone="neutral" {...emptyDetail} />
               </Screen>
             ) : (
-              renderDetail(selectedId)
+              renderDetail(selectedId, setSelectedId)
             )}
           </PaneContext>
         </View>

@@ -6,9 +6,9 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing, TRANSITION_MS } from '../../constants/theme';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { useOverlayState } from '../../hooks/useOverlays';
 import { useTheme } from '../../hooks/useTheme';
-import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { HardwareScannerHost } from '../scan/HardwareScannerHost';
 import { Toast, useToastLifecycle } from './Toast';
 

@@ -7,11 +7,11 @@ import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { createStyles } from '../../hooks/useTheme';
 import { Column } from '../layout/Flex';
 import { ModalPortal } from './ModalPortal';
-import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
+import { SheetTitleBar, type SheetTitleBarProps } from './SheetTitleBar';
 import { SheetScrollView } from './SheetScrollView';
 import { useSwipeToClose } from './useSwipeToClose';
 
-interface SheetProps extends SheetHeaderProps {
+interface SheetProps extends SheetTitleBarProps {
   isOpen: boolean;
   /** Buttons, which stay visible below the scrolling content and above the keyboard. */
   footer?: ReactNode;
@@ -46,7 +46,11 @@ function SheetPanel({
         animatedStyle,
       ]}
     >
-      <SheetHeader {...headerProps} swipeGesture={gesture} hasHandle={onSwipeClose !== undefined} />
+      <SheetTitleBar
+        {...headerProps}
+        swipeGesture={gesture}
+        hasHandle={onSwipeClose !== undefined}
+      />
       {isFullHeight ? children : <SheetScrollView>{children}</SheetScrollView>}
       {footer && (
         <Column gap="sm" style={styles.footer}>

@@ -46,7 +46,7 @@ export function AssignmentsScreen(): ReactElement {
   const list = useSiteWorkList(filter);
   const crewRead = useCrewAvailability(date);
   const { assignWork, savingIds } = useAssignWork();
-  const refresh = (): Promise<unknown> => Promise.all([list.refresh(), crewRead.refresh()]);
+  const refreshBoard = (): Promise<unknown> => Promise.all([list.refresh(), crewRead.refresh()]);
   const isSearching = search !== null;
   // On a phone, the keyboard and the results need the crew's space.
   const isCrewVisible = isWide || !isSearching;
@@ -76,7 +76,7 @@ export function AssignmentsScreen(): ReactElement {
   if (list.error && crewRead.error) {
     return (
       <Screen title={t('assignments.title')}>
-        <ReadFallback read={{ error: list.error, refresh }} />
+        <ReadFallback read={{ error: list.error, refresh: refreshBoard }} />
       </Screen>
     );
   }
@@ -111,7 +111,7 @@ export function AssignmentsScreen(): ReactElement {
           </Column>
           <PagedList
             accessibilityLabel={t('assignments.unassigned')}
-            list={{ ...list, refresh }}
+            list={{ ...list, refresh: refreshBoard }}
             filter={filter}
             columnCount={1}
             renderRow={renderWorkOrder}

@@ -17,7 +17,7 @@ import type { DragController } from './drag/DragController';
 
 /** Widths at the default text size. */
 const MIN_COLUMN_WIDTH = 125;
-const MIN_WIDE_COLUMN_WIDTH = 220;
+const PREFERRED_WIDE_COLUMN_WIDTH = 290;
 const MIN_AVATAR_COLUMN_WIDTH = 185;
 
 interface CrewPanelProps {
@@ -37,7 +37,7 @@ export function CrewPanel({ read, controller, isWide }: CrewPanelProps): ReactEl
   const [width, setWidth] = useState(windowWidth);
   const scaledWidth = width / fontScale;
   const columnCount = isWide
-    ? Math.max(1, Math.floor(scaledWidth / MIN_WIDE_COLUMN_WIDTH))
+    ? Math.max(1, Math.round(scaledWidth / PREFERRED_WIDE_COLUMN_WIDTH))
     : clamp(Math.floor(scaledWidth / MIN_COLUMN_WIDTH), 1, 2);
   const compactSize = scaledWidth / columnCount < MIN_AVATAR_COLUMN_WIDTH ? 'narrow' : 'regular';
   const crew = read.data;

@@ -10,8 +10,8 @@ import { Column, Row } from '../../components/layout/Flex';
 import { Mark } from '../../components/Mark';
 import { MARK } from '../../constants/mark';
 import { radius, sizes, spacing } from '../../constants/theme';
-import { createStyles, useTheme } from '../../hooks/useTheme';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
+import { createStyles, useTheme } from '../../hooks/useTheme';
 
 /** Keeps the next field and the button visible under the focused field. */
 const KEYBOARD_OFFSET = 180;

@@ -14,14 +14,18 @@ import { usePasswordForm } from './usePasswordForm';
 export function ChoosePasswordScreen({ signIn }: { signIn: TemporarySignIn }): ReactElement {
   const { t } = useTranslation();
   const { auth } = useServices();
-  const { form, submit, isSubmitting, errorMessage } = usePasswordForm(signIn.password);
+  const { form, submitForm, isSubmitting, errorMessage } = usePasswordForm(signIn.password);
 
   return (
     <AuthLayout title={t('auth.choosePassword.title')} subtitle={t('auth.choosePassword.subtitle')}>
-      <NewPasswordFields form={form} onSubmit={submit} />
+      <NewPasswordFields form={form} onSubmit={submitForm} />
       <FormError message={errorMessage} />
       <Column gap="xs">
-        <Button label={t('auth.choosePassword.save')} isLoading={isSubmitting} onPress={submit} />
+        <Button
+          label={t('auth.choosePassword.save')}
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
         <Button
           variant="text"
           label={t('auth.choosePassword.cancel')}

@@ -16,7 +16,7 @@ export function ChoosePasswordSheet({ signIn }: { signIn: TemporarySignIn }): Re
   const { t } = useTranslation();
   const { auth } = useServices();
   const { user } = useProfile();
-  const { form, submit, isSubmitting, errorMessage } = usePasswordForm(signIn.password);
+  const { form, submitForm, isSubmitting, errorMessage } = usePasswordForm(signIn.password);
 
   return (
     <Sheet
@@ -25,11 +25,15 @@ export function ChoosePasswordSheet({ signIn }: { signIn: TemporarySignIn }): Re
       title={t('auth.choosePassword.title')}
       onClose={() => auth.cancelTemporarySignIn()}
       footer={
-        <Button label={t('auth.choosePassword.save')} isLoading={isSubmitting} onPress={submit} />
+        <Button
+          label={t('auth.choosePassword.save')}
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
       }
     >
       <AppText color="muted">{t('auth.choosePassword.afterReset')}</AppText>
-      <NewPasswordFields form={form} onSubmit={submit} />
+      <NewPasswordFields form={form} onSubmit={submitForm} />
       <FormError message={errorMessage} />
     </Sheet>
   );

@@ -36,7 +36,7 @@ export function ServerSetupScreen(): ReactElement {
       setError('address', { message: t(`auth.server.${reason}`) });
     }
   });
-  const submit = (): Promise<void> => (server ? auth.selectServer(server) : testServer());
+  const submitForm = (): Promise<void> => (server ? auth.selectServer(server) : testServer());
 
   return (
     <AuthLayout title={t('auth.server.title')} subtitle={t('auth.server.subtitle')}>
@@ -50,7 +50,7 @@ export function ServerSetupScreen(): ReactElement {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="go"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       {server && (
         <NoticeCard
@@ -63,7 +63,7 @@ export function ServerSetupScreen(): ReactElement {
       <Button
         label={t(server ? 'auth.server.continue' : 'auth.server.test')}
         isLoading={formState.isSubmitting}
-        onPress={submit}
+        onPress={submitForm}
       />
     </AuthLayout>
   );

@@ -18,13 +18,13 @@ function SignInAgainSheet(): ReactElement {
   const { auth } = useServices();
   const { sessionStore } = useUserServices();
   const { user } = useProfile();
-  const { form, submit, isSubmitting, errorMessage } = useSignInForm(user.username);
+  const { form, submitForm, isSubmitting, errorMessage } = useSignInForm(user.username);
   const canPostpone = useOfflineReadiness() === 'ready';
   const postponeSignIn = (): void => sessionStore.setState({ isSignInPostponed: true });
 
   const buttons = (
     <>
-      <Button label={t('auth.signIn')} isLoading={isSubmitting} onPress={submit} />
+      <Button label={t('auth.signIn')} isLoading={isSubmitting} onPress={submitForm} />
       {canPostpone ? (
         <Button variant="text" label={t('common.notNow')} onPress={postponeSignIn} />
       ) : (
@@ -45,7 +45,7 @@ function SignInAgainSheet(): ReactElement {
         control={form.control}
         name="password"
         label={t('auth.password')}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <FormError message={errorMessage} />
     </Sheet>

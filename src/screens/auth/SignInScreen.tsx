@@ -16,7 +16,7 @@ import { useSignInForm } from './useSignInForm';
 export function SignInScreen({ serverUrl }: { serverUrl: string }): ReactElement {
   const { t } = useTranslation();
   const { auth } = useServices();
-  const { form, submit, isSubmitting, errorMessage } = useSignInForm();
+  const { form, submitForm, isSubmitting, errorMessage } = useSignInForm();
 
   return (
     <AuthLayout title={t('auth.signInTitle')} subtitle={t('auth.signInSubtitle')}>
@@ -35,11 +35,11 @@ export function SignInScreen({ serverUrl }: { serverUrl: string }): ReactElement
         control={form.control}
         name="password"
         label={t('auth.password')}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <FormError message={errorMessage} />
       <Column gap="xs">
-        <Button label={t('auth.signIn')} isLoading={isSubmitting} onPress={submit} />
+        <Button label={t('auth.signIn')} isLoading={isSubmitting} onPress={submitForm} />
         <Row justify="center">
           <Icon icon={Server} color="muted" size={16} />
           <AppText variant="caption" color="muted" numberOfLines={1}>

@@ -1,8 +1,10 @@
 import type { TFunction } from 'i18next';
 
-import { ApiError, ConnectionError } from '../../api/errors';
+import { describeRequestError } from '../../services/describeRequestError';
 
 export function describeAuthError(error: unknown, t: TFunction): string {
-  if (error instanceof ApiError) return error.message;
-  return t(error instanceof ConnectionError ? 'auth.unreachable' : 'auth.deviceError');
+  return describeRequestError(error, {
+    connection: t('auth.unreachable'),
+    device: t('auth.deviceError'),
+  });
 }

@@ -21,7 +21,7 @@ export interface PasswordForm {
   form: UseFormReturn<PasswordValues>;
   /** Sends validated values, and resolves to whether the password changed. */
   savePassword: (values: PasswordValues) => Promise<boolean>;
-  submit: () => Promise<void>;
+  submitForm: () => Promise<void>;
   isSubmitting: boolean;
   errorMessage: string | null;
 }
@@ -63,9 +63,15 @@ export function usePasswordForm(temporaryPassword = ''): PasswordForm {
     }
   }
 
-  async function submit(): Promise<void> {
+  async function submitForm(): Promise<void> {
     if (!isSubmitting) await form.handleSubmit(savePassword)();
   }
 
-  return { form, savePassword, submit, isSubmitting, errorMessage: errors.root?.message ?? null };
+  return {
+    form,
+    savePassword,
+    submitForm,
+    isSubmitting,
+    errorMessage: errors.root?.message ?? null,
+  };
 }

@@ -9,7 +9,7 @@ import { describeAuthError } from './describeAuthError';
 
 interface SignInForm {
   form: UseFormReturn<Schemas['Credentials']>;
-  submit: () => Promise<void>;
+  submitForm: () => Promise<void>;
   isSubmitting: boolean;
   errorMessage: string | undefined;
 }
@@ -36,9 +36,9 @@ export function useSignInForm(initialUsername = ''): SignInForm {
     }
   }
 
-  async function submit(): Promise<void> {
+  async function submitForm(): Promise<void> {
     if (!isSubmitting) await form.handleSubmit(signIn)();
   }
 
-  return { form, submit, isSubmitting, errorMessage: errors.root?.message };
+  return { form, submitForm, isSubmitting, errorMessage: errors.root?.message };
 }

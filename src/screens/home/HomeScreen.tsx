@@ -17,6 +17,7 @@ import { useConnectionStatus } from '../../hooks/useConnectionStatus';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { usePortlets } from '../../hooks/usePortlets';
 import { useSyncAction } from '../../hooks/useSyncAction';
+import { useModules } from '../useModules';
 import { DownloadAge } from './DownloadAge';
 import { Greeting } from './Greeting';
 import { ModuleMenu } from './ModuleMenu';
@@ -29,6 +30,7 @@ export function HomeScreen(): ReactElement {
   const read = usePortlets();
   const syncQueue = useSyncAction();
   const { sendingCount } = useConnectionStatus();
+  const { modules } = useModules();
   const columnCount = useColumnCount();
   const isShortWindow = useIsShortWindow();
   const { startCenters, groupId, selectGroup, portlets } = useStartCenter(read.data);
@@ -72,7 +74,7 @@ export function HomeScreen(): ReactElement {
             <PortletView key={portlet.id} portlet={portlet} isFirst={index === 0} />
           ))}
           <WorkingNow />
-          <OfflineInvitation />
+          {modules.length > 0 && <OfflineInvitation />}
           <ModuleMenu />
           {figures.slice(leadingTiles.length).map((portlet) => (
             <PortletView key={portlet.id} portlet={portlet} />

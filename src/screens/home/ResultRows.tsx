@@ -10,6 +10,7 @@ import { ListRow } from '../../components/ListRow';
 import { getLastCountVariance } from '../../domain/inventory/variance';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useHasGrant } from '../../hooks/useProfile';
 import { joinDetails } from '../../i18n/createFormatter';
 import { describeAuditStatus } from '../audits/describeAuditStatus';
 import { COUNT_APPEARANCES } from '../inventory/counts/countAppearances';
@@ -56,13 +57,14 @@ export function LocationRow({ location }: { location: Schemas['LocationSummary']
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const formatter = useFormatter();
+  const routeName = useHasGrant('audits.perform') ? 'Audit' : 'LocationDetail';
   return (
     <ListRow
       icon={MapPin}
       tone="info"
       title={description}
       subtitle={describeAuditStatus(location, t, formatter)}
-      onPress={() => navigation.navigate('LocationDetail', { location: id })}
+      onPress={() => navigation.navigate(routeName, { location: id })}
     />
   );
 }

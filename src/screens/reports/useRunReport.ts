@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { ApiError, ConnectionError } from '../../api/errors';
 import type { ReportRequest, SavedReport } from '../../domain/reports/types';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useConnectionStatus } from '../../hooks/useConnectionStatus';
 import { useConfirm, useToast } from '../../hooks/useOverlays';
 import { useUserServices } from '../../hooks/useServices';
 import { useUnsentUploadCount } from '../../hooks/useUploads';
+import { describeRequestError } from '../../services/describeRequestError';
 import { runReport } from '../../services/reports/savedReports';
 
 /** Returns a function that runs a report and opens it. `onError` gets text for the user. */
@@ -38,17 +38,17 @@ export function useRunReport(
     });
   }
 
-  function describeError(error: unknown): string {
-    if (error instanceof ApiError) return error.message;
-    return t(error instanceof ConnectionError ? 'reports.run.unreachable' : 'saving.storageFailed');
-  }
-
   return async (request) => {
     if (unsyncedCount > 0 && !(await confirmUnsyncedWork())) return;
     try {
       presentReport(await runReport(services, request));
     } catch (error) {
-      onError(describeError(error));
+      onError(
+        describeRequestError(error, {
+          connection: t('reports.run.unreachable'),
+          device: t('saving.storageFailed'),
+        }),
+      );
     }
   };
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { FakeServer } from '../../../../dev/fakeServer/FakeServer';
 import {
@@ -169,6 +170,16 @@ it('offers neither Edit nor Discard for an unknown outcome', async () => {
 
   await screen.findByText('Open WO-1042');
   expect(screen.queryByRole('button', { name: /^(Edit|Discard)$/ })).toBeNull();
+});
+
+it('shows the rejected change first on a short window', async () => {
+  await renderQueue(buildLaborChange(workOrder, 2), buildLaborChange(workOrder, 20));
+  act(() => Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale: 1 } }));
+  rejectChangeAt(1);
+
+  await pressButton('Sync 2 changes');
+
+  expect(await screen.findByText('Change 2 of 2')).toBeOnTheScreen();
 });
 
 describe('with 4,000 changes', () => {

@@ -9,7 +9,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { ApiError, ConnectionError } from '../../../api/errors';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -23,6 +22,7 @@ import { useDeviceAction } from '../../../hooks/useDeviceAction';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useUserServices } from '../../../hooks/useServices';
 import { formatFileSize } from '../../../i18n/formatFileSize';
+import { describeRequestError } from '../../../services/describeRequestError';
 import type { OfflineDataState } from '../../../stores/offlineDataStore';
 import type { DatasetChoice } from './useDatasetChoice';
 
@@ -47,8 +47,10 @@ function getStatus(
 }
 
 function describeFailure(error: unknown, t: TFunction): string {
-  if (error instanceof ApiError) return error.message;
-  return t(`offlineData.failure.${error instanceof ConnectionError ? 'connection' : 'storage'}`);
+  return describeRequestError(error, {
+    connection: t('offlineData.failure.connection'),
+    device: t('offlineData.failure.storage'),
+  });
 }
 
 /** The state of the offline data, with the one action that moves it on. */

@@ -14,7 +14,7 @@ const MAX_BADGE_COUNT = 99;
 const ICON_SIZE = 24;
 const RAISED_SIZE = 66;
 
-interface TabButtonProps {
+interface TabBarItemProps {
   tab: Tab;
   isSelected: boolean;
   /** Draws the icon on a disc that rises above the bar. */
@@ -22,7 +22,7 @@ interface TabButtonProps {
   onPress: () => void;
 }
 
-export function TabButton({ tab, isSelected, isRaised, onPress }: TabButtonProps): ReactElement {
+export function TabBarItem({ tab, isSelected, isRaised, onPress }: TabBarItemProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const playFeedback = useHapticFeedback();

@@ -13,7 +13,7 @@ import { createStyles } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 
-export interface SheetHeaderProps {
+export interface SheetTitleBarProps {
   title: string;
   /** A section label above the title. */
   overline?: string;
@@ -22,14 +22,14 @@ export interface SheetHeaderProps {
   onClose?: () => void;
 }
 
-export function SheetHeader({
+export function SheetTitleBar({
   title,
   overline,
   subtitle,
   onClose,
   swipeGesture,
   hasHandle,
-}: SheetHeaderProps & { swipeGesture: PanGesture; hasHandle: boolean }): ReactElement {
+}: SheetTitleBarProps & { swipeGesture: PanGesture; hasHandle: boolean }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
