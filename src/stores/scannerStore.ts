@@ -4,6 +4,8 @@ import { createStore } from 'zustand';
 interface ScanReceiver {
   /** The sheet that contains the receiver, or `null` on a screen. */
   layerId: string | null;
+  /** It also stands in for a sheet that has no receiver. */
+  isFallback?: boolean;
   onScan: (code: string) => void;
 }
 
@@ -29,7 +31,10 @@ export function selectScanReceiver(
   { receivers }: ScannerState,
   layerId: string | null,
 ): ScanReceiver | undefined {
-  return receivers.findLast((receiver) => receiver.layerId === layerId);
+  return (
+    receivers.findLast((receiver) => receiver.layerId === layerId) ??
+    receivers.findLast(({ isFallback }) => isFallback)
+  );
 }
 
 /** Returns a function that removes `receiver`. */

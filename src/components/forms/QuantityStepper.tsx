@@ -7,6 +7,7 @@ import { TextInput, View } from 'react-native';
 
 import { fonts, radius, sizes, spacing } from '../../constants/theme';
 import { parseDecimal } from '../../domain/parseNumber';
+import { useIsSoftKeyboardOpen } from '../../hooks/useIsSoftKeyboardOpen';
 import { createStyles, useTheme } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -41,6 +42,7 @@ export function QuantityStepper({
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors, isDark } = useTheme();
+  const isSoftKeyboardOpen = useIsSoftKeyboardOpen();
   const enterKeyProps = useSubmitOnEnter();
   const { changeText, forwardScan } = useScanInNumberField(value, onChange);
   const quantity = parseDecimal(value) ?? 0;
@@ -70,6 +72,8 @@ export function QuantityStepper({
             onSubmitEditing={(event) => {
               if (!forwardScan(event.nativeEvent.text)) enterKeyProps.onSubmitEditing?.(event);
             }}
+            // A hardware keyboard keeps the focus, to type the next quantity.
+            submitBehavior={isSoftKeyboardOpen ? 'blurAndSubmit' : 'submit'}
             inputMode="decimal"
             selectTextOnFocus
             maxFontSizeMultiplier={1.3}

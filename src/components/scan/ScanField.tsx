@@ -33,16 +33,17 @@ export function ScanField<Type extends MatchType>({
   const playFeedback = useHapticFeedback();
   const scanner = useDisclosure();
   const [error, setError] = useState<string>();
-  const lookup = useCodeLookup(
-    types,
-    async (match) => showResult(await onMatch(match)),
-    (code) => showResult(t(noMatchKey, { code })),
-  );
 
   function showResult(errorMessage: string | undefined): void {
     setError(errorMessage);
     if (errorMessage) playFeedback('error');
   }
+
+  const lookup = useCodeLookup(
+    types,
+    async (match) => showResult(await onMatch(match)),
+    (code) => showResult(t(noMatchKey, { code })),
+  );
 
   return (
     <Column gap="sm">

@@ -29,11 +29,12 @@ export function ScannerPanel({ onScan, hint, isFlexible }: ScannerPanelProps): R
   const styles = useStyles();
   const { ScannerView } = useAdapters();
   const camera = useCamera();
-  const { submitCode, submitFrame, activeCode } = useScanHandler(onScan);
+  const scanHandler = useScanHandler(onScan);
+  const { submitCode, submitFrame, activeCode } = scanHandler;
   const isBusy = activeCode !== null;
   // A small phone has no room for the picture, the field and the keyboard.
   const isTyping = useIsSoftKeyboardOpen();
-  useHardwareScanner(submitCode);
+  useHardwareScanner(scanHandler);
 
   return (
     <Column style={isFlexible && styles.flexible}>

@@ -10,7 +10,7 @@ const REPEAT_INTERVAL_MS = 1_500;
 /** Receives a trimmed code. While a returned promise is pending, the next scan waits. */
 export type ScanListener = (code: string) => unknown;
 
-interface ScanHandler {
+export interface ScanHandler {
   /** For a typed or hardware-scanned code. Each is deliberate, so it waits for its turn. */
   submitCode: (code: string) => void;
   /** For a camera frame, which repeats for as long as the label is in view. */

@@ -67,6 +67,7 @@ export const assets = {
     edit: 'Edit',
     move: 'Move',
     audit: 'Audit',
+    auditLocation: 'Audit this location',
     missingTitle: 'Missing',
     missingMessage:
       'Not found since the audit of {{date}}. If it turns up, move it or scan it in an audit.',

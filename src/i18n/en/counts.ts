@@ -77,7 +77,7 @@ export const counts = {
     action: 'Reconcile',
     bin: 'Reconcile bin {{bin}}',
     listed: 'Reconcile {{count, number}}',
-    confirmTitle_one: 'Reconcile this count?',
+    confirmTitle_one: 'Reconcile bin {{bin}}?',
     confirmTitle_other: 'Reconcile {{count, number}} counts?',
     confirmMessage:
       'The balance changes to the counted quantity, allowing for parts that moved after the count. This cannot be undone.',

@@ -86,7 +86,7 @@ export function AuditLocationBrowser(props: AuditLocationBrowserProps): ReactEle
   return (
     <ListDetailLayout
       renderList={(selection) => <ListPane {...props} {...selection} />}
-      renderDetail={(location) => <Audit location={location} />}
+      renderDetail={(location, onOpen) => <Audit location={location} onOpenLocation={onOpen} />}
       onNavigate={(location) => navigation.navigate('Audit', { location })}
       emptyDetail={{
         icon: ScanSearch,

@@ -15,15 +15,26 @@ import { useAdapters } from '../../hooks/useAdapters';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useConfirm } from '../../hooks/useOverlays';
-import type { RootParamList, ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../navigation/types';
 import { AuditLoader, type AuditScope } from './AuditLoader';
 import { AuditRowMenu } from './AuditRowMenu';
 import { ExpectedAssets } from './ExpectedAssets';
-import { describeScanResult, ScanResultNotice } from './ScanResultNotice';
+import { describeScanResult, ScanResultNotice, type ScanResult } from './ScanResultNotice';
 import { useAuditDraft } from './useAuditDraft';
 import { useAuditScanner } from './useAuditScanner';
 
-function LoadedAudit({ location, assets, refreshAssets }: AuditScope): ReactElement {
+interface AuditProps {
+  location: string;
+  /** Replaces this audit, whose scans are kept, with that of another location. */
+  onOpenLocation: (location: string) => void;
+}
+
+function LoadedAudit({
+  location,
+  assets,
+  refreshAssets,
+  onOpenLocation,
+}: AuditScope & Pick<AuditProps, 'onOpenLocation'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { keepAwake } = useAdapters();
@@ -39,10 +50,14 @@ function LoadedAudit({ location, assets, refreshAssets }: AuditScope): ReactElem
   const doneCount = rows.filter(({ outcome }) => outcome !== 'missing').length;
   const progressText = t('audits.session.progress', { done: doneCount, total: rows.length });
   const isComplete = doneCount > 0 && doneCount === rows.length;
-  const scannedRow = rows.find(({ id }) => id === lastResult?.code);
   const resultNotice = lastResult && (
-    <ScanResultNotice result={lastResult} onPress={scannedRow && (() => openMenu(scannedRow.id))} />
+    <ScanResultNotice result={lastResult} onPress={getResultAction(lastResult)} />
   );
+
+  function getResultAction({ type, code }: ScanResult): (() => void) | undefined {
+    if (type === 'otherLocation') return () => onOpenLocation(code);
+    return rows.some(({ id }) => id === code) ? () => openMenu(code) : undefined;
+  }
 
   function openMenu(assetnum: string): void {
     camera.close();
@@ -125,17 +140,23 @@ function LoadedAudit({ location, assets, refreshAssets }: AuditScope): ReactElem
   );
 }
 
-export function Audit({ location }: RootParamList['Audit']): ReactElement {
+export function Audit({ location, onOpenLocation }: AuditProps): ReactElement {
   const { t } = useTranslation();
   return (
     <AuditLoader
       location={location}
       title={t('audits.audit')}
-      renderScreen={(scope) => <LoadedAudit {...scope} />}
+      renderScreen={(scope) => <LoadedAudit {...scope} onOpenLocation={onOpenLocation} />}
     />
   );
 }
 
-export function AuditScreen({ route }: ScreenProps<'Audit'>): ReactElement {
-  return <Audit key={route.params.location} {...route.params} />;
+export function AuditScreen({ route, navigation }: ScreenProps<'Audit'>): ReactElement {
+  return (
+    <Audit
+      key={route.params.location}
+      {...route.params}
+      onOpenLocation={(location) => navigation.setParams({ location })}
+    />
+  );
 }

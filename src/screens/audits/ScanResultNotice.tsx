@@ -17,7 +17,8 @@ const APPEARANCES = {
   moved: OUTCOME_APPEARANCES.moved,
   repeated: { tone: 'neutral', icon: CheckCheck },
   notMoved: { tone: 'neutral', icon: Undo2 },
-  locationTag: { tone: 'neutral', icon: MapPin },
+  sameLocation: { tone: 'neutral', icon: MapPin },
+  otherLocation: { tone: 'info', icon: MapPin },
   elsewhere: { tone: 'warning', icon: MapPin },
   unknown: { tone: 'warning', icon: Tag },
   failed: { tone: 'danger', icon: TriangleAlert },
@@ -25,7 +26,7 @@ const APPEARANCES = {
 
 export interface ScanResult {
   type: keyof typeof APPEARANCES;
-  /** The `assetnum` of the scanned asset, or else the scanned text. */
+  /** The ID of the scanned asset or location, or else the scanned text. */
   code: string;
   description?: string;
 }

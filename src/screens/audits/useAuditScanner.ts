@@ -8,6 +8,7 @@ import {
   type AuditDraft,
   type AuditRow,
 } from '../../domain/audits/auditDraft';
+import type { CodeMatch } from '../../domain/scan/codeMatches';
 import { matchesCode } from '../../domain/scan/codes';
 import { useHapticFeedback } from '../../hooks/useHapticFeedback';
 import { useUserServices } from '../../hooks/useServices';
@@ -57,10 +58,20 @@ export function useAuditScanner(location: Location, rows: AuditRow[]): AuditScan
   }
 
   // An expected asset needs no lookup, so most scans are instant on a weak connection too.
-  async function findMatches(code: string): Promise<{ type: string; id: string }[]> {
-    const expectedRows = rows.filter(({ id, asset }) => matchesCode(code, id, asset.barcode));
-    if (expectedRows.length > 0) return expectedRows.map(({ id }) => ({ type: 'asset', id }));
+  async function findMatches(code: string): Promise<CodeMatch<'asset' | 'location'>[]> {
+    const expectedMatches = rows
+      .filter(({ id, asset }) => matchesCode(code, id, asset.barcode))
+      .map(({ id, asset: { description } }) => ({ type: 'asset' as const, id, code, description }));
+    if (expectedMatches.length > 0) return expectedMatches;
     return (await lookupCode(services, code, ['asset', 'location'])).matches;
+  }
+
+  function handleLocation({ id, description }: CodeMatch<'asset' | 'location'>): void {
+    showResult({
+      type: id === location.id ? 'sameLocation' : 'otherLocation',
+      code: id,
+      description,
+    });
   }
 
   async function resolveCode(code: string): Promise<void> {
@@ -68,7 +79,7 @@ export function useAuditScanner(location: Location, rows: AuditRow[]): AuditScan
     const [asset, ...otherAssets] = matches.filter(({ type }) => type === 'asset');
     if (otherAssets.length > 0) await lookup.handleCode(code);
     else if (asset) await handleAsset(asset.id);
-    else if (matches.length > 0) showResult({ type: 'locationTag', code });
+    else if (matches[0]) handleLocation(matches[0]);
     else await recordResult({ type: 'unknown', code }, (draft) => addUnknownTag(draft, code));
   }
 

@@ -39,6 +39,7 @@ export function AssetDetail({ assetnum, tab }: RootParamList['AssetDetail']): Re
       grant: 'assets.update',
       icon: Pencil,
       label: t('assets.detail.edit'),
+      buttonLabel: t('assets.form.editAsset'),
       onPress: () => navigation.navigate('AssetForm', { assetnum }),
     },
     {

@@ -44,12 +44,14 @@ export function LocationDetail({ location, tab }: RootParamList['LocationDetail'
       grant: 'audits.perform',
       icon: ScanSearch,
       label: t('assets.detail.audit'),
+      buttonLabel: t('assets.detail.auditLocation'),
       onPress: () => navigation.navigate('Audit', { location }),
     },
     {
       grant: 'assets.update',
       icon: Pencil,
       label: t('assets.detail.edit'),
+      buttonLabel: t('assets.form.editLocation'),
       onPress: () => navigation.navigate('LocationForm', { location }),
     },
   ];

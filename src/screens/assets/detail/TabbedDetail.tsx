@@ -33,6 +33,8 @@ export interface DetailAction {
   grant: Grant;
   icon: LucideIcon;
   label: string;
+  /** Replaces `label` on the primary button, which shows under every tab. */
+  buttonLabel?: string;
   onPress: () => void;
 }
 
@@ -101,7 +103,15 @@ export function TabbedDetail<Type extends 'asset' | 'location'>({
       tabs={<TopTabs tabs={permittedTabs} selectedKey={selectedKey} onSelect={setSelectedKey} />}
       contentKey={selectedKey}
       layout={selectedTab?.isList ? 'fill' : 'column'}
-      actionBar={primaryAction && <Button {...primaryAction} isFlexible />}
+      actionBar={
+        primaryAction && (
+          <Button
+            {...primaryAction}
+            label={primaryAction.buttonLabel ?? primaryAction.label}
+            isFlexible
+          />
+        )
+      }
       onRefresh={read.refresh}
     >
       {selectedKey === 'details' && <ActionRow actions={tileActions} />}

@@ -18,7 +18,11 @@ let device: TestDevice;
 beforeEach(async () => {
   const server = new FakeServer();
   server.profiles = [buildAuditorProfile()];
-  server.records.putRecords('location', buildLocation());
+  server.records.putRecords(
+    'location',
+    buildLocation(),
+    buildLocation({ location: 'SHOP', description: 'Workshop' }),
+  );
   server.records.putRecords(
     'asset',
     buildAsset({ assetnum: 'P-1', description: 'First pump', barcode: '036000291452' }),
@@ -120,7 +124,27 @@ it('does not note the tag of a location as unknown', async () => {
 
   await scanWithHardware('INTAKE');
 
-  expect(await screen.findByText('That is a location tag')).toBeOnTheScreen();
+  expect(await screen.findByText('You are auditing this location')).toBeOnTheScreen();
+});
+
+it('offers to switch to another location whose tag is scanned', async () => {
+  await openAudit();
+  await scanWithHardware('SHOP');
+
+  await pressButton(/Switch to this location/);
+
+  expect(await screen.findByRole('heading', { name: 'Workshop' })).toBeOnTheScreen();
+});
+
+it('counts a scan that arrives while a move awaits confirmation', async () => {
+  await openAudit();
+  await scanWithHardware('H-1');
+  await screen.findByText('Move here?');
+
+  await scanWithHardware('P-1');
+  await pressButton('Leave it');
+
+  expect(await screen.findByText('1 of 2 found')).toBeOnTheScreen();
 });
 
 it('does not count a scan that the full disk could not store', async () => {

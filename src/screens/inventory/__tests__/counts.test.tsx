@@ -146,6 +146,15 @@ describe('a hardware scan into a typed count of 8', () => {
   });
 });
 
+it('takes a number from a hardware keypad while the quantity has no focus', async () => {
+  await startCount();
+  await screen.findByText('Bin A-03-2');
+
+  await scanWithHardware('8');
+
+  expect(await screen.findByText('Variance −2 (20%)')).toBeOnTheScreen();
+});
+
 it('saves a count with the Enter key', async () => {
   await startCount();
   await fillField('Counted quantity', '8');
@@ -194,7 +203,7 @@ describe('the summary of a count of 8', () => {
 
   it('reconciles it after a confirmation', async () => {
     await pressButton('Reconcile bin A-03-2');
-    await screen.findByText('Reconcile this count?');
+    await screen.findByText('Reconcile bin A-03-2?');
     await pressButton('Adjust balance');
 
     await screen.findByText('Count reconciled');

@@ -32,6 +32,7 @@ export function CountSheet({
   selectBin,
   selectNextBin,
   findScannedBin,
+  reportProblem,
 }: BinSelection & { balance: Balance }): ReactElement {
   const { id, itemnum, storeroom, bin, shelfKey, issueUnit } = balance;
   const { t } = useTranslation();
@@ -42,12 +43,13 @@ export function CountSheet({
   const session = useCountSession(storeroom);
   const { saveChanges, errorMessage } = useSaveChanges();
   const { currentBal } = findBin(useRecord('item', itemnum).data, balance) ?? balance;
+  const quantitySchema = createCountedQuantitySchema(t);
   const form = useForm({
     defaultValues: { qty: '' },
-    resolver: zodResolver(z.object({ qty: createCountedQuantitySchema(t) })),
+    resolver: zodResolver(z.object({ qty: quantitySchema })),
   });
   const { isSubmitting } = form.formState;
-  const lookup = useCodeLookup(['bin', 'item'], openScannedBin);
+  const lookup = useCodeLookup(['bin', 'item'], openScannedBin, handleUnknownCode);
   useOpenFormRegistration();
   useEffect(() => form.reset(), [form, id]);
 
@@ -84,6 +86,14 @@ export function CountSheet({
       });
       if (isConfirmed && (await saveCount(qty))) selectBin(scannedBalance);
     });
+  }
+
+  /** Until the quantity has the focus, a handheld's keypad types into the scanner's input. */
+  function handleUnknownCode(code: string): void {
+    const isQuantity = quantitySchema.safeParse(code).success;
+    if (isQuantity && form.getValues('qty') === '')
+      form.setValue('qty', code, { shouldValidate: true });
+    else reportProblem(t('scan.unknownCode', { code }));
   }
 
   async function closeSheet(): Promise<void> {

@@ -20,6 +20,7 @@ export interface BinSelection {
   selectNextBin: () => Promise<void>;
   /** Resolves to `undefined` after telling the user why `match` has no bin to count. */
   findScannedBin: (match: CodeMatch) => Promise<Balance | undefined>;
+  reportProblem: (message: string) => void;
 }
 
 export function useBinSelection(storeroom: string): BinSelection {
@@ -68,5 +69,5 @@ export function useBinSelection(storeroom: string): BinSelection {
     return balances?.[0];
   }
 
-  return { balance, selectBin, selectNextBin, findScannedBin };
+  return { balance, selectBin, selectNextBin, findScannedBin, reportProblem };
 }

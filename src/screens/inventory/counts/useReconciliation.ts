@@ -17,7 +17,7 @@ export function useReconciliation(): (balances: Balance[]) => Promise<void> {
     );
     const count = changes.length;
     const isConfirmed = await confirm({
-      title: t('counts.reconcile.confirmTitle', { count }),
+      title: t('counts.reconcile.confirmTitle', { count, bin: balances[0]?.bin ?? '' }),
       message: t('counts.reconcile.confirmMessage'),
       confirmLabel: t('counts.reconcile.confirm', { count }),
     });

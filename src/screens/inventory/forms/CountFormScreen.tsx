@@ -48,6 +48,7 @@ export function CountFormScreen({ route }: ScreenProps<'CountForm'>): ReactEleme
           >
             <CountFields
               currentBal={currentBal}
+              unit={item.issueUnit}
               value={movement.values.qty}
               onChange={(text) => movement.setValue('qty', text)}
               error={movement.getError('qty')}

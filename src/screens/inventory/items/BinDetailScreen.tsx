@@ -47,6 +47,7 @@ export function BinDetailScreen({ route }: ScreenProps<'BinDetail'>): ReactEleme
         <PagedList
           accessibilityLabel={title}
           list={list}
+          columnCount={1}
           renderRow={(balance) => (
             <Column>
               <ItemCard
