@@ -1,6 +1,8 @@
-import { openAsset, openAudit } from '../steps/assets';
+import { openAsset } from '../steps/assets';
 import { getButton, openTab } from '../steps/navigation';
+import { downloadWithout } from '../steps/offlineData';
 import { test } from '../support/screenshotTest';
+import { VARIANTS } from '../support/variants';
 
 test('assets and locations', async ({ page, signIn, capture }) => {
   await signIn('supervisor');
@@ -17,7 +19,12 @@ test('assets and locations', async ({ page, signIn, capture }) => {
   await getButton(page, 'Edit').click();
   await page.getByLabel('Rated flow').waitFor();
   await capture('asset-form');
+  await page.getByLabel('Description').fill('');
+  await page.getByLabel('Rated flow').fill('fast');
+  await getButton(page, 'Save changes').click();
+  await capture('asset-form-errors');
   await getButton(page, 'Back').click();
+  await getButton(page, 'Discard').click();
   await getButton(page, 'Move').click();
   await page.getByText('1 subassembly moves with it.').waitFor();
   await capture('move');
@@ -40,86 +47,68 @@ test('assets and locations', async ({ page, signIn, capture }) => {
   await getButton(page, /^Intake station/).click();
   await getButton(page, /^Screen channel/).waitFor();
   await capture('location');
+  await openTab(page, 'Assets');
+  await getButton(page, /^Raw water pump 1 motor/).waitFor();
+  await capture('location-assets');
+  await openTab(page, 'Details');
   await getButton(page, 'Edit').click();
   await capture('location-form');
 });
 
-test('asset audit', async ({ page, signIn, scanWithCamera, capture }) => {
-  await signIn('auditor');
-  await getButton(page, 'Not now').click();
-  await openAudit(page, 'Blower house');
-  await getButton(page, 'Scan assets').click();
-  await scanWithCamera('RNT-77');
-  await page.getByText('Unknown tag noted: RNT-77').waitFor();
-  await scanWithCamera('B-201');
-  await capture('audit-scan');
-  await scanWithCamera('P-601');
-  await getButton(page, 'Move here').waitFor();
-  await capture('audit-move');
-  await getButton(page, 'Move here').click();
-  await page.getByText('P-601 · Sludge pump 1', { exact: true }).waitFor();
-  await getButton(page, 'Done').click();
-  await capture('audit');
-  await getButton(page, /^Aeration blower 2/).click();
-  await capture('audit-row');
-  await getButton(page, 'Mark as found').click();
-  await getButton(page, 'Back').click();
-  await capture('audits');
+test('two panes', async ({ page, signIn, capture }) => {
+  await signIn('supervisor');
+  await page.setViewportSize(VARIANTS.tablet.viewport);
+  await openAsset(page, 'P-102');
+  await capture('panes-asset');
 
-  await openAudit(page, 'Blower house');
-  await getButton(page, 'Finish').click();
-  await getButton(page, 'Finish audit').waitFor();
-  await capture('audit-finish');
-  await getButton(page, 'Finish audit').click();
-  await page.getByText('Audit summary').waitFor();
-  await capture('audit-summary');
-  await getButton(page, 'Back').click();
-  await openTab(page, 'Past audits');
-  await getButton(page, /^Coagulant room/).waitFor();
-  await capture('audits-past');
-
-  await openTab(page, 'Home');
-  await getButton(page, /^Missing/).click();
-  await capture('missing');
-  await getButton(page, /^Turbidity analyzer 7/).click();
-  await page.getByText(/^Not found since/).waitFor();
-  await capture('asset-missing');
+  await openTab(page, 'Work');
+  await page.setViewportSize(VARIANTS.tablet.viewport);
+  await page.getByRole('tab', { name: 'Home' }).waitFor();
+  await getButton(page, /^WO-1042/).click();
+  await page.getByRole('tab', { name: 'Main' }).waitFor();
+  await capture('panes-asset-work');
 });
 
-test('map', async ({ page, signIn, setDeviceConditions, restartApp, capture }) => {
-  await signIn('technician');
-  await getButton(page, 'Not now').click();
-  await getButton(page, 'Map').click();
-  await getButton(page, /^Group of/)
-    .first()
-    .waitFor();
-  await capture('map');
-  await getButton(page, 'Open work').click();
+test('failed reads', async ({ page, signIn, setFault, queryDatabase, capture }) => {
+  await signIn('auditor');
+  await setFault({ fault: 'serverError', pathPrefix: '/assets', count: 1 });
   await getButton(page, 'Assets').click();
-  await getButton(page, 'SOLIDS Solids handling').click();
-  await capture('map-pin');
-  await getButton(page, /^Group of [2-8]$/)
-    .first()
-    .click();
-  await getButton(page, /^Directions to /)
-    .first()
-    .waitFor();
-  await capture('map-cluster');
+  await getButton(page, 'Try again').waitFor();
+  await capture('list-error');
+  await getButton(page, 'Try again').click();
+  const row = getButton(page, / AH-301 · /);
+  await row.waitFor();
 
-  await setDeviceConditions({ locationPermission: 'blocked' });
-  await restartApp();
-  await getButton(page, 'Map').click();
-  await getButton(page, /^Group of/)
-    .first()
-    .waitFor();
-  await capture('map-no-permission');
+  await setFault({ fault: 'noResponse', pathPrefix: '/assets/AH-301' });
+  await row.click();
+  await capture('asset-loading');
+  await getButton(page, 'Back').click();
 
-  await setDeviceConditions({ locationPermission: 'granted', hasMapKey: false });
-  await restartApp();
-  await getButton(page, 'Map').click();
-  await page
-    .getByText(/m away/)
-    .first()
-    .waitFor();
-  await capture('map-no-key');
+  await queryDatabase(`delete from group_grants where "grant" = 'assets.read'`);
+  await getButton(page, / AH-302 · /).click();
+  await page.getByRole('heading', { name: 'Not permitted' }).waitFor();
+  await capture('asset-not-permitted');
+});
+
+test('empty lists', async ({ page, signIn, queryDatabase, capture }) => {
+  await queryDatabase('update assets set missing_since = null');
+  await signIn('auditor');
+  await getButton(page, 'Assets').click();
+  await getButton(page, 'Missing').click();
+  await page.getByText('No missing assets').waitFor();
+  await capture('list-empty');
+
+  await page.getByRole('searchbox').fill('turbine');
+  await page.getByText(/^No results/).waitFor();
+  await capture('list-no-results');
+});
+
+test('assets that are not downloaded', async ({ page, signIn, cutNetwork, capture }) => {
+  await signIn('technician');
+  await downloadWithout(page, 'Assets and locations');
+  await cutNetwork();
+  await getButton(page, 'Connection: Offline').waitFor();
+  await getButton(page, 'Assets').click();
+  await page.getByRole('heading', { name: 'Not downloaded' }).waitFor();
+  await capture('list-not-downloaded');
 });
