@@ -34,6 +34,6 @@ module.exports = {
     defineProject('android', ['__tests__']),
   ],
   maxWorkers: '100%',
-  testSequencer: '<rootDir>/dev/testing/AndroidFirstSequencer.js',
+  testSequencer: '<rootDir>/dev/testing/TestSequencer.js',
   testTimeout: 30_000,
 };

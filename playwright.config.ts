@@ -1,12 +1,13 @@
 import { availableParallelism } from 'node:os';
 
 import { defineConfig } from '@playwright/test';
+import { clamp } from 'es-toolkit';
 
 export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
-  // A test's browser and server fill one core. One core is left for PostgreSQL.
-  workers: Math.max(2, availableParallelism() - 1),
+  // A worker fills one core, and opens up to 10 of PostgreSQL's 100 connections.
+  workers: clamp(availableParallelism(), 2, 6),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
