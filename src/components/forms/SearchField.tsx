@@ -50,8 +50,9 @@ export function SearchField({
   }
 
   function clearText(): void {
-    changeText('');
-    runDebounced.flush();
+    runDebounced.cancel();
+    setText('');
+    onSearch('');
   }
 
   function submitText(): void {
