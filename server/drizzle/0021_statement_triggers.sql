@@ -1,6 +1,8 @@
 -- Replaces the row triggers that write to other tables with statement triggers. Starting an UPDATE
 -- costs more than changing one row, and an import changes 1,000 rows with each statement.
 -- The functions force generic plans, because PostgreSQL would plan "= ANY (array)" on every call.
+-- They call uuid_ne in place of "<>", which the planner expects to match no row after an import gave
+-- every row one record_version. It would then scan the table in the outer loop of a join.
 DROP FUNCTION
   renew_work_orders_from_work_order_tasks, renew_work_orders_from_safety_items,
   renew_work_orders_from_labor_entries, renew_work_orders_from_attachments,
@@ -66,7 +68,7 @@ CREATE PROCEDURE track_child_table(
 LANGUAGE plpgsql AS $$
 BEGIN
   CALL create_parent_triggers(child_table, parent_table,
-    format('(%s) AND parent.record_version <> transaction_version', join_condition),
+    format('(%s) AND uuid_ne(parent.record_version, transaction_version)', join_condition),
     'record_version = transaction_version', watched_columns, trigger_events);
 END $$;--> statement-breakpoint
 
@@ -132,7 +134,7 @@ BEGIN
   END IF;
   IF changed_ids IS NOT NULL THEN
     UPDATE routes SET record_version = transaction_version
-    WHERE record_version <> transaction_version AND (site_id, route_id) IN (
+    WHERE uuid_ne(record_version, transaction_version) AND (site_id, route_id) IN (
       SELECT site_id, route_id FROM assets JOIN route_stops USING (site_id, assetnum)
       WHERE assets.id = ANY (changed_ids));
   END IF;
@@ -157,15 +159,15 @@ BEGIN
     WHERE renamed.id = ANY (renamed_ids)
       AND (work_orders.site_id, work_orders.location) = (renamed.site_id, renamed.location);
     UPDATE assets SET record_version = transaction_version FROM locations renamed
-    WHERE renamed.id = ANY (renamed_ids) AND assets.record_version <> transaction_version
+    WHERE renamed.id = ANY (renamed_ids) AND uuid_ne(assets.record_version, transaction_version)
       AND (assets.site_id, assets.location) = (renamed.site_id, renamed.location);
     UPDATE locations SET record_version = transaction_version FROM locations renamed
-    WHERE renamed.id = ANY (renamed_ids) AND locations.record_version <> transaction_version
+    WHERE renamed.id = ANY (renamed_ids) AND uuid_ne(locations.record_version, transaction_version)
       AND (locations.site_id, locations.parent_location) = (renamed.site_id, renamed.location);
   END IF;
   IF changed_site_ids IS NOT NULL THEN
     UPDATE routes SET record_version = transaction_version
-    WHERE site_id = ANY (changed_site_ids) AND record_version <> transaction_version;
+    WHERE site_id = ANY (changed_site_ids) AND uuid_ne(record_version, transaction_version);
   END IF;
   RETURN NULL;
 END $$;--> statement-breakpoint
@@ -190,7 +192,7 @@ BEGIN
     FROM items
     WHERE items.id = ANY (changed_ids) AND (balance.site_id, balance.itemnum) = (items.site_id, items.itemnum);
     UPDATE work_orders SET record_version = transaction_version
-    WHERE record_version <> transaction_version AND id = ANY (ARRAY(
+    WHERE uuid_ne(record_version, transaction_version) AND id = ANY (ARRAY(
       SELECT wo_id FROM items JOIN planned_materials USING (site_id, itemnum)
       WHERE items.id = ANY (changed_ids)
       UNION
@@ -199,7 +201,7 @@ BEGIN
   END IF;
   IF renamed_ids IS NOT NULL THEN
     UPDATE purchase_orders SET record_version = transaction_version
-    WHERE record_version <> transaction_version AND id IN (
+    WHERE uuid_ne(record_version, transaction_version) AND id IN (
       SELECT po_id FROM items JOIN purchase_order_lines USING (site_id, itemnum)
       WHERE items.id = ANY (renamed_ids));
   END IF;

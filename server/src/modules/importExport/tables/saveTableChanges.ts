@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { getTableColumns } from 'drizzle-orm';
 import { partition, pick } from 'es-toolkit';
 
 import { insertRows } from '../../../database/queries.js';

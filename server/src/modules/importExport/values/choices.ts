@@ -5,7 +5,7 @@ import { getCellText, InvalidValue, normalizeLabel } from './valueType.js';
 import type { ValueType } from './valueType.js';
 
 /** A stored value, then the words that also mean it. */
-export type Choice = readonly [value: string | number | boolean, ...words: string[]];
+type Choice = readonly [value: string | number | boolean, ...words: string[]];
 
 /** Accepts a value, one of its words, or both together, as in "2 - High". */
 export function createChoiceType(

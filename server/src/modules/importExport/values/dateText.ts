@@ -17,7 +17,7 @@ const NUMERIC_FORMATS: Record<DateOrder, string[]> = {
 const TIME_PATTERN =
   /(?:^|T|,?\s+(?:at\s+)?)(?<hours>\d{1,2})(?::(?<minutes>[0-5]\d)(?::(?<seconds>[0-5]\d(?:[.,]\d+)?))?|(?=\s*[ap]))\s*(?:(?<period>[ap])\.?\s?m\.?)?\s*(?<zone>Z|UTC|GMT)?(?<offset>[+-](?:0\d|1[0-4])(?::?[0-5]\d)?)?$/i;
 
-export interface TimeOfDay {
+interface TimeOfDay {
   /** Since midnight. */
   milliseconds: number;
   /** The offset from UTC, if the text names one. */

@@ -3,7 +3,7 @@ import { memoize, once } from 'es-toolkit';
 import { InvalidValue } from './valueType.js';
 
 /** The ways in which a column may write its values, such as day first or month first. */
-export interface NotationSet<Notation extends string, Result> {
+interface NotationSet<Notation extends string, Result> {
   candidates: readonly Notation[];
   /** The option that chooses a notation. */
   optionName: string;
