@@ -6,7 +6,9 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Timer from 'lucide-react-native/icons/timer';
 import Wrench from 'lucide-react-native/icons/wrench';
 
+import type { SyncRecord } from '../../api/types';
 import type { workOrderReducers } from '../../domain/workOrders/reducers';
+import { isFinalStatus } from '../../domain/workOrders/statusRules';
 import type { ChangePresentation, ChangePresentations } from '../sync/presentationTypes';
 import { describeEditedField, describeStatusField } from './describeField';
 import type { WorkOrderTabKey } from './detail/types';
@@ -20,6 +22,10 @@ function createTabOpener(tab: WorkOrderTabKey): ChangePresentation<WorkOrderKind
 
 function createEditorOpener(name: EditorName): ChangePresentation<WorkOrderKind>['openEditor'] {
   return (navigation, { woId }, localId) => navigation.navigate(name, { woId, localId });
+}
+
+function isChangeable(record: SyncRecord['data']): boolean {
+  return 'tasks' in record && !isFinalStatus(record.status);
 }
 
 const TASK_PRESENTATION = { icon: ListChecks, openRecord: createTabOpener('tasks') };
@@ -36,12 +42,14 @@ export const workOrderPresentations: ChangePresentations<WorkOrderKind> = {
     icon: Pencil,
     openRecord: createTabOpener('main'),
     openEditor: createEditorOpener('EditWorkOrder'),
+    canReapply: isChangeable,
     describeField: describeEditedField,
   },
   'workOrder.changeStatus': {
     icon: Timer,
     openRecord: createTabOpener('main'),
     openEditor: createEditorOpener('StatusForm'),
+    canReapply: isChangeable,
     describeField: describeStatusField,
   },
   'workOrder.reportFailure': {

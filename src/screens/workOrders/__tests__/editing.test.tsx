@@ -152,6 +152,20 @@ describe('from Sync Center', () => {
     ]);
   });
 
+  it('offers no Re-apply on a work order that another user has cancelled', async () => {
+    const { server, workOrder } = await renderWorkOrder();
+    await pressButton('Start work');
+    await screen.findByRole('button', { name: 'Pause timer' });
+    server.records.putRecords('workOrder', { ...workOrder, status: 'CAN', rowstamp: '99' });
+    await pressButton('Back');
+    await pressControl('tab', /^Sync/);
+
+    await pressButton('Sync 1 change');
+
+    await screen.findByText('Changed by another user');
+    expect(screen.queryByRole('button', { name: 'Re-apply my change' })).toBeNull();
+  });
+
   it('adds a field to a queued edit', async () => {
     const { getQueue } = await renderWorkOrder();
     await pressButton('Edit');
