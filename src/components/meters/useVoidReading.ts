@@ -24,8 +24,8 @@ export function useVoidReading(meter: Meter): (reading: MeterReading) => Promise
     const error = findVoidError(meter, reading, profile);
     if (error) {
       await confirm({
-        title: t('meters.void.refusedTitle', { value }),
-        message: `${attribution}\n\n${t(`meters.void.errors.${error}`)}`,
+        title: t(`meters.void.${error}.title`, { value }),
+        message: `${attribution}\n\n${t(`meters.void.${error}.advice`)}`,
         confirmLabel: t('common.close'),
         cancelLabel: null,
       });

@@ -45,10 +45,13 @@ export const meters = {
     keep: 'Keep it',
     saved: 'Reading voided',
     change: '{{meter}}: void a reading',
-    refusedTitle: 'You cannot void {{value}}',
-    errors: {
-      notPermitted: 'If it is wrong, ask the person who took it, or a supervisor, to void it.',
-      hasLaterReadings: 'The meter rolled over at this reading. Void the later readings first.',
+    notPermitted: {
+      title: 'Someone else read {{value}}',
+      advice: 'If it is wrong, ask the person who took it, or a supervisor, to void it.',
+    },
+    hasLaterReadings: {
+      title: '{{value}} cannot be voided yet',
+      advice: 'The meter rolled over at this reading. Void the later readings first.',
     },
   },
   range: {

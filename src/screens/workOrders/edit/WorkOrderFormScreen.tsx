@@ -73,7 +73,7 @@ export function WorkOrderFormScreen({ route }: ScreenProps<'WorkOrderForm'>): Re
       {parentWoId && <ParentNotice parentWoId={parentWoId} />}
       {/* With the asset fields, a focused description would receive a hardware scan. */}
       <RequiredFields form={form} autoFocus={Boolean(parentWoId)} />
-      {!parentWoId && <AssetFields form={form} />}
+      {!parentWoId && <AssetFields form={form} isNew />}
       {(canSelfApprove || editedPayload?.isSelfApproved) && (
         <ListCard>
           <SwitchRow
