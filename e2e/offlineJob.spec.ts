@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { drawSignature, takePhoto } from './steps/attachments';
 import { acceptOfflineInvitation, getButton, openTab } from './steps/navigation';
-import { completeWork, openWorkOrder, startWork } from './steps/workOrders';
+import { completeWork, downloadOnlyWorkOrders, openWorkOrder, startWork } from './steps/workOrders';
 import { expect, test } from './support/test';
 
 const JOB_QUERY = `
@@ -20,18 +20,6 @@ const JOB_QUERY = `
 async function syncFromBanner(page: Page) {
   await getButton(page, 'Sync').click({ timeout: 15_000 });
   await getButton(page, 'Connection: Online').waitFor();
-}
-
-async function downloadOnlyWorkOrders(page: Page) {
-  await openTab(page, 'Sync');
-  await openTab(page, 'Offline data');
-  await page.getByRole('switch', { name: 'My work orders', exact: true }).check();
-  const otherDatasets = page.getByRole('switch', {
-    name: /^(Routes|Storerooms|Assets|Purchasing)/,
-  });
-  for (const dataset of await otherDatasets.all()) await dataset.uncheck();
-  await getButton(page, 'Download offline data').click();
-  await page.getByText('Ready for offline work').waitFor({ timeout: 60_000 });
 }
 
 test('a whole job is done offline across a restart, and then synced', async ({

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { acceptOfflineInvitation, getButton, openTab } from '../steps/navigation';
 import { chooseOption, fillTextbox, openRoute, openRouteList } from '../steps/routes';
+import { downloadOnlyWorkOrders } from '../steps/workOrders';
 import { test } from '../support/screenshotTest';
 import { VARIANTS } from '../support/variants';
 
@@ -98,11 +99,22 @@ test('list states', async ({ page, signIn, capture, setFault, cutNetwork }) => {
   await capture('route-unreachable');
 });
 
-test('a site without routes', async ({ page, signIn, capture }) => {
-  await signIn('otherSiteSupervisor');
+test('a site without routes', async ({ page, signIn, capture, queryDatabase }) => {
+  await queryDatabase('truncate routes cascade');
+  await signIn('technician');
   await openRouteList(page);
   await page.getByText('No routes yet').waitFor();
   await capture('list-empty');
+});
+
+test('routes that are not downloaded', async ({ page, signIn, capture, cutNetwork }) => {
+  await signIn('technician');
+  await downloadOnlyWorkOrders(page);
+  await cutNetwork();
+  await getButton(page, 'Connection: Offline').waitFor();
+  await openRouteList(page);
+  await page.getByRole('heading', { name: 'Not downloaded' }).waitFor();
+  await capture('list-not-downloaded');
 });
 
 test('question types', async ({ page, signIn, capture }) => {

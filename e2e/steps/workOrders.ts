@@ -40,3 +40,15 @@ export async function completeWork(page: Page): Promise<void> {
   await getButton(page, 'Complete').click();
   await page.getByRole('tab', { name: 'Main' }).waitFor();
 }
+
+export async function downloadOnlyWorkOrders(page: Page): Promise<void> {
+  await openTab(page, 'Sync');
+  await openTab(page, 'Offline data');
+  await page.getByRole('switch', { name: 'My work orders', exact: true }).check();
+  const otherDatasets = page.getByRole('switch', {
+    name: /^(Routes|Storerooms|Assets|Purchasing)/,
+  });
+  for (const dataset of await otherDatasets.all()) await dataset.uncheck();
+  await getButton(page, 'Download offline data').click();
+  await page.getByText('Ready for offline work').waitFor({ timeout: 60_000 });
+}

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { spacing } from '../../constants/theme';
 import { formatMeasurement } from '../../domain/meters/measurements';
 import { canBeRollover, isBelowLastReading } from '../../domain/meters/readingRules';
 import type { Meter, ReadingInput } from '../../domain/meters/types';
@@ -57,7 +59,7 @@ export function MeterField({
   const isVoidOffered = !isQueued && Boolean(error) && isBelowLastReading(meter, input.text);
   const blockingReading = isVoidOffered && meter.readings.at(-1);
   return (
-    <Card>
+    <Card style={isVoidOffered && styles.cardWithButton}>
       <MeasurementField
         {...fieldProps}
         {...inputProps}
@@ -85,3 +87,6 @@ export function MeterField({
     </Card>
   );
 }
+
+// The button's touch target supplies the padding.
+const styles = StyleSheet.create({ cardWithButton: { paddingBottom: spacing.xs } });

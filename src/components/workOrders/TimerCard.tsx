@@ -81,9 +81,7 @@ export function TimerCard({ woId, timer, status }: TimerCardProps): ReactElement
       </Row>
       {!canLogHere && (
         <AppText color="warning">
-          {status
-            ? t('workOrders.timer.notAccepted', { status: t(`workOrderStatus.${status}`) })
-            : t('workOrders.timer.workOrderUnavailable')}
+          {t(status ? 'workOrders.timer.notAccepted' : 'workOrders.timer.workOrderUnavailable')}
         </AppText>
       )}
       <Row>

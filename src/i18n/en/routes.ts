@@ -102,7 +102,8 @@ export const routes = {
   },
   summary: {
     title: 'Summary',
-    problems: 'Problems',
+    problems_one: 'Problem',
+    problems_other: 'Problems',
     needsAttention: 'Needs attention',
     failed: 'Failed',
     workDescription: 'Failed inspection: {{question}}',

@@ -101,7 +101,7 @@ export const workOrders = {
     },
     readOnly: {
       title: 'Read-only',
-      message: 'Any further work needs a follow-up.',
+      message: 'More work needs a follow-up.',
     },
     lockoutRequired: 'Lockout required',
     safetyPlan: 'Read the safety plan',
@@ -204,7 +204,7 @@ export const workOrders = {
     notLogged: '{{time}} · Not logged yet',
     log: 'Log this time',
     logElsewhere: 'Log on another job',
-    notAccepted: 'This job is now {{status}}, so it takes no labor. Your time is kept.',
+    notAccepted: 'This job no longer accepts labor, but your time is kept.',
     workOrderUnavailable: 'Its work order cannot be opened, but your time is kept.',
     hoursHint: 'From your timer',
     discard: 'Discard timer',

@@ -20,7 +20,7 @@ export function InspectionTotals({ inspection }: { inspection: Inspection }): Re
       />
       <CountTile
         value={problemCount}
-        label={t('routes.summary.problems')}
+        label={t('routes.summary.problems', { count: problemCount })}
         color={problemCount > 0 ? 'danger' : 'text'}
       />
     </Grid>
