@@ -5,11 +5,11 @@ import { buildSearchCondition } from '../../database/queries.js';
 import { workOrders } from '../../database/schema/workOrders.js';
 
 const DEFAULT_THRESHOLDS = { scopeRowCount: 100_000, sampleRowCount: 10_000, matchCount: 100 };
+const TRIGRAM_PATTERN = /\S{3}/;
 
 /**
- * Whether `search` matches much of a large `scope`. No index narrows such a search, so counting its
- * matches would read the whole scope. It tests a sample, because a count with a `limit` makes
- * PostgreSQL scan the table for some rare terms too.
+ * Whether counting the matches of `search` would read all of a large `scope`, because its terms are
+ * too short or too common for the trigram index.
  */
 export async function isBroadSearch(
   database: Database,
@@ -22,6 +22,8 @@ export async function isBroadSearch(
 
   const scopeRowCount = await database.$count(selectScope(thresholds.scopeRowCount + 1));
   if (scopeRowCount <= thresholds.scopeRowCount) return false;
+  if (!TRIGRAM_PATTERN.test(search)) return true;
+  // A count with a `limit` would be simpler, but PostgreSQL then scans the table for some rare terms.
   const matchCount = await database.$count(
     selectScope(thresholds.sampleRowCount),
     buildSearchCondition(workOrders.searchText, search),

@@ -131,7 +131,7 @@ export const workOrderQuerySchema = searchQuerySchema
     finishedTo: utcInstantSchema,
     sort: sortSchema,
     exactCount: booleanParamSchema.describe(
-      'Without it, a search for a common term among more than 100,000 work orders has no totalCount',
+      'Without it, a search for a short or common term among more than 100,000 work orders has no totalCount',
     ),
   })
   .partial();

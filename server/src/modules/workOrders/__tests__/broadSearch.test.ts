@@ -21,6 +21,10 @@ it('takes a common term in a large scope as broad', async () => {
   expect(await classifySearch('pump', 2)).toBe(true);
 });
 
+it('takes a term of two characters in a large scope as broad', async () => {
+  expect(await classifySearch('lv', 2)).toBe(true);
+});
+
 it('takes a rare term in a large scope as narrow', async () => {
   expect(await classifySearch('valve', 2)).toBe(false);
 });
