@@ -39,12 +39,12 @@ export const assignWorkOrderHandler = defineHandler({
     }
     const memo = assignedTo && (await getAssigneeName(context, assignedTo));
 
-    const { newRowstamp } = await context.rows.update(workOrderLock, woId, {
-      assignedTo,
-      scheduledDate,
-      changedBy: context.user.username,
-      changedAt: occurredAt,
-    });
+    const newRowstamp = await context.rows.editFields(
+      workOrderLock,
+      woId,
+      { assignedTo, scheduledDate },
+      occurredAt,
+    );
     return [{ recordType: workOrderRecordType, id: woId, rowstamp: newRowstamp, memo }];
   },
 });

@@ -61,8 +61,12 @@ export class BatchHistory {
     private readonly rows: LockedRows,
   ) {}
 
-  /** Loads the changes that this device made to `recordIds` in earlier batches. */
-  async loadOwnChanges(recordIds: string[]): Promise<void> {
+  /** Loads the changes that this device made to `rows` in earlier batches. */
+  async loadOwnChanges(rows: Record<string, unknown>[]): Promise<void> {
+    const recordIds = rows
+      .filter(({ rowstamp = INITIAL_ROWSTAMP }) => rowstamp !== INITIAL_ROWSTAMP)
+      .map(({ id }) => String(id));
+    if (recordIds.length === 0) return;
     const { database, user } = this.context;
     const changes = await selectDeviceChanges(database, recordIds, {
       userId: user.id,

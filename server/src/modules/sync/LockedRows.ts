@@ -8,6 +8,7 @@ import type { UserContext } from '../auth/sessionUser.js';
 import { BusinessRuleError } from './errors.js';
 
 type LockableTable = PgTable & { id: PgColumn; siteId: PgColumn; rowstamp?: PgColumn };
+type EditableTable = LockableTable & Record<'rowstamp' | 'changedBy' | 'changedAt', PgColumn>;
 type Row = Record<string, unknown>;
 
 /** How payloads identify the rows of `table`. */
@@ -43,15 +44,15 @@ export class LockedRows {
 
   /**
    * Locks with one query per `RowLock`, in the order of table name and row ID, so that two batches
-   * cannot deadlock. Returns the IDs of the rows that exist.
+   * cannot deadlock. Returns the rows that exist.
    */
-  async lockAll(requests: LockRequest[]): Promise<string[]> {
+  async lockAll(requests: LockRequest[]): Promise<Row[]> {
     const locks = uniq(requests.map(({ lock }) => lock));
     for (const lock of sortBy(locks, [({ table }) => getTableName(table)])) {
       const keys = requests.filter((request) => request.lock === lock).map(({ key }) => key);
       await this.lockRows(lock, uniq(keys));
     }
-    return locks.flatMap((lock) => [...this.getCache(lock).values()].map(({ id }) => String(id)));
+    return locks.flatMap((lock) => [...this.getCache(lock).values()]);
   }
 
   /** Returns the row with `key`, if any. It costs a query only if the row is not locked yet. */
@@ -73,28 +74,45 @@ export class LockedRows {
     return row;
   }
 
-  /** Updates the row with `key`. `newRowstamp` is `null` if the update changed nothing. */
+  /** Updates the row with `key`. For a change that should replace its rowstamp, use `editFields`. */
   async update<Table extends LockableTable>(
     lock: RowLock<Table>,
     key: string,
     values: Partial<Table['$inferSelect']>,
-  ): Promise<{ newRowstamp: number | null }> {
-    const row: Row = await this.get(lock, key);
-    const rowstamp = await updateRow(this.context.database, lock.table, { ...values, id: row.id });
-    this.getCache(lock).set(key, { ...row, ...omitBy<Row>(values, isUndefined), rowstamp });
-    if (rowstamp === null || rowstamp === row.rowstamp) return { newRowstamp: null };
-    this.previousRowstamps.set(`${String(row.id)}/${rowstamp}`, Number(row.rowstamp));
-    return { newRowstamp: rowstamp };
+  ): Promise<void> {
+    const { id } = await this.get(lock, key);
+    const rowstamp = await updateRow(this.context.database, lock.table, { ...values, id });
+    this.updateCache(lock, key, { ...values, rowstamp });
   }
 
-  /** Returns the rowstamp that the row with `id` had before `update` gave it `newRowstamp`. */
+  /** Stores the user's edit of the row. Returns its new rowstamp, or `null` if nothing changed. */
+  async editFields<Table extends EditableTable>(
+    lock: RowLock<Table>,
+    key: string,
+    values: Partial<Table['$inferSelect']>,
+    changedAt: string,
+  ): Promise<number | null> {
+    const { id, rowstamp: previousRowstamp }: Row = await this.get(lock, key);
+    await this.update(lock, key, { ...values, changedBy: this.context.user.username, changedAt });
+    const rowstamp = Number((await this.get(lock, key)).rowstamp);
+    if (rowstamp === previousRowstamp) return null;
+    this.previousRowstamps.set(`${String(id)}/${rowstamp}`, Number(previousRowstamp));
+    return rowstamp;
+  }
+
+  /** Copies `values`, which a trigger or a statement has already stored, to the cached row. */
+  updateCache<Table extends LockableTable>(
+    lock: RowLock<Table>,
+    key: string,
+    values: Partial<Table['$inferSelect']>,
+  ): void {
+    const cache = this.getCache(lock);
+    cache.set(key, { ...cache.get(key), ...omitBy<Row>(values, isUndefined) });
+  }
+
+  /** Returns the rowstamp that the row with `id` had before `editFields` gave it `newRowstamp`. */
   getPreviousRowstamp(id: string, newRowstamp: number): number | undefined {
     return this.previousRowstamps.get(`${id}/${newRowstamp}`);
-  }
-
-  /** Discards the cached rows of `lock`. Call it after changing its table without `update`. */
-  invalidate(lock: RowLock): void {
-    this.rowsByLock.delete(lock);
   }
 
   private getCache(lock: RowLock): Map<string, Row> {

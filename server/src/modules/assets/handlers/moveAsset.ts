@@ -45,13 +45,16 @@ async function relocateAsset(
     toLocation: destination.location,
     toDescription: destination.description,
   });
-  const { newRowstamp } = await context.rows.update(assetLock, assetnum, {
-    location: destination.location,
-    parentAssetnum: assetnum === rootAssetnum ? null : parentAssetnum,
-    missingSince: null,
-    changedBy: context.user.username,
-    changedAt: occurredAt,
-  });
+  const newRowstamp = await context.rows.editFields(
+    assetLock,
+    assetnum,
+    {
+      location: destination.location,
+      parentAssetnum: assetnum === rootAssetnum ? null : parentAssetnum,
+      missingSince: null,
+    },
+    occurredAt,
+  );
   return [{ recordType: assetRecordType, id, naturalKey: assetnum, rowstamp: newRowstamp }];
 }
 

@@ -46,11 +46,12 @@ export const updateAssetHandler = defineHandler({
       await assertValidAttributes(context, changedAsset);
     }
 
-    const { newRowstamp } = await context.rows.update(assetLock, assetnum, {
-      ...changedFields,
-      changedBy: context.user.username,
-      changedAt: occurredAt,
-    });
+    const newRowstamp = await context.rows.editFields(
+      assetLock,
+      assetnum,
+      changedFields,
+      occurredAt,
+    );
     return [{ recordType: assetRecordType, ...identity, rowstamp: newRowstamp }];
   },
 });

@@ -43,11 +43,12 @@ export const updateLocationHandler = defineHandler({
     assertCompletePosition({ ...row, ...changedFields });
     await assertNoCycle(context, location, changedFields.parentLocation);
 
-    const { newRowstamp } = await context.rows.update(locationLock, location, {
-      ...changedFields,
-      changedBy: context.user.username,
-      changedAt: occurredAt,
-    });
+    const newRowstamp = await context.rows.editFields(
+      locationLock,
+      location,
+      changedFields,
+      occurredAt,
+    );
     return [{ recordType: locationRecordType, ...identity, rowstamp: newRowstamp }];
   },
 });

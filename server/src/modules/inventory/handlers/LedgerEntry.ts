@@ -26,10 +26,7 @@ export class LedgerEntry {
   /** Adds `line.qty`, which is negative when stock leaves, to the bin of `balance`. */
   async moveStock(balance: BalanceRow, line: Line): Promise<void> {
     const { currentBal, variance, countedAt, reconciledCountAt, bin } = balance;
-    if (this.isDatedBefore(reconciledCountAt)) {
-      await this.insertLineWithOffset(balance, line);
-      return this.updateBalance(balance, { currentBal });
-    }
+    if (this.isDatedBefore(reconciledCountAt)) return this.insertLineWithOffset(balance, line);
 
     const newBal = round(currentBal + line.qty, 2);
     if (line.qty < 0 && newBal < 0 && !this.context.user.site.allowsNegativeBalances) {
@@ -37,22 +34,20 @@ export class LedgerEntry {
       throw new BusinessRuleError('insufficientBalance', `${stockText} left in bin ${bin}.`);
     }
     await this.insertLine(balance, line);
-    // The trigger on the ledger has set `currentBal`. Repeating it updates the batch's cached row.
-    await this.updateBalance(balance, {
-      currentBal: newBal,
-      variance:
-        variance !== null && this.isDatedBefore(countedAt)
-          ? round(variance - line.qty, 2)
-          : variance,
-    });
+    // The trigger on the ledger has stored `currentBal`.
+    this.context.rows.updateCache(balanceLock, balance.balanceKey, { currentBal: newBal });
+    if (variance !== null && this.isDatedBefore(countedAt)) {
+      await this.updateBalance(balance, { variance: round(variance - line.qty, 2) });
+    }
   }
 
   async insertLine(
-    { siteId, itemnum, storeroom, bin }: BalanceRow,
+    balance: BalanceRow,
     line: Line,
     lineIndex = this.reserveLineIndex(),
   ): Promise<void> {
     const { context, localId, occurredAt } = this;
+    const { siteId, itemnum, storeroom, bin } = balance;
     const id = randomUUID();
     const header = { id, localId, lineIndex, occurredAt, enteredBy: context.user.username };
     await context.insertRow(inventoryMovements, {
@@ -63,11 +58,13 @@ export class LedgerEntry {
       storeroom,
       bin,
     });
-    this.changes.push({
-      recordType: movementRecordType,
-      id,
-      naturalKey: `${localId}:${lineIndex}`,
-    });
+    this.changes.push(
+      { recordType: movementRecordType,
+        id,
+        naturalKey: `${localId}:${lineIndex}`,
+      },
+      ...(await getBinChanges(context, balance)),
+    );
   }
 
   async updateBalance(balance: BalanceRow, values: Partial<BalanceRow>): Promise<void> {

@@ -33,12 +33,12 @@ export const changePurchaseOrderStatusHandler = defineHandler({
       payload,
     );
 
-    const { newRowstamp } = await context.rows.update(purchaseOrderLock, poId, {
-      status,
-      rejectionReason,
-      changedBy: context.user.username,
-      changedAt: occurredAt,
-    });
+    const newRowstamp = await context.rows.editFields(
+      purchaseOrderLock,
+      poId,
+      { status, rejectionReason },
+      occurredAt,
+    );
     return [{ recordType, id: poId, rowstamp: newRowstamp, status, memo: rejectionReason }];
   },
 });

@@ -50,12 +50,12 @@ export const changeRequisitionStatusHandler = defineHandler({
     const requisition = await getUnchangedRequisition(context, payload);
     const rejectionReason = await validateTransition(context, requisition, payload);
 
-    const { newRowstamp } = await context.rows.update(requisitionLock, prId, {
-      status,
-      rejectionReason,
-      changedBy: context.user.username,
-      changedAt: occurredAt,
-    });
+    const newRowstamp = await context.rows.editFields(
+      requisitionLock,
+      prId,
+      { status, rejectionReason },
+      occurredAt,
+    );
     return [{ recordType, id: prId, rowstamp: newRowstamp, status, memo: rejectionReason }];
   },
 });

@@ -105,14 +105,12 @@ export const updateRequisitionHandler = defineHandler({
     if (woId) await context.rows.get(workOrderLock, woId);
     const lineRows = await buildLineRows(context, payload);
 
-    const { newRowstamp } = await context.rows.update(requisitionLock, prId, {
-      description,
-      status,
-      woId,
-      total: calculateTotal(lineRows),
-      changedBy: context.user.username,
-      changedAt: occurredAt,
-    });
+    const newRowstamp = await context.rows.editFields(
+      requisitionLock,
+      prId,
+      { description, status, woId, total: calculateTotal(lineRows) },
+      occurredAt,
+    );
     await context.database.delete(requisitionLines).where(eq(requisitionLines.prId, prId));
     await insertRows(context.database, requisitionLines, lineRows);
     return [{ recordType, id: prId, rowstamp: newRowstamp, status }];

@@ -66,15 +66,16 @@ export const changeStatusHandler = defineHandler({
     context.history.assertRowstamp(workOrderRecordType, workOrder, rowstamp);
     await assertTransition(context, workOrder, status);
 
-    const updated = await context.rows.update(workOrderLock, woId, {
-      status,
-      startedAt: workOrder.startedAt ?? (status === 'INPRG' ? occurredAt : null),
-      finishedAt: getFinishedAt(workOrder, status, occurredAt),
-      changedBy: context.user.username,
-      changedAt: occurredAt,
-    });
-    return [
-      { recordType: workOrderRecordType, id: woId, rowstamp: updated.newRowstamp, status, memo },
-    ];
+    const newRowstamp = await context.rows.editFields(
+      workOrderLock,
+      woId,
+      {
+        status,
+        startedAt: workOrder.startedAt ?? (status === 'INPRG' ? occurredAt : null),
+        finishedAt: getFinishedAt(workOrder, status, occurredAt),
+      },
+      occurredAt,
+    );
+    return [{ recordType: workOrderRecordType, id: woId, rowstamp: newRowstamp, status, memo }];
   },
 });

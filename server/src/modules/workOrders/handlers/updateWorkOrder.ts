@@ -35,11 +35,12 @@ export const updateWorkOrderHandler = defineHandler({
     // Rejects an asset or a location that the site does not have.
     for (const { lock, key } of getAssetLocks(changedFields)) await context.rows.get(lock, key);
 
-    const updated = await context.rows.update(workOrderLock, woId, {
-      ...changedFields,
-      changedBy: context.user.username,
-      changedAt: occurredAt,
-    });
-    return [{ recordType: workOrderRecordType, id: woId, rowstamp: updated.newRowstamp }];
+    const newRowstamp = await context.rows.editFields(
+      workOrderLock,
+      woId,
+      changedFields,
+      occurredAt,
+    );
+    return [{ recordType: workOrderRecordType, id: woId, rowstamp: newRowstamp }];
   },
 });
