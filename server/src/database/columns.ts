@@ -16,7 +16,7 @@ export const instant = customType<{ data: string; driverData: string }>({
 export const decimal = () => numeric({ precision: 14, scale: 2, mode: 'number' });
 
 /** The columns of a table that devices download. Needs `CALL track_record_version`. */
-export const recordColumns = () => ({
+export const createRecordColumns = () => ({
   id: uuid().primaryKey().defaultRandom(),
   recordVersion: uuid().notNull().defaultRandom(),
 });
@@ -24,7 +24,7 @@ export const recordColumns = () => ({
 export const INITIAL_ROWSTAMP = 1;
 
 /** The columns of a table whose rows users edit. Needs `CALL track_rowstamp`. */
-export const changeColumns = () => ({
+export const createChangeColumns = () => ({
   /** Gets a random value when the row's own fields change. */
   rowstamp: integer().notNull().default(INITIAL_ROWSTAMP),
   /** The username behind the last of those changes; `null` for an import. */
@@ -34,4 +34,4 @@ export const changeColumns = () => ({
     .default(sql`now()`),
 });
 
-export const coordinateColumns = () => ({ lat: doublePrecision(), lon: doublePrecision() });
+export const createCoordinateColumns = () => ({ lat: doublePrecision(), lon: doublePrecision() });

@@ -15,8 +15,14 @@ import {
   type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
 
-import { changeColumns, code, coordinateColumns, instant, recordColumns } from '../columns.js';
-import { siteReference, users } from './security.js';
+import {
+  createChangeColumns,
+  code,
+  createCoordinateColumns,
+  instant,
+  createRecordColumns,
+} from '../columns.js';
+import { createSiteReference, users } from './security.js';
 
 export const OPERATING_STATUSES = ['OPERATING', 'NOT READY', 'DECOMMISSIONED'] as const;
 export const ATTRIBUTE_TYPES = ['text', 'number', 'list'] as const;
@@ -59,21 +65,21 @@ export function buildClassificationSearchText(
   return joinLowercase(table.classification, table.description);
 }
 
-const sharedColumns = () => ({
-  ...recordColumns(),
-  siteId: siteReference(),
+const createSharedColumns = () => ({
+  ...createRecordColumns(),
+  siteId: createSiteReference(),
   description: text().notNull(),
   barcode: code(),
   status: text({ enum: OPERATING_STATUSES }).notNull().default('OPERATING'),
-  ...coordinateColumns(),
-  ...changeColumns(),
+  ...createCoordinateColumns(),
+  ...createChangeColumns(),
 });
 
 export const classifications = pgTable(
   'classifications',
   {
-    ...recordColumns(),
-    siteId: siteReference(),
+    ...createRecordColumns(),
+    siteId: createSiteReference(),
     classification: code().notNull(),
     description: text().notNull(),
     attributes: jsonb().$type<AttributeDefinition[]>().notNull().default([]),
@@ -84,7 +90,7 @@ export const classifications = pgTable(
 export const locations = pgTable(
   'locations',
   {
-    ...sharedColumns(),
+    ...createSharedColumns(),
     location: code().notNull(),
     parentLocation: code(),
     lastAuditedAt: instant(),
@@ -106,7 +112,7 @@ export const locations = pgTable(
 export const assets = pgTable(
   'assets',
   {
-    ...sharedColumns(),
+    ...createSharedColumns(),
     assetnum: code().notNull(),
     location: code(),
     parentAssetnum: code(),
@@ -166,8 +172,8 @@ export const assetMoves = pgTable(
 export const audits = pgTable(
   'audits',
   {
-    ...recordColumns(),
-    siteId: siteReference(),
+    ...createRecordColumns(),
+    siteId: createSiteReference(),
     location: code().notNull(),
     locationDescription: text().notNull(),
     auditedBy: code()
@@ -180,7 +186,7 @@ export const audits = pgTable(
     missingCount: integer().notNull(),
     unknownTags: jsonb().$type<string[]>().notNull().default([]),
     note: text(),
-    ...coordinateColumns(),
+    ...createCoordinateColumns(),
   },
   (table) => [
     foreignKey({

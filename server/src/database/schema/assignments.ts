@@ -2,10 +2,10 @@ import { sql } from 'drizzle-orm';
 import { check, date, pgTable, primaryKey, smallint, text } from 'drizzle-orm/pg-core';
 
 import { code, decimal } from '../columns.js';
-import { siteReference, users } from './security.js';
+import { createSiteReference, users } from './security.js';
 
-const personColumns = () => ({
-  siteId: siteReference(),
+const createPersonColumns = () => ({
+  siteId: createSiteReference(),
   username: code()
     .notNull()
     .references(() => users.username),
@@ -15,7 +15,7 @@ const personColumns = () => ({
 export const shifts = pgTable(
   'shifts',
   {
-    ...personColumns(),
+    ...createPersonColumns(),
     /** ISO 8601: 1 is Monday and 7 is Sunday. */
     weekday: smallint().notNull(),
     hours: decimal().notNull(),
@@ -30,7 +30,7 @@ export const shifts = pgTable(
 export const absences = pgTable(
   'absences',
   {
-    ...personColumns(),
+    ...createPersonColumns(),
     date: date().notNull(),
     /** `null` for the whole shift. */
     hours: decimal(),

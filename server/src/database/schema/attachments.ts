@@ -10,9 +10,9 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { code, coordinateColumns, instant } from '../columns.js';
+import { code, createCoordinateColumns, instant } from '../columns.js';
 import { assets, locations } from './assets.js';
-import { siteReference, users } from './security.js';
+import { createSiteReference, users } from './security.js';
 import { workOrders } from './workOrders.js';
 
 export const attachmentCategory = pgEnum('attachment_category', ['photo', 'signature', 'document']);
@@ -23,7 +23,7 @@ export const attachments = pgTable(
   {
     remoteId: uuid().primaryKey().defaultRandom(),
     localId: uuid().notNull().unique(),
-    siteId: siteReference(),
+    siteId: createSiteReference(),
     woId: uuid().references(() => workOrders.id),
     assetnum: code(),
     location: code(),
@@ -33,7 +33,7 @@ export const attachments = pgTable(
     byteCount: integer().notNull(),
     contentHash: code().notNull(),
     signerName: text(),
-    ...coordinateColumns(),
+    ...createCoordinateColumns(),
     /** `null` for a document that no user uploaded. */
     createdBy: code().references(() => users.username),
     createdAt: instant().notNull(),

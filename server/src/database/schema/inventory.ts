@@ -16,8 +16,8 @@ import {
   type ForeignKeyBuilder,
 } from 'drizzle-orm/pg-core';
 
-import { code, decimal, instant, recordColumns } from '../columns.js';
-import { siteReference, users } from './security.js';
+import { code, decimal, instant, createRecordColumns } from '../columns.js';
+import { createSiteReference, users } from './security.js';
 import { workOrders } from './workOrders.js';
 
 export const STOCK_STATUSES = ['inStock', 'low', 'out'] as const;
@@ -38,8 +38,8 @@ type ColumnsOf<Name extends string> = Record<Name | 'siteId' | 'itemnum', AnyPgC
 export const storerooms = pgTable(
   'storerooms',
   {
-    ...recordColumns(),
-    siteId: siteReference(),
+    ...createRecordColumns(),
+    siteId: createSiteReference(),
     storeroom: code().notNull(),
     description: text().notNull(),
   },
@@ -52,8 +52,8 @@ export const storerooms = pgTable(
 export const items = pgTable(
   'items',
   {
-    ...recordColumns(),
-    siteId: siteReference(),
+    ...createRecordColumns(),
+    siteId: createSiteReference(),
     itemnum: code().notNull(),
     description: text().notNull(),
     barcode: code(),
@@ -90,7 +90,7 @@ function buildItemReference(name: string, table: ColumnsOf<never>): ForeignKeyBu
 }
 
 /** The foreign key to the item or the balance also checks `siteId`. */
-const binColumns = () => ({
+const createBinColumns = () => ({
   siteId: code().notNull(),
   itemnum: code().notNull(),
   storeroom: code().notNull(),
@@ -101,8 +101,8 @@ const binColumns = () => ({
 export const inventoryBalances = pgTable(
   'inventory_balances',
   {
-    ...recordColumns(),
-    ...binColumns(),
+    ...createRecordColumns(),
+    ...createBinColumns(),
     /** The record's `id` in the API. */
     balanceKey: code()
       .notNull()
@@ -169,8 +169,8 @@ function buildBalanceReference(
 export const inventoryMovements = pgTable(
   'inventory_movements',
   {
-    ...recordColumns(),
-    ...binColumns(),
+    ...createRecordColumns(),
+    ...createBinColumns(),
     /** Application order, which breaks ties in `occurredAt`. */
     sequence: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
     /** The transaction that wrote the row. One transaction can write several lines. */
@@ -223,7 +223,7 @@ export const inventoryCounts = pgTable(
   'inventory_counts',
   {
     localId: uuid().primaryKey(),
-    ...binColumns(),
+    ...createBinColumns(),
     qty: decimal().notNull(),
     countedAt: instant().notNull(),
     countedBy: code()
@@ -242,7 +242,7 @@ export const plannedMaterials = pgTable(
     woId: uuid()
       .notNull()
       .references(() => workOrders.id, { onDelete: 'cascade' }),
-    siteId: siteReference(),
+    siteId: createSiteReference(),
     itemnum: code().notNull(),
     qty: decimal().notNull(),
   },

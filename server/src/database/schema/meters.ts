@@ -14,18 +14,18 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { code, coordinateColumns, instant, recordColumns } from '../columns.js';
+import { code, createCoordinateColumns, instant, createRecordColumns } from '../columns.js';
 import { assets } from './assets.js';
 import { inspectionStops } from './routes.js';
-import { siteReference, users } from './security.js';
+import { createSiteReference, users } from './security.js';
 
 export const meterType = pgEnum('meter_type', ['continuous', 'gauge', 'characteristic']);
 
 export const meters = pgTable(
   'meters',
   {
-    ...recordColumns(),
-    siteId: siteReference(),
+    ...createRecordColumns(),
+    siteId: createSiteReference(),
     assetnum: code().notNull(),
     meterName: code().notNull(),
     /** The `id` of the record on a device. */
@@ -77,7 +77,7 @@ export const meterReadings = pgTable(
     readBy: code().references(() => users.username),
     isRollover: boolean().notNull().default(false),
     isOutOfRange: boolean().notNull().default(false),
-    ...coordinateColumns(),
+    ...createCoordinateColumns(),
     inspectionId: uuid(),
     seq: integer(),
     voidedAt: instant(),

@@ -1,13 +1,13 @@
 import { integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 
 import { code, decimal } from '../columns.js';
-import { groupReference } from './security.js';
+import { createGroupReference } from './security.js';
 
 /** The start center of each security group. */
 export const startCenterPortlets = pgTable(
   'start_center_portlets',
   {
-    groupId: groupReference(),
+    groupId: createGroupReference(),
     /** The name of a `PortletSource`. */
     source: code().notNull(),
     position: integer().notNull(),

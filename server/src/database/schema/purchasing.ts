@@ -15,9 +15,9 @@ import {
   type PgTableExtraConfigValue,
 } from 'drizzle-orm/pg-core';
 
-import { changeColumns, code, decimal, instant, recordColumns } from '../columns.js';
+import { createChangeColumns, code, decimal, instant, createRecordColumns } from '../columns.js';
 import { items } from './inventory.js';
-import { siteReference, users } from './security.js';
+import { createSiteReference, users } from './security.js';
 import { workOrders } from './workOrders.js';
 
 export const requisitionStatus = pgEnum('requisition_status', ['draft', 'WAPPR', 'APPR', 'CAN']);
@@ -28,20 +28,20 @@ export const purchaseOrderStatus = pgEnum('purchase_order_status', [
   'CAN',
 ]);
 
-const documentColumns = () => ({
-  ...recordColumns(),
-  siteId: siteReference(),
+const createDocumentColumns = () => ({
+  ...createRecordColumns(),
+  siteId: createSiteReference(),
   description: text().notNull().default(''),
   /** The sum of the line costs, each rounded to two decimals. */
   total: decimal().notNull().default(0),
   /** Distinguishes a rejected document from a cancelled one. Both have the status `CAN`. */
   rejectionReason: text(),
-  ...changeColumns(),
+  ...createChangeColumns(),
 });
 
-const lineColumns = () => ({
+const createLineColumns = () => ({
   lineNum: integer().notNull(),
-  siteId: siteReference(),
+  siteId: createSiteReference(),
   itemnum: code().notNull(),
   qty: decimal().notNull(),
 });
@@ -49,7 +49,7 @@ const lineColumns = () => ({
 function buildLineConstraints(
   tableName: string,
   parentId: ExtraConfigColumn,
-  line: Record<keyof ReturnType<typeof lineColumns>, ExtraConfigColumn>,
+  line: Record<keyof ReturnType<typeof createLineColumns>, ExtraConfigColumn>,
 ): PgTableExtraConfigValue[] {
   return [
     primaryKey({ columns: [parentId, line.lineNum] }),
@@ -66,7 +66,7 @@ function buildLineConstraints(
 export const requisitions = pgTable(
   'requisitions',
   {
-    ...documentColumns(),
+    ...createDocumentColumns(),
     serialNumber: integer().notNull().generatedAlwaysAsIdentity({ startWith: 1001 }),
     prnum: code()
       .notNull()
@@ -99,7 +99,7 @@ export const requisitionLines = pgTable(
     prId: uuid()
       .notNull()
       .references(() => requisitions.id, { onDelete: 'cascade' }),
-    ...lineColumns(),
+    ...createLineColumns(),
     description: text().notNull(),
     issueUnit: text().notNull(),
     unitCost: decimal(),
@@ -112,7 +112,7 @@ export const requisitionLines = pgTable(
 export const purchaseOrders = pgTable(
   'purchase_orders',
   {
-    ...documentColumns(),
+    ...createDocumentColumns(),
     ponum: code().notNull(),
     vendor: text().notNull(),
     status: purchaseOrderStatus().notNull().default('WAPPR'),
@@ -138,7 +138,7 @@ export const purchaseOrderLines = pgTable(
     poId: uuid()
       .notNull()
       .references(() => purchaseOrders.id, { onDelete: 'cascade' }),
-    ...lineColumns(),
+    ...createLineColumns(),
     unitCost: decimal().notNull(),
   },
   (table) => [

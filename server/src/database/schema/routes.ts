@@ -16,9 +16,9 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import type { Answer } from '../../modules/routes/schemas.js';
-import { code, coordinateColumns, instant, recordColumns } from '../columns.js';
+import { code, createCoordinateColumns, instant, createRecordColumns } from '../columns.js';
 import { assets, locations } from './assets.js';
-import { siteReference, users } from './security.js';
+import { createSiteReference, users } from './security.js';
 
 export const questionType = pgEnum('question_type', [
   'passFail',
@@ -32,8 +32,8 @@ export const stopStatus = pgEnum('stop_status', ['pending', 'done', 'skipped']);
 export const routes = pgTable(
   'routes',
   {
-    ...recordColumns(),
-    siteId: siteReference(),
+    ...createRecordColumns(),
+    siteId: createSiteReference(),
     routeId: code().notNull(),
     description: text().notNull(),
     instructions: text(),
@@ -49,7 +49,7 @@ export const routes = pgTable(
 export const routeStops = pgTable(
   'route_stops',
   {
-    siteId: siteReference(),
+    siteId: createSiteReference(),
     routeId: code().notNull(),
     seq: integer().notNull(),
     assetnum: code(),
@@ -84,7 +84,7 @@ export const routeStops = pgTable(
 export const routeQuestions = pgTable(
   'route_questions',
   {
-    siteId: siteReference(),
+    siteId: createSiteReference(),
     routeId: code().notNull(),
     seq: integer().notNull(),
     /** Orders the questions of a stop. */
@@ -119,8 +119,8 @@ export const routeQuestions = pgTable(
 export const inspections = pgTable(
   'inspections',
   {
-    ...recordColumns(),
-    siteId: siteReference(),
+    ...createRecordColumns(),
+    siteId: createSiteReference(),
     routeId: code().notNull(),
     routeDescription: text().notNull(),
     performedBy: code()
@@ -159,7 +159,7 @@ export const inspectionStops = pgTable(
     recordedAt: instant(),
     skipReason: text(),
     answers: jsonb().$type<Answer[]>().notNull().default([]),
-    ...coordinateColumns(),
+    ...createCoordinateColumns(),
   },
   (table) => [
     primaryKey({ columns: [table.inspectionId, table.seq] }),

@@ -25,7 +25,7 @@ export const sites = pgTable('sites', {
   sharedVersion: uuid().notNull().defaultRandom(),
 });
 
-export const siteReference = () =>
+export const createSiteReference = () =>
   code()
     .notNull()
     .references(() => sites.siteId);
@@ -34,7 +34,7 @@ export const users = pgTable(
   'users',
   {
     id: uuid().primaryKey().defaultRandom(),
-    siteId: siteReference(),
+    siteId: createSiteReference(),
     /** Lowercase. Also the user's labor code. */
     username: code().notNull().unique(),
     displayName: text().notNull(),
@@ -51,7 +51,7 @@ export const users = pgTable(
   ],
 );
 
-export const userReference = () =>
+export const createUserReference = () =>
   uuid()
     .notNull()
     .references(() => users.id);
@@ -63,26 +63,26 @@ export const securityGroups = pgTable('security_groups', {
   approvalLimit: decimal(),
 });
 
-export const groupReference = () =>
+export const createGroupReference = () =>
   code()
     .notNull()
     .references(() => securityGroups.groupId, { onDelete: 'cascade' });
 
 export const groupGrants = pgTable(
   'group_grants',
-  { groupId: groupReference(), grant: code().$type<Grant>().notNull() },
+  { groupId: createGroupReference(), grant: code().$type<Grant>().notNull() },
   (table) => [primaryKey({ columns: [table.groupId, table.grant] })],
 );
 
 export const userGroups = pgTable(
   'user_groups',
-  { userId: userReference(), groupId: groupReference() },
+  { userId: createUserReference(), groupId: createGroupReference() },
   (table) => [primaryKey({ columns: [table.userId, table.groupId] })],
 );
 
 export const sessions = pgTable(
   'sessions',
-  { tokenHash: code().primaryKey(), userId: userReference(), expiresAt: instant().notNull() },
+  { tokenHash: code().primaryKey(), userId: createUserReference(), expiresAt: instant().notNull() },
   (table) => [index('sessions_user').on(table.userId)],
 );
 

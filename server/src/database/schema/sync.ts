@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { bigint, index, integer, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant } from '../columns.js';
-import { userReference, users } from './security.js';
+import { createUserReference, users } from './security.js';
 
 export interface RecordKey {
   type: string;
@@ -25,7 +25,7 @@ export type BatchOutcome =
 export const syncBatches = pgTable(
   'sync_batches',
   {
-    userId: userReference(),
+    userId: createUserReference(),
     batchId: uuid().notNull(),
     outcome: json().$type<BatchOutcome>().notNull(),
     receivedAt: instant()
@@ -39,7 +39,7 @@ export const syncBatches = pgTable(
 export const appliedTransactions = pgTable(
   'applied_transactions',
   {
-    userId: userReference(),
+    userId: createUserReference(),
     localId: uuid().notNull(),
     payloadHash: text().notNull(),
     recordKeys: json().$type<RecordKey[]>().notNull(),

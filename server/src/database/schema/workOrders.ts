@@ -18,15 +18,15 @@ import {
 
 import type { Grant } from '../../modules/auth/grants.js';
 import {
-  changeColumns,
+  createChangeColumns,
   code,
-  coordinateColumns,
+  createCoordinateColumns,
   decimal,
   instant,
-  recordColumns,
+  createRecordColumns,
 } from '../columns.js';
 import { assets, locations } from './assets.js';
-import { siteReference, users } from './security.js';
+import { createSiteReference, users } from './security.js';
 
 export const workOrderStatus = pgEnum('work_order_status', [
   'WAPPR',
@@ -54,8 +54,8 @@ export function buildSerialNumber(wonum: AnyPgColumn): SQL {
 export const workOrders = pgTable(
   'work_orders',
   {
-    ...recordColumns(),
-    siteId: siteReference(),
+    ...createRecordColumns(),
+    siteId: createSiteReference(),
     /** Set by a trigger. It comes early, because a scan decodes each row up to this column. */
     searchText: text().notNull().default(''),
     wonum: code().notNull(),
@@ -80,8 +80,8 @@ export const workOrders = pgTable(
     estimatedHours: decimal(),
     startedAt: instant(),
     finishedAt: instant(),
-    ...coordinateColumns(),
-    ...changeColumns(),
+    ...createCoordinateColumns(),
+    ...createChangeColumns(),
     // Triggers copy these two, so that `searchText` includes them.
     assetDescription: text(),
     locationDescription: text(),
@@ -146,7 +146,7 @@ export const workOrders = pgTable(
   },
 );
 
-const workOrderReference = () =>
+const createWorkOrderReference = () =>
   uuid()
     .notNull()
     .references(() => workOrders.id, { onDelete: 'cascade' });
@@ -154,7 +154,7 @@ const workOrderReference = () =>
 export const workOrderTasks = pgTable(
   'work_order_tasks',
   {
-    woId: workOrderReference(),
+    woId: createWorkOrderReference(),
     taskId: integer().notNull(),
     description: text().notNull(),
     /** `COMP` once the task is done. */
@@ -166,7 +166,7 @@ export const workOrderTasks = pgTable(
 export const safetyItems = pgTable(
   'safety_items',
   {
-    woId: workOrderReference(),
+    woId: createWorkOrderReference(),
     position: integer().notNull(),
     type: safetyItemType().notNull(),
     text: text().notNull(),
@@ -180,7 +180,7 @@ export const laborEntries = pgTable(
     localId: uuid().primaryKey(),
     /** Application order, which breaks ties in `startAt`. */
     sequence: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
-    woId: workOrderReference(),
+    woId: createWorkOrderReference(),
     laborCode: code()
       .notNull()
       .references(() => users.username),
@@ -201,7 +201,7 @@ export const failureCodes = pgTable(
 );
 
 export const failureReports = pgTable('failure_reports', {
-  woId: workOrderReference().primaryKey(),
+  woId: createWorkOrderReference().primaryKey(),
   problemCode: code(),
   causeCode: code(),
   remedyCode: code(),

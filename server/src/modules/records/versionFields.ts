@@ -5,7 +5,7 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import { instantSchema } from '../../http/schemas.js';
 import { selectDisplayName } from '../auth/displayName.js';
 
-/** A table with `changeColumns`. */
+/** A table with `createChangeColumns`. */
 type VersionedTable = Record<'rowstamp' | 'changedBy' | 'changedAt', PgColumn>;
 
 interface VersionFields<Table extends VersionedTable> {
