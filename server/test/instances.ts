@@ -84,27 +84,6 @@ export async function startDatabaseProxy() {
   };
 }
 
-/** Holds the lock that `statement` takes, until the returned function is called. */
-export async function holdLock(statement: string) {
-  const client = await database.$client.connect();
-  await client.query(`begin; ${statement}`);
-  const releaseLock = callOnce(() => client.release(true));
-  onTestFinished(releaseLock);
-  return releaseLock;
-}
-
-/** Waits until a connection whose application name is like `namePattern` waits for a lock. */
-export function waitForBlockedQuery(namePattern = '%') {
-  return waitUntil(async () => {
-    const { rowCount } = await database.$client.query(
-      `select from pg_stat_activity
-       where datname = current_database() and wait_event_type = 'Lock' and application_name like $1`,
-      [namePattern],
-    );
-    return rowCount;
-  });
-}
-
 export function postToInstance(client: TestClient, url: string, body: object) {
   const headers = { Authorization: `Bearer ${client.token}`, 'Content-Type': 'application/json' };
   return fetch(url, { method: 'POST', headers, body: JSON.stringify(body) });

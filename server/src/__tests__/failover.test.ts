@@ -2,13 +2,12 @@ import { range } from 'es-toolkit';
 import { beforeAll, expect, it, onTestFinished } from 'vitest';
 
 import {
-  holdLock,
   spawnInstance,
   startDatabaseProxy,
   startInstance,
-  waitForBlockedQuery,
   waitUntil,
 } from '../../test/instances.js';
+import { holdLock, waitForBlockedQueries } from '../../test/locks.js';
 import { LoadDevice } from '../../test/LoadDevice.js';
 import { database } from '../../test/testServer.js';
 
@@ -56,16 +55,16 @@ it('applies each change once when an instance, and then PostgreSQL, fails mid-ba
   await waitForIncrease(devices, 'confirmedCount');
 
   const releaseBatches = await holdLock(LOCK_BEFORE_COMMIT);
-  await waitForBlockedQuery('first');
+  await waitForBlockedQueries(1, 'first');
   await first.kill();
-  releaseBatches();
+  await releaseBatches();
   await waitForIncrease(devices, 'confirmedCount');
 
   for (const lockStatement of [LOCK_BEFORE_COMMIT, LOCK_DURING_COMMIT]) {
     const releaseLock = await holdLock(lockStatement);
-    await waitForBlockedQuery('second');
+    await waitForBlockedQueries(1, 'second');
     proxy.interrupt();
-    releaseLock();
+    await releaseLock();
     await waitForIncrease(devices, 'failureCount');
     proxy.resume();
     await waitForIncrease(devices, 'confirmedCount');

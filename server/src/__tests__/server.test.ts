@@ -8,13 +8,8 @@ import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { loadDevConfig } from '../../dev/databases.js';
 import { createEmptyDatabase, databaseUrl } from '../../test/cli.js';
 import { createUser, createWorkOrder } from '../../test/factories.js';
-import {
-  holdLock,
-  postToInstance,
-  startDatabaseProxy,
-  startInstance,
-  waitForBlockedQuery,
-} from '../../test/instances.js';
+import { postToInstance, startDatabaseProxy, startInstance } from '../../test/instances.js';
+import { holdLock, waitForBlockedQueries } from '../../test/locks.js';
 import { logger } from '../../test/testServer.js';
 import { buildLaborTransaction } from '../../test/workOrders.js';
 import { openDatabase } from '../database/client.js';
@@ -65,7 +60,7 @@ it('fails /health for as long as PostgreSQL is unavailable', async () => {
   expect((await fetch(`${url}/health`)).status).toBe(200);
 });
 
-it('finishes a batch in progress, and refuses new connections, when it stops', async () => {
+async function stopDuringBatch() {
   const technician = await createUser('technician');
   const transactions = [buildLaborTransaction(await createWorkOrder())];
   const { url, stop } = await startInstance();
@@ -74,14 +69,30 @@ it('finishes a batch in progress, and refuses new connections, when it stops', a
     batchId: randomUUID(),
     transactions,
   });
-  await waitForBlockedQuery();
-
+  await waitForBlockedQueries(1);
   const stopping = stop();
-  await expect(fetch(`${url}/health`)).rejects.toThrow('fetch failed');
-  releaseLock();
-  await stopping;
+  const finishBatch = async () => {
+    await releaseLock();
+    await stopping;
+    return response;
+  };
+  return { url, finishBatch };
+}
 
-  expect(await (await response).json()).toMatchObject({ ok: true });
+it('finishes a batch in progress when it stops', async () => {
+  const { finishBatch } = await stopDuringBatch();
+
+  const response = await finishBatch();
+
+  expect(await response.json()).toMatchObject({ ok: true });
+});
+
+it('refuses new connections while it stops', async () => {
+  const { url, finishBatch } = await stopDuringBatch();
+
+  await expect(fetch(`${url}/health`)).rejects.toThrow('fetch failed');
+
+  await finishBatch();
 });
 
 describe('the database', () => {

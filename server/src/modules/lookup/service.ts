@@ -31,10 +31,34 @@ const MATCH_SOURCES: Record<MatchType, MatchSource> = {
     code: workOrders.wonum,
     description: workOrders.description,
   },
-  asset: { grant: 'assets.read', table: assets, id: assets.assetnum, code: assets.assetnum, description: assets.description },
-  location: { grant: 'assets.read', table: locations, id: locations.location, code: locations.location, description: locations.description },
-  item: { grant: 'inventory.read', table: items, id: items.itemnum, code: items.itemnum, description: items.description },
-  bin: { grant: 'inventory.read', table: balances, id: balances.storeroom, code: balances.bin, description: selectBinLabel(balances).storeroomName },
+  asset: {
+    grant: 'assets.read',
+    table: assets,
+    id: assets.assetnum,
+    code: assets.assetnum,
+    description: assets.description,
+  },
+  location: {
+    grant: 'assets.read',
+    table: locations,
+    id: locations.location,
+    code: locations.location,
+    description: locations.description,
+  },
+  item: {
+    grant: 'inventory.read',
+    table: items,
+    id: items.itemnum,
+    code: items.itemnum,
+    description: items.description,
+  },
+  bin: {
+    grant: 'inventory.read',
+    table: balances,
+    id: balances.storeroom,
+    code: balances.bin,
+    description: selectBinLabel(balances).storeroomName,
+  },
 };
 
 const selectMatches = definePreparedQuery(['siteId', 'code', 'types'], (database, parameters) => {

@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
 import { createUser, testSite } from '../../../../test/factories.js';
-import { waitForBlockedQuery } from '../../../../test/instances.js';
+import { waitForBlockedQueries } from '../../../../test/locks.js';
 import { database, getJson, postJson } from '../../../../test/testServer.js';
 import { sessions } from '../../../database/schema/security.js';
 import { setPassword } from '../../administration/users.js';
@@ -79,7 +79,7 @@ describe('login', () => {
         mustChangePassword: true,
       });
       const pendingLogin = postLogin(username);
-      await waitForBlockedQuery();
+      await waitForBlockedQueries(1);
       return { login: pendingLogin };
     });
 

@@ -59,10 +59,7 @@ export class LedgerEntry {
       bin,
     });
     this.changes.push(
-      { recordType: movementRecordType,
-        id,
-        naturalKey: `${localId}:${lineIndex}`,
-      },
+      { recordType: movementRecordType, id, naturalKey: `${localId}:${lineIndex}` },
       ...(await getBinChanges(context, balance)),
     );
   }
