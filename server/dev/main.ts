@@ -16,7 +16,9 @@ try {
     mediaDirectory: config.mediaDirectory,
   });
 
-  const server = serve({ fetch: app.fetch, port: config.port }, ({ port }) => {
+  // Idle connections stay open: a test's device, blocked in SQLite, would not notice one closing.
+  const serverOptions = { keepAliveTimeout: 0 };
+  const server = serve({ fetch: app.fetch, port: config.port, serverOptions }, ({ port }) => {
     console.log(`Keyway development server listening on http://localhost:${port}`);
   });
   server.on('error', exitWithError);
