@@ -1,4 +1,3 @@
-import { cloneDeep } from 'es-toolkit/object/cloneDeep';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
 
@@ -20,7 +19,8 @@ export function ListScrollView({ onScroll, ...scrollViewProps }: ScrollViewProps
       scrollEventThrottle={1}
       onScroll={(event) => {
         // The event's values are valid only until this handler returns.
-        const lastEvent = { ...event, nativeEvent: cloneDeep(event.nativeEvent) };
+        const contentOffset = { ...event.nativeEvent.contentOffset };
+        const lastEvent = { ...event, nativeEvent: { ...event.nativeEvent, contentOffset } };
         onScroll?.(event);
         clearTimeout(repeatTimer.current);
         repeatTimer.current = setTimeout(() => onScroll?.(lastEvent), REPEAT_DELAY_MS);
