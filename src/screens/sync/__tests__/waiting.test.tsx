@@ -172,6 +172,15 @@ it('offers neither Edit nor Discard for an unknown outcome', async () => {
   expect(screen.queryByRole('button', { name: /^(Edit|Discard)$/ })).toBeNull();
 });
 
+it('says that both changes of a rejected pair are safe', async () => {
+  await renderQueue(buildLaborChange(workOrder, 2), buildLaborChange(workOrder, 20));
+  rejectChangeAt(1);
+
+  await pressButton('Sync 2 changes');
+
+  expect(await screen.findByText(/^Nothing was applied\. Both are safe/)).toBeOnTheScreen();
+});
+
 it('shows the rejected change first on a short window', async () => {
   await renderQueue(buildLaborChange(workOrder, 2), buildLaborChange(workOrder, 20));
   act(() => Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale: 1 } }));

@@ -66,7 +66,10 @@ export function ChangeList({ transactions, onOpenSheet }: ChangeListProps): Reac
           {t(`sync.summary.${batchState}.title`, { count })}
         </AppText>
         <AppText variant="caption" color="muted">
-          {t(`sync.summary.${batchState}.detail`, { count })}
+          {t(`sync.summary.${batchState}.detail`, {
+            count,
+            context: count === 2 ? 'pair' : undefined,
+          })}
         </AppText>
       </View>
       {batchState === 'unconfirmed' && <LockedNotice />}
