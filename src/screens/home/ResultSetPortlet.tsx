@@ -1,35 +1,46 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
-import type { Schemas } from '../../api/types';
+import type { Schemas, WorkOrderSummary } from '../../api/types';
 import { Column } from '../../components/layout/Flex';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { SectionLabel } from '../../components/SectionLabel';
 import { WorkOrderCard } from '../../components/workOrders/WorkOrderCard';
+import { createRecordLookup } from '../../domain/records/recordKeys';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useUserServices } from '../../hooks/useServices';
 import { AssetRow, CountRow, ItemRow, LocationRow } from './ResultRows';
 import { useOpenListLink } from './useOpenListLink';
+
+/** The server chose the row, but it shows the changes that wait for Sync. */
+function WorkOrderRow({ workOrder }: { workOrder: WorkOrderSummary }): ReactElement {
+  const { id: woId, wonum } = workOrder;
+  const navigation = useAppNavigation();
+  const pendingWorkOrder = useStore(useUserServices().queueStore, ({ pendingRecords }) =>
+    createRecordLookup(pendingRecords)('workOrder', woId),
+  );
+  return (
+    <WorkOrderCard
+      workOrder={pendingWorkOrder ?? workOrder}
+      onPress={() => navigation.navigate('WorkOrderDetail', { woId, wonum })}
+    />
+  );
+}
 
 function ResultList({
   resultSet,
 }: {
   resultSet: Schemas['ResultSetPortlet']['payload'];
 }): ReactElement {
-  const navigation = useAppNavigation();
   const { recordType, items } = resultSet;
   if (recordType === 'workOrder') {
     return (
       <>
         {items.map((workOrder) => (
-          <WorkOrderCard
-            key={workOrder.id}
-            workOrder={workOrder}
-            onPress={() =>
-              navigation.navigate('WorkOrderDetail', { woId: workOrder.id, wonum: workOrder.wonum })
-            }
-          />
+          <WorkOrderRow key={workOrder.id} workOrder={workOrder} />
         ))}
       </>
     );

@@ -7,7 +7,7 @@ import {
   putItems,
 } from '../../../../dev/fakeServer/fixtures/inventory';
 import { buildProfile } from '../../../../dev/fakeServer/fixtures/profile';
-import { buildWorkOrder } from '../../../../dev/fakeServer/fixtures/workOrders';
+import { buildStatusChange, buildWorkOrder } from '../../../../dev/fakeServer/fixtures/workOrders';
 import { pressButton, pressControl, renderApp } from '../../../../dev/testing/renderApp';
 import { createOfflineDevice, createSignedInDevice } from '../../../../dev/testing/signedInDevice';
 
@@ -195,4 +195,22 @@ it('opens the item of a result row', async () => {
   await pressButton(/Ball bearing 6205/);
 
   expect(await screen.findByText(/A-03-2/)).toBeVisible();
+});
+
+it('shows a waiting status change in a result row', async () => {
+  const server = new FakeServer();
+  const workOrder = buildWorkOrder();
+  const link = { list: 'workorders', filter: {} } as const;
+  server.records.putRecords('workOrder', workOrder);
+  server.records.putRecords('portlet', {
+    ...PORTLET_FIELDS,
+    type: 'resultset',
+    payload: { recordType: 'workOrder', items: [workOrder], totalCount: 1, link },
+  });
+  const device = await createOfflineDevice(server);
+  await device.user.sync.saveChanges([buildStatusChange(workOrder, 'WMATL')]);
+
+  await renderApp(device);
+
+  expect(await screen.findByText('Waiting on parts')).toBeVisible();
 });
