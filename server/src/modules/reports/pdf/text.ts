@@ -16,13 +16,13 @@ interface TextBox {
 }
 
 const require = createRequire(import.meta.url);
-const REGULAR_FONT = openFont('DejaVuSansCondensed');
-const BOLD_FONT = openFont('DejaVuSansCondensed-Bold');
+const REGULAR_FONT = openFont(require.resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed.ttf'));
+const BOLD_FONT = openFont(require.resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed-Bold.ttf'));
 const LINE_GAP = 1.5;
 
 /** Documents share the result, so its tables are parsed once. PDFKit's types omit this source. */
-function openFont(name: string): PDFKit.Mixins.PDFFontSource {
-  const font: unknown = openSync(require.resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`));
+function openFont(path: string): PDFKit.Mixins.PDFFontSource {
+  const font: unknown = openSync(path);
   return font as PDFKit.Mixins.PDFFontSource;
 }
 
