@@ -74,7 +74,7 @@ test.describe('an auditor who is offline', () => {
     await expect(page.getByText('3 of 5 found')).toBeVisible();
     await scanWithHardware('B-202');
     await getButton(page, /^Aeration blower 2.*Found$/).click();
-    await getButton(page, 'Edit details and classification').click();
+    await getButton(page, /^Edit details and classification/).click();
     await page.getByLabel('Air flow').fill('1525');
     await getButton(page, 'Use my position').click();
     await expect(page.getByLabel('Latitude')).toHaveValue('41.688900');

@@ -36,19 +36,23 @@ test('asset audit', async ({ page, signIn, scanWithCamera, capture }) => {
   await openTab(page, 'Past audits');
   await getButton(page, /^Coagulant room/).waitFor();
   await capture('audits-past');
+});
 
+test('missing assets', async ({ page, signIn, capture }) => {
+  await signIn('auditor');
+  await getButton(page, /^Missing/).click();
+  await getButton(page, /^Polymer tank mixer 2/).waitFor();
+  await capture('missing');
+  await getButton(page, 'Back').click();
+
+  await openTab(page, 'Audits');
+  await openTab(page, 'Past audits');
   await page.setViewportSize(VARIANTS.tablet.viewport);
   await page.getByText('Choose an audit').waitFor();
   await getButton(page, /^Coagulant room/).click();
   await getButton(page, /^Polymer tank mixer 2/).click();
   await page.getByText(/^Not found since/).waitFor();
   await capture('panes-audit-asset');
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Back').click();
-
-  await openTab(page, 'Home');
-  await getButton(page, /^Missing/).click();
-  await capture('missing');
 });
 
 test('an audit offline, without a camera or GPS', async ({

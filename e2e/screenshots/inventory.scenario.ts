@@ -64,7 +64,7 @@ test('stock forms', async ({ page, signIn, scanWithHardware, capture }) => {
   await page.getByRole('status').waitFor({ state: 'hidden' });
   await capture('transfer');
   await scanWithHardware('Z-99');
-  await page.getByText('Nothing matches').waitFor();
+  await page.getByText('No bin has the label').waitFor();
   await getQuantityField(page).fill('0');
   await getButton(page, 'Transfer parts').click();
   await capture('transfer-errors');
