@@ -22,12 +22,12 @@ export const assets = {
       },
       missing: {
         title: 'No missing assets',
-        advice: 'Assets that an audit does not find appear here.',
+        advice: 'An audit marks those it does not find.',
       },
     },
     noLocations: 'No locations here',
     noLocationsAdvice: 'Your administrator can import the locations of your site.',
-    selectAdvice: 'Tap it in the list or scan its tag, and it opens here.',
+    selectAdvice: 'Tap it in the list, or scan its tag.',
     sublocationsOf: 'Sublocations of {{location}}',
   },
   picker: {

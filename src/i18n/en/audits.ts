@@ -20,7 +20,7 @@ export const audits = {
     noneDueAdvice: 'To audit a location early, choose it in Audits.',
     noAudits: 'No audits yet',
     noAuditsAdvice: 'The summary of each finished audit appears here.',
-    selectLocationAdvice: 'The assets to find there open here.',
+    selectLocationAdvice: 'Its audit opens here.',
     selectAudit: 'Choose an audit',
     selectAuditAdvice: 'Its summary opens here.',
     found: '{{count, number}} found',

@@ -174,6 +174,18 @@ it('keeps a mistyped quantity on Enter, with its error', async () => {
   expect(screen.getByLabelText('Counted quantity')).toHaveDisplayValue('12.505');
 });
 
+it('keeps the number of bins while a count is sent without downloaded data', async () => {
+  await renderApp(await createSignedInDevice(server), { route: countRoute });
+  await pressButton('Start counting');
+  await fillField('Counted quantity', '8');
+  await screen.findByText('Variance −2 (20%)');
+  server.injectFault({ fault: 'noResponse', request: 'POST /sync' });
+
+  await pressButton('Save and go to next bin');
+
+  expect(await screen.findByText('1 of 2 bins')).toBeOnTheScreen();
+});
+
 it('says that a storeroom which was not chosen is not downloaded', async () => {
   const device = await createSignedInDevice(server);
   await device.user.offlineData.prepareDatasets(['storerooms'], { storerooms: ['SHOP'] });

@@ -43,6 +43,8 @@ export function CountSheet({
   const session = useCountSession(storeroom);
   const { saveChanges, errorMessage } = useSaveChanges();
   const { currentBal } = findBin(useRecord('item', itemnum).data, balance) ?? balance;
+  // Stores the server's copy. Without one, a pending count adds a bin to the list's total.
+  useRecord('balance', id);
   const quantitySchema = createCountedQuantitySchema(t);
   const form = useForm({
     defaultValues: { qty: '' },
