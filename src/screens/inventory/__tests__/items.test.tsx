@@ -52,6 +52,15 @@ it('filters the list by the tile that is pressed', async () => {
   expect(await screen.findByText('Nothing is out of stock')).toBeOnTheScreen();
 });
 
+it('loads the stock tiles again with a list that is retried', async () => {
+  server.injectFault({ fault: 'serverError', request: 'GET /items', count: 2 });
+  await renderApp(await createSignedInDevice(server), { route: { name: 'Inventory' } });
+
+  await pressButton('Try again');
+
+  expect(await screen.findByLabelText('Low stock: 0')).toBeOnTheScreen();
+});
+
 it('says that the inventory is not downloaded', async () => {
   await renderApp(await createOfflineDevice(server, []), { route: { name: 'Inventory' } });
 

@@ -39,16 +39,18 @@ function ItemList({ initialStatus, selectedId, onOpen }: ItemListProps): ReactEl
           onSearch={setSearch}
           onScan={lookup.handleCode}
         />
-        <Grid columnCount={TILE_STATUSES.length}>
-          {TILE_STATUSES.map((status) => (
-            <StockTile
-              key={status ?? 'all'}
-              stockStatus={status}
-              isSelected={status === stockStatus}
-              onPress={() => setStockStatus(status)}
-            />
-          ))}
-        </Grid>
+        {!list.error && (
+          <Grid columnCount={TILE_STATUSES.length}>
+            {TILE_STATUSES.map((status) => (
+              <StockTile
+                key={status ?? 'all'}
+                stockStatus={status}
+                isSelected={status === stockStatus}
+                onPress={() => setStockStatus(status)}
+              />
+            ))}
+          </Grid>
+        )}
       </ListToolbar>
       <PagedList
         accessibilityLabel={t('inventory.title')}
