@@ -1,9 +1,10 @@
 import { z } from '@hono/zod-openapi';
 import { and, asc, desc, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { PgTable, SelectedFields } from 'drizzle-orm/pg-core';
+import type { PgTable } from 'drizzle-orm/pg-core';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 
 import type { Database } from '../database/client.js';
+import { selectJsonObject, type JsonFields } from '../database/jsonRows.js';
 import { isDataException } from '../database/queries.js';
 import { createCursorError, decodeCursor, encodeCursor, START_CURSOR } from './pageCursor.js';
 
@@ -62,7 +63,7 @@ function buildOffsetCondition(
 }
 
 /** Reads one page by keyset, in either direction, so its cost does not grow with its depth. */
-export async function fetchPage<Fields extends SelectedFields>(
+export async function fetchPage<Fields extends JsonFields>(
   database: Database,
   source: PageSource<Fields>,
   { limit = DEFAULT_PAGE_SIZE, offset = 0, cursor }: z.infer<typeof pageQuerySchema>,
@@ -75,9 +76,9 @@ export async function fetchPage<Fields extends SelectedFields>(
   const comparison = isAscending ? sql`>` : sql`<`;
   const boundaryCondition = boundary ? sql`${keys} ${comparison} ${boundary}` : undefined;
   const keyTexts = keys.map((key) => sql`(${key})::text`);
-  const selection: SelectedFields = {
-    ...fields,
-    sortKey: sql`json_build_array${keyTexts}`,
+  const selection = {
+    item: selectJsonObject(fields),
+    sortKey: sql<string[]>`json_build_array${keyTexts}`,
   };
 
   const selectedRows = await database
@@ -93,10 +94,7 @@ export async function fetchPage<Fields extends SelectedFields>(
   const hasMoreRows = selectedRows.length > limit;
   const getTotalCount = async (): Promise<number | null> =>
     hasMoreRows ? countRows() : selectedRows.length;
-  const rows = selectedRows.slice(0, limit).map(({ sortKey, ...item }) => ({
-    sortKey: sortKey as string[],
-    item: item as SelectResultFields<Fields>,
-  }));
+  const rows = selectedRows.slice(0, limit);
   if (isBackward) rows.reverse();
   const hasNextPage = isBackward || hasMoreRows;
   const hasPreviousPage = isBackward ? hasMoreRows : boundary !== null || offset > 0;

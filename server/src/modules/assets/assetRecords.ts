@@ -1,6 +1,6 @@
 import { and, eq, inArray, isNotNull, type SQL } from 'drizzle-orm';
 
-import { selectChildRows } from '../../database/childRows.js';
+import { selectChildRows } from '../../database/jsonRows.js';
 import { buildSearchCondition } from '../../database/queries.js';
 import { assetMoves, assets, buildAssetSearchText } from '../../database/schema/assets.js';
 import { fetchPage, type Page, type SortOrder } from '../../http/paging.js';

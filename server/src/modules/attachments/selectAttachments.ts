@@ -1,6 +1,6 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 
-import { selectChildRows } from '../../database/childRows.js';
+import { selectChildRows } from '../../database/jsonRows.js';
 import { attachments } from '../../database/schema/attachments.js';
 import { selectDisplayName } from '../auth/displayName.js';
 import { OWNERS } from './owners.js';

@@ -1,6 +1,6 @@
 import { and, eq, sql } from 'drizzle-orm';
 
-import { selectChildRows } from '../../database/childRows.js';
+import { selectChildRows } from '../../database/jsonRows.js';
 import { buildSearchCondition } from '../../database/queries.js';
 import { auditResults, audits } from '../../database/schema/assets.js';
 import { fetchPage, type Page, type SortOrder } from '../../http/paging.js';

@@ -1,6 +1,6 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 
-import { selectChildRows } from '../../database/childRows.js';
+import { selectChildRows } from '../../database/jsonRows.js';
 import { buildSearchCondition } from '../../database/queries.js';
 import { inventoryBalances as balances, items } from '../../database/schema/inventory.js';
 import { fetchPage, type Page } from '../../http/paging.js';

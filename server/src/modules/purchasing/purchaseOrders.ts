@@ -1,7 +1,7 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 
-import { selectChildRows } from '../../database/childRows.js';
+import { selectChildRows } from '../../database/jsonRows.js';
 import { buildSearchCondition } from '../../database/queries.js';
 import { purchaseOrderLines, purchaseOrders } from '../../database/schema/purchasing.js';
 import { fetchPage, type Page } from '../../http/paging.js';

@@ -1,7 +1,7 @@
 import { and, eq, inArray, isNotNull, or, sql, type SQL } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 
-import { selectChildRows } from '../../database/childRows.js';
+import { selectChildRows } from '../../database/jsonRows.js';
 import { buildSearchCondition } from '../../database/queries.js';
 import { requisitionLines, requisitions } from '../../database/schema/purchasing.js';
 import { workOrders } from '../../database/schema/workOrders.js';

@@ -2,7 +2,7 @@ import { z } from '@hono/zod-openapi';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
-import { selectChildRows } from '../../database/childRows.js';
+import { selectChildRows } from '../../database/jsonRows.js';
 import { users } from '../../database/schema/security.js';
 import { recordHistory } from '../../database/schema/sync.js';
 import { instantSchema } from '../../http/schemas.js';

@@ -1,7 +1,8 @@
 import { and, eq, type SQL } from 'drizzle-orm';
-import type { PgColumn, PgTable, SelectedFields } from 'drizzle-orm/pg-core';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 
+import { selectJsonObject, type JsonFields } from '../../database/jsonRows.js';
 import { defineQueryByKeys } from '../../database/preparedQuery.js';
 import type { UserContext } from '../auth/sessionUser.js';
 import { selectRecordVersion } from './recordType.js';
@@ -16,7 +17,7 @@ interface RecordSource<Fields> {
 type LoadedRecord<Fields> = SelectResultFields<Fields> & { recordVersion: string };
 
 /** Defines a `loadRecords` that selects `fields` and the `recordVersion` by `fields.id`. */
-export function defineRecordLoader<Fields extends SelectedFields & { id: PgColumn }>({
+export function defineRecordLoader<Fields extends JsonFields & { id: PgColumn }>({
   table,
   fields,
   buildCondition,
@@ -25,16 +26,16 @@ export function defineRecordLoader<Fields extends SelectedFields & { id: PgColum
     fields.id,
     ['siteId', 'username', 'versionSalt'],
     (database, hasKey, user) => {
-      const selection: SelectedFields = {
+      const record = selectJsonObject({
         ...fields,
         recordVersion: selectRecordVersion(table, user),
-      };
+      });
       return database
-        .select(selection)
+        .select({ record })
         .from(table)
         .where(and(eq(table.siteId, user.siteId), hasKey, buildCondition?.(user)));
     },
   );
-  return ({ database, user }, ids) =>
-    selectRecords(database, ids, user) as Promise<LoadedRecord<Fields>[]>;
+  return async ({ database, user }, ids) =>
+    (await selectRecords(database, ids, user)).map(({ record }) => record as LoadedRecord<Fields>);
 }

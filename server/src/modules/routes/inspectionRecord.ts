@@ -1,7 +1,7 @@
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 
-import { selectChildRows } from '../../database/childRows.js';
+import { selectChildRows } from '../../database/jsonRows.js';
 import { meterReadings, meters } from '../../database/schema/meters.js';
 import { inspections, inspectionStops } from '../../database/schema/routes.js';
 import { selectDisplayName } from '../auth/displayName.js';

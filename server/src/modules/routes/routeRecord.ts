@@ -1,7 +1,7 @@
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 
-import { selectChildRows } from '../../database/childRows.js';
+import { formatInstant, selectChildRows } from '../../database/jsonRows.js';
 import { assets, locations } from '../../database/schema/assets.js';
 import { inspections, routeQuestions, routes, routeStops } from '../../database/schema/routes.js';
 import { defineRecordLoader } from '../records/recordLoader.js';
@@ -63,7 +63,7 @@ export const routeRecordType: RecordType<Route> = {
       description: routes.description,
       instructions: routes.instructions,
       intervalDays: routes.intervalDays,
-      lastFinishedAt: lastFinishedAt.mapWith(inspections.finishedAt),
+      lastFinishedAt: formatInstant(lastFinishedAt),
       stops,
     },
   }),

@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import { mapValues, without } from 'es-toolkit';
 
-import { selectChildRows } from '../../database/childRows.js';
+import { selectChildRows } from '../../database/jsonRows.js';
 import {
   failureReports,
   laborEntries,

@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 
 import { createWorkOrder, testSite } from '../../../test/factories.js';
 import { database } from '../../../test/testServer.js';
-import { selectChildRows } from '../childRows.js';
+import { selectChildRows } from '../jsonRows.js';
 import type { Database } from '../client.js';
 import { sites } from '../schema/security.js';
 import { workOrders } from '../schema/workOrders.js';
