@@ -86,7 +86,7 @@ export async function createUserServices(
     offlineDocuments.start(),
   ];
 
-  async function close(): Promise<void> {
+  async function closeServices(): Promise<void> {
     for (const stop of stopFunctions) stop();
     await offlineData.stopDownload();
     await sync.waitForSends();
@@ -109,6 +109,6 @@ export async function createUserServices(
     uploader,
     downloadedFiles,
     offlineDocuments,
-    close,
+    close: closeServices,
   };
 }
