@@ -5,7 +5,7 @@ import type { UserContext } from '../auth/sessionUser.js';
 import type { Transitions, WorkOrderStatus } from './schemas.js';
 
 export const STATUS_LABELS: Record<WorkOrderStatus, string> = {
-  WAPPR: 'Waiting for approval',
+  WAPPR: 'Awaiting approval',
   APPR: 'Approved',
   WMATL: 'Waiting on parts',
   INPRG: 'In progress',

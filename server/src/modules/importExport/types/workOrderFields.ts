@@ -20,7 +20,7 @@ import {
 import { userReference } from './references.js';
 
 export const STATUS_WORDS = {
-  WAPPR: [STATUS_LABELS.WAPPR, 'Waiting on approval', 'Awaiting approval', 'Requested'],
+  WAPPR: [STATUS_LABELS.WAPPR, 'Waiting on approval', 'Waiting for approval', 'Requested'],
   APPR: [STATUS_LABELS.APPR, 'Open'],
   WMATL: [STATUS_LABELS.WMATL, 'Waiting on material', 'Waiting for material', 'Waiting for parts'],
   INPRG: [STATUS_LABELS.INPRG, 'Started'],
