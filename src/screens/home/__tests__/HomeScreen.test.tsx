@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { FakeServer } from '../../../../dev/fakeServer/FakeServer';
+import { buildAsset, buildAuditorProfile, buildLocation } from '../../../../dev/fakeServer/fixtures/assets';
 import {
   buildClerkProfile,
   buildItem,
@@ -89,6 +90,24 @@ describe('a KPI', () => {
 
     expect(screen.queryByRole('button', { name: /Planned work/ })).toBeNull();
   });
+});
+
+it('opens the audit of a location that is due', async () => {
+  const server = new FakeServer();
+  const location = buildLocation({ description: 'Intake station' });
+  server.profiles = [buildAuditorProfile()];
+  server.records.putRecords('location', location);
+  server.records.putRecords('asset', buildAsset());
+  server.records.putRecords('portlet', {
+    ...PORTLET_FIELDS,
+    type: 'resultset',
+    payload: { recordType: 'location', items: [location], totalCount: 1, link: { list: 'locations', filter: {} } },
+  });
+  await renderApp(await createOfflineDevice(server, ['assets']));
+
+  await pressButton(/Intake station/);
+
+  expect(await screen.findByText('0 of 1 found')).toBeOnTheScreen();
 });
 
 it('hides a module that is not in securityApps', async () => {
