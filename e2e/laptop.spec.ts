@@ -31,6 +31,16 @@ test('rotation keeps the search, the open work order, its tab and typed text', a
   await expect(page.getByRole('searchbox')).toHaveValue('WO-1042');
 });
 
+test('a phone held sideways scrolls the heading of a work order away', async ({ page }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await openWorkOrder(page, 'WO-1042');
+
+  await getButton(page, 'Follow-up').scrollIntoViewIfNeeded();
+
+  await expect(page.getByRole('heading', { name: 'Replace mechanical seal' })).toBeAttached();
+  await expect(page.getByRole('heading', { name: 'Replace mechanical seal' })).not.toBeInViewport();
+});
+
 test('the keyboard moves a visible focus, opens a sheet and closes it', async ({ page }) => {
   const scanButton = getButton(page, 'Scan a code');
   await openTab(page, 'Work');

@@ -1,9 +1,9 @@
 import { useContext, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { sizes, spacing } from '../../constants/theme';
+import { radius, sizes, spacing } from '../../constants/theme';
 import { createStyles } from '../../hooks/useTheme';
 import { ConnectionBanner, HideBannerContext } from '../connection/ConnectionBanner';
 import { useToastOffset } from '../overlays/useToastOffset';
@@ -11,6 +11,9 @@ import { ActionBar } from './ActionBar';
 import { PaneContext } from './paneContext';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { useRefreshControl } from './useRefreshControl';
+
+/** In a lower window, such as a phone held sideways, `headerContent` scrolls with the content. */
+const MIN_FULL_HEADER_WINDOW_HEIGHT = 480;
 
 interface ScreenProps extends ScreenHeaderProps {
   /**
@@ -35,6 +38,7 @@ export function Screen({
   actionBar,
   onRefresh,
   contentKey,
+  headerContent,
   children,
   ...headerProps
 }: ScreenProps): ReactElement {
@@ -44,12 +48,14 @@ export function Screen({
   const [actionBarHeight, setActionBarHeight] = useState(0);
   const [isBannerHidden, setIsBannerHidden] = useState(false);
   const pane = useContext(PaneContext);
+  const { height } = useWindowDimensions();
+  const isHeaderContentFixed = layout === 'fill' || height >= MIN_FULL_HEADER_WINDOW_HEIGHT;
   const content = <HideBannerContext value={setIsBannerHidden}>{children}</HideBannerContext>;
   useToastOffset(actionBar ? actionBarHeight : 0);
 
   return (
     <View style={styles.screen}>
-      <ScreenHeader {...headerProps} />
+      <ScreenHeader {...headerProps} headerContent={isHeaderContentFixed && headerContent} />
       {!isBannerHidden && pane.kind !== 'list' && <ConnectionBanner />}
       {tabs}
       <View key={contentKey} style={styles.body}>
@@ -67,6 +73,9 @@ export function Screen({
               { paddingBottom: actionBar ? spacing.lg : insets.bottom + sizes.touchTarget },
             ]}
           >
+            {!isHeaderContentFixed && headerContent && (
+              <View style={styles.headerCard}>{headerContent}</View>
+            )}
             {content}
           </KeyboardAwareScrollView>
         )}
@@ -80,5 +89,11 @@ const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.header },
   body: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
+  headerCard: {
+    gap: spacing.sm,
+    padding: spacing.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.header,
+  },
   column: { width: '100%', maxWidth: sizes.formMaxWidth, alignSelf: 'center' },
 }));

@@ -1,7 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { FakeServer } from '../../../../dev/fakeServer/FakeServer';
-import { buildAsset, buildAuditorProfile, buildLocation } from '../../../../dev/fakeServer/fixtures/assets';
+import {
+  buildAsset,
+  buildAuditorProfile,
+  buildLocation,
+} from '../../../../dev/fakeServer/fixtures/assets';
 import {
   buildClerkProfile,
   buildItem,
@@ -101,7 +105,12 @@ it('opens the audit of a location that is due', async () => {
   server.records.putRecords('portlet', {
     ...PORTLET_FIELDS,
     type: 'resultset',
-    payload: { recordType: 'location', items: [location], totalCount: 1, link: { list: 'locations', filter: {} } },
+    payload: {
+      recordType: 'location',
+      items: [location],
+      totalCount: 1,
+      link: { list: 'locations', filter: {} },
+    },
   });
   await renderApp(await createOfflineDevice(server, ['assets']));
 
