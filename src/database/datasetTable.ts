@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, lt, notInArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lt, notInArray, sql, type SQL } from 'drizzle-orm';
 
 import type { DatasetName, Schemas } from '../api/types';
 import type { RecordReference } from '../domain/records/recordKeys';
@@ -23,6 +23,13 @@ const IS_SAME_RECORD = and(
   eq(records.type, manifestEntries.type),
   eq(records.id, manifestEntries.id),
 );
+
+function buildEntryFilter(name: DatasetName, buckets: number[] | undefined): SQL | undefined {
+  return and(
+    eq(manifestEntries.dataset, name),
+    buckets && inArray(manifestEntries.bucket, buckets),
+  );
+}
 
 export function selectDatasets(runner: QueryRunner): Promise<DatasetStatus[]> {
   return runner.select().from(datasets);
@@ -63,11 +70,7 @@ export async function updateManifest(
     recordVersion,
     bucket,
   ]);
-  await runner
-    .delete(manifestEntries)
-    .where(
-      and(eq(manifestEntries.dataset, name), buckets && inArray(manifestEntries.bucket, buckets)),
-    );
+  await runner.delete(manifestEntries).where(buildEntryFilter(name, buckets));
   await runner.run(sql`
     insert into ${manifestEntries} (dataset, type, id, record_version, bucket)
     select ${name}, value ->> 0, value ->> 1, value ->> 2, value ->> 3
@@ -75,22 +78,37 @@ export async function updateManifest(
   await updateDataset(runner, name, status);
 }
 
-/** Returns the manifest entries whose record is missing or has another version, in manifest order. */
-export function selectOutdatedReferences(
+/** The manifest entries of `name` whose record is missing or has another version. */
+function buildOutdatedEntriesSql(name: DatasetName, buckets?: number[]): SQL {
+  return sql`
+    select ${manifestEntries.type}, ${manifestEntries.id}, ${manifestEntries.bucket}
+    from ${manifestEntries} left join ${records} on ${IS_SAME_RECORD}
+    where ${buildEntryFilter(name, buckets)}
+      and ${records.recordVersion} is not ${manifestEntries.recordVersion}
+    order by ${manifestEntries}.rowid`;
+}
+
+export async function selectOutdatedBuckets(
   runner: QueryRunner,
   name: DatasetName,
+): Promise<number[]> {
+  const rows = await runner.values<[number]>(
+    sql`select distinct bucket from (${buildOutdatedEntriesSql(name)})`,
+  );
+  return rows.flat();
+}
+
+/** Returns the outdated records of `buckets`, or of all buckets, in manifest order. */
+export async function selectOutdatedReferences(
+  runner: QueryRunner,
+  name: DatasetName,
+  buckets?: number[],
 ): Promise<RecordReference[]> {
-  return runner
-    .select({ type: manifestEntries.type, id: manifestEntries.id })
-    .from(manifestEntries)
-    .leftJoin(records, IS_SAME_RECORD)
-    .where(
-      and(
-        eq(manifestEntries.dataset, name),
-        sql`${records.recordVersion} is not ${manifestEntries.recordVersion}`,
-      ),
-    )
-    .orderBy(sql`${manifestEntries}.rowid`);
+  // One value crosses from SQLite to JavaScript much faster than thousands of rows.
+  const [json] = await runner.get<[string]>(sql`
+    select json_group_array(json_object('type', type, 'id', id))
+    from (${buildOutdatedEntriesSql(name, buckets)})`);
+  return JSON.parse(json) as RecordReference[];
 }
 
 /** Exact up to `SIZE_SAMPLE_RECORD_COUNT` records. Beyond, the first buckets are a random sample. */

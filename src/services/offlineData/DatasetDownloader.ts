@@ -14,6 +14,7 @@ import {
 import {
   deleteDataset,
   estimateDatasetByteCount,
+  selectOutdatedBuckets,
   selectOutdatedReferences,
   updateDataset,
   updateManifest,
@@ -86,10 +87,15 @@ export class DatasetDownloader {
   ): Promise<DownloadPlan | null> {
     const { database } = this.context;
     try {
-      const update = await this.readFromServer((api) => fetchManifestUpdate(api, dataset, signal));
-      const outdatedReferences = await database.runTransaction(async (runner) => {
+      // The stored manifest is compared with the records while the server answers.
+      const [update, outdatedBuckets] = await Promise.all([
+        this.readFromServer((api) => fetchManifestUpdate(api, dataset, signal)),
+        database.runQuery((runner) => selectOutdatedBuckets(runner, dataset.name)),
+      ]);
+      const buckets = update ? update.buckets?.concat(outdatedBuckets) : outdatedBuckets;
+      const outdatedReferences = await database.runCacheTransaction(async (runner) => {
         if (update) await updateManifest(runner, dataset.name, update);
-        return selectOutdatedReferences(runner, dataset.name);
+        return selectOutdatedReferences(runner, dataset.name, buckets);
       });
       return { ...dataset, ...update?.status, outdatedReferences };
     } catch (error) {
