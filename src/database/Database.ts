@@ -10,15 +10,13 @@ export type QueryRunner = SqliteRemoteDatabase;
 type Operation<Result> = (runner: QueryRunner) => Promise<Result>;
 
 // With `synchronous = FULL`, a committed change also survives a loss of power. The page cache
-// (16 MB) and the checkpoint interval (4,000 pages) hold the index pages that a download keeps
-// changing. `page_size` applies to a new file only, and must precede `journal_mode`.
+// (16 MB) and the checkpoint interval (64 MB) hold the index pages that a download keeps changing.
 const CONNECTION_SETTINGS = `
-  PRAGMA page_size = 16384;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;
   PRAGMA cache_size = -16000;
-  PRAGMA wal_autocheckpoint = 4000;
+  PRAGMA wal_autocheckpoint = 16000;
   PRAGMA journal_size_limit = 4000000;`;
 
 /** One user's SQLite file. It has one connection, so a mutex keeps transactions from overlapping. */
