@@ -1,6 +1,6 @@
 import { and, inArray, sql, type SQL } from 'drizzle-orm';
 
-import type { Condition, RecordQuery, SortKey } from '../domain/records/recordQuery';
+import type { Condition, RecordQuery } from '../domain/records/recordQuery';
 import { getSearchTerms } from '../domain/records/searchText';
 import { findIndexName, getFieldTerm, getOrderTerms } from './recordIndexes';
 import { records } from './schema';
@@ -27,7 +27,8 @@ function buildConditionSql(condition: Condition): SQL {
     case 'equals':
       return sql`${field} = ${encodeValue(condition.value)}`;
     case 'atLeast':
-      return sql`${field} >= ${encodeValue(condition.value)}`;
+      // The first term lets SQLite seek in a sort index, where `is null` precedes a nullable field.
+      return sql`(${field} is null) = 0 and ${field} >= ${encodeValue(condition.value)}`;
     case 'atMost':
       return sql`${field} <= ${encodeValue(condition.value)}`;
     case 'nullOrBelow':
@@ -52,6 +53,17 @@ export function buildWhereSql({ type, conditions, search }: RecordQuery): SQL | 
   );
 }
 
-export function buildOrderBySql(orderBy: SortKey[]): SQL[] {
-  return getOrderTerms(orderBy).map(sql.raw);
+/** Returns the order term that is equal in all the rows that match `condition`. */
+function findConstantTerm(condition: Condition): string | undefined {
+  const term = getFieldTerm(condition.field);
+  if (condition.operator === 'atLeast') return `${term} is null`;
+  return condition.operator === 'in' && condition.values.length === 1 ? term : undefined;
+}
+
+/** Omits the constant terms, because SQLite would sort every match by such an expression. */
+export function buildOrderBySql({ orderBy, conditions }: RecordQuery): SQL[] {
+  const constantTerms = conditions.map(findConstantTerm);
+  return getOrderTerms(orderBy)
+    .filter((term) => !constantTerms.includes(term))
+    .map(sql.raw);
 }

@@ -86,7 +86,7 @@ export async function selectRecordsByQuery(
     .select(SYNC_RECORD_COLUMNS)
     .from(buildFromSql(query, 'rows'))
     .where(buildWhereSql(query))
-    .orderBy(...buildOrderBySql(query.orderBy));
+    .orderBy(...buildOrderBySql(query));
   const rows = await (range ? statement.limit(range.limit).offset(range.offset) : statement);
   return rows as SyncRecord[];
 }

@@ -35,6 +35,22 @@ it.each(['priority', 'due', 'newest'] as const)(
   },
 );
 
+it.each(['due', 'priority'] as const)('seeks the start of a due date range by %s', async (sort) => {
+  const query = buildQuery({ sort, dueFrom: '2027-01-09' });
+
+  const plan = await explainQuery((runner) => selectRecordsByQuery(runner, query));
+
+  expect(plan).toMatch(/^SEARCH .* work_order_sort_.* AND <expr>>\?\)$/);
+});
+
+it('reads the work orders of one priority without sorting them', async () => {
+  const query = buildQuery({ sort: 'priority', priority: [4] });
+
+  const plan = await explainQuery((runner) => selectRecordsByQuery(runner, query));
+
+  expect(plan).toMatch(/^SEARCH .* work_order_sort_priority \(<expr>=\?\)$/);
+});
+
 it('counts only the work orders that have the listed statuses', async () => {
   const plan = await explainQuery((runner) => countRecords(runner, buildQuery({})));
 

@@ -3,6 +3,7 @@ import { compact } from 'es-toolkit/array/compact';
 import type { Schemas, WorkOrder, WorkOrderStatus } from '../../api/types';
 import { buildIn, buildComparison } from '../records/conditions';
 import type { RecordQueryOf, SortKey } from '../records/recordQuery';
+import { PRIORITIES } from './fieldValues';
 
 export type WorkOrderSort = Schemas['WorkOrderSort'];
 
@@ -42,11 +43,13 @@ export function buildWorkOrderQuery(
   filter: WorkOrderFilter,
   username: string,
 ): RecordQueryOf<'workOrder'> {
+  // Naming every priority lets SQLite seek `dueFrom` within each of them.
+  const priorities = filter.dueFrom && !filter.priority?.length ? PRIORITIES : filter.priority;
   return {
     type: 'workOrder',
     conditions: compact([
       buildIn('status', filter.status),
-      buildIn('priority', filter.priority),
+      buildIn('priority', priorities),
       buildIn('workType', filter.workType),
       filter.mine && buildComparison('assignedTo', 'equals', username),
       filter.unassigned && ({ field: 'assignedTo', operator: 'isNull' } as const),
