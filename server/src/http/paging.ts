@@ -46,8 +46,8 @@ interface PageSource<Fields> {
   fields: Fields;
   where: SQL | undefined;
   sortOrder: SortOrder;
-  /** Replaces the plain count of the rows. Returns `null` if they are too costly to count. */
-  countRows?: () => Promise<number | null>;
+  /** `false` leaves `totalCount` null for a list of more than one page. Default: `true`. */
+  isCounted?: boolean;
 }
 
 /** Skips `offset` rows by reading only their sort keys, which an index holds. */
@@ -68,7 +68,7 @@ export async function fetchPage<Fields extends JsonFields>(
   source: PageSource<Fields>,
   { limit = DEFAULT_PAGE_SIZE, offset = 0, cursor }: z.infer<typeof pageQuerySchema>,
 ): Promise<Page<SelectResultFields<Fields>>> {
-  const { table, fields, where, countRows = () => database.$count(table, where) } = source;
+  const { table, fields, where, isCounted = true } = source;
   const { keys, direction } = source.sortOrder;
   const { isBackward, boundary } = cursor ? decodeCursor(cursor, keys.length) : START_CURSOR;
   const isFirstPage = !cursor && offset === 0;
@@ -92,8 +92,10 @@ export async function fetchPage<Fields extends JsonFields>(
     });
 
   const hasMoreRows = selectedRows.length > limit;
-  const getTotalCount = async (): Promise<number | null> =>
-    hasMoreRows ? countRows() : selectedRows.length;
+  const getTotalCount = async (): Promise<number | null> => {
+    if (!hasMoreRows) return selectedRows.length;
+    return isCounted ? database.$count(table, where) : null;
+  };
   const rows = selectedRows.slice(0, limit);
   if (isBackward) rows.reverse();
   const hasNextPage = isBackward || hasMoreRows;

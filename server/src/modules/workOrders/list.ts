@@ -6,7 +6,7 @@ import { buildDueDateKey, workOrders } from '../../database/schema/workOrders.js
 import { fetchPage, type Page, type SortOrder } from '../../http/paging.js';
 import { selectDisplayName } from '../auth/displayName.js';
 import type { SessionUser, UserContext } from '../auth/sessionUser.js';
-import { isBroadSearch } from './broadSearch.js';
+import { buildRareSearchCondition, classifySearch } from './classifySearch.js';
 import type { WorkOrderQuery, WorkOrderSort, WorkOrderSummary } from './schemas.js';
 
 const dueDateKey = buildDueDateKey(workOrders.dueDate);
@@ -69,27 +69,19 @@ export function buildWorkOrderCondition(user: SessionUser, query: WorkOrderQuery
   );
 }
 
-async function countWorkOrders(
+export async function listWorkOrders(
   { database, user }: UserContext,
   query: WorkOrderQuery,
-): Promise<number | null> {
-  const { search, exactCount, ...filter } = query;
-  if (search?.trim() && !exactCount) {
-    if (await isBroadSearch(database, buildWorkOrderCondition(user, filter), search)) return null;
-  }
-  return database.$count(workOrders, buildWorkOrderCondition(user, query));
-}
-
-export function listWorkOrders(
-  context: UserContext,
-  query: WorkOrderQuery,
 ): Promise<Page<WorkOrderSummary>> {
+  const { search = '', exactCount, ...filter } = query;
+  const searchClass = await classifySearch(database, buildWorkOrderCondition(user, filter), search);
+  const condition = buildWorkOrderCondition(user, query);
   const source = {
     table: workOrders,
     fields: summaryFields,
-    where: buildWorkOrderCondition(context.user, query),
+    where: searchClass === 'rare' ? buildRareSearchCondition(condition) : condition,
     sortOrder: SORT_ORDERS[query.sort ?? 'priority'],
-    countRows: () => countWorkOrders(context, query),
+    isCounted: exactCount === true || searchClass !== 'broad',
   };
-  return fetchPage(context.database, source, query);
+  return fetchPage(database, source, query);
 }
