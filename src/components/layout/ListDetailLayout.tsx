@@ -26,7 +26,7 @@ interface ListDetailLayoutProps {
   onNavigate: (id: string) => void;
   /** Fills the detail pane until a record is opened. */
   emptyDetail: ComponentProps<typeof StateView>;
-  /** The record that is open at first. On a narrow window it covers the list. */
+  /** The record to open as soon as it is known. On a narrow window it covers the list. */
   initialSelectedId?: string;
 }
 
@@ -43,6 +43,11 @@ export function ListDetailLayout({
   const isFocused = useIsFocused();
   const hasTwoPanes = useBreakpoint() === 'expanded';
   const [selectedId, setSelectedId] = useState(initialSelectedId ?? null);
+  const [openedInitialId, setOpenedInitialId] = useState(initialSelectedId);
+  if (initialSelectedId !== undefined && initialSelectedId !== openedInitialId) {
+    setOpenedInitialId(initialSelectedId);
+    setSelectedId(initialSelectedId);
+  }
   // When rotation narrows the window, the open detail covers the list, so both keep their state.
   const isListCovered = !hasTwoPanes && selectedId !== null;
 

@@ -8,7 +8,6 @@ import { Screen } from '../../../components/layout/Screen';
 import { ListToolbar } from '../../../components/lists/ListToolbar';
 import { PagedList } from '../../../components/lists/PagedList';
 import { SectionLabel } from '../../../components/SectionLabel';
-import { buildBalanceId } from '../../../domain/inventory/keys';
 import { useBreakpoint } from '../../../hooks/useBreakpoint';
 import { useBalanceList } from '../../../hooks/useInventoryLists';
 import { useHasGrant } from '../../../hooks/useProfile';
@@ -72,7 +71,7 @@ export function BinDetailScreen({ route }: ScreenProps<'BinDetail'>): ReactEleme
 
   return (
     <ItemListLayout
-      key={buildBalanceId(address, onlyBalance?.itemnum ?? '')}
+      key={JSON.stringify(address)}
       renderList={renderList}
       source={address}
       initialSelectedId={hasTwoPanes ? onlyBalance?.itemnum : undefined}
