@@ -14,7 +14,10 @@ function collectWonums(list: Locator, rowCount: number, direction: 1 | -1): Prom
       const wonums = new Set<string>();
       const viewport = element.getBoundingClientRect();
       const deadline = Date.now() + 35_000;
-      for (;;) {
+      const edge = direction === 1 ? 'top' : 'bottom';
+      const maxGapPixels = 40;
+      while (Date.now() < deadline) {
+        await new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve)));
         const visibleRows = [...element.querySelectorAll<HTMLElement>('[role=button]')]
           .map((row) => ({
             wonum: /^WO-\d+/.exec(row.innerText)?.[0],
@@ -22,15 +25,18 @@ function collectWonums(list: Locator, rowCount: number, direction: 1 | -1): Prom
           }))
           .filter(({ box }) => box.bottom > viewport.top && box.top < viewport.bottom)
           .sort((first, second) => (first.box.top - second.box.top) * direction);
+        // At this speed FlashList renders ahead, and can mount the first rows in view a frame late.
+        const gapPixels = ((visibleRows[0]?.box ?? viewport)[edge] - viewport[edge]) * direction;
+        if (gapPixels > maxGapPixels) continue;
+
         for (const { wonum } of visibleRows) if (wonum) wonums.add(wonum);
-        if (wonums.size >= rowCount || Date.now() > deadline) return [...wonums];
+        if (wonums.size >= rowCount) break;
 
         // Each step keeps the leading row in view, so only a jump of the list can skip a row.
-        const edge = direction === 1 ? 'top' : 'bottom';
         const distance = Math.abs((visibleRows.at(-1)?.box ?? viewport)[edge] - viewport[edge]);
         element.scrollBy(0, Math.max(1, distance) * direction);
-        await new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve)));
       }
+      return [...wonums];
     },
     { rowCount, direction },
   );
