@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { access, constants, mkdir } from 'node:fs/promises';
 import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { constants as zlibConstants } from 'node:zlib';
 
 import { getRequestListener } from '@hono/node-server';
 import compression from 'compression';
@@ -20,8 +21,19 @@ const REQUEST_TIMEOUT_MS = 20 * 60_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
-/** A smaller response fits in three packets, and compressing it costs as much as its queries. */
-const MIN_COMPRESSED_BYTES = 4096;
+
+const COMPRESSION_CHUNK_BYTES = 64 * 1024;
+/** The default levels make a download 15% smaller, and take two and a half times the CPU time. */
+const COMPRESSION_OPTIONS: compression.CompressionOptions = {
+  // A smaller response fits in three packets, and compressing it costs as much as its queries.
+  threshold: 4096,
+  level: 3,
+  chunkSize: COMPRESSION_CHUNK_BYTES,
+  brotli: {
+    chunkSize: COMPRESSION_CHUNK_BYTES,
+    params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 },
+  },
+};
 
 type Middleware = (request: IncomingMessage, response: ServerResponse, next: () => void) => void;
 
@@ -63,7 +75,7 @@ export async function startServer(config: Config, logger: Logger): Promise<Runni
   const app = createApp({ database, logger, mediaDirectory }, config);
   const handleRequest = getRequestListener(app.fetch);
   // Hono's `compress` pipes each response through web streams, at several times the CPU time.
-  const compressResponse = compression({ threshold: MIN_COMPRESSED_BYTES }) as Middleware;
+  const compressResponse = compression(COMPRESSION_OPTIONS) as Middleware;
   const server = createServer(
     { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, requestTimeout: REQUEST_TIMEOUT_MS },
     (request, response) =>

@@ -8,7 +8,7 @@ import { selectAttachments } from '../attachments/selectAttachments.js';
 import type { SessionUser, UserContext } from '../auth/sessionUser.js';
 import { selectHistory } from '../records/history.js';
 import { defineRecordLoader } from '../records/recordLoader.js';
-import type { RecordType } from '../records/recordType.js';
+import type { TableRecordType } from '../records/recordType.js';
 import { selectVersionFields } from '../records/versionFields.js';
 import {
   assetSchema,
@@ -65,11 +65,11 @@ const moves = selectChildRows({
   orderBy: [assetMoves.sequence],
 });
 
-export const assetRecordType: RecordType<Asset> = {
+export const assetRecordType: TableRecordType<Asset> = {
   name: 'asset',
   schema: assetSchema,
   grant: 'assets.read',
-  loadRecords: defineRecordLoader({
+  ...defineRecordLoader({
     table: assets,
     fields: {
       ...summaryFields,

@@ -6,7 +6,7 @@ import { fetchPage, type Page, type SortOrder } from '../../http/paging.js';
 import type { SearchQuery } from '../../http/querySchemas.js';
 import type { UserContext } from '../auth/sessionUser.js';
 import { defineRecordLoader } from '../records/recordLoader.js';
-import { selectRecordVersion, type RecordType } from '../records/recordType.js';
+import { selectRecordVersion, type TableRecordType } from '../records/recordType.js';
 import { classificationSchema, type Classification } from './schemas.js';
 
 const sortOrder: SortOrder = { keys: [classifications.classification], direction: 'asc' };
@@ -32,9 +32,9 @@ export function listClassifications(
   return fetchPage(database, { table: classifications, fields, where, sortOrder }, query);
 }
 
-export const classificationRecordType: RecordType<Classification> = {
+export const classificationRecordType: TableRecordType<Classification> = {
   name: 'classification',
   schema: classificationSchema,
   grant: 'assets.read',
-  loadRecords: defineRecordLoader({ table: classifications, fields: classificationFields }),
+  ...defineRecordLoader({ table: classifications, fields: classificationFields }),
 };

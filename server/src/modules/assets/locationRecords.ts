@@ -8,7 +8,7 @@ import { selectAttachments } from '../attachments/selectAttachments.js';
 import type { SessionUser, UserContext } from '../auth/sessionUser.js';
 import { selectHistory } from '../records/history.js';
 import { defineRecordLoader } from '../records/recordLoader.js';
-import type { RecordType } from '../records/recordType.js';
+import type { TableRecordType } from '../records/recordType.js';
 import { selectVersionFields } from '../records/versionFields.js';
 import {
   locationSchema,
@@ -65,11 +65,11 @@ export function listLocations(
   return fetchPage(database, { table: locations, fields: summaryFields, where, sortOrder }, query);
 }
 
-export const locationRecordType: RecordType<Location> = {
+export const locationRecordType: TableRecordType<Location> = {
   name: 'location',
   schema: locationSchema,
   grant: 'assets.read',
-  loadRecords: defineRecordLoader({
+  ...defineRecordLoader({
     table: locations,
     fields: {
       ...summaryFields,

@@ -7,7 +7,7 @@ import { fetchPage, type Page, type SortOrder } from '../../http/paging.js';
 import { selectDisplayName } from '../auth/displayName.js';
 import type { UserContext } from '../auth/sessionUser.js';
 import { defineRecordLoader } from '../records/recordLoader.js';
-import type { RecordType } from '../records/recordType.js';
+import type { TableRecordType } from '../records/recordType.js';
 import { auditSchema, type Audit, type AuditQuery, type AuditSummary } from './schemas.js';
 
 const sortOrder: SortOrder = { keys: [audits.finishedAt, audits.id], direction: 'desc' };
@@ -49,11 +49,11 @@ const results = selectChildRows({
   orderBy: [auditResults.assetnum],
 });
 
-export const auditRecordType: RecordType<Audit> = {
+export const auditRecordType: TableRecordType<Audit> = {
   name: 'audit',
   schema: auditSchema,
   grant: 'audits.read',
-  loadRecords: defineRecordLoader({
+  ...defineRecordLoader({
     table: audits,
     fields: {
       ...summaryFields,

@@ -3,7 +3,7 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Database } from '../../database/client.js';
 import { definePreparedQuery } from '../../database/preparedQuery.js';
 import { groupGrants, sessions, sites, userGroups, users } from '../../database/schema/security.js';
-import { hashText } from '../../hash.js';
+import { calculateChecksum, hashText } from '../../hash.js';
 import { ApiError } from '../../http/errors.js';
 import type { Grant } from './grants.js';
 import type { SessionProfile } from './schemas.js';
@@ -18,7 +18,7 @@ export interface SessionUser {
   mustChangePassword: boolean;
   session: { tokenHash: string; expiresAt: string };
   /** A hash of what a record's JSON depends on besides its own rows. Part of `recordVersion`. */
-  versionSalt: string;
+  versionSalt: number;
 }
 
 /** The first parameter of every service. A route handler passes `context.var`. */
@@ -57,5 +57,9 @@ export async function getSessionUser(database: Database, token: string): Promise
   if (!row) throw new ApiError(401, 'unauthorized', 'Your session has expired. Sign in again.');
 
   const { sharedVersion, ...site } = row.site;
-  return { ...row, site, versionSalt: hashText(JSON.stringify([sharedVersion, row.grants])) };
+  return {
+    ...row,
+    site,
+    versionSalt: calculateChecksum(JSON.stringify([sharedVersion, row.grants])),
+  };
 }

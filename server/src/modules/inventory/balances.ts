@@ -6,7 +6,7 @@ import { fetchPage, type Page } from '../../http/paging.js';
 import { selectDisplayName } from '../auth/displayName.js';
 import type { SessionUser, UserContext } from '../auth/sessionUser.js';
 import { defineRecordLoader } from '../records/recordLoader.js';
-import { selectRecordVersion, type RecordType } from '../records/recordType.js';
+import { selectRecordVersion, type TableRecordType } from '../records/recordType.js';
 import { selectBinLabel, selectItemLabel, selectItemValue } from './labelFields.js';
 import { balanceSchema, type Balance, type BalanceQuery } from './schemas.js';
 
@@ -65,9 +65,9 @@ export function listBalances(
   );
 }
 
-export const balanceRecordType: RecordType<Balance> = {
+export const balanceRecordType: TableRecordType<Balance> = {
   name: 'balance',
   schema: balanceSchema,
   grant: 'inventory.read',
-  loadRecords: defineRecordLoader({ table: balances, fields: balanceFields }),
+  ...defineRecordLoader({ table: balances, fields: balanceFields }),
 };

@@ -6,7 +6,7 @@ import { inventoryBalances as balances, items } from '../../database/schema/inve
 import { fetchPage, type Page } from '../../http/paging.js';
 import type { SessionUser, UserContext } from '../auth/sessionUser.js';
 import { defineRecordLoader } from '../records/recordLoader.js';
-import type { RecordType } from '../records/recordType.js';
+import type { TableRecordType } from '../records/recordType.js';
 import { binStockFields, SHELF_ORDER } from './balances.js';
 import { itemSchema, type Item, type ItemQuery, type ItemSummary } from './schemas.js';
 
@@ -53,11 +53,11 @@ const itemBalances = selectChildRows({
   orderBy: SHELF_ORDER,
 });
 
-export const itemRecordType: RecordType<Item> = {
+export const itemRecordType: TableRecordType<Item> = {
   name: 'item',
   schema: itemSchema,
   grant: 'inventory.read',
-  loadRecords: defineRecordLoader({
+  ...defineRecordLoader({
     table: items,
     fields: { ...summaryFields, balances: itemBalances },
   }),

@@ -7,7 +7,7 @@ import { fetchPage, type Page } from '../../http/paging.js';
 import { selectDisplayName } from '../auth/displayName.js';
 import type { UserContext } from '../auth/sessionUser.js';
 import { defineRecordLoader } from '../records/recordLoader.js';
-import { selectRecordVersion, type RecordType } from '../records/recordType.js';
+import { selectRecordVersion, type TableRecordType } from '../records/recordType.js';
 import { selectBinLabel } from './labelFields.js';
 import { movementSchema, type Movement, type MovementQuery } from './schemas.js';
 
@@ -70,9 +70,9 @@ export function listMovements(
   );
 }
 
-export const movementRecordType: RecordType<Movement> = {
+export const movementRecordType: TableRecordType<Movement> = {
   name: 'movement',
   schema: movementSchema,
   grant: 'inventory.read',
-  loadRecords: defineRecordLoader({ table: movements, fields: movementFields }),
+  ...defineRecordLoader({ table: movements, fields: movementFields }),
 };

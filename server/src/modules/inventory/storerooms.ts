@@ -1,30 +1,25 @@
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
-import { isAnyOf } from '../../database/queries.js';
 import { storerooms } from '../../database/schema/inventory.js';
 import type { UserContext } from '../auth/sessionUser.js';
-import { selectRecordVersion, type RecordType } from '../records/recordType.js';
+import { defineRecordLoader } from '../records/recordLoader.js';
+import { selectRecordVersion, type TableRecordType } from '../records/recordType.js';
 import { storeroomSchema, type Storeroom } from './schemas.js';
 
-/** Returns the storerooms among `ids`, or all those of the site. */
-export async function loadStorerooms(
-  { database, user }: UserContext,
-  ids?: string[],
-): Promise<Storeroom[]> {
+const storeroomFields = { id: storerooms.storeroom, description: storerooms.description };
+
+/** Returns all the storerooms of the user's site. */
+export async function loadStorerooms({ database, user }: UserContext): Promise<Storeroom[]> {
   return database
-    .select({
-      id: storerooms.storeroom,
-      recordVersion: selectRecordVersion(storerooms, user),
-      description: storerooms.description,
-    })
+    .select({ ...storeroomFields, recordVersion: selectRecordVersion(storerooms, user) })
     .from(storerooms)
-    .where(and(eq(storerooms.siteId, user.siteId), ids && isAnyOf(storerooms.storeroom, ids)))
+    .where(eq(storerooms.siteId, user.siteId))
     .orderBy(storerooms.storeroom);
 }
 
-export const storeroomRecordType: RecordType<Storeroom> = {
+export const storeroomRecordType: TableRecordType<Storeroom> = {
   name: 'storeroom',
   schema: storeroomSchema,
   grant: 'inventory.read',
-  loadRecords: loadStorerooms,
+  ...defineRecordLoader({ table: storerooms, fields: storeroomFields }),
 };

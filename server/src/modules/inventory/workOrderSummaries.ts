@@ -2,7 +2,7 @@ import { z } from '@hono/zod-openapi';
 
 import { workOrders } from '../../database/schema/workOrders.js';
 import { defineRecordLoader } from '../records/recordLoader.js';
-import type { RecordType } from '../records/recordType.js';
+import type { TableRecordType } from '../records/recordType.js';
 import { summaryFields } from '../workOrders/list.js';
 import { workOrderSummarySchema } from '../workOrders/schemas.js';
 
@@ -11,9 +11,9 @@ const summaryRecordSchema = z
   .openapi('WorkOrderSummaryRecord');
 
 /** What a user who cannot read work orders may know of one, in order to issue parts to it. */
-export const workOrderSummaryRecordType: RecordType<z.infer<typeof summaryRecordSchema>> = {
+export const workOrderSummaryRecordType: TableRecordType<z.infer<typeof summaryRecordSchema>> = {
   name: 'workOrderSummary',
   schema: summaryRecordSchema,
   grant: 'inventory.findWorkOrder',
-  loadRecords: defineRecordLoader({ table: workOrders, fields: summaryFields }),
+  ...defineRecordLoader({ table: workOrders, fields: summaryFields }),
 };

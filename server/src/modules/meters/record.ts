@@ -1,16 +1,27 @@
-import { and, desc, eq, isNull } from 'drizzle-orm';
+import { and, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
 
 import { selectChildRows } from '../../database/jsonRows.js';
 import { meterReadings, meters } from '../../database/schema/meters.js';
 import { selectDisplayName } from '../auth/displayName.js';
-import type { UserContext } from '../auth/sessionUser.js';
 import { defineRecordLoader } from '../records/recordLoader.js';
-import type { RecordType } from '../records/recordType.js';
+import type { TableRecordType } from '../records/recordType.js';
 import { meterSchema, type Meter } from './schemas.js';
 
 const RECENT_READING_COUNT = 30;
 
-const newestReadings = selectChildRows({
+const isValidReading = and(eq(meterReadings.meterId, meters.id), isNull(meterReadings.voidedAt));
+
+function selectNewestReadings(limit: number): SQL {
+  return sql`(
+    select * from ${meterReadings} where ${isValidReading}
+    order by ${desc(meterReadings.readAt)}, ${desc(meterReadings.sequence)}
+    limit ${sql.raw(String(limit))}) as ${meterReadings}`;
+}
+
+const lastReading = sql<Meter['lastReading']>`(
+  select ${meterReadings.value} from ${selectNewestReadings(1)})`;
+
+const readings = selectChildRows({
   fields: {
     localId: meterReadings.localId,
     value: meterReadings.value,
@@ -22,13 +33,11 @@ const newestReadings = selectChildRows({
     lat: meterReadings.lat,
     lon: meterReadings.lon,
   },
-  from: meterReadings,
-  where: and(eq(meterReadings.meterId, meters.id), isNull(meterReadings.voidedAt)),
-  orderBy: [desc(meterReadings.readAt), desc(meterReadings.sequence)],
-  limit: RECENT_READING_COUNT,
+  from: selectNewestReadings(RECENT_READING_COUNT),
+  orderBy: [meterReadings.readAt, meterReadings.sequence],
 });
 
-const loadRows = defineRecordLoader({
+const loader = defineRecordLoader({
   table: meters,
   fields: {
     id: meters.meterKey,
@@ -41,21 +50,14 @@ const loadRows = defineRecordLoader({
     max: meters.max,
     rolloverValue: meters.rolloverValue,
     domainValues: meters.domainValues,
-    newestReadings,
+    lastReading,
+    readings,
   },
 });
 
-async function loadMeters(context: UserContext, ids: string[]): Promise<Meter[]> {
-  return (await loadRows(context, ids)).map(({ newestReadings: readings, ...meter }) => ({
-    ...meter,
-    lastReading: readings[0]?.value ?? null,
-    readings: readings.toReversed(),
-  }));
-}
-
-export const meterRecordType: RecordType<Meter> = {
+export const meterRecordType: TableRecordType<Meter> = {
   name: 'meter',
   schema: meterSchema,
   grant: ['assets.read', 'workorders.read', 'routes.read'],
-  loadRecords: loadMeters,
+  ...loader,
 };

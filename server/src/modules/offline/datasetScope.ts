@@ -1,13 +1,19 @@
-import { and, count, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
+import { aggregateJsonList, createJsonList, type JsonList } from '../../database/jsonRows.js';
 import { isAnyOf } from '../../database/queries.js';
-import type { RecordKey } from '../../database/schema/sync.js';
 import { calculateChecksum } from '../../hash.js';
 import { createTextSchema, idSchema } from '../../http/schemas.js';
 import type { GrantRequirement } from '../auth/grants.js';
 import type { SessionUser, UserContext } from '../auth/sessionUser.js';
-import { selectRecordVersion, type RecordData, type RecordType } from '../records/recordType.js';
+import {
+  formatRecordVersion,
+  selectVersionHash,
+  type RecordData,
+  type RecordType,
+  type TableRecordType,
+} from '../records/recordType.js';
 
 /**
  * A manifest is divided into this many buckets by a hash of the record ID, so that a device can ask
@@ -41,11 +47,6 @@ interface BucketSummary {
   checksum: number;
 }
 
-export interface ManifestEntry extends RecordKey {
-  recordVersion: string;
-  bucket: number;
-}
-
 /** A filter that is `undefined` matches every record. */
 export interface ManifestFilter {
   partitionKeys?: string[];
@@ -55,18 +56,19 @@ export interface ManifestFilter {
 interface ScopeManifest {
   /** Of every bucket that has a record, whatever `ManifestFilter.buckets` is. */
   bucketSummaries: BucketSummary[];
-  listEntries: () => Promise<ManifestEntry[]>;
+  entryList: JsonList;
 }
 
 /** The records of one type in one data set. A data set is all the scopes that name it. */
 export interface DatasetScope extends ScopeDefinition {
   countRecords(context: UserContext): Promise<number>;
   readManifest(context: UserContext, filter: ManifestFilter): Promise<ScopeManifest>;
-  /** Returns the records among `ids` that are in the scope. */
-  loadRecords: RecordType['loadRecords'];
+  /** Returns a `SyncRecord` for each of `ids` that is in the scope. */
+  loadSyncRecordList(context: UserContext, ids: string[]): Promise<JsonList>;
 }
 
 interface TableScopeDefinition extends ScopeDefinition {
+  recordType: TableRecordType;
   table: PgTable & { id: PgColumn; siteId: PgColumn; recordVersion: PgColumn };
   /** The column that is the records' `id`, if that is not `table.id`. */
   naturalKey?: PgColumn;
@@ -89,9 +91,14 @@ export function defineTableScope({
 }: TableScopeDefinition): DatasetScope {
   const keyColumn = naturalKey ?? table.id;
   const keySchema = naturalKey ? naturalKeySchema : idSchema;
-  const id = sql<string>`${keyColumn}`;
+  const keyArrayType = sql.raw(naturalKey ? 'text[]' : 'uuid[]');
+  const { name: type, loadSyncRecordList } = definition.recordType;
   const keyHash = naturalKey ? sql`hashtext(${naturalKey})` : sql`uuid_hash(${table.id})`;
   const bucket = sql<number>`(${keyHash} & ${sql.raw(String(BUCKET_COUNT - 1))})`;
+  // `to_json` of a whole row would take twice as long. Only a natural key needs escaping.
+  const quotedId = naturalKey ? sql`to_json(id)` : sql`'"', id, '"'`;
+  const entry = sql`concat(${`{"type":"${type}","id":`}::text, ${quotedId},
+    ',"recordVersion":"', ${formatRecordVersion(sql`version_hash`)}, '","bucket":', bucket, '}')`;
   const buildScopeCondition = (user: SessionUser, partitionKeys?: string[]): SQL | undefined =>
     and(eq(table.siteId, user.siteId), buildCondition?.(user, partitionKeys));
 
@@ -99,34 +106,29 @@ export function defineTableScope({
     ...definition,
     countRecords: ({ database, user }) => database.$count(table, buildScopeCondition(user)),
     async readManifest({ database, user }, { partitionKeys, buckets }) {
-      const condition = buildScopeCondition(user, partitionKeys);
-      const versionHash = sql`
-        uuid_hash_extended(${table.recordVersion}, ${calculateChecksum(user.versionSalt)})`;
-      const checksum = sql`bit_xor(uuid_hash_extended(${table.id}, ${versionHash})) >> 16`;
-      const bucketSummaries = await database
-        .select({ bucket, recordCount: count(), checksum: checksum.mapWith(Number) })
-        .from(table)
-        .where(condition)
-        .groupBy(bucket);
-      const type = sql<string>`${definition.recordType.name}`;
-      const listEntries = (): Promise<ManifestEntry[]> =>
-        database
-          .select({ type, id, recordVersion: selectRecordVersion(table, user), bucket })
-          .from(table)
-          .where(and(condition, buckets && isAnyOf(bucket, buckets)))
-          .orderBy(orderBy ?? keyColumn);
-      return { bucketSummaries, listEntries };
+      const isListed = buckets ? isAnyOf(sql`bucket`, buckets) : sql`true`;
+      // One statement, so that the entries agree with the checksums.
+      const { rows } = await database.execute<ScopeManifest & Record<string, unknown>>(sql`
+        with entries as materialized (
+          select ${keyColumn} as id, ${selectVersionHash(table, user)} as version_hash,
+            ${bucket} as bucket, ${orderBy ?? keyColumn} as sort_key
+          from ${table} where ${buildScopeCondition(user, partitionKeys)}
+        ), summaries as (
+          select bucket, count(*) as "recordCount", bit_xor(version_hash) >> 16 as checksum
+          from entries group by bucket
+        )
+        select to_json(array(select summaries from summaries)) as "bucketSummaries",
+          ${aggregateJsonList(entry)} as "entryList"
+        from (select * from entries where ${isListed} order by sort_key) as listed_entries`);
+      return rows[0] as ScopeManifest;
     },
-    async loadRecords(context, ids) {
+    loadSyncRecordList(context, ids) {
       const validIds = ids.filter((candidate) => keySchema.safeParse(candidate).success);
-      const rows = await context.database
-        .select({ id })
-        .from(table)
-        .where(and(buildScopeCondition(context.user), isAnyOf(keyColumn, validIds)));
-      return definition.recordType.loadRecords(
-        context,
-        rows.map((row) => row.id),
-      );
+      // The subquery hides the keys from the planner, which would weigh each one and then scan a
+      // table of less than about 30,000 rows.
+      const keys = sql`(select ${sql.param(validIds)}::${keyArrayType})::${keyArrayType}`;
+      const isInScope = buildCondition?.(context.user);
+      return loadSyncRecordList(context, type, and(isAnyOf(keyColumn, keys), isInScope));
     },
   };
 }
@@ -156,12 +158,14 @@ export function defineComputedScope({
           recordCount: 1,
           checksum: calculateChecksum(id + recordVersion),
         })),
-        listEntries: () =>
-          Promise.resolve(entries.filter(({ bucket }) => buckets?.includes(bucket) ?? true)),
+        entryList: createJsonList(
+          entries.filter(({ bucket }) => buckets?.includes(bucket) ?? true),
+        ),
       };
     },
-    async loadRecords(context, ids) {
-      return (await loadAllRecords(context)).filter((record) => ids.includes(record.id));
+    async loadSyncRecordList(context, ids) {
+      const records = (await loadAllRecords(context)).filter(({ id }) => ids.includes(id));
+      return createJsonList(records.map((data) => ({ type: definition.recordType.name, data })));
     },
   };
 }

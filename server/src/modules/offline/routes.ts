@@ -1,5 +1,6 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import { uniq } from 'es-toolkit';
+import type { Context, TypedResponse } from 'hono';
 
 import { limitArrayItems } from '../../http/limitArrayItems.js';
 import { createRouter } from '../../http/router.js';
@@ -64,6 +65,8 @@ const recordsRequestSchema = z.object({
   records: z.array(z.object(recordKeyShape).openapi('RecordKey')).max(MAX_RECORD_COUNT),
 });
 
+const recordsSchema = z.object({ records: z.array(syncRecordSchema) });
+
 const authorization = requireGrant(null);
 
 const listRoute = createRoute({
@@ -93,11 +96,16 @@ const recordsRoute = createRoute({
   ...authorization,
   middleware: [authorization.middleware, limitArrayItems] as const,
   request: { params: datasetParamsSchema, body: describeBody(recordsRequestSchema) },
-  responses: describeResponses(
-    z.object({ records: z.array(syncRecordSchema) }),
-    'The requested records that are in scope',
-  ),
+  responses: describeResponses(recordsSchema, 'The requested records that are in scope'),
 });
+
+type JsonResponse<Body> = Response & TypedResponse<Body, 200, 'json'>;
+
+/** Like `context.json`, for a `Body` that is already serialized. */
+function sendJsonText<Body>(context: Context, json: string): JsonResponse<Body> {
+  const response: unknown = context.body(json, 200, { 'Content-Type': 'application/json' });
+  return response as JsonResponse<Body>;
+}
 
 export const offlineRouter = createRouter()
   .openapi(listRoute, async (context) =>
@@ -105,18 +113,16 @@ export const offlineRouter = createRouter()
   )
   .openapi(manifestRoute, async (context) => {
     const { dataset } = context.req.valid('param');
-    const knownEtag = context.req.header('If-None-Match');
     const { partition, buckets } = context.req.valid('query');
     const filter = { partitionKeys: partition, buckets };
-    const { etag, body } = await getManifest(context.var, dataset, filter, knownEtag);
+    const { etag, json } = await getManifest(context.var, dataset, filter);
     context.header('ETag', etag);
-    return body ? context.json(body, 200) : context.body(null, 304);
+    if (etag === context.req.header('If-None-Match')) return context.body(null, 304);
+    return sendJsonText<z.infer<typeof manifestSchema>>(context, json);
   })
   .openapi(recordsRoute, async (context) => {
     const { dataset } = context.req.valid('param');
     const recordKeys = context.req.valid('json').records;
-    return context.json(
-      { records: await loadDatasetRecords(context.var, dataset, recordKeys) },
-      200,
-    );
+    const records = await loadDatasetRecords(context.var, dataset, recordKeys);
+    return sendJsonText<z.infer<typeof recordsSchema>>(context, `{"records":${records}}`);
   });

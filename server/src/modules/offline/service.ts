@@ -1,16 +1,15 @@
 import { groupBy, range, sumBy, uniq } from 'es-toolkit';
 
+import { joinJsonLists } from '../../database/jsonRows.js';
 import type { RecordKey } from '../../database/schema/sync.js';
 import { hashText } from '../../hash.js';
 import { ApiError } from '../../http/errors.js';
 import { FORBIDDEN_MESSAGE, hasGrant } from '../auth/grants.js';
 import type { SessionUser, UserContext } from '../auth/sessionUser.js';
-import { loadSyncRecords, readSnapshot, type SyncRecord } from '../records/recordType.js';
 import { datasetScopes } from '../registry.js';
 import {
   BUCKET_COUNT,
   type DatasetScope,
-  type ManifestEntry,
   type ManifestFilter,
   type Partition,
 } from './datasetScope.js';
@@ -19,12 +18,6 @@ interface DatasetSummary {
   dataset: string;
   recordCount: number;
   partitions?: Partition[];
-}
-
-interface Manifest {
-  recordCount: number;
-  checksums: number[];
-  manifest: ManifestEntry[];
 }
 
 function listPermittedScopes(user: SessionUser): DatasetScope[] {
@@ -53,44 +46,39 @@ export function listDatasets(context: UserContext): Promise<DatasetSummary[]> {
   return Promise.all(datasets.map((dataset) => summarizeDataset(context, dataset)));
 }
 
-/** Returns the ETag of `dataset`, with a `null` body if that ETag equals `knownEtag`. */
-export function getManifest(
+/** Returns the manifest of `dataset` as JSON text, with its ETag. */
+export async function getManifest(
   context: UserContext,
   dataset: string,
   filter: ManifestFilter,
-  knownEtag: string | undefined,
-): Promise<{ etag: string; body: Manifest | null }> {
-  return readSnapshot(context, async (snapshot) => {
-    const scopeManifests = [];
-    for (const scope of getDatasetScopes(context.user, dataset)) {
-      scopeManifests.push(await scope.readManifest(snapshot, filter));
-    }
-    const summaries = scopeManifests.flatMap(({ bucketSummaries }) => bucketSummaries);
-    const summariesByBucket = groupBy(summaries, ({ bucket }) => bucket);
-    const checksums = range(BUCKET_COUNT).map((bucket) =>
-      sumBy(summariesByBucket[bucket] ?? [], ({ checksum }) => checksum),
-    );
-    const etag = `W/"${hashText(checksums.join())}"`;
-    if (etag === knownEtag) return { etag, body: null };
-
-    const entryLists: ManifestEntry[][] = [];
-    if (filter.buckets?.length !== 0) {
-      for (const { listEntries } of scopeManifests) entryLists.push(await listEntries());
-    }
-    const recordCount = sumBy(summaries, (summary) => summary.recordCount);
-    return { etag, body: { recordCount, checksums, manifest: entryLists.flat() } };
-  });
+): Promise<{ etag: string; json: string }> {
+  const scopeManifests = await Promise.all(
+    getDatasetScopes(context.user, dataset).map((scope) => scope.readManifest(context, filter)),
+  );
+  const summaries = scopeManifests.flatMap(({ bucketSummaries }) => bucketSummaries);
+  const summariesByBucket = groupBy(summaries, ({ bucket }) => bucket);
+  const checksums = range(BUCKET_COUNT)
+    .map((bucket) => sumBy(summariesByBucket[bucket] ?? [], ({ checksum }) => checksum))
+    .join();
+  const recordCount = sumBy(summaries, (summary) => summary.recordCount);
+  const entries = joinJsonLists(scopeManifests.map(({ entryList }) => entryList));
+  return {
+    etag: `W/"${hashText(checksums)}"`,
+    json: `{"recordCount":${recordCount},"checksums":[${checksums}],"manifest":${entries}}`,
+  };
 }
 
-/** Returns the records among `recordKeys` that are in `dataset`. */
-export function loadDatasetRecords(
+/** Returns the records among `recordKeys` that are in `dataset`, as the text of a JSON array. */
+export async function loadDatasetRecords(
   context: UserContext,
   dataset: string,
   recordKeys: RecordKey[],
-): Promise<SyncRecord[]> {
-  const loaders = getDatasetScopes(context.user, dataset).map((scope) => ({
-    name: scope.recordType.name,
-    loadRecords: scope.loadRecords,
-  }));
-  return readSnapshot(context, (snapshot) => loadSyncRecords(snapshot, loaders, recordKeys));
+): Promise<string> {
+  const keysByType = groupBy(recordKeys, ({ type }) => type);
+  const lists = [];
+  for (const scope of getDatasetScopes(context.user, dataset)) {
+    const ids = keysByType[scope.recordType.name]?.map(({ id }) => id);
+    if (ids) lists.push(await scope.loadSyncRecordList(context, ids));
+  }
+  return joinJsonLists(lists);
 }

@@ -9,7 +9,7 @@ import type { SessionUser, UserContext } from '../auth/sessionUser.js';
 import { selectItemLabel } from '../inventory/labelFields.js';
 import { selectHistory } from '../records/history.js';
 import { defineRecordLoader } from '../records/recordLoader.js';
-import type { RecordType } from '../records/recordType.js';
+import type { TableRecordType } from '../records/recordType.js';
 import { selectVersionFields } from '../records/versionFields.js';
 import {
   purchaseOrderSchema,
@@ -68,11 +68,11 @@ const lines = selectChildRows({
   orderBy: [purchaseOrderLines.lineNum],
 });
 
-export const purchaseOrderRecordType: RecordType<PurchaseOrder> = {
+export const purchaseOrderRecordType: TableRecordType<PurchaseOrder> = {
   name: 'purchaseOrder',
   schema: purchaseOrderSchema,
   grant: 'purchaseorders.read',
-  loadRecords: defineRecordLoader({
+  ...defineRecordLoader({
     table: purchaseOrders,
     fields: {
       ...summaryFields,

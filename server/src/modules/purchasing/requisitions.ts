@@ -10,7 +10,7 @@ import { selectDisplayName } from '../auth/displayName.js';
 import type { SessionUser, UserContext } from '../auth/sessionUser.js';
 import { selectHistory } from '../records/history.js';
 import { defineRecordLoader } from '../records/recordLoader.js';
-import type { RecordType } from '../records/recordType.js';
+import type { TableRecordType } from '../records/recordType.js';
 import { selectVersionFields } from '../records/versionFields.js';
 import {
   requisitionSchema,
@@ -89,11 +89,11 @@ const lines = selectChildRows({
   orderBy: [requisitionLines.lineNum],
 });
 
-export const requisitionRecordType: RecordType<Requisition> = {
+export const requisitionRecordType: TableRecordType<Requisition> = {
   name: 'requisition',
   schema: requisitionSchema,
   grant: 'requisitions.read',
-  loadRecords: defineRecordLoader({
+  ...defineRecordLoader({
     table: requisitions,
     fields: {
       ...summaryFields,

@@ -1,41 +1,70 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 
-import { selectJsonObject, type JsonFields } from '../../database/jsonRows.js';
+import { aggregateJsonList, selectJsonObject, type JsonFields } from '../../database/jsonRows.js';
 import { defineQueryByKeys } from '../../database/preparedQuery.js';
 import type { UserContext } from '../auth/sessionUser.js';
-import { selectRecordVersion } from './recordType.js';
+import { selectRecordVersion, type TableRecordType } from './recordType.js';
 
 interface RecordSource<Fields> {
   table: PgTable & Record<'id' | 'siteId' | 'recordVersion', PgColumn>;
   fields: Fields;
   /** Narrows the rows of the user's site. */
   buildCondition?: (user: { username: SQL }) => SQL | undefined;
+  /** Returns a value for each `sql.placeholder` in `fields`. */
+  loadParameters?: (context: UserContext) => Promise<Record<string, unknown>>;
 }
 
 type LoadedRecord<Fields> = SelectResultFields<Fields> & { recordVersion: string };
 
-/** Defines a `loadRecords` that selects `fields` and the `recordVersion` by `fields.id`. */
+interface RecordLoader<Fields> extends Pick<TableRecordType, 'loadSyncRecordList'> {
+  loadRecords: (context: UserContext, ids: string[]) => Promise<LoadedRecord<Fields>[]>;
+}
+
+const USER_PARAMETERS = {
+  siteId: sql`${sql.placeholder('siteId')}`,
+  username: sql`${sql.placeholder('username')}`,
+  versionSalt: sql`${sql.placeholder('versionSalt')}`,
+};
+
+const UNNAMED_STATEMENT = '';
+
+/** Defines the loaders of records that consist of `fields` and the `recordVersion`. */
 export function defineRecordLoader<Fields extends JsonFields & { id: PgColumn }>({
   table,
   fields,
   buildCondition,
-}: RecordSource<Fields>): (context: UserContext, ids: string[]) => Promise<LoadedRecord<Fields>[]> {
-  const selectRecords = defineQueryByKeys(
-    fields.id,
-    ['siteId', 'username', 'versionSalt'],
-    (database, hasKey, user) => {
-      const record = selectJsonObject({
-        ...fields,
-        recordVersion: selectRecordVersion(table, user),
-      });
-      return database
-        .select({ record })
-        .from(table)
-        .where(and(eq(table.siteId, user.siteId), hasKey, buildCondition?.(user)));
-    },
+  loadParameters,
+}: RecordSource<Fields>): RecordLoader<Fields> {
+  const recordVersion = selectRecordVersion(table, USER_PARAMETERS);
+  const record = selectJsonObject({ ...fields, recordVersion });
+  const isVisible = and(
+    eq(table.siteId, USER_PARAMETERS.siteId),
+    buildCondition?.(USER_PARAMETERS),
   );
-  return async ({ database, user }, ids) =>
-    (await selectRecords(database, ids, user)).map(({ record }) => record as LoadedRecord<Fields>);
+  const selectRecords = defineQueryByKeys(fields.id, [], (database, hasKey) =>
+    database.select({ record }).from(table).where(and(isVisible, hasKey)),
+  );
+  const loadAllParameters = async (context: UserContext): Promise<Record<string, unknown>> => ({
+    ...context.user,
+    ...(await loadParameters?.(context)),
+  });
+
+  return {
+    async loadRecords(context, ids) {
+      const rows = await selectRecords(context.database, ids, await loadAllParameters(context));
+      return rows.map((row) => row.record as LoadedRecord<Fields>);
+    },
+    async loadSyncRecordList(context, type, condition) {
+      const syncRecord = selectJsonObject({ type: sql`${type}::text`, data: record });
+      const [row] = await context.database
+        .select({ list: aggregateJsonList(syncRecord) })
+        .from(table)
+        .where(and(isVisible, condition))
+        .prepare(UNNAMED_STATEMENT)
+        .execute(await loadAllParameters(context));
+      return row?.list ?? '';
+    },
+  };
 }

@@ -3,6 +3,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { pascalCase } from 'es-toolkit';
 
+import type { JsonList } from '../../database/jsonRows.js';
 import type { RecordKey } from '../../database/schema/sync.js';
 import { ApiError } from '../../http/errors.js';
 import type { GrantRequirement } from '../auth/grants.js';
@@ -31,12 +32,33 @@ export interface RecordType<Data extends RecordData = RecordData> {
   loadRecords: (context: UserContext, ids: string[]) => Promise<Data[]>;
 }
 
+/** A record type whose JSON PostgreSQL builds from one row. See `defineRecordLoader`. */
+export interface TableRecordType<Data extends RecordData = RecordData> extends RecordType<Data> {
+  /** Returns the `SyncRecord` of each row that matches `condition`, without parsing it. */
+  loadSyncRecordList: (context: UserContext, type: string, condition?: SQL) => Promise<JsonList>;
+}
+
+interface VersionedTable {
+  id: PgColumn;
+  recordVersion: PgColumn;
+}
+
+/** Returns 64 bits that identify the version of a row of `table` as `user` sees it. */
+export function selectVersionHash(table: VersionedTable, user: { versionSalt: number | SQL }): SQL {
+  const saltedVersion = sql`uuid_hash_extended(${table.recordVersion}, ${user.versionSalt})`;
+  return sql`uuid_hash_extended(${table.id}, ${saltedVersion})`;
+}
+
+export function formatRecordVersion(versionHash: SQL): SQL<string> {
+  return sql`to_hex(${versionHash})`;
+}
+
 /** Returns the `recordVersion` of the rows of `table` as `user` sees them. */
 export function selectRecordVersion(
-  table: { id: PgColumn; recordVersion: PgColumn },
-  user: { versionSalt: string | SQL },
+  table: VersionedTable,
+  user: { versionSalt: number | SQL },
 ): SQL<string> {
-  return sql`left(md5(${table.id}::text || ${table.recordVersion} || ${user.versionSalt}), 16)`;
+  return formatRecordVersion(selectVersionHash(table, user));
 }
 
 /** Runs `read` on one snapshot, so that the results of its queries agree. */
@@ -85,7 +107,7 @@ export function createSyncRecordSchema(recordTypes: RecordType[]): z.ZodType<Syn
 /** Loads `recordKeys` with one call per record type, omitting the types not in `recordTypes`. */
 export async function loadSyncRecords(
   context: UserContext,
-  recordTypes: Pick<RecordType, 'name' | 'loadRecords'>[],
+  recordTypes: RecordType[],
   recordKeys: RecordKey[],
 ): Promise<SyncRecord[]> {
   const records: SyncRecord[] = [];

@@ -6,7 +6,7 @@ import { meterReadings, meters } from '../../database/schema/meters.js';
 import { inspections, inspectionStops } from '../../database/schema/routes.js';
 import { selectDisplayName } from '../auth/displayName.js';
 import { defineRecordLoader } from '../records/recordLoader.js';
-import type { RecordType } from '../records/recordType.js';
+import type { TableRecordType } from '../records/recordType.js';
 import { inspectionSchema, type Inspection } from './schemas.js';
 
 const readings = selectChildRows({
@@ -32,11 +32,11 @@ const stops = selectChildRows({
   orderBy: [inspectionStops.seq],
 });
 
-export const inspectionRecordType: RecordType<Inspection> = {
+export const inspectionRecordType: TableRecordType<Inspection> = {
   name: 'inspection',
   schema: inspectionSchema,
   grant: 'routes.read',
-  loadRecords: defineRecordLoader({
+  ...defineRecordLoader({
     table: inspections,
     fields: {
       id: inspections.id,

@@ -5,7 +5,7 @@ import { formatInstant, selectChildRows } from '../../database/jsonRows.js';
 import { assets, locations } from '../../database/schema/assets.js';
 import { inspections, routeQuestions, routes, routeStops } from '../../database/schema/routes.js';
 import { defineRecordLoader } from '../records/recordLoader.js';
-import type { RecordType } from '../records/recordType.js';
+import type { TableRecordType } from '../records/recordType.js';
 import { routeSchema, type Route } from './schemas.js';
 
 export const questionFields = omit(getTableColumns(routeQuestions), ['siteId', 'routeId', 'seq']);
@@ -51,11 +51,11 @@ const stops = selectChildRows({
   orderBy: [routeStops.seq],
 });
 
-export const routeRecordType: RecordType<Route> = {
+export const routeRecordType: TableRecordType<Route> = {
   name: 'route',
   schema: routeSchema,
   grant: 'routes.read',
-  loadRecords: defineRecordLoader({
+  ...defineRecordLoader({
     table: routes,
     fields: {
       id: routes.routeId,

@@ -15,10 +15,15 @@ import type { UserContext } from '../auth/sessionUser.js';
 import { hasMaterials, issuedMaterialRows, plannedMaterialRows } from '../inventory/materials.js';
 import { selectHistory } from '../records/history.js';
 import { defineRecordLoader } from '../records/recordLoader.js';
-import type { RecordType } from '../records/recordType.js';
+import type { TableRecordType } from '../records/recordType.js';
 import { selectVersionFields } from '../records/versionFields.js';
 import { summaryFields } from './list.js';
-import { workOrderSchema, type WorkOrder, type WorkOrderStatus } from './schemas.js';
+import {
+  workOrderSchema,
+  type Transitions,
+  type WorkOrder,
+  type WorkOrderStatus,
+} from './schemas.js';
 import { loadDefaultTransitions } from './workflow.js';
 
 /** Whether costs were reported against the work order, which then cannot be cancelled. */
@@ -61,7 +66,22 @@ const failureReport = sql<WorkOrder['failureReport']>`coalesce(
    from ${failureReports} where ${eq(failureReports.woId, workOrders.id)}),
   '{"problemCode": null, "causeCode": null, "remedyCode": null}')`;
 
-const loadRows = defineRecordLoader({
+/** The values of the placeholders in `transitions`. */
+async function loadTransitionParameters(
+  context: UserContext,
+): Promise<Record<string, Transitions>> {
+  const defaultTransitions = await loadDefaultTransitions(context);
+  return {
+    defaultTransitions,
+    transitionsWithoutCancel: mapValues(defaultTransitions, (statuses) => without(statuses, 'CAN')),
+  };
+}
+
+const transitions = sql<Transitions>`case when ${hasActuals}
+  then ${sql.placeholder('transitionsWithoutCancel')}::json
+  else ${sql.placeholder('defaultTransitions')}::json end`;
+
+const loader = defineRecordLoader({
   table: workOrders,
   fields: {
     ...summaryFields,
@@ -76,24 +96,14 @@ const loadRows = defineRecordLoader({
     plannedMaterials: plannedMaterialRows,
     attachments: selectAttachments('workorder'),
     history: selectHistory<WorkOrderStatus>('workOrder', workOrders.id),
+    transitions,
   },
+  loadParameters: loadTransitionParameters,
 });
 
-async function loadWorkOrders(context: UserContext, ids: string[]): Promise<WorkOrder[]> {
-  const rows = await loadRows(context, ids);
-  const transitions = await loadDefaultTransitions(context);
-  const transitionsWithoutCancel = mapValues(transitions, (statuses) => without(statuses, 'CAN'));
-
-  return rows.map((row) => {
-    const canCancel = row.labor.length === 0 && row.materials.length === 0;
-    // A download loads thousands of these wide rows, and copying them would take a third of its time.
-    return Object.assign(row, { transitions: canCancel ? transitions : transitionsWithoutCancel });
-  });
-}
-
-export const workOrderRecordType: RecordType<WorkOrder> = {
+export const workOrderRecordType: TableRecordType<WorkOrder> = {
   name: 'workOrder',
   schema: workOrderSchema,
   grant: 'workorders.read',
-  loadRecords: loadWorkOrders,
+  ...loader,
 };

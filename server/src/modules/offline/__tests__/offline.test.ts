@@ -10,6 +10,7 @@ import {
   createUser,
   createWorkOrder,
 } from '../../../../test/factories.js';
+import { getManifestIds } from '../../../../test/manifests.js';
 import { postSyncBatch } from '../../../../test/sync.js';
 import { database, getJson, postJson, type TestClient } from '../../../../test/testServer.js';
 import { buildLaborTransaction, getWorkOrder } from '../../../../test/workOrders.js';
@@ -98,6 +99,14 @@ describe('the manifest', () => {
     const response = await getJson(technician, MANIFEST_PATH);
 
     expect(response.body.manifest).toMatchObject([{ id: older.id }, { id: newer.id }]);
+  });
+
+  it('lists a natural key that JSON must escape', async () => {
+    const { location } = await createLocation({ location: 'Süd "3\\4"' });
+
+    const ids = await getManifestIds(await createUser('technician'), 'workorders');
+
+    expect(ids).toContain(location);
   });
 
   it('is refused without the grant', async () => {
@@ -236,6 +245,21 @@ describe('POST /offline/{dataset}/records', () => {
     expect(response.body.records).toEqual([
       { type, data: (await getJson(technician, detailPath)).body },
     ]);
+  });
+
+  it('returns every listed record in its listed version', async () => {
+    const { technician } = await createAssignment();
+    const { manifest } = (await getJson(technician, MANIFEST_PATH)).body;
+
+    const response = await postJson(technician, `${MANIFEST_PATH}/records`, { records: manifest });
+
+    expect(response.body.records).toHaveLength(3);
+    expect(response.body.records).toMatchObject(
+      manifest.map(({ type, id, recordVersion }: Record<string, string>) => ({
+        type,
+        data: { id, recordVersion },
+      })),
+    );
   });
 
   it('omits records that are out of scope or do not exist', async () => {
