@@ -1,5 +1,6 @@
 import { and, inArray, sql, type SQL } from 'drizzle-orm';
 
+import type { RecordReference } from '../domain/records/recordKeys';
 import type { Condition, RecordQuery } from '../domain/records/recordQuery';
 import { getSearchTerms } from '../domain/records/searchText';
 import { findIndexName, getFieldTerm, getOrderTerms } from './recordIndexes';
@@ -12,6 +13,12 @@ export function buildFieldSql(field: string): SQL {
 export function buildFromSql(query: RecordQuery, purpose: 'rows' | 'count'): SQL {
   const indexName = findIndexName(query, purpose);
   return indexName ? sql`${records} indexed by ${sql.identifier(indexName)}` : sql`${records}`;
+}
+
+/** Returns a query for the type and ID of each of `references`. */
+export function buildReferencesSql(references: RecordReference[]): SQL {
+  const pairs = JSON.stringify(references.map(({ type, id }) => [type, id]));
+  return sql`select value ->> 0, value ->> 1 from json_each(${pairs})`;
 }
 
 /** SQLite reads a JSON boolean as 0 or 1. */

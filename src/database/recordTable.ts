@@ -1,14 +1,18 @@
-import { and, count, eq, not, or, sql, type SQL } from 'drizzle-orm';
+import { count, eq, or, sql } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { mapValues } from 'es-toolkit/object/mapValues';
 
 import type { SyncRecord } from '../api/types';
-import type { RecordReference } from '../domain/records/recordKeys';
+import type { RecordVersion } from '../domain/records/manifests';
+import { getRecordReference, type RecordReference } from '../domain/records/recordKeys';
 import type { RecordQuery } from '../domain/records/recordQuery';
 import { getSearchText } from '../domain/records/searchText';
 import { getScanCodes } from '../domain/scan/codeMatches';
 import { normalizeCode } from '../domain/scan/codes';
 import type { QueryRunner } from './Database';
-import { buildFromSql, buildOrderBySql, buildWhereSql } from './recordQuerySql';
-import { manifestEntries, records } from './schema';
+import { buildFromSql, buildOrderBySql, buildReferencesSql, buildWhereSql } from './recordQuerySql';
+import { records } from './schema';
+import { markUnchecked } from './uncheckedRecordTable';
 
 const SYNC_RECORD_COLUMNS = {
   type: sql`${records.type}`,
@@ -20,27 +24,30 @@ export interface RowRange {
   limit: number;
 }
 
-function buildReferenceFilter(references: RecordReference[]): SQL {
-  const pairs = JSON.stringify(references.map(({ type, id }) => [type, id]));
-  return sql`(${records.type}, ${records.id}) in (select value ->> 0, value ->> 1 from json_each(${pairs}))`;
-}
-
-/** Stores `serverCopies` with one statement, and returns how many were new or different. */
-export async function upsertRecords(
-  runner: QueryRunner,
-  serverCopies: SyncRecord[],
-): Promise<number> {
+/** Returns the input of `upsertSerializedRecords`. It takes long enough to do outside a transaction. */
+export function serializeRecords(serverCopies: SyncRecord[]): string {
   const rows = serverCopies.map((record) => {
     const { type, data } = record;
     const [firstCode, secondCode] = getScanCodes(record);
     return [type, data.id, data.recordVersion, getSearchText(record), firstCode, secondCode, data];
   });
+  return JSON.stringify(rows);
+}
+
+/** Stores records that a stored manifest lists, with one statement. */
+export async function upsertSerializedRecords(
+  runner: QueryRunner,
+  jsonChunks: string[],
+): Promise<void> {
   // `json_each` would serialize a row again for each of the columns that read it.
+  const inputs = jsonChunks.map(
+    (json) => sql`select jsonb(value) as value from json_each(${json})`,
+  );
   await runner.run(sql`
-    with input as materialized (select jsonb(value) as value from json_each(${JSON.stringify(rows)}))
+    with input as materialized (${sql.join(inputs, sql` union all `)})
     insert into ${records} (type, id, record_version, search_text, first_code, second_code, data)
-    select value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
-      jsonb_extract(value, '$[6]')
+    select value ->> '$[0]', value ->> '$[1]', value ->> '$[2]', value ->> '$[3]',
+      value ->> '$[4]', value ->> '$[5]', jsonb_extract(value, '$[6]')
     from input where true
     on conflict do update set
       record_version = excluded.record_version,
@@ -49,7 +56,16 @@ export async function upsertRecords(
       second_code = excluded.second_code,
       data = excluded.data
     where record_version <> excluded.record_version`);
+}
+
+/** Stores copies that no manifest need list, and returns how many were new or different. */
+export async function upsertRecords(
+  runner: QueryRunner,
+  serverCopies: SyncRecord[],
+): Promise<number> {
+  await upsertSerializedRecords(runner, [serializeRecords(serverCopies)]);
   const [changedCount] = await runner.get<[number]>(sql`select changes()`);
+  if (changedCount > 0) await markUnchecked(runner, serverCopies.map(getRecordReference));
   return changedCount;
 }
 
@@ -60,8 +76,26 @@ export async function selectRecordsByReference(
   const rows = await runner
     .select(SYNC_RECORD_COLUMNS)
     .from(records)
-    .where(buildReferenceFilter(references));
+    .where(sql`(${records.type}, ${records.id}) in (${buildReferencesSql(references)})`);
   return rows as SyncRecord[];
+}
+
+/** Returns the version of each of `references` that is stored. */
+export async function selectStoredVersions(
+  runner: QueryRunner,
+  references: RecordReference[],
+): Promise<RecordVersion[]> {
+  // SQLite reads lists of IDs several times as fast as pairs, and these can be a whole manifest.
+  const idsByType = mapValues(
+    groupBy(references, ({ type }) => type),
+    (group) => group.map(({ id }) => id),
+  );
+  const [json] = await runner.get<[string]>(sql`
+    select json_group_array(
+      json_object('type', ${records.type}, 'id', ${records.id}, 'recordVersion', record_version))
+    from json_each(${JSON.stringify(idsByType)}) as types cross join json_each(types.value) as ids
+      cross join ${records} on ${records.type} = types.key and ${records.id} = ids.value`);
+  return JSON.parse(json) as RecordVersion[];
 }
 
 /** Returns the stored records that have `scannedCode` as their number or bar code. */
@@ -97,17 +131,4 @@ export async function countRecords(runner: QueryRunner, query: RecordQuery): Pro
     .from(buildFromSql(query, 'count'))
     .where(buildWhereSql(query));
   return row?.count ?? 0;
-}
-
-/** Deletes the records that are in no manifest, except `retainedReferences`. */
-export async function deleteUnlistedRecords(
-  runner: QueryRunner,
-  retainedReferences: RecordReference[],
-): Promise<void> {
-  // With `order by`, SQLite merges the two primary keys in one pass.
-  const isUnlisted = sql`(type, id) in (
-    select type, id from ${records} except select type, id from ${manifestEntries} order by 1, 2)`;
-  await runner
-    .delete(records)
-    .where(and(isUnlisted, not(buildReferenceFilter(retainedReferences))));
 }

@@ -68,6 +68,8 @@ export const datasets = sqliteTable('datasets', {
   completedPartitions: text('completed_partitions', { mode: 'json' }).$type<string[]>(),
   /** The user cancelled the first download, so it does not resume by itself. */
   isPaused: integer('is_paused', { mode: 'boolean' }).notNull().default(false),
+  /** The manifest was stored, and the download of its records has not finished since. */
+  hasPendingRecords: integer('has_pending_records', { mode: 'boolean' }).notNull().default(true),
 });
 
 /** The latest manifest of each data set. An entry that differs from `records` is still to fetch. */
@@ -84,6 +86,17 @@ export const manifestEntries = sqliteTable(
     bucket: integer().notNull().default(0),
   },
   (table) => [primaryKey({ columns: [table.type, table.id, table.dataset] })],
+);
+
+/**
+ * The records that may disagree with the manifests, so that a refresh need not compare the others:
+ * those stored outside a download, not delivered as listed, or removed from a manifest. A trigger
+ * on `manifest_entries` adds the last kind.
+ */
+export const uncheckedRecords = sqliteTable(
+  'unchecked_records',
+  { type: text().$type<RecordType>().notNull(), id: text().notNull() },
+  (table) => [primaryKey({ columns: [table.type, table.id] })],
 );
 
 export const pendingTransactions = sqliteTable('pending_transactions', {

@@ -1,10 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { DatasetName } from '../api/types';
 import type { DatasetStatus } from '../database/datasetTable';
 
 export interface DownloadProgress {
-  dataset: DatasetName;
   /** Across all data sets of the download, with the records that were already current. */
   storedCount: number;
   totalCount: number;

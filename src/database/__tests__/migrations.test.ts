@@ -1,9 +1,18 @@
 import { createSqliteAdapter } from '../../../dev/testing/createSqliteAdapter';
 import { Database } from '../Database';
-import { selectDatasets, selectOutdatedReferences } from '../datasetTable';
+import { selectDatasets } from '../datasetTable';
+import { selectOutdatedEntries } from '../manifestTable';
 import bundledMigrations from '../migrations/migrations';
 import { selectRecordsByCode } from '../recordTable';
-import { downloadedFiles, logEntries, pendingTransactions, storedValues, uploads } from '../schema';
+import {
+  downloadedFiles,
+  logEntries,
+  pendingTransactions,
+  records,
+  storedValues,
+  uploads,
+} from '../schema';
+import { deleteUnlistedRecords } from '../uncheckedRecordTable';
 
 /** Rows as release 1.0.0 stored them. */
 const FIRST_RELEASE_ROWS = `
@@ -42,14 +51,14 @@ describe('a database of release 1.0.0', () => {
   });
 
   it('keeps its records', async () => {
-    const records = await database.runQuery((runner) => selectRecordsByCode(runner, 'WO-1'));
+    const matches = await database.runQuery((runner) => selectRecordsByCode(runner, 'WO-1'));
 
-    expect(records).toEqual([{ type: 'workOrder', data: { id: 'a' } }]);
+    expect(matches).toEqual([{ type: 'workOrder', data: { id: 'a' } }]);
   });
 
   it('needs no record again', async () => {
     const references = await database.runQuery((runner) =>
-      selectOutdatedReferences(runner, 'workorders'),
+      selectOutdatedEntries(runner, { name: 'workorders', hasPendingRecords: true }),
     );
 
     expect(references).toEqual([]);
@@ -59,5 +68,45 @@ describe('a database of release 1.0.0', () => {
     expect(await database.runQuery(selectDatasets)).toMatchObject([
       { completedAt: '2027-01-09T08:00:00.000Z', manifestEtag: null, manifestChecksums: [] },
     ]);
+  });
+});
+
+/** A listed record, one that was opened online, and one that is still to fetch. */
+const SECOND_RELEASE_ROWS = `
+  insert into datasets values
+    ('workorders', 'W/"1"', 2, 40, '2027-01-09T08:00:00.000Z', null, null, 0, '[7]');
+  insert into manifest_entries values
+    ('workOrder', 'listed', 'workorders', 'v1', 0), ('workOrder', 'missing', 'workorders', 'v1', 0);
+  insert into records values
+    ('workOrder', 'listed', 'v1', '', null, null, jsonb('{"id":"listed"}')),
+    ('workOrder', 'opened', 'v1', '', null, null, jsonb('{"id":"opened"}'));
+  pragma user_version = 2;`;
+
+describe('a database of release 1.1.0', () => {
+  let database: Database;
+
+  beforeEach(async () => {
+    const sqlite = createSqliteAdapter();
+    const connection = await sqlite.openDatabase('keyway-user.db');
+    const { m0000, m0001 } = bundledMigrations.migrations;
+    await connection.executeScript(m0000 + m0001 + SECOND_RELEASE_ROWS);
+    database = await Database.open(sqlite, 'user');
+  });
+
+  it('still needs the record that it had not fetched', async () => {
+    const [dataset] = await database.runQuery(selectDatasets);
+
+    const entries = await database.runQuery((runner) => selectOutdatedEntries(runner, dataset!));
+
+    expect(entries).toMatchObject([{ id: 'missing' }]);
+  });
+
+  it('loses only its unlisted record in the next refresh', async () => {
+    await database.runTransaction((runner) => deleteUnlistedRecords(runner, []));
+
+    const rows = await database.runQuery((runner) =>
+      runner.select({ id: records.id }).from(records),
+    );
+    expect(rows).toEqual([{ id: 'listed' }]);
   });
 });

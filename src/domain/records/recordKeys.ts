@@ -22,8 +22,12 @@ export function getReferenceKey({ type, id }: RecordReference): string {
   return `${type}:${id}`;
 }
 
-export function getRecordKey({ type, data }: SyncRecord): string {
-  return getReferenceKey({ type, id: data.id });
+export function getRecordReference({ type, data }: SyncRecord): RecordReference {
+  return { type, id: data.id };
+}
+
+export function getRecordKey(record: SyncRecord): string {
+  return getReferenceKey(getRecordReference(record));
 }
 
 export function createSyncRecord<Type extends RecordType>(

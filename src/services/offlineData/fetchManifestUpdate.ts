@@ -2,10 +2,18 @@ import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { ApiClient } from '../../api/ApiClient';
 import type { Schemas } from '../../api/types';
-import type { DatasetStatus, ManifestUpdate } from '../../database/datasetTable';
+import type { DatasetStatus } from '../../database/datasetTable';
+import type { ManifestEntry } from '../../domain/records/manifests';
 
 /** The size of a manifest is not known before it arrives. */
 const MANIFEST_TIMEOUT_MS = 5 * 60_000;
+
+export interface ManifestUpdate {
+  status: Pick<DatasetStatus, 'manifestEtag' | 'manifestChecksums' | 'recordCount'>;
+  /** The buckets whose entries are replaced; `undefined` for all of them. */
+  buckets: number[] | undefined;
+  entries: ManifestEntry[];
+}
 
 type Manifest = Schemas['Manifest'] & { etag: string | null };
 

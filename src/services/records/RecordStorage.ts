@@ -1,7 +1,18 @@
 import type { SyncRecord } from '../../api/types';
-import { deleteUnlistedRecords, upsertRecords } from '../../database/recordTable';
+import {
+  serializeRecords,
+  upsertRecords,
+  upsertSerializedRecords,
+} from '../../database/recordTable';
+import {
+  deleteUnlistedRecords,
+  markUnchecked,
+  unmarkMatchingRecords,
+} from '../../database/uncheckedRecordTable';
+import { excludeVersions, type ManifestEntry } from '../../domain/records/manifests';
 import {
   getRecordKey,
+  getRecordReference,
   getReferenceKey,
   type RecordReference,
 } from '../../domain/records/recordKeys';
@@ -14,6 +25,8 @@ import type { TransactionQueue } from '../sync/TransactionQueue';
 /** Writes and deletes server copies, and keeps the pending records in step with them. */
 export class RecordStorage {
   private readonly displayedReferences = new Set<RecordReference>();
+  private readonly waitingChunks: string[] = [];
+  private waitingWrite: Promise<void> | null = null;
 
   constructor(
     private readonly context: UserContext,
@@ -22,18 +35,27 @@ export class RecordStorage {
 
   /** Returns whether any of `records` was new or different. */
   async storeRecords(records: SyncRecord[]): Promise<boolean> {
-    const { database, queueStore } = this.context;
-    const changedCount = await database.runCacheTransaction((runner) =>
+    const changedCount = await this.context.database.runCacheTransaction((runner) =>
       upsertRecords(runner, records),
     );
-    if (changedCount === 0) return false;
+    if (changedCount > 0) await this.reloadQueuedRecords(records);
+    return changedCount > 0;
+  }
 
-    const storedKeys = new Set(records.map(getRecordKey));
-    const queuedReferences = queueStore.getState().transactions.flatMap(getReferences);
-    if (queuedReferences.some((reference) => storedKeys.has(getReferenceKey(reference)))) {
-      await this.queue.load();
+  /** Stores the server's answer to a request for `entries`, which a stored manifest lists. */
+  async storeListedRecords(entries: ManifestEntry[], records: SyncRecord[]): Promise<void> {
+    const { database } = this.context;
+    const versions = records.map(({ type, data }) => ({
+      type,
+      id: data.id,
+      recordVersion: data.recordVersion,
+    }));
+    const unmatchedEntries = excludeVersions(entries, versions);
+    await this.storeChunk(serializeRecords(records));
+    if (unmatchedEntries.length > 0) {
+      await database.runQuery((runner) => markUnchecked(runner, unmatchedEntries));
     }
-    return true;
+    await this.reloadQueuedRecords(records);
   }
 
   /** Protects a record that is on screen from deletion, until the returned function is called. */
@@ -52,11 +74,29 @@ export class RecordStorage {
       const retainedReferences = [
         ...this.displayedReferences,
         ...state.transactions.flatMap(getReferences),
-        ...changedRecords.map(({ type, data }) => ({ type, id: data.id })),
+        ...changedRecords.map(getRecordReference),
       ];
-      return this.context.database.runTransaction((runner) =>
-        deleteUnlistedRecords(runner, retainedReferences),
-      );
+      return this.context.database.runTransaction(async (runner) => {
+        await deleteUnlistedRecords(runner, retainedReferences);
+        await unmarkMatchingRecords(runner);
+      });
     });
+  }
+
+  /** Chunks that wait for SQLite share one commit, because each commit rewrites most index pages. */
+  private storeChunk(json: string): Promise<void> {
+    this.waitingChunks.push(json);
+    this.waitingWrite ??= this.context.database.runQuery((runner) => {
+      this.waitingWrite = null;
+      return upsertSerializedRecords(runner, this.waitingChunks.splice(0));
+    });
+    return this.waitingWrite;
+  }
+
+  private async reloadQueuedRecords(storedRecords: SyncRecord[]): Promise<void> {
+    const { transactions } = this.context.queueStore.getState();
+    const queuedKeys = new Set(transactions.flatMap(getReferences).map(getReferenceKey));
+    if (storedRecords.some((record) => queuedKeys.has(getRecordKey(record))))
+      await this.queue.load();
   }
 }
