@@ -24,6 +24,8 @@ interface CallOptions {
   expectedStatuses?: number[];
   /** Tells this API's answer from the JSON of another service at the same address. */
   isExpectedBody?: (body: Record<string, unknown>) => boolean;
+  /** The same for an operation that leaves the body unparsed. */
+  isExpectedText?: (text: string) => boolean;
   /** Sent in place of the operation's body, which `Request` cannot hold on the phone. */
   multipartBody?: FormData;
 }
@@ -147,7 +149,8 @@ function validateResult({ data, error, response }: OperationResult, options: Cal
     const isBodyMissing = status === 200 && body === undefined;
     const isForeign =
       options.isExpectedBody && !(isPlainObject(body) && options.isExpectedBody(body));
-    if (!isHtml && !isBodyMissing && !isForeign) return;
+    const isForeignText = options.isExpectedText?.(String(body)) === false;
+    if (!isHtml && !isBodyMissing && !isForeign && !isForeignText) return;
   } else if (isPlainObject(body) && typeof body.code === 'string') {
     if (status < 500) throw new ApiError(status, body.code, String(body.message));
     throw new Error(`HTTP ${status}: ${body.message}`);

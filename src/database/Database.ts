@@ -12,6 +12,7 @@ type Operation<Result> = (runner: QueryRunner) => Promise<Result>;
 // With `synchronous = FULL`, a committed change also survives a loss of power. The page cache
 // (16 MB) and the checkpoint interval (64 MB) hold the index pages that a download keeps changing.
 const CONNECTION_SETTINGS = `
+  PRAGMA page_size = ${process.env.PS ?? 8192};
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;

@@ -40,11 +40,12 @@ export function selectEntries(
 /** Returns the entries whose record is missing or has another version, in manifest order. */
 export function selectOutdatedEntries(
   runner: QueryRunner,
-  { name, hasPendingRecords }: Pick<DatasetStatus, 'name' | 'hasPendingRecords'>,
+  { name, completedAt }: Pick<DatasetStatus, 'name' | 'completedAt'>,
 ): Promise<ManifestEntry[]> {
-  const candidates = hasPendingRecords
-    ? sql`${manifestEntries}`
-    : sql`${uncheckedRecords} cross join ${manifestEntries} using (type, id)`;
+  const candidates =
+    completedAt === null
+      ? sql`${manifestEntries}`
+      : sql`${uncheckedRecords} cross join ${manifestEntries} using (type, id)`;
   return readEntries(
     runner,
     sql`select ${manifestEntries}.* from ${candidates} left join ${records} on ${IS_SAME_RECORD}

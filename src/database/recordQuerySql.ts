@@ -1,8 +1,9 @@
-import { and, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, inArray, or, sql, type SQL } from 'drizzle-orm';
 
 import type { RecordReference } from '../domain/records/recordKeys';
 import type { Condition, RecordQuery } from '../domain/records/recordQuery';
-import { getSearchTerms } from '../domain/records/searchText';
+import { splitSearchTerms } from '../domain/records/searchText';
+import { buildCaselessPatterns } from './globPatterns';
 import { findIndexName, getFieldTerm, getOrderTerms } from './recordIndexes';
 import { records } from './schema';
 
@@ -47,15 +48,19 @@ function buildConditionSql(condition: Condition): SQL {
   }
 }
 
-/** GLOB scans a quarter faster than `instr`. Brackets make its wildcards literal. */
-function buildSearchSql(term: string): SQL {
-  return sql`${records.searchText} glob ${`*${term.replace(/[*?[]/g, '[$&]')}*`}`;
+/** GLOB scans a quarter faster than `instr`. */
+function buildSearchSql(term: string): SQL | undefined {
+  return or(
+    ...buildCaselessPatterns(term, 'lower').map(
+      (pattern) => sql`${records.searchText} glob ${`*${pattern}*`}`,
+    ),
+  );
 }
 
 export function buildWhereSql({ type, conditions, search }: RecordQuery): SQL | undefined {
   return and(
     sql`${records.type} = ${type}`.inlineParams(),
-    ...getSearchTerms(search).map(buildSearchSql),
+    ...splitSearchTerms(search).map(buildSearchSql),
     ...conditions.map(buildConditionSql),
   );
 }

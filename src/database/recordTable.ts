@@ -1,18 +1,16 @@
-import { count, eq, or, sql } from 'drizzle-orm';
+import { count, or, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { mapValues } from 'es-toolkit/object/mapValues';
 
 import type { SyncRecord } from '../api/types';
 import type { RecordVersion } from '../domain/records/manifests';
-import { getRecordReference, type RecordReference } from '../domain/records/recordKeys';
+import type { RecordReference } from '../domain/records/recordKeys';
 import type { RecordQuery } from '../domain/records/recordQuery';
-import { getSearchText } from '../domain/records/searchText';
-import { getScanCodes } from '../domain/scan/codeMatches';
-import { normalizeCode } from '../domain/scan/codes';
+import { listCodeSpellings } from '../domain/scan/codes';
 import type { QueryRunner } from './Database';
+import { buildCaselessPatterns } from './globPatterns';
 import { buildFromSql, buildOrderBySql, buildReferencesSql, buildWhereSql } from './recordQuerySql';
 import { records } from './schema';
-import { markUnchecked } from './uncheckedRecordTable';
 
 const SYNC_RECORD_COLUMNS = {
   type: sql`${records.type}`,
@@ -22,51 +20,6 @@ const SYNC_RECORD_COLUMNS = {
 export interface RowRange {
   offset: number;
   limit: number;
-}
-
-/** Returns the input of `upsertSerializedRecords`. It takes long enough to do outside a transaction. */
-export function serializeRecords(serverCopies: SyncRecord[]): string {
-  const rows = serverCopies.map((record) => {
-    const { type, data } = record;
-    const [firstCode, secondCode] = getScanCodes(record);
-    return [type, data.id, data.recordVersion, getSearchText(record), firstCode, secondCode, data];
-  });
-  return JSON.stringify(rows);
-}
-
-/** Stores records that a stored manifest lists, with one statement. */
-export async function upsertSerializedRecords(
-  runner: QueryRunner,
-  jsonChunks: string[],
-): Promise<void> {
-  // `json_each` would serialize a row again for each of the columns that read it.
-  const inputs = jsonChunks.map(
-    (json) => sql`select jsonb(value) as value from json_each(${json})`,
-  );
-  await runner.run(sql`
-    with input as materialized (${sql.join(inputs, sql` union all `)})
-    insert into ${records} (type, id, record_version, search_text, first_code, second_code, data)
-    select value ->> '$[0]', value ->> '$[1]', value ->> '$[2]', value ->> '$[3]',
-      value ->> '$[4]', value ->> '$[5]', jsonb_extract(value, '$[6]')
-    from input where true
-    on conflict do update set
-      record_version = excluded.record_version,
-      search_text = excluded.search_text,
-      first_code = excluded.first_code,
-      second_code = excluded.second_code,
-      data = excluded.data
-    where record_version <> excluded.record_version`);
-}
-
-/** Stores copies that no manifest need list, and returns how many were new or different. */
-export async function upsertRecords(
-  runner: QueryRunner,
-  serverCopies: SyncRecord[],
-): Promise<number> {
-  await upsertSerializedRecords(runner, [serializeRecords(serverCopies)]);
-  const [changedCount] = await runner.get<[number]>(sql`select changes()`);
-  if (changedCount > 0) await markUnchecked(runner, serverCopies.map(getRecordReference));
-  return changedCount;
 }
 
 export async function selectRecordsByReference(
@@ -103,11 +56,17 @@ export async function selectRecordsByCode(
   runner: QueryRunner,
   scannedCode: string,
 ): Promise<SyncRecord[]> {
-  const code = normalizeCode(scannedCode);
+  const conditions = listCodeSpellings(scannedCode)
+    .flatMap((spelling) => buildCaselessPatterns(spelling, 'upper'))
+    .flatMap((pattern) => [
+      sql`${records.firstCode} glob ${pattern}`,
+      sql`${records.secondCode} glob ${pattern}`,
+    ]);
+  if (conditions.length === 0) return [];
   const rows = await runner
     .select(SYNC_RECORD_COLUMNS)
     .from(records)
-    .where(or(eq(records.firstCode, code), eq(records.secondCode, code)));
+    .where(or(...conditions));
   return rows as SyncRecord[];
 }
 

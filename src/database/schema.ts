@@ -16,8 +16,9 @@ export const records = sqliteTable(
     type: text().$type<RecordType>().notNull(),
     id: text().notNull(),
     recordVersion: text('record_version').notNull(),
+    /** The values of `SEARCH_FIELDS`, with their ASCII letters in lowercase. */
     searchText: text('search_text').notNull(),
-    /** The results of `getScanCodes`: a record's number, and its bar code if that differs. */
+    /** The values of `CODE_FIELDS`, a record's number and bar code, with ASCII letters in uppercase. */
     firstCode: text('first_code'),
     secondCode: text('second_code'),
     /** JSONB, from which SQLite reads a field without parsing the record. */
@@ -68,8 +69,6 @@ export const datasets = sqliteTable('datasets', {
   completedPartitions: text('completed_partitions', { mode: 'json' }).$type<string[]>(),
   /** The user cancelled the first download, so it does not resume by itself. */
   isPaused: integer('is_paused', { mode: 'boolean' }).notNull().default(false),
-  /** The manifest was stored, and the download of its records has not finished since. */
-  hasPendingRecords: integer('has_pending_records', { mode: 'boolean' }).notNull().default(true),
 });
 
 /** The latest manifest of each data set. An entry that differs from `records` is still to fetch. */
@@ -90,8 +89,8 @@ export const manifestEntries = sqliteTable(
 
 /**
  * The records that may disagree with the manifests, so that a refresh need not compare the others:
- * those stored outside a download, not delivered as listed, or removed from a manifest. A trigger
- * on `manifest_entries` adds the last kind.
+ * those stored outside a download, and those whose entry changed. A trigger on `manifest_entries`
+ * adds those whose entry was deleted. The entries of a first download are compared when it ends.
  */
 export const uncheckedRecords = sqliteTable(
   'unchecked_records',

@@ -65,8 +65,8 @@ it('seeks the work orders of one asset', async () => {
   expect(plan).toMatch(/^SEARCH records USING INDEX work_order_lookup_assetnum /);
 });
 
-it('seeks a scanned code', async () => {
-  const plan = await explainQuery((runner) => selectRecordsByCode(runner, 'P-102'));
+it.each(['P-102', '012345678905', 'Насос-1'])('seeks the scanned code %s', async (code) => {
+  const plan = await explainQuery((runner) => selectRecordsByCode(runner, code));
 
   expect(plan).toMatch(/^MULTI-INDEX OR/);
 });

@@ -9,7 +9,7 @@ import { PURCHASING_SEARCH_FIELDS } from '../purchasing/searchFields';
 import { ASSIGNMENT_SEARCH_FIELDS } from '../assignments/searchFields';
 
 /** The fields that the server searches for each record type. */
-const SEARCH_FIELDS: { [Type in RecordType]: readonly (keyof RecordOf<Type>)[] } = {
+export const SEARCH_FIELDS: { [Type in RecordType]: readonly (keyof RecordOf<Type>)[] } = {
   portlet: [],
   reference: [],
   ...ASSET_SEARCH_FIELDS,
@@ -29,7 +29,12 @@ export function getSearchText({ type, data }: SyncRecord): string {
     .toLowerCase();
 }
 
-/** A record matches a search when its search text contains every term. */
+/** A record matches a search when its search text contains every term, in any case. */
+export function splitSearchTerms(search = ''): string[] {
+  return search.split(/\s+/).filter(Boolean);
+}
+
+/** Returns the terms in lowercase, as `getSearchText` is. */
 export function getSearchTerms(search = ''): string[] {
-  return search.toLowerCase().split(/\s+/).filter(Boolean);
+  return splitSearchTerms(search.toLowerCase());
 }

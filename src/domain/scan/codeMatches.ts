@@ -1,15 +1,14 @@
-import { uniq } from 'es-toolkit/array/uniq';
 import { isString } from 'es-toolkit/predicate/isString';
 
 import type { Schemas, SyncRecord } from '../../api/types';
 import type { RecordOf, RecordType } from '../records/recordKeys';
-import { normalizeCode } from './codes';
+import { matchesCode } from './codes';
 
 export type MatchType = Schemas['CodeMatch']['type'];
 export type CodeMatch<Type extends MatchType = MatchType> = Schemas['CodeMatch'] & { type: Type };
 
 /** The fields that hold a code, as in the server's lookup. SQLite indexes two for each record. */
-const CODE_FIELDS: { [Type in RecordType]?: (keyof RecordOf<Type> & string)[] } = {
+export const CODE_FIELDS: { [Type in RecordType]?: (keyof RecordOf<Type> & string)[] } = {
   workOrder: ['wonum'],
   workOrderSummary: ['wonum'],
   asset: ['assetnum', 'barcode'],
@@ -39,16 +38,11 @@ function buildMatch({ type, data }: SyncRecord): CodeMatch | null {
   }
 }
 
-/** Returns the distinct codes of `record`, normalized. */
-export function getScanCodes({ type, data }: SyncRecord): string[] {
-  const values: Record<string, unknown> = data;
-  const codes = CODE_FIELDS[type]?.map((field) => values[field]).filter(isString) ?? [];
-  return uniq(codes.filter(Boolean).map(normalizeCode));
-}
-
 /** Returns what the server's lookup returns for `record`, or `null` if it does not have `code`. */
 export function findCodeMatch(record: SyncRecord, code: string): CodeMatch | null {
-  return getScanCodes(record).includes(normalizeCode(code)) ? buildMatch(record) : null;
+  const values: Record<string, unknown> = record.data;
+  const codes = CODE_FIELDS[record.type]?.map((field) => values[field]).filter(isString) ?? [];
+  return matchesCode(code, ...codes) ? buildMatch(record) : null;
 }
 
 export function getMatchKey(match: CodeMatch): string {

@@ -4,23 +4,23 @@ import { sum } from 'es-toolkit/math/sum';
 
 import type { ApiClient } from '../../api/ApiClient';
 import { hasStatus } from '../../api/errors';
-import type { DatasetName, SyncRecord } from '../../api/types';
-import {
-  CONCURRENT_CHUNK_COUNT,
-  DOWNLOAD_CHUNK_SIZE,
-  REQUEST_TIMEOUT_MS,
-} from '../../constants/config';
+import { CONCURRENT_CHUNK_COUNT, DOWNLOAD_CHUNK_SIZE } from '../../constants/config';
 import { deleteDataset, updateDataset, type DatasetStatus } from '../../database/datasetTable';
-import { estimateDatasetByteCount, updateEntries } from '../../database/manifestTable';
+import {
+  estimateDatasetByteCount,
+  selectOutdatedEntries,
+  updateEntries,
+} from '../../database/manifestTable';
+import { markUnchecked } from '../../database/uncheckedRecordTable';
 import type { ManifestChanges, ManifestEntry } from '../../domain/records/manifests';
 import type { UserContext } from '../context';
 import type { RecordStorage } from '../records/RecordStorage';
 import type { SyncService } from '../sync/SyncService';
+import { fetchChunk } from './fetchChunk';
 import { fetchManifestUpdate } from './fetchManifestUpdate';
 import { planDownload } from './planDownload';
 import { ProgressCounter } from './ProgressCounter';
 
-const TIMEOUT_MS_PER_RECORD = 100;
 /** More chunks than requests, so that the network stays busy while chunks are being stored. */
 const MAX_UNSTORED_CHUNK_COUNT = 2 * CONCURRENT_CHUNK_COUNT;
 
@@ -79,16 +79,21 @@ export class DatasetDownloader {
     // SQLite stores the manifest while the first chunks are on their way.
     const storingManifest = this.storeManifest(updatedDataset, manifestChanges);
     const downloadingChunks = this.runForEachChunk(outdatedEntries, async (entries) => {
-      const records = await this.fetchChunk(name, entries, signal);
+      const jsonBody = await this.readFromServer((api) => fetchChunk(api, name, entries, signal));
       await storingManifest;
-      await this.storage.storeListedRecords(entries, records);
+      await this.storage.storeChunk(entries, jsonBody);
       storedCount += entries.length;
       progress.setDatasetProgress(name, { storedCount, totalCount });
     });
     await waitForAllTasks([storingManifest, downloadingChunks]);
     // The last chunks may have arrived before the abort, and a paused data set must stay incomplete.
     if (signal.aborted) throw new Error(`The download of "${name}" was aborted`);
-    await this.markComplete(updatedDataset, dataset);
+    // Changed records barely change the size. Added ones do, also those of an interrupted refresh.
+    const isSizeKnown =
+      dataset.completedAt !== null &&
+      totalCount === dataset.recordCount &&
+      (update !== null || outdatedEntries.length === 0);
+    await this.markComplete(updatedDataset, isSizeKnown);
     return outdatedEntries.length;
   }
 
@@ -101,15 +106,11 @@ export class DatasetDownloader {
     changes: ManifestChanges | null,
   ): Promise<void> {
     if (!changes) return;
-    const { name, manifestEtag, manifestChecksums, recordCount } = dataset;
+    const { name, manifestEtag, manifestChecksums, recordCount, completedAt } = dataset;
     await this.context.database.runCacheTransaction(async (runner) => {
       await updateEntries(runner, name, changes);
-      await updateDataset(runner, name, {
-        manifestEtag,
-        manifestChecksums,
-        recordCount,
-        hasPendingRecords: true,
-      });
+      await updateDataset(runner, name, { manifestEtag, manifestChecksums, recordCount });
+      if (completedAt) await markUnchecked(runner, changes.changedEntries);
     });
   }
 
@@ -127,36 +128,19 @@ export class DatasetDownloader {
     await waitForAllTasks(Array.from({ length: MAX_UNSTORED_CHUNK_COUNT }, runWorker));
   }
 
-  private async fetchChunk(
-    dataset: DatasetName,
-    entries: ManifestEntry[],
-    signal: AbortSignal,
-  ): Promise<SyncRecord[]> {
-    const { records } = await this.readFromServer((api) =>
-      api.fetchData(
-        (client) =>
-          client.POST('/offline/{dataset}/records', {
-            params: { path: { dataset } },
-            body: { records: entries.map(({ type, id }) => ({ type, id })) },
-          }),
-        { signal, timeoutMs: REQUEST_TIMEOUT_MS + entries.length * TIMEOUT_MS_PER_RECORD },
-      ),
-    );
-    return records;
-  }
-
-  private async markComplete(dataset: DatasetStatus, previous: DatasetStatus): Promise<void> {
+  private async markComplete(dataset: DatasetStatus, isSizeKnown: boolean): Promise<void> {
     const { database, adapters } = this.context;
-    const isSizeKnown = !previous.hasPendingRecords && dataset.recordCount === previous.recordCount;
-    await database.runQuery(async (runner) =>
-      updateDataset(runner, dataset.name, {
+    await database.runTransaction(async (runner) => {
+      // A record can change or leave the data set between the manifest and its chunk.
+      if (!dataset.completedAt)
+        await markUnchecked(runner, await selectOutdatedEntries(runner, dataset));
+      await updateDataset(runner, dataset.name, {
         completedAt: adapters.getCurrentTime().toISOString(),
         completedPartitions: dataset.partitions,
-        hasPendingRecords: false,
         byteCount: isSizeKnown
           ? dataset.byteCount
           : await estimateDatasetByteCount(runner, dataset),
-      }),
-    );
+      });
+    });
   }
 }

@@ -1,17 +1,7 @@
 import type { SyncRecord } from '../../api/types';
+import { upsertRecordBodies, upsertRecords } from '../../database/recordWrites';
+import { deleteUnlistedRecords, unmarkMatchingRecords } from '../../database/uncheckedRecordTable';
 import {
-  serializeRecords,
-  upsertRecords,
-  upsertSerializedRecords,
-} from '../../database/recordTable';
-import {
-  deleteUnlistedRecords,
-  markUnchecked,
-  unmarkMatchingRecords,
-} from '../../database/uncheckedRecordTable';
-import { excludeVersions, type ManifestEntry } from '../../domain/records/manifests';
-import {
-  getRecordKey,
   getRecordReference,
   getReferenceKey,
   type RecordReference,
@@ -25,7 +15,7 @@ import type { TransactionQueue } from '../sync/TransactionQueue';
 /** Writes and deletes server copies, and keeps the pending records in step with them. */
 export class RecordStorage {
   private readonly displayedReferences = new Set<RecordReference>();
-  private readonly waitingChunks: string[] = [];
+  private readonly waitingBodies: string[] = [];
   private waitingWrite: Promise<void> | null = null;
 
   constructor(
@@ -38,24 +28,22 @@ export class RecordStorage {
     const changedCount = await this.context.database.runCacheTransaction((runner) =>
       upsertRecords(runner, records),
     );
-    if (changedCount > 0) await this.reloadQueuedRecords(records);
+    if (changedCount > 0) await this.reloadQueuedRecords(records.map(getRecordReference));
     return changedCount > 0;
   }
 
-  /** Stores the server's answer to a request for `entries`, which a stored manifest lists. */
-  async storeListedRecords(entries: ManifestEntry[], records: SyncRecord[]): Promise<void> {
-    const { database } = this.context;
-    const versions = records.map(({ type, data }) => ({
-      type,
-      id: data.id,
-      recordVersion: data.recordVersion,
-    }));
-    const unmatchedEntries = excludeVersions(entries, versions);
-    await this.storeChunk(serializeRecords(records));
-    if (unmatchedEntries.length > 0) {
-      await database.runQuery((runner) => markUnchecked(runner, unmatchedEntries));
-    }
-    await this.reloadQueuedRecords(records);
+  /**
+   * Stores `jsonBody`, the server's answer to a request for `references`, which a stored manifest
+   * lists. Bodies that wait for SQLite share one commit, because a commit rewrites most index pages.
+   */
+  async storeChunk(references: RecordReference[], jsonBody: string): Promise<void> {
+    this.waitingBodies.push(jsonBody);
+    this.waitingWrite ??= this.context.database.runQuery((runner) => {
+      this.waitingWrite = null;
+      return upsertRecordBodies(runner, this.waitingBodies.splice(0));
+    });
+    await this.waitingWrite;
+    await this.reloadQueuedRecords(references);
   }
 
   /** Protects a record that is on screen from deletion, until the returned function is called. */
@@ -83,20 +71,12 @@ export class RecordStorage {
     });
   }
 
-  /** Chunks that wait for SQLite share one commit, because each commit rewrites most index pages. */
-  private storeChunk(json: string): Promise<void> {
-    this.waitingChunks.push(json);
-    this.waitingWrite ??= this.context.database.runQuery((runner) => {
-      this.waitingWrite = null;
-      return upsertSerializedRecords(runner, this.waitingChunks.splice(0));
-    });
-    return this.waitingWrite;
-  }
-
-  private async reloadQueuedRecords(storedRecords: SyncRecord[]): Promise<void> {
-    const { transactions } = this.context.queueStore.getState();
-    const queuedKeys = new Set(transactions.flatMap(getReferences).map(getReferenceKey));
-    if (storedRecords.some((record) => queuedKeys.has(getRecordKey(record))))
+  private async reloadQueuedRecords(storedReferences: RecordReference[]): Promise<void> {
+    const queuedReferences = this.context.queueStore.getState().transactions.flatMap(getReferences);
+    if (queuedReferences.length === 0) return;
+    const storedKeys = new Set(storedReferences.map(getReferenceKey));
+    if (queuedReferences.some((reference) => storedKeys.has(getReferenceKey(reference)))) {
       await this.queue.load();
+    }
   }
 }

@@ -4,7 +4,8 @@ import { dropWhile } from 'es-toolkit/array/dropWhile';
 
 import type { SyncRecord } from '../../api/types';
 import type { QueryRunner } from '../../database/Database';
-import { selectRecordsByReference, upsertRecords } from '../../database/recordTable';
+import { selectRecordsByReference } from '../../database/recordTable';
+import { upsertRecords } from '../../database/recordWrites';
 import { writeStoredValues, type ValuesByKey } from '../../database/storedValueTable';
 import {
   deleteTransactions,

@@ -7,6 +7,7 @@ import {
 import { createJsonResponse } from '../../../../dev/fakeServer/responses';
 import { createPreparedDevice, createSignedInDevice } from '../../../../dev/testing/signedInDevice';
 import type { TestDevice } from '../../../../dev/testing/TestDevice';
+import { ConnectionError } from '../../../api/errors';
 import type { SyncRecord } from '../../../api/types';
 import { selectRecordsByReference } from '../../../database/recordTable';
 import { uncheckedRecords } from '../../../database/schema';
@@ -93,6 +94,18 @@ describe('a refresh with an unchanged manifest', () => {
     expect(await readStoredCopy(device, 'own')).toBeUndefined();
   });
 });
+
+it.each(['{"status":"login required"}', '{"records":[{"type":"workOrder"'])(
+  'reports the chunk %s as a connection failure',
+  async (body) => {
+    const { user } = await createSignedInDevice(server);
+    server.routes[RECORDS_ROUTE] = () => new Response(body);
+
+    await user.offlineData.prepareDatasets(['workorders']);
+
+    expect(user.offlineDataStore.getState().error).toBeInstanceOf(ConnectionError);
+  },
+);
 
 it('leaves nothing to compare once the records match the manifests', async () => {
   const device = await createPreparedDevice(server);
