@@ -7,7 +7,7 @@ export const PAGE_SIZE = 50;
 export const MAX_LOADED_PAGE_COUNT = 10;
 
 export const DOWNLOAD_CHUNK_SIZE = 1_000;
-export const CONCURRENT_CHUNK_COUNT = 4;
+export const CONCURRENT_CHUNK_COUNT = 3;
 
 export const REFRESH_INTERVAL_MS = 15 * 60_000;
 export const MAX_LOG_ENTRY_COUNT = 1_000;

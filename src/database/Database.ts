@@ -10,9 +10,10 @@ export type QueryRunner = SqliteRemoteDatabase;
 type Operation<Result> = (runner: QueryRunner) => Promise<Result>;
 
 // With `synchronous = FULL`, a committed change also survives a loss of power. The page cache
-// (16 MB) and the checkpoint interval (64 MB) hold the index pages that a download keeps changing.
+// (16 MB) and the checkpoint interval (128 MB) hold the index pages that a download keeps changing.
+// `page_size` affects only a new file.
 const CONNECTION_SETTINGS = `
-  PRAGMA page_size = ${process.env.PS ?? 8192};
+  PRAGMA page_size = 8192;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;

@@ -7,7 +7,7 @@ import type { DatasetStatus } from './datasetTable';
 import { buildReferencesSql } from './recordQuerySql';
 import { manifestEntries, records, uncheckedRecords } from './schema';
 
-const SIZE_SAMPLE_RECORD_COUNT = 2_000;
+const SIZE_SAMPLE_RECORD_COUNT = 1_000;
 
 const IS_SAME_RECORD = and(
   eq(records.type, manifestEntries.type),
@@ -40,12 +40,11 @@ export function selectEntries(
 /** Returns the entries whose record is missing or has another version, in manifest order. */
 export function selectOutdatedEntries(
   runner: QueryRunner,
-  { name, completedAt }: Pick<DatasetStatus, 'name' | 'completedAt'>,
+  { name, isChecked }: Pick<DatasetStatus, 'name' | 'isChecked'>,
 ): Promise<ManifestEntry[]> {
-  const candidates =
-    completedAt === null
-      ? sql`${manifestEntries}`
-      : sql`${uncheckedRecords} cross join ${manifestEntries} using (type, id)`;
+  const candidates = isChecked
+    ? sql`${uncheckedRecords} cross join ${manifestEntries} using (type, id)`
+    : sql`${manifestEntries}`;
   return readEntries(
     runner,
     sql`select ${manifestEntries}.* from ${candidates} left join ${records} on ${IS_SAME_RECORD}

@@ -1,6 +1,5 @@
 import { count, or, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array/groupBy';
-import { mapValues } from 'es-toolkit/object/mapValues';
 
 import type { SyncRecord } from '../api/types';
 import type { RecordVersion } from '../domain/records/manifests';
@@ -38,17 +37,21 @@ export async function selectStoredVersions(
   runner: QueryRunner,
   references: RecordReference[],
 ): Promise<RecordVersion[]> {
-  // SQLite reads lists of IDs several times as fast as pairs, and these can be a whole manifest.
-  const idsByType = mapValues(
-    groupBy(references, ({ type }) => type),
-    (group) => group.map(({ id }) => id),
-  );
-  const [json] = await runner.get<[string]>(sql`
-    select json_group_array(
-      json_object('type', ${records.type}, 'id', ${records.id}, 'recordVersion', record_version))
-    from json_each(${JSON.stringify(idsByType)}) as types cross join json_each(types.value) as ids
-      cross join ${records} on ${records.type} = types.key and ${records.id} = ids.value`);
-  return JSON.parse(json) as RecordVersion[];
+  const versionLists: RecordVersion[][] = [];
+  for (const [type, group] of Object.entries(groupBy(references, (reference) => reference.type))) {
+    const isSameType = sql`${records.type} = ${type}`;
+    // A first download asks for a whole manifest, of types that are not stored yet.
+    const storedRows = await runner.values(
+      sql`select 1 from ${records} where ${isSameType} limit 1`,
+    );
+    if (storedRows.length === 0) continue;
+    const [json] = await runner.get<[string]>(sql`
+      select json_group_array(json_object('type', ${type}, 'id', value, 'recordVersion', record_version))
+      from json_each(${JSON.stringify(group.map(({ id }) => id))})
+        cross join ${records} on ${isSameType} and ${records.id} = value`);
+    versionLists.push(JSON.parse(json) as RecordVersion[]);
+  }
+  return versionLists.flat();
 }
 
 /** Returns the stored records that have `scannedCode` as their number or bar code. */

@@ -69,6 +69,8 @@ export const datasets = sqliteTable('datasets', {
   completedPartitions: text('completed_partitions', { mode: 'json' }).$type<string[]>(),
   /** The user cancelled the first download, so it does not resume by itself. */
   isPaused: integer('is_paused', { mode: 'boolean' }).notNull().default(false),
+  /** The result of the first download has been compared with its manifest. */
+  isChecked: integer('is_checked', { mode: 'boolean' }).notNull().default(false),
 });
 
 /** The latest manifest of each data set. An entry that differs from `records` is still to fetch. */
@@ -90,7 +92,7 @@ export const manifestEntries = sqliteTable(
 /**
  * The records that may disagree with the manifests, so that a refresh need not compare the others:
  * those stored outside a download, and those whose entry changed. A trigger on `manifest_entries`
- * adds those whose entry was deleted. The entries of a first download are compared when it ends.
+ * adds those whose entry was deleted. For a first download, see `datasets.isChecked`.
  */
 export const uncheckedRecords = sqliteTable(
   'unchecked_records',

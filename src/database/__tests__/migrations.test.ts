@@ -58,7 +58,7 @@ describe('a database of release 1.0.0', () => {
 
   it('needs no record again', async () => {
     const references = await database.runQuery((runner) =>
-      selectOutdatedEntries(runner, { name: 'workorders', completedAt: null }),
+      selectOutdatedEntries(runner, { name: 'workorders', isChecked: false }),
     );
 
     expect(references).toEqual([]);

@@ -4,10 +4,9 @@ CREATE TABLE `unchecked_records` (
 	PRIMARY KEY(`type`, `id`)
 );
 --> statement-breakpoint
+ALTER TABLE `datasets` ADD `is_checked` integer DEFAULT false NOT NULL;--> statement-breakpoint
 INSERT INTO `unchecked_records`
-SELECT `type`, `id` FROM `records` FULL JOIN `manifest_entries` USING (`type`, `id`)
-WHERE `records`.`record_version` IS NOT `manifest_entries`.`record_version`
-ON CONFLICT DO NOTHING;--> statement-breakpoint
+SELECT `type`, `id` FROM `records` EXCEPT SELECT `type`, `id` FROM `manifest_entries`;--> statement-breakpoint
 -- A cascading delete would override `INSERT OR IGNORE`.
 CREATE TRIGGER `mark_unlisted_record` AFTER DELETE ON `manifest_entries` BEGIN
 	INSERT INTO `unchecked_records` VALUES (old.`type`, old.`id`) ON CONFLICT DO NOTHING;

@@ -2,33 +2,22 @@ import { Semaphore } from 'async-mutex';
 import { chunk } from 'es-toolkit/array/chunk';
 import { sum } from 'es-toolkit/math/sum';
 
-import type { ApiClient } from '../../api/ApiClient';
 import { hasStatus } from '../../api/errors';
 import { CONCURRENT_CHUNK_COUNT, DOWNLOAD_CHUNK_SIZE } from '../../constants/config';
 import { deleteDataset, updateDataset, type DatasetStatus } from '../../database/datasetTable';
-import {
-  estimateDatasetByteCount,
-  selectOutdatedEntries,
-  updateEntries,
-} from '../../database/manifestTable';
+import { estimateDatasetByteCount, updateEntries } from '../../database/manifestTable';
 import { markUnchecked } from '../../database/uncheckedRecordTable';
-import type { ManifestChanges, ManifestEntry } from '../../domain/records/manifests';
+import type { ManifestEntry } from '../../domain/records/manifests';
 import type { UserContext } from '../context';
 import type { RecordStorage } from '../records/RecordStorage';
 import type { SyncService } from '../sync/SyncService';
 import { fetchChunk } from './fetchChunk';
-import { fetchManifestUpdate } from './fetchManifestUpdate';
-import { planDownload } from './planDownload';
+import { planDownload, type DownloadPlan, type ServerReader } from './planDownload';
 import { ProgressCounter } from './ProgressCounter';
+import { waitForAllTasks } from './waitForAllTasks';
 
 /** More chunks than requests, so that the network stays busy while chunks are being stored. */
-const MAX_UNSTORED_CHUNK_COUNT = 2 * CONCURRENT_CHUNK_COUNT;
-
-/** Like `Promise.all`, but reports a failure only when no task can write any more. */
-async function waitForAllTasks<Result>(tasks: Promise<Result>[]): Promise<Result[]> {
-  await Promise.allSettled(tasks);
-  return Promise.all(tasks);
-}
+const MAX_UNSTORED_CHUNK_COUNT = 8;
 
 /** First download, resume and refresh: compare each manifest with the store and fetch what differs. */
 export class DatasetDownloader {
@@ -47,38 +36,43 @@ export class DatasetDownloader {
     const { appliedBatchCount } = queueStore.getState();
     const progress = new ProgressCounter(offlineDataStore, datasets.length);
     const fetchedCounts = await waitForAllTasks(
-      datasets.map((dataset) =>
-        this.downloadDataset(dataset, progress, signal).catch(async (error: unknown) => {
+      datasets.map(async (dataset) => {
+        try {
+          return await this.downloadDataset(dataset, progress, signal);
+        } catch (error) {
           if (!hasStatus(error, 403) || error.code !== 'forbidden') throw error;
           // The user may no longer download this data set.
           await database.runQuery((runner) => deleteDataset(runner, dataset.name));
           progress.setDatasetProgress(dataset.name, { storedCount: 0, totalCount: 0 });
           return 0;
-        }),
-      ),
+        }
+      }),
     );
     await this.storage.deleteUnusedRecords(appliedBatchCount);
     return sum(fetchedCounts);
   }
 
+  private readonly readFromServer: ServerReader = (read) =>
+    this.requestSemaphore.runExclusive(() => this.sync.readFromServer(read));
+
   private async downloadDataset(
-    dataset: DatasetStatus,
+    storedDataset: DatasetStatus,
     progress: ProgressCounter,
     signal: AbortSignal,
   ): Promise<number> {
-    const { name } = dataset;
-    const update = await this.readFromServer((api) => fetchManifestUpdate(api, dataset, signal));
-    const { manifestChanges, outdatedEntries } = await this.context.database.runQuery((runner) =>
-      planDownload(runner, dataset, update),
+    const plan = await planDownload(
+      this.context.database,
+      this.readFromServer,
+      storedDataset,
+      signal,
     );
-    const updatedDataset = { ...dataset, ...update?.status };
-    const totalCount = updatedDataset.recordCount;
-    let storedCount = totalCount - outdatedEntries.length;
+    const { name, recordCount: totalCount } = plan.dataset;
+    let storedCount = totalCount - plan.outdatedEntries.length;
     progress.setDatasetProgress(name, { storedCount, totalCount });
 
     // SQLite stores the manifest while the first chunks are on their way.
-    const storingManifest = this.storeManifest(updatedDataset, manifestChanges);
-    const downloadingChunks = this.runForEachChunk(outdatedEntries, async (entries) => {
+    const storingManifest = this.storeManifest(plan);
+    const downloadingChunks = this.runForEachChunk(plan.outdatedEntries, async (entries) => {
       const jsonBody = await this.readFromServer((api) => fetchChunk(api, name, entries, signal));
       await storingManifest;
       await this.storage.storeChunk(entries, jsonBody);
@@ -88,29 +82,17 @@ export class DatasetDownloader {
     await waitForAllTasks([storingManifest, downloadingChunks]);
     // The last chunks may have arrived before the abort, and a paused data set must stay incomplete.
     if (signal.aborted) throw new Error(`The download of "${name}" was aborted`);
-    // Changed records barely change the size. Added ones do, also those of an interrupted refresh.
-    const isSizeKnown =
-      dataset.completedAt !== null &&
-      totalCount === dataset.recordCount &&
-      (update !== null || outdatedEntries.length === 0);
-    await this.markComplete(updatedDataset, isSizeKnown);
-    return outdatedEntries.length;
+    await this.markComplete(plan, storedDataset.recordCount);
+    return plan.outdatedEntries.length;
   }
 
-  private readFromServer<Result>(read: (api: ApiClient) => Promise<Result>): Promise<Result> {
-    return this.requestSemaphore.runExclusive(() => this.sync.readFromServer(read));
-  }
-
-  private async storeManifest(
-    dataset: DatasetStatus,
-    changes: ManifestChanges | null,
-  ): Promise<void> {
-    if (!changes) return;
+  private async storeManifest({ dataset, manifestChanges }: DownloadPlan): Promise<void> {
+    if (!manifestChanges) return;
     const { name, manifestEtag, manifestChecksums, recordCount, completedAt } = dataset;
     await this.context.database.runCacheTransaction(async (runner) => {
-      await updateEntries(runner, name, changes);
+      await updateEntries(runner, name, manifestChanges);
       await updateDataset(runner, name, { manifestEtag, manifestChecksums, recordCount });
-      if (completedAt) await markUnchecked(runner, changes.changedEntries);
+      if (completedAt) await markUnchecked(runner, manifestChanges.changedEntries);
     });
   }
 
@@ -119,28 +101,33 @@ export class DatasetDownloader {
     entries: ManifestEntry[],
     downloadChunk: (chunkEntries: ManifestEntry[]) => Promise<void>,
   ): Promise<void> {
-    const pendingChunks = chunk(entries, DOWNLOAD_CHUNK_SIZE);
+    // The workers share this iterator.
+    const pendingChunks = chunk(entries, DOWNLOAD_CHUNK_SIZE).values();
     const runWorker = async (): Promise<void> => {
-      for (let next = pendingChunks.shift(); next; next = pendingChunks.shift()) {
-        await this.chunkSemaphore.runExclusive(downloadChunk.bind(null, next));
+      for (const chunkEntries of pendingChunks) {
+        await this.chunkSemaphore.runExclusive(() => downloadChunk(chunkEntries));
       }
     };
     await waitForAllTasks(Array.from({ length: MAX_UNSTORED_CHUNK_COUNT }, runWorker));
   }
 
-  private async markComplete(dataset: DatasetStatus, isSizeKnown: boolean): Promise<void> {
+  private async markComplete(
+    { dataset, manifestChanges, outdatedEntries }: DownloadPlan,
+    previousRecordCount: number,
+  ): Promise<void> {
     const { database, adapters } = this.context;
-    await database.runTransaction(async (runner) => {
-      // A record can change or leave the data set between the manifest and its chunk.
-      if (!dataset.completedAt)
-        await markUnchecked(runner, await selectOutdatedEntries(runner, dataset));
-      await updateDataset(runner, dataset.name, {
+    const isResumed = !manifestChanges && outdatedEntries.length > 0;
+    // Records that only changed barely change the size.
+    const isSizeKnown =
+      dataset.completedAt && !isResumed && dataset.recordCount === previousRecordCount;
+    await database.runQuery(async (runner) =>
+      updateDataset(runner, dataset.name, {
         completedAt: adapters.getCurrentTime().toISOString(),
         completedPartitions: dataset.partitions,
         byteCount: isSizeKnown
           ? dataset.byteCount
           : await estimateDatasetByteCount(runner, dataset),
-      });
-    });
+      }),
+    );
   }
 }

@@ -8,10 +8,8 @@ import type { ManifestEntry } from '../../domain/records/manifests';
 /** The size of a manifest is not known before it arrives. */
 const MANIFEST_TIMEOUT_MS = 5 * 60_000;
 
-export interface ManifestUpdate {
+interface ManifestUpdate {
   status: Pick<DatasetStatus, 'manifestEtag' | 'manifestChecksums' | 'recordCount'>;
-  /** The buckets whose entries are replaced; `undefined` for all of them. */
-  buckets: number[] | undefined;
   entries: ManifestEntry[];
 }
 
@@ -36,26 +34,39 @@ async function fetchManifest(
   return data ? { ...data, etag: response.headers.get('ETag') } : null;
 }
 
-/** Fetches the buckets in which the stored manifest is outdated. Returns `null` if there are none. */
-export async function fetchManifestUpdate(
+/**
+ * Returns the buckets in which the stored manifest is outdated, or `undefined` for all of them: when
+ * none is stored, or when listing them would make the URL too long.
+ */
+export async function fetchChangedBuckets(
   api: ApiClient,
   dataset: DatasetStatus,
   signal: AbortSignal,
-): Promise<ManifestUpdate | null> {
+): Promise<number[] | undefined> {
   const storedChecksums = dataset.manifestChecksums;
-  let buckets: number[] | undefined;
-  if (storedChecksums.length > 0) {
-    const summary = await fetchManifest(api, dataset, [], signal);
-    if (!summary) return null;
-    buckets = findChangedBuckets(storedChecksums, summary.checksums);
-  }
+  if (storedChecksums.length === 0) return undefined;
+  const checksums = (await fetchManifest(api, dataset, [], signal))?.checksums ?? storedChecksums;
+  const buckets = [...checksums.keys()].filter(
+    (index) => checksums[index] !== storedChecksums[index],
+  );
+  return buckets.length < checksums.length / 2 ? buckets : undefined;
+}
+
+/** Fetches the entries of `buckets`, or all entries. Returns `null` if the stored ones are current. */
+export async function fetchManifestUpdate(
+  api: ApiClient,
+  dataset: DatasetStatus,
+  buckets: number[] | undefined,
+  signal: AbortSignal,
+): Promise<ManifestUpdate | null> {
+  if (buckets?.length === 0 && dataset.manifestEtag) return null;
   const manifest = await fetchManifest(api, dataset, buckets, signal);
   if (!manifest) return null;
 
   // Another bucket may have changed between the two requests. It keeps its old checksum, and the
   // ETag is dropped, so that the next refresh fetches it.
   const checksums = manifest.checksums.map((checksum, bucket) =>
-    !buckets || buckets.includes(bucket) ? checksum : Number(storedChecksums[bucket]),
+    !buckets || buckets.includes(bucket) ? checksum : Number(dataset.manifestChecksums[bucket]),
   );
   return {
     status: {
@@ -63,15 +74,6 @@ export async function fetchManifestUpdate(
       manifestChecksums: checksums,
       recordCount: manifest.recordCount,
     },
-    buckets,
     entries: manifest.manifest,
   };
-}
-
-/** Returns `undefined` if most buckets changed, because listing them would make the URL too long. */
-function findChangedBuckets(storedChecksums: number[], checksums: number[]): number[] | undefined {
-  const buckets = [...checksums.keys()].filter(
-    (index) => checksums[index] !== storedChecksums[index],
-  );
-  return buckets.length < checksums.length / 2 ? buckets : undefined;
 }

@@ -1,19 +1,19 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
-import { aggregateJsonList, createJsonList, type JsonList } from '../../database/jsonRows.js';
+import { createJsonList, type JsonList } from '../../database/jsonRows.js';
 import { isAnyOf } from '../../database/queries.js';
 import { calculateChecksum } from '../../hash.js';
 import { createTextSchema, idSchema } from '../../http/schemas.js';
 import type { GrantRequirement } from '../auth/grants.js';
 import type { SessionUser, UserContext } from '../auth/sessionUser.js';
 import {
-  formatRecordVersion,
   selectVersionHash,
   type RecordData,
   type RecordType,
   type TableRecordType,
 } from '../records/recordType.js';
+import { selectManifest, type ScopeManifest } from './selectManifest.js';
 
 /**
  * A manifest is divided into this many buckets by a hash of the record ID, so that a device can ask
@@ -39,24 +39,10 @@ interface ScopeDefinition {
   listPartitions?: (context: UserContext) => Promise<Partition[]>;
 }
 
-/** The manifest entries of one scope, in one bucket. */
-interface BucketSummary {
-  bucket: number;
-  recordCount: number;
-  /** 48 bits that change whenever a record enters the bucket, leaves it or changes. */
-  checksum: number;
-}
-
 /** A filter that is `undefined` matches every record. */
 export interface ManifestFilter {
   partitionKeys?: string[];
   buckets?: number[];
-}
-
-interface ScopeManifest {
-  /** Of every bucket that has a record, whatever `ManifestFilter.buckets` is. */
-  bucketSummaries: BucketSummary[];
-  entryList: JsonList;
 }
 
 /** The records of one type in one data set. A data set is all the scopes that name it. */
@@ -73,7 +59,7 @@ interface TableScopeDefinition extends ScopeDefinition {
   /** The column that is the records' `id`, if that is not `table.id`. */
   naturalKey?: PgColumn;
   /**
-   * The order of the manifest, in which a device stores the records. Its indexes are cheapest to
+   * The order of a whole manifest, in which a device stores the records. Its indexes are cheapest to
    * extend in an order close to their own. Default: the records' `id`.
    */
   orderBy?: PgColumn;
@@ -95,32 +81,18 @@ export function defineTableScope({
   const { name: type, loadSyncRecordList } = definition.recordType;
   const keyHash = naturalKey ? sql`hashtext(${naturalKey})` : sql`uuid_hash(${table.id})`;
   const bucket = sql<number>`(${keyHash} & ${sql.raw(String(BUCKET_COUNT - 1))})`;
-  // `to_json` of a whole row would take twice as long. Only a natural key needs escaping.
-  const quotedId = naturalKey ? sql`to_json(id)` : sql`'"', id, '"'`;
-  const entry = sql`concat(${`{"type":"${type}","id":`}::text, ${quotedId},
-    ',"recordVersion":"', ${formatRecordVersion(sql`version_hash`)}, '","bucket":', bucket, '}')`;
   const buildScopeCondition = (user: SessionUser, partitionKeys?: string[]): SQL | undefined =>
     and(eq(table.siteId, user.siteId), buildCondition?.(user, partitionKeys));
 
   return {
     ...definition,
     countRecords: ({ database, user }) => database.$count(table, buildScopeCondition(user)),
-    async readManifest({ database, user }, { partitionKeys, buckets }) {
-      const isListed = buckets ? isAnyOf(sql`bucket`, buckets) : sql`true`;
-      // One statement, so that the entries agree with the checksums.
-      const { rows } = await database.execute<ScopeManifest & Record<string, unknown>>(sql`
-        with entries as materialized (
-          select ${keyColumn} as id, ${selectVersionHash(table, user)} as version_hash,
-            ${bucket} as bucket, ${orderBy ?? keyColumn} as sort_key
-          from ${table} where ${buildScopeCondition(user, partitionKeys)}
-        ), summaries as (
-          select bucket, count(*) as "recordCount", bit_xor(version_hash) >> 16 as checksum
-          from entries group by bucket
-        )
-        select to_json(array(select summaries from summaries)) as "bucketSummaries",
-          ${aggregateJsonList(entry)} as "entryList"
-        from (select * from entries where ${isListed} order by sort_key) as listed_entries`);
-      return rows[0] as ScopeManifest;
+    readManifest({ database, user }, { partitionKeys, buckets }) {
+      const rows = sql`
+        select ${keyColumn} as id, ${selectVersionHash(table, user)} as version_hash,
+          ${bucket} as bucket, ${buckets ? sql`null` : (orderBy ?? keyColumn)} as sort_key
+        from ${table} where ${buildScopeCondition(user, partitionKeys)}`;
+      return selectManifest(database, { type, rows, hasUuidKey: !naturalKey }, buckets);
     },
     loadSyncRecordList(context, ids) {
       const validIds = ids.filter((candidate) => keySchema.safeParse(candidate).success);

@@ -38,7 +38,7 @@ export function defineRecordLoader<Fields extends JsonFields & { id: PgColumn }>
   loadParameters,
 }: RecordSource<Fields>): RecordLoader<Fields> {
   const recordVersion = selectRecordVersion(table, USER_PARAMETERS);
-  const record = selectJsonObject({ ...fields, recordVersion });
+  const record = selectJsonObject({ recordVersion, ...fields });
   const isVisible = and(
     eq(table.siteId, USER_PARAMETERS.siteId),
     buildCondition?.(USER_PARAMETERS),

@@ -3,7 +3,7 @@ import { buildWorkOrder, buildWorkOrders } from '../../../../dev/fakeServer/fixt
 import { readDisplayedRecord } from '../../../../dev/testing/deviceState';
 import { createPreparedDevice } from '../../../../dev/testing/signedInDevice';
 import type { TestDevice } from '../../../../dev/testing/TestDevice';
-import { fetchManifestUpdate } from '../fetchManifestUpdate';
+import { fetchChangedBuckets, fetchManifestUpdate } from '../fetchManifestUpdate';
 
 const MANIFEST_ROUTE = 'GET /offline/{dataset}';
 const first = buildWorkOrder({ id: 'first', wonum: 'WO-A' });
@@ -17,10 +17,12 @@ beforeEach(async () => {
   device = await createPreparedDevice(server);
 });
 
-function fetchWorkOrderUpdate() {
+async function fetchWorkOrderUpdate() {
   const { connection, offlineDataStore } = device.user;
   const dataset = offlineDataStore.getState().datasets.find(({ name }) => name === 'workorders');
-  return fetchManifestUpdate(connection.api, dataset!, new AbortController().signal);
+  const { signal } = new AbortController();
+  const buckets = await fetchChangedBuckets(connection.api, dataset!, signal);
+  return fetchManifestUpdate(connection.api, dataset!, buckets, signal);
 }
 
 it('returns null when nothing changed', async () => {
