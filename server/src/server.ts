@@ -69,8 +69,9 @@ export async function startServer(config: Config, logger: Logger): Promise<Runni
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     // A new connection would have to prepare every statement again.
     idleTimeoutMillis: 0,
-    // Compiling a query takes longer than running any query of a request.
-    options: '-c jit=off',
+    // Compiling a query takes longer than running any query of a request. With a page cost below
+    // the default, a search without a match reads the table in index order, ten times as slowly.
+    options: '-c jit=off -c random_page_cost=4',
   });
   const app = createApp({ database, logger, mediaDirectory }, config);
   const handleRequest = getRequestListener(app.fetch);

@@ -107,16 +107,19 @@ export function defineTableScope({
 
 interface ComputedScopeDefinition extends ScopeDefinition {
   loadAllRecords: (context: UserContext) => Promise<RecordData[]>;
+  /** Default: computes the records and counts them. */
+  countRecords?: DatasetScope['countRecords'];
 }
 
 /** Defines a scope of a few computed records, each with a content hash as its `recordVersion`. */
 export function defineComputedScope({
   loadAllRecords,
+  countRecords = async (context) => (await loadAllRecords(context)).length,
   ...definition
 }: ComputedScopeDefinition): DatasetScope {
   return {
     ...definition,
-    countRecords: async (context) => (await loadAllRecords(context)).length,
+    countRecords,
     async readManifest(context, { buckets }) {
       const entries = (await loadAllRecords(context)).map(({ id, recordVersion }) => ({
         type: definition.recordType.name,

@@ -8,7 +8,7 @@ import { getRecord, type RecordType } from '../records/recordType.js';
 import type { ServerModule } from '../serverModule.js';
 import type { PortletSource } from './portletSource.js';
 import { portletSchema, type Portlet } from './schemas.js';
-import { loadPortlets } from './service.js';
+import { listPermittedPortlets, loadPortlets } from './service.js';
 
 const listRoute = createRoute({
   method: 'get',
@@ -40,6 +40,7 @@ export function createPortletsModule(sources: PortletSource[]): ServerModule {
     grant: null,
     recordType,
     loadAllRecords: (context) => loadPortlets(context, sources),
+    countRecords: async (context) => (await listPermittedPortlets(context, sources)).length,
   });
   const router = createRouter()
     .openapi(listRoute, async (context) =>

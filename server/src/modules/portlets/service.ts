@@ -31,6 +31,19 @@ const selectUserPortlets = definePreparedQuery(['userId'], (database, { userId }
     );
 });
 
+type PortletRow = Awaited<ReturnType<typeof selectUserPortlets>>[number];
+
+export async function listPermittedPortlets(
+  { database, user }: UserContext,
+  sources: PortletSource[],
+): Promise<(Omit<PortletRow, 'source'> & { source: PortletSource })[]> {
+  const rows = await selectUserPortlets(database, { userId: user.id });
+  return rows.flatMap((row) => {
+    const source = sources.find(({ name }) => name === row.source);
+    return source && hasGrant(user, source.grant) ? [{ ...row, source }] : [];
+  });
+}
+
 /**
  * Computes the permitted portlets of each of the user's groups, in display order. The group with
  * the most grants comes first, which makes its start center the default. `ids` selects among them.
@@ -40,13 +53,7 @@ export async function loadPortlets(
   sources: PortletSource[],
   ids?: string[],
 ): Promise<Portlet[]> {
-  const { database, user } = context;
-  const rows = await selectUserPortlets(database, { userId: user.id });
-  const permittedRows = rows.flatMap((row) => {
-    const source = sources.find(({ name }) => name === row.source);
-    return source && hasGrant(user, source.grant) ? [{ ...row, source }] : [];
-  });
-
+  const permittedRows = await listPermittedPortlets(context, sources);
   const portlets: Portlet[] = [];
   for (const [position, { source, target, ...row }] of permittedRows.entries()) {
     const id = `${row.groupId}.${source.name}`;

@@ -63,6 +63,18 @@ describe('GET /offline', () => {
     expect(response.body.items).toContainEqual({ dataset: 'workorders', recordCount: 3 });
   });
 
+  it('counts as many reference records as their manifest lists', async () => {
+    const technician = await createUser('technician');
+    const { manifest } = (await getJson(technician, '/offline/reference')).body;
+
+    const response = await getJson(technician, '/offline');
+
+    expect(response.body.items).toContainEqual({
+      dataset: 'reference',
+      recordCount: manifest.length,
+    });
+  });
+
   it('omits a data set that the user may not download', async () => {
     const response = await getJson(await createUser([]), '/offline');
 
