@@ -31,7 +31,7 @@ export function createSqliteAdapter(): TestSqliteAdapter {
 
       function assertUsable(sql: string): void {
         if (isClosed) throw new Error(`The connection to ${fileName} is closed`);
-        if (adapter.isDiskFull && /^\s*(insert|update)/i.test(sql)) {
+        if (adapter.isDiskFull && /^\s*(with\b[^;]*\binsert|insert|update)/i.test(sql)) {
           throw new Error('database or disk is full');
         }
       }

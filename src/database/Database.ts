@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { noop } from 'es-toolkit/function/noop';
 
@@ -42,11 +43,11 @@ export class Database {
   }
 
   runQuery<Result>(query: Operation<Result>): Promise<Result> {
-    return this.mutex.runExclusive(() => query(this.runner));
+    return this.runExclusive(() => query(this.runner));
   }
 
   runTransaction<Result>(write: Operation<Result>): Promise<Result> {
-    return this.mutex.runExclusive(() => this.commitWrite(write));
+    return this.runExclusive(() => this.commitWrite(write));
   }
 
   /**
@@ -54,7 +55,7 @@ export class Database {
    * the disk, so a loss of power can undo it, until a later durable commit.
    */
   runCacheTransaction<Result>(write: Operation<Result>): Promise<Result> {
-    return this.mutex.runExclusive(async () => {
+    return this.runExclusive(async () => {
       await this.connection.executeScript('PRAGMA synchronous = NORMAL');
       try {
         return await this.commitWrite(write);
@@ -66,6 +67,13 @@ export class Database {
 
   close(): Promise<void> {
     return this.mutex.runExclusive(() => this.connection.close());
+  }
+
+  /** Throws SQLite's own error. Drizzle's lists the parameters, which can be megabytes of records. */
+  private runExclusive<Result>(task: () => Promise<Result>): Promise<Result> {
+    return this.mutex.runExclusive(task).catch((error: unknown) => {
+      throw error instanceof DrizzleQueryError ? error.cause : error;
+    });
   }
 
   private async commitWrite<Result>(write: Operation<Result>): Promise<Result> {

@@ -121,14 +121,14 @@ describe('the database', () => {
   });
 });
 
-it('compresses a response for a client that accepts gzip', async () => {
+it.each(['gzip', 'br'])('compresses a response for a client that accepts %s', async (encoding) => {
   const { url } = await startInstance();
   const { token } = await createUser('technician');
   await Promise.all(range(10).map(() => createWorkOrder()));
-  const headers = { Authorization: `Bearer ${token}`, 'Accept-Encoding': 'gzip' };
+  const headers = { Authorization: `Bearer ${token}`, 'Accept-Encoding': encoding };
 
   const response = await fetch(`${url}/workorders`, { headers });
 
-  expect(response.headers.get('Content-Encoding')).toBe('gzip');
+  expect(response.headers.get('Content-Encoding')).toBe(encoding);
   expect(await response.json()).toMatchObject({ totalCount: 10 });
 });

@@ -12,6 +12,7 @@ import {
   createSignedInDevice,
 } from '../../../../dev/testing/signedInDevice';
 import type { TestDevice } from '../../../../dev/testing/TestDevice';
+import { getErrorMessage } from '../../../api/errors';
 import { getOfflineReadiness } from '../../../domain/connection/offlineReadiness';
 import { createWorkOrderListSource } from '../../workOrders/sources';
 
@@ -85,6 +86,17 @@ describe('a first download', () => {
 
     expect(await countStoredWorkOrders(device)).toBe(3_000);
     expect((await readDisplayedRecord(device, 'workOrder', workOrder.id))?.labor).toHaveLength(1);
+  });
+
+  it('reports a full disk without the records that it could not store', async () => {
+    const device = await createSignedInDevice(server);
+    void runAtProgress(device, 500, () => (device.sqlite.isDiskFull = true));
+    server.records.putRecords('workOrder', ...buildWorkOrders(12_000));
+
+    await device.user.offlineData.prepareDatasets(['workorders']);
+
+    const { error } = device.user.offlineDataStore.getState();
+    expect(getErrorMessage(error).slice(0, 100)).toBe('database or disk is full');
   });
 
   it('does not resume by itself after the user cancels it', async () => {
