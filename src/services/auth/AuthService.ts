@@ -33,6 +33,7 @@ export class AuthService {
     userServices: null,
     temporarySignIn: null,
   }));
+  private pendingSignOut: Promise<void> | null = null;
 
   constructor(private readonly context: AppContext) {}
 
@@ -95,6 +96,18 @@ export class AuthService {
 
   /** Leaves the user's database, with their unsent work, on the device. */
   async signOut(): Promise<void> {
+    // Sign-in shows before the database has closed, and must not have its new token deleted.
+    this.pendingSignOut ??= this.endSession().finally(() => (this.pendingSignOut = null));
+    await this.pendingSignOut;
+  }
+
+  async closeUserServices(): Promise<void> {
+    const { userServices } = this.store.getState();
+    this.store.setState({ userServices: null });
+    await userServices?.close();
+  }
+
+  private async endSession(): Promise<void> {
     if (!this.store.getState().userServices) return;
     const { settings, tokens } = this.context;
     const api = this.createApiClient(await tokens.getToken());
@@ -103,12 +116,6 @@ export class AuthService {
     await tokens.deleteToken();
     // Sign-out does not wait for the network. A token that is not revoked expires by itself.
     api.fetchData((client) => client.POST('/auth/logout')).catch(noop);
-  }
-
-  async closeUserServices(): Promise<void> {
-    const { userServices } = this.store.getState();
-    this.store.setState({ userServices: null });
-    await userServices?.close();
   }
 
   private async startSession(session: Schemas['Session']): Promise<void> {
