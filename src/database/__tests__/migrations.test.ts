@@ -14,6 +14,16 @@ import {
 } from '../schema';
 import { deleteUnlistedRecords } from '../uncheckedRecordTable';
 
+const { m0000, m0001 } = bundledMigrations.migrations;
+
+/** Creates a file with `setupSql`, and opens it with the current release. */
+async function openUpgradedDatabase(setupSql: string) {
+  const sqlite = createSqliteAdapter();
+  const connection = await sqlite.openDatabase('keyway-user.db');
+  await connection.executeScript(setupSql);
+  return Database.open(sqlite, 'user');
+}
+
 /** Rows as release 1.0.0 stored them. */
 const FIRST_RELEASE_ROWS = `
   insert into datasets values ('workorders', 'W/"1"', 1, 40, '2027-01-09T08:00:00.000Z', null, null, 0);
@@ -32,10 +42,7 @@ describe('a database of release 1.0.0', () => {
   let database: Database;
 
   beforeEach(async () => {
-    const sqlite = createSqliteAdapter();
-    const connection = await sqlite.openDatabase('keyway-user.db');
-    await connection.executeScript(bundledMigrations.migrations.m0000 + FIRST_RELEASE_ROWS);
-    database = await Database.open(sqlite, 'user');
+    database = await openUpgradedDatabase(m0000 + FIRST_RELEASE_ROWS);
   });
 
   it.each([
@@ -86,11 +93,7 @@ describe('a database of release 1.1.0', () => {
   let database: Database;
 
   beforeEach(async () => {
-    const sqlite = createSqliteAdapter();
-    const connection = await sqlite.openDatabase('keyway-user.db');
-    const { m0000, m0001 } = bundledMigrations.migrations;
-    await connection.executeScript(m0000 + m0001 + SECOND_RELEASE_ROWS);
-    database = await Database.open(sqlite, 'user');
+    database = await openUpgradedDatabase(m0000 + m0001 + SECOND_RELEASE_ROWS);
   });
 
   it('still needs the record that it had not fetched', async () => {
