@@ -15,6 +15,7 @@ function collectWonums(list: Locator, rowCount: number, direction: 1 | -1): Prom
       const viewport = element.getBoundingClientRect();
       const deadline = Date.now() + 35_000;
       const edge = direction === 1 ? 'top' : 'bottom';
+      const oppositeEdge = direction === 1 ? 'bottom' : 'top';
       const maxGapPixels = 40;
       while (Date.now() < deadline) {
         await new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve)));
@@ -25,9 +26,12 @@ function collectWonums(list: Locator, rowCount: number, direction: 1 | -1): Prom
           }))
           .filter(({ box }) => box.bottom > viewport.top && box.top < viewport.bottom)
           .sort((first, second) => (first.box.top - second.box.top) * direction);
-        // At this speed FlashList renders ahead, and can mount the first rows in view a frame late.
-        const gapPixels = ((visibleRows[0]?.box ?? viewport)[edge] - viewport[edge]) * direction;
-        if (gapPixels > maxGapPixels) continue;
+        // At this speed FlashList renders ahead, and can mount any row in view a frame late.
+        const hasGap = visibleRows.some(({ box }, index) => {
+          const expectedEdge = visibleRows[index - 1]?.box[oppositeEdge] ?? viewport[edge];
+          return (box[edge] - expectedEdge) * direction > maxGapPixels;
+        });
+        if (hasGap) continue;
 
         for (const { wonum } of visibleRows) if (wonum) wonums.add(wonum);
         if (wonums.size >= rowCount) break;
