@@ -22,6 +22,7 @@ const UNIT_BYTES = { KB: 1024, MB: 1024 * 1024 };
 const MAX_BODY_MEGABYTES = 10;
 /** A login body is parsed before the caller is known. */
 const MAX_AUTH_BODY_KILOBYTES = 16;
+const MIN_BODY_LIMIT_BYTES = MAX_AUTH_BODY_KILOBYTES * UNIT_BYTES.KB;
 const EXPOSED_HEADERS = ['Content-Disposition', 'ETag', 'Retry-After', 'X-Request-Id'];
 const MULTIPART_OVERHEAD_BYTES = 64 * 1024;
 
@@ -44,8 +45,10 @@ const limitOtherBody = createBodyLimit(MAX_BODY_MEGABYTES, 'MB');
 
 const limitBody: MiddlewareHandler = (context, next) => {
   const { method, path } = context.req;
-  // Looking for a body builds a whole `Request`, which a read does not need.
-  if (method === 'GET') return next();
+  // Looking for a body builds a whole `Request`, which a read or a small body does not need. Node
+  // refuses a request that has both a Content-Length and a Transfer-Encoding.
+  const isSmallBody = Number(context.req.header('Content-Length')) <= MIN_BODY_LIMIT_BYTES;
+  if (method === 'GET' || isSmallBody) return next();
   if (path.startsWith('/auth/')) return limitAuthBody(context, next);
   return path === '/attachments' ? limitUploadBody(context, next) : limitOtherBody(context, next);
 };
@@ -72,7 +75,7 @@ export function createApp(
   app.use(requestId());
   app.use(async (context, next) => {
     context.set('database', database);
-    context.set('logger', logger.child({ requestId: context.var.requestId }));
+    context.set('logger', logger.child({ requestId: context.get('requestId') }));
     context.set('mediaDirectory', mediaDirectory);
     context.set('loginLimiter', loginLimiter);
     context.set('clientAddress', getClientAddress(context, trustedProxyCount));

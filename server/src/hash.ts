@@ -1,14 +1,14 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import { isPlainObject, sortBy } from 'es-toolkit';
 
 export function hashText(text: string): string {
-  return createHash('sha256').update(text).digest('base64url');
+  return hash('sha256', text, 'base64url');
 }
 
 /** Returns a hash of `text` as an unsigned integer of 48 bits. */
 export function calculateChecksum(text: string): number {
-  return createHash('sha256').update(text).digest().readUIntBE(0, 6);
+  return hash('sha256', text, 'buffer').readUIntBE(0, 6);
 }
 
 /** Returns a hash of the JSON form of `value` that does not depend on the order of object keys. */

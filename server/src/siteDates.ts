@@ -1,5 +1,6 @@
-import { tz } from '@date-fns/tz';
-import { addDays, format, parseISO } from 'date-fns';
+import { tz, tzOffset } from '@date-fns/tz';
+import { parseISO } from 'date-fns';
+import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 
 /** Returns the date `dayOffset` days after `instant` in the site's time zone, as `yyyy-MM-dd`. */
 export function getSiteDate(
@@ -7,7 +8,10 @@ export function getSiteDate(
   dayOffset = 0,
   instant: string | number = Date.now(),
 ): string {
-  return format(addDays(instant, dayOffset, { in: tz(site.timeZone) }), 'yyyy-MM-dd');
+  const time = new Date(instant);
+  const shiftMinutes = tzOffset(site.timeZone, time) + dayOffset * minutesInDay;
+  const wallClockTime = new Date(time.getTime() + shiftMinutes * millisecondsInMinute);
+  return wallClockTime.toISOString().slice(0, 'yyyy-MM-dd'.length);
 }
 
 /** Returns the instant, in UTC, at which the site's clocks show `dateTime` (`2027-01-15T08:00`). */

@@ -1,5 +1,6 @@
+import { sql, type SQL } from 'drizzle-orm';
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
-import type { PgDatabase } from 'drizzle-orm/pg-core';
+import { PgDialect, type PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
@@ -17,6 +18,14 @@ export const CONNECTION_OPTIONS: pg.ClientConfig = {
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
 export type DatabasePool = Database & { $client: pg.Pool };
+
+const dialect = new PgDialect(DRIZZLE_OPTIONS);
+
+/** Returns `fragment` as text that Drizzle need not build again, unless it has parameters. */
+export function prerenderSql(fragment: SQL): SQL {
+  const query = dialect.sqlToQuery(fragment);
+  return query.params.length === 0 ? sql.raw(query.sql) : fragment;
+}
 
 /**
  * Drizzle's `transaction` never releases a pooled connection on which BEGIN fails, so restarts of

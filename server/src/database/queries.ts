@@ -9,9 +9,11 @@ import {
 } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
+import { memoize, pick } from 'es-toolkit';
 import pg from 'pg';
 
 import type { Database } from './client.js';
+import { definePreparedQuery, type PreparedQuery } from './preparedQuery.js';
 
 /** Like `inArray`, but with one parameter however many `values` there are. */
 export function isAnyOf(column: SQLWrapper, values: readonly (string | number)[] | SQL): SQL {
@@ -34,6 +36,28 @@ function collectDefinedKeys(rows: Record<string, unknown>[]): Set<string> {
   return keys;
 }
 
+function defineBulkInsert(table: PgTable, keys: string[]): PreparedQuery<'json', unknown> {
+  const columns = Object.entries(pick(getTableColumns(table), keys));
+  const names = columns.map(([, column]) => sql.identifier(toSnakeCase(column.name)));
+  const definitions = columns.map(
+    ([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
+  );
+  return definePreparedQuery(['json'], (database, { json }) => {
+    const insertion = database.$with('insertion', {}).as(sql`
+      insert into ${table} ${names}
+      select * from json_to_recordset(${json}) as input ${definitions}`);
+    // Drizzle prepares only what it builds, and its own `insert` names every column.
+    return database
+      .with(insertion)
+      .select({})
+      .from(sql`(select) empty`);
+  });
+}
+
+const getBulkInsert = memoize((table: PgTable) =>
+  memoize((keys: string[]) => defineBulkInsert(table, keys), { getCacheKey: String }),
+);
+
 /**
  * Inserts `rows` in order, with one statement and one parameter. A column that no row sets takes
  * its default; a column that only some rows set is `null` in the others.
@@ -44,17 +68,9 @@ export async function insertRows<Table extends PgTable>(
   rows: Table['$inferInsert'][],
 ): Promise<void> {
   if (rows.length === 0) return;
-  const definedKeys = collectDefinedKeys(rows);
-  const columns = Object.entries(getTableColumns<PgTable>(table)).filter(([key]) =>
-    definedKeys.has(key),
-  );
-  const names = columns.map(([, column]) => sql.identifier(toSnakeCase(column.name)));
-  const definitions = columns.map(
-    ([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
-  );
-  await database.execute(sql`
-    insert into ${table} ${names}
-    select * from json_to_recordset(${JSON.stringify(rows)}) as input ${definitions}`);
+  await getBulkInsert(table)([...collectDefinedKeys(rows)])(database, {
+    json: JSON.stringify(rows),
+  });
 }
 
 /** Returns the driver's error. Drizzle's wrapper holds the SQL and its parameters. */

@@ -27,8 +27,8 @@ export const logRequest: MiddlewareHandler<AppEnvironment> = async (context, nex
 
   const { method, path } = context.req;
   const { status, ok } = context.res;
-  const { logger, clientAddress } = context.var;
-  const username = (context.var.user as SessionUser | undefined)?.username;
+  const { logger, clientAddress, user } = context.var;
+  const username = (user as SessionUser | undefined)?.username;
   const durationMs = Math.round(performance.now() - startTime);
   // Every device probes /health every few seconds.
   const level = path === '/health' && ok ? 'debug' : 'info';

@@ -63,7 +63,8 @@ export type GrantRequirement = Grant | Grant[] | null;
 export const FORBIDDEN_MESSAGE = 'You do not have permission to do this.';
 
 export function hasGrant(user: { grants: Grant[] }, requirement: GrantRequirement): boolean {
-  return requirement === null || [requirement].flat().some((grant) => user.grants.includes(grant));
+  if (Array.isArray(requirement)) return requirement.some((grant) => user.grants.includes(grant));
+  return requirement === null || user.grants.includes(requirement);
 }
 
 /** Throws a 403 unless `user` meets `requirement`. */

@@ -13,7 +13,7 @@ interface RouteAuthorization {
 async function authenticateRequest(context: Context<AppEnvironment>): Promise<void> {
   const token = context.req.header('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
   if (!token) throw new ApiError(401, 'unauthorized', 'Sign in to continue.');
-  context.set('user', await getSessionUser(context.var.database, token));
+  context.set('user', await getSessionUser(context.get('database'), token));
 }
 
 /** Like `requireGrant(null)`, but also admits a user who must change their password. */
@@ -33,7 +33,7 @@ export function requireGrant(grant: GrantRequirement): RouteAuthorization {
     security: [{ bearerAuth: [] }],
     middleware: async (context, next) => {
       await authenticateRequest(context);
-      const { user } = context.var;
+      const user = context.get('user');
       if (user.mustChangePassword) {
         throw new ApiError(403, 'passwordChangeRequired', 'Choose a new password to continue.');
       }

@@ -1,6 +1,7 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, sql } from 'drizzle-orm';
 
 import type { Database } from '../../database/client.js';
+import { selectJsonObject } from '../../database/jsonRows.js';
 import { definePreparedQuery } from '../../database/preparedQuery.js';
 import { groupGrants, sessions, sites, userGroups, users } from '../../database/schema/security.js';
 import { calculateChecksum, hashText } from '../../hash.js';
@@ -36,14 +37,16 @@ const selectSessionUser = definePreparedQuery(['tokenHash'], (database, { tokenH
     .orderBy(groupGrants.grant);
   return database
     .select({
-      id: users.id,
-      username: users.username,
-      displayName: users.displayName,
-      siteId: users.siteId,
-      site: sites,
-      mustChangePassword: users.mustChangePassword,
-      grants: sql<Grant[]>`to_json(array${grantsQuery})`,
-      session: { tokenHash: sessions.tokenHash, expiresAt: sessions.expiresAt },
+      user: selectJsonObject({
+        id: users.id,
+        username: users.username,
+        displayName: users.displayName,
+        siteId: users.siteId,
+        site: selectJsonObject(getTableColumns(sites)),
+        mustChangePassword: users.mustChangePassword,
+        grants: sql<Grant[]>`array${grantsQuery}`,
+        session: selectJsonObject({ tokenHash: sessions.tokenHash, expiresAt: sessions.expiresAt }),
+      }),
     })
     .from(sessions)
     .innerJoin(users, and(eq(users.id, sessions.userId), eq(users.isDisabled, false)))
@@ -56,10 +59,10 @@ export async function getSessionUser(database: Database, token: string): Promise
   const [row] = await selectSessionUser(database, { tokenHash: hashText(token) });
   if (!row) throw new ApiError(401, 'unauthorized', 'Your session has expired. Sign in again.');
 
-  const { sharedVersion, ...site } = row.site;
+  const { sharedVersion, ...site } = row.user.site;
   return {
-    ...row,
+    ...row.user,
     site,
-    versionSalt: calculateChecksum(JSON.stringify([sharedVersion, row.grants])),
+    versionSalt: calculateChecksum(JSON.stringify([sharedVersion, row.user.grants])),
   };
 }

@@ -3,7 +3,7 @@ import { desc, eq } from 'drizzle-orm';
 import { definePreparedQuery } from '../../database/preparedQuery.js';
 import { startCenterPortlets } from '../../database/schema/portlets.js';
 import { groupGrants, securityGroups, userGroups } from '../../database/schema/security.js';
-import { hashJson } from '../../hash.js';
+import { hashText } from '../../hash.js';
 import { hasGrant } from '../auth/grants.js';
 import type { UserContext } from '../auth/sessionUser.js';
 import type { PortletSource } from './portletSource.js';
@@ -59,7 +59,7 @@ export async function loadPortlets(
     const id = `${row.groupId}.${source.name}`;
     if (ids && !ids.includes(id)) continue;
     const portlet = { id, position, ...row, ...(await source.compute(context, target)) };
-    portlets.push({ ...portlet, recordVersion: hashJson(portlet) });
+    portlets.push({ ...portlet, recordVersion: hashText(JSON.stringify(portlet)) });
   }
   return portlets;
 }

@@ -12,8 +12,6 @@ interface RecordSource<Fields> {
   fields: Fields;
   /** Narrows the rows of the user's site. */
   buildCondition?: (user: { username: SQL }) => SQL | undefined;
-  /** Returns a value for each `sql.placeholder` in `fields`. */
-  loadParameters?: (context: UserContext) => Promise<Record<string, unknown>>;
 }
 
 type LoadedRecord<Fields> = SelectResultFields<Fields> & { recordVersion: string };
@@ -22,7 +20,9 @@ interface RecordLoader<Fields> extends Pick<TableRecordType, 'loadSyncRecordList
   loadRecords: (context: UserContext, ids: string[]) => Promise<LoadedRecord<Fields>[]>;
 }
 
-const USER_PARAMETERS = {
+/** The values of the requesting user that a record's `fields` can refer to. */
+export const USER_PARAMETERS = {
+  grants: sql`${sql.placeholder('grants')}`,
   siteId: sql`${sql.placeholder('siteId')}`,
   username: sql`${sql.placeholder('username')}`,
   versionSalt: sql`${sql.placeholder('versionSalt')}`,
@@ -35,7 +35,6 @@ export function defineRecordLoader<Fields extends JsonFields & { id: PgColumn }>
   table,
   fields,
   buildCondition,
-  loadParameters,
 }: RecordSource<Fields>): RecordLoader<Fields> {
   const recordVersion = selectRecordVersion(table, USER_PARAMETERS);
   const record = selectJsonObject({ recordVersion, ...fields });
@@ -46,14 +45,10 @@ export function defineRecordLoader<Fields extends JsonFields & { id: PgColumn }>
   const selectRecords = defineQueryByKeys(fields.id, [], (database, hasKey) =>
     database.select({ record }).from(table).where(and(isVisible, hasKey)),
   );
-  const loadAllParameters = async (context: UserContext): Promise<Record<string, unknown>> => ({
-    ...context.user,
-    ...(await loadParameters?.(context)),
-  });
 
   return {
     async loadRecords(context, ids) {
-      const rows = await selectRecords(context.database, ids, await loadAllParameters(context));
+      const rows = await selectRecords(context.database, ids, { ...context.user });
       return rows.map((row) => row.record as LoadedRecord<Fields>);
     },
     async loadSyncRecordList(context, type, condition) {
@@ -63,7 +58,7 @@ export function defineRecordLoader<Fields extends JsonFields & { id: PgColumn }>
         .from(table)
         .where(and(isVisible, condition))
         .prepare(UNNAMED_STATEMENT)
-        .execute(await loadAllParameters(context));
+        .execute({ ...context.user });
       return row?.list ?? '';
     },
   };

@@ -98,11 +98,13 @@ export class BatchHistory {
   }
 
   addEntry(
-    transaction: Pick<HistoryRow, 'localId' | 'kind' | 'at'>,
+    { localId, kind, at }: Pick<HistoryRow, 'localId' | 'kind' | 'at'>,
     { recordType, id, rowstamp, status, memo }: RecordChange,
   ): void {
     const row: HistoryRow = {
-      ...transaction,
+      localId,
+      kind,
+      at,
       rowstamp,
       previousRowstamp: rowstamp ? this.rows.getPreviousRowstamp(id, rowstamp) : null,
       status,

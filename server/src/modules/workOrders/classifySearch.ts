@@ -1,4 +1,4 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { and, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../../database/client.js';
 import { buildSearchCondition } from '../../database/queries.js';
@@ -17,19 +17,19 @@ const sampledWorkOrders = sql`${workOrders} tablesample system ((
 
 /**
  * Classifies `search` by a sample of `scope`. Its terms are `broad` if they are too short or too
- * common for the trigram index. Every search of a small scope is `ordinary`.
+ * common for the trigram index. Those of a `smallScope` are not sampled.
  */
 export async function classifySearch(
   database: Database,
   scope: SQL | undefined,
   search: string,
   maxSmallScopeRowCount = MAX_SMALL_SCOPE_ROW_COUNT,
-): Promise<'rare' | 'ordinary' | 'broad'> {
+): Promise<'smallScope' | 'rare' | 'ordinary' | 'broad'> {
   if (!search.trim()) return 'ordinary';
   const scopeRowCount = await database.$count(
     sql`(select from ${workOrders} where ${scope} limit ${maxSmallScopeRowCount + 1}) scope`,
   );
-  if (scopeRowCount <= maxSmallScopeRowCount) return 'ordinary';
+  if (scopeRowCount <= maxSmallScopeRowCount) return 'smallScope';
   if (!TRIGRAM_PATTERN.test(search)) return 'broad';
 
   // A count with a `limit` would be simpler, but PostgreSQL then scans the table for some rare terms.
@@ -49,4 +49,15 @@ export async function classifySearch(
  */
 export function buildRareSearchCondition(condition: SQL | undefined): SQL {
   return sql`${workOrders.id} = any(array(select id from ${workOrders} where ${condition}))`;
+}
+
+/**
+ * Tests each row of `scope` for `search`. For a common term, PostgreSQL would read the entries of all
+ * its matches in the trigram index, which `is true` rules out.
+ */
+export function buildUnindexedSearchCondition(
+  scope: SQL | undefined,
+  search: string,
+): SQL | undefined {
+  return and(scope, sql`(${buildSearchCondition(workOrders.searchText, search)}) is true`);
 }

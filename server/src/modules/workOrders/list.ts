@@ -6,7 +6,11 @@ import { buildDueDateKey, workOrders } from '../../database/schema/workOrders.js
 import { fetchPage, type Page, type SortOrder } from '../../http/paging.js';
 import { selectDisplayName } from '../auth/displayName.js';
 import type { SessionUser, UserContext } from '../auth/sessionUser.js';
-import { buildRareSearchCondition, classifySearch } from './classifySearch.js';
+import {
+  buildRareSearchCondition,
+  buildUnindexedSearchCondition,
+  classifySearch,
+} from './classifySearch.js';
 import type { WorkOrderQuery, WorkOrderSort, WorkOrderSummary } from './schemas.js';
 
 const dueDateKey = buildDueDateKey(workOrders.dueDate);
@@ -74,13 +78,16 @@ export async function listWorkOrders(
   query: WorkOrderQuery,
 ): Promise<Page<WorkOrderSummary>> {
   const { search = '', exactCount, ...filter } = query;
-  const searchClass = await classifySearch(database, buildWorkOrderCondition(user, filter), search);
+  const scope = buildWorkOrderCondition(user, filter);
+  const searchClass = await classifySearch(database, scope, search);
   const condition = buildWorkOrderCondition(user, query);
   const source = {
     table: workOrders,
     fields: summaryFields,
     where: searchClass === 'rare' ? buildRareSearchCondition(condition) : condition,
     sortOrder: SORT_ORDERS[query.sort ?? 'priority'],
+    countWhere:
+      searchClass === 'smallScope' ? buildUnindexedSearchCondition(scope, search) : undefined,
     isCounted: exactCount === true || searchClass !== 'broad',
   };
   return fetchPage(database, source, query);

@@ -1,20 +1,19 @@
 import { eq, sql } from 'drizzle-orm';
-import { mapValues, without } from 'es-toolkit';
 
 import { selectChildRows } from '../../database/jsonRows.js';
 import {
   failureReports,
   laborEntries,
   safetyItems,
+  workflowTransitions,
   workOrders,
   workOrderTasks,
 } from '../../database/schema/workOrders.js';
 import { selectAttachments } from '../attachments/selectAttachments.js';
 import { selectDisplayName } from '../auth/displayName.js';
-import type { UserContext } from '../auth/sessionUser.js';
 import { hasMaterials, issuedMaterialRows, plannedMaterialRows } from '../inventory/materials.js';
 import { selectHistory } from '../records/history.js';
-import { defineRecordLoader } from '../records/recordLoader.js';
+import { defineRecordLoader, USER_PARAMETERS } from '../records/recordLoader.js';
 import type { TableRecordType } from '../records/recordType.js';
 import { selectVersionFields } from '../records/versionFields.js';
 import { summaryFields } from './list.js';
@@ -24,7 +23,7 @@ import {
   type WorkOrder,
   type WorkOrderStatus,
 } from './schemas.js';
-import { loadDefaultTransitions } from './workflow.js';
+import { selectPermittedTransitions } from './workflow.js';
 
 /** Whether costs were reported against the work order, which then cannot be cancelled. */
 export const hasActuals = sql<boolean>`(${hasMaterials} or
@@ -66,20 +65,11 @@ const failureReport = sql<WorkOrder['failureReport']>`coalesce(
    from ${failureReports} where ${eq(failureReports.woId, workOrders.id)}),
   '{"problemCode": null, "causeCode": null, "remedyCode": null}')`;
 
-/** The values of the placeholders in `transitions`. */
-async function loadTransitionParameters(
-  context: UserContext,
-): Promise<Record<string, Transitions>> {
-  const defaultTransitions = await loadDefaultTransitions(context);
-  return {
-    defaultTransitions,
-    transitionsWithoutCancel: mapValues(defaultTransitions, (statuses) => without(statuses, 'CAN')),
-  };
-}
+const isNotCancellation = sql`${workflowTransitions.toStatus} <> 'CAN'`;
 
 const transitions = sql<Transitions>`case when ${hasActuals}
-  then ${sql.placeholder('transitionsWithoutCancel')}::json
-  else ${sql.placeholder('defaultTransitions')}::json end`;
+  then ${selectPermittedTransitions(USER_PARAMETERS.grants, isNotCancellation)}
+  else ${selectPermittedTransitions(USER_PARAMETERS.grants)} end`;
 
 const loader = defineRecordLoader({
   table: workOrders,
@@ -98,7 +88,6 @@ const loader = defineRecordLoader({
     history: selectHistory<WorkOrderStatus>('workOrder', workOrders.id),
     transitions,
   },
-  loadParameters: loadTransitionParameters,
 });
 
 export const workOrderRecordType: TableRecordType<WorkOrder> = {

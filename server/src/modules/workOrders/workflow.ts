@@ -1,6 +1,9 @@
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+
 import { definePreparedQuery } from '../../database/preparedQuery.js';
+import { isAnyOf } from '../../database/queries.js';
 import { workflowTransitions } from '../../database/schema/workOrders.js';
-import { hasGrant } from '../auth/grants.js';
+import type { Grant } from '../auth/grants.js';
 import type { UserContext } from '../auth/sessionUser.js';
 import type { Transitions, WorkOrderStatus } from './schemas.js';
 
@@ -14,11 +17,13 @@ export const STATUS_LABELS: Record<WorkOrderStatus, string> = {
   CAN: 'Cancelled',
 };
 
+const OFFER_ORDER = [workflowTransitions.position, workflowTransitions.toStatus];
+
 const selectTransitions = definePreparedQuery([], (database) =>
   database
     .select()
     .from(workflowTransitions)
-    .orderBy(workflowTransitions.position, workflowTransitions.toStatus),
+    .orderBy(...OFFER_ORDER),
 );
 
 export function loadWorkflow({
@@ -27,19 +32,29 @@ export function loadWorkflow({
   return selectTransitions(database, {});
 }
 
+/** Returns a scalar subquery for the transitions that `grants` allow and that match `condition`. */
+export function selectPermittedTransitions(
+  grants: Grant[] | SQL,
+  condition?: SQL,
+): SQL<Transitions> {
+  const { fromStatus, toStatus, grant } = workflowTransitions;
+  const toStatuses = sql`array(
+    select ${toStatus} from ${workflowTransitions}
+    where ${and(eq(fromStatus, sql`current_status`), isAnyOf(grant, grants), condition)}
+    order by ${sql.join(OFFER_ORDER, sql`, `)})`;
+  // `json_strip_nulls` removes the whitespace, which each downloaded work order would repeat.
+  return sql`(
+    select json_strip_nulls(json_object_agg(current_status, ${toStatuses}))
+    from unnest(enum_range(null::work_order_status)) current_status)`;
+}
+
 /** Returns the transitions that the user's grants allow, before any rule about one record. */
-export async function loadDefaultTransitions(context: UserContext): Promise<Transitions> {
-  const transitions: Transitions = {
-    WAPPR: [],
-    APPR: [],
-    WMATL: [],
-    INPRG: [],
-    COMP: [],
-    CLOSE: [],
-    CAN: [],
-  };
-  for (const { fromStatus, toStatus, grant } of await loadWorkflow(context)) {
-    if (hasGrant(context.user, grant)) transitions[fromStatus].push(toStatus);
-  }
-  return transitions;
+export async function loadDefaultTransitions({
+  database,
+  user,
+}: UserContext): Promise<Transitions> {
+  const { rows } = await database.execute(
+    sql`select ${selectPermittedTransitions(user.grants)} as transitions`,
+  );
+  return rows[0]?.transitions as Transitions;
 }

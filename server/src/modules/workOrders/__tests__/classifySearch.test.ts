@@ -16,7 +16,7 @@ it.each([
   ['a common term in a large scope', 'pump', 2, 'broad'],
   ['a short term in a large scope', 'zq', 2, 'broad'],
   ['a term that is not in the sample of a large scope', 'turbine', 2, 'rare'],
-  ['a common term in a small scope', 'pump', 3, 'ordinary'],
+  ['a common term in a small scope', 'pump', 3, 'smallScope'],
   ['a blank search of a large scope', ' ', 2, 'ordinary'],
 ])('classifies %s', async (_name, search, maxSmallScopeRowCount, expectedClass) => {
   const scope = eq(workOrders.siteId, testSite.siteId);
