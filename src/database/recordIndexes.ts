@@ -20,13 +20,25 @@ export function getFieldTerm(field: string): string {
   return `data ->> '${field}'`;
 }
 
-export function getOrderTerms(orderBy: SortKey[]): string[] {
-  const terms = orderBy.flatMap(({ field, isDescending, isNullable }) => {
-    const value = getFieldTerm(field);
-    const term = isDescending ? `${value} desc` : value;
-    return isNullable ? [`${value} is null`, term] : [term];
+/** One expression of an `order by` clause: the value of `field`, or whether that is null. */
+export interface OrderTerm {
+  sql: string;
+  field: string;
+  isNullTest?: boolean;
+  isDescending: boolean;
+}
+
+export function getOrderTerms(orderBy: SortKey[]): OrderTerm[] {
+  const terms = orderBy.flatMap(({ field, isDescending = false, isNullable }): OrderTerm[] => {
+    const value = { sql: getFieldTerm(field), field, isDescending };
+    const nullTest = { sql: `${value.sql} is null`, field, isNullTest: true, isDescending: false };
+    return isNullable ? [nullTest, value] : [value];
   });
-  return [...terms, 'id'];
+  return [...terms, { sql: 'id', field: 'id', isDescending: false }];
+}
+
+export function formatOrderTerm({ sql, isDescending }: OrderTerm): string {
+  return isDescending ? `${sql} desc` : sql;
 }
 
 /** Finds the few records that have one value in `field`, such as the meters of an asset. */
@@ -45,7 +57,11 @@ function defineLookupIndex(type: RecordType, field: string): RecordIndex {
 function defineSortIndex({ type, orderBy }: RecordQuery, coveredFields: string[]): RecordIndex {
   return {
     name: snakeCase(`${type} sort ${orderBy[0]?.field}`),
-    terms: [...getOrderTerms(orderBy), ...coveredFields.map(getFieldTerm), 'search_text'],
+    terms: [
+      ...getOrderTerms(orderBy).map(formatOrderTerm),
+      ...coveredFields.map(getFieldTerm),
+      'search_text',
+    ],
     where: `type = '${type}'`,
     canServe: (query) => query.type === type && isEqual(query.orderBy, orderBy),
   };

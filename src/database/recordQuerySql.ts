@@ -4,7 +4,7 @@ import type { RecordReference } from '../domain/records/recordKeys';
 import type { Condition, RecordQuery } from '../domain/records/recordQuery';
 import { splitSearchTerms } from '../domain/records/searchText';
 import { buildCaselessPatterns } from './globPatterns';
-import { findIndexName, getFieldTerm, getOrderTerms } from './recordIndexes';
+import { findIndexName, formatOrderTerm, getFieldTerm, type OrderTerm } from './recordIndexes';
 import { records } from './schema';
 
 export function buildFieldSql(field: string): SQL {
@@ -23,7 +23,7 @@ export function buildReferencesSql(references: RecordReference[]): SQL {
 }
 
 /** SQLite reads a JSON boolean as 0 or 1. */
-function encodeValue(value: string | number | boolean): string | number {
+export function encodeValue(value: string | number | boolean): string | number {
   return typeof value === 'boolean' ? Number(value) : value;
 }
 
@@ -73,9 +73,9 @@ function findConstantTerm(condition: Condition): string | undefined {
 }
 
 /** Omits the constant terms, because SQLite would sort every match by such an expression. */
-export function buildOrderBySql({ orderBy, conditions }: RecordQuery): SQL[] {
+export function buildOrderBySql(terms: OrderTerm[], conditions: Condition[]): SQL[] {
   const constantTerms = conditions.map(findConstantTerm);
-  return getOrderTerms(orderBy)
-    .filter((term) => !constantTerms.includes(term))
-    .map(sql.raw);
+  return terms
+    .filter((term) => !constantTerms.includes(term.sql))
+    .map((term) => sql.raw(formatOrderTerm(term)));
 }

@@ -1,4 +1,4 @@
-import { count, or, sql } from 'drizzle-orm';
+import { and, count, or, sql, type SQL } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array/groupBy';
 
 import type { SyncRecord } from '../api/types';
@@ -8,6 +8,7 @@ import type { RecordQuery } from '../domain/records/recordQuery';
 import { listCodeSpellings } from '../domain/scan/codes';
 import type { QueryRunner } from './Database';
 import { buildCaselessPatterns } from './globPatterns';
+import { getOrderTerms, type OrderTerm } from './recordIndexes';
 import { buildFromSql, buildOrderBySql, buildReferencesSql, buildWhereSql } from './recordQuerySql';
 import { records } from './schema';
 
@@ -16,8 +17,10 @@ const SYNC_RECORD_COLUMNS = {
   data: sql`json(${records.data})`.mapWith(JSON.parse),
 };
 
-export interface RowRange {
-  offset: number;
+/** A part of a query's rows. */
+interface RowRange {
+  condition?: SQL;
+  orderTerms: OrderTerm[];
   limit: number;
 }
 
@@ -78,12 +81,13 @@ export async function selectRecordsByQuery(
   query: RecordQuery,
   range?: RowRange,
 ): Promise<SyncRecord[]> {
+  const orderTerms = range?.orderTerms ?? getOrderTerms(query.orderBy);
   const statement = runner
     .select(SYNC_RECORD_COLUMNS)
     .from(buildFromSql(query, 'rows'))
-    .where(buildWhereSql(query))
-    .orderBy(...buildOrderBySql(query));
-  const rows = await (range ? statement.limit(range.limit).offset(range.offset) : statement);
+    .where(and(buildWhereSql(query), range?.condition))
+    .orderBy(...buildOrderBySql(orderTerms, query.conditions));
+  const rows = await (range ? statement.limit(range.limit) : statement);
   return rows as SyncRecord[];
 }
 

@@ -4,6 +4,7 @@ import { createSqliteAdapter } from '../../../dev/testing/createSqliteAdapter';
 import { buildWorkOrderQuery, type WorkOrderFilter } from '../../domain/workOrders/listQuery';
 import { OPEN_STATUSES } from '../../domain/workOrders/statusRules';
 import { Database, type QueryRunner } from '../Database';
+import { selectRecordPage } from '../recordPages';
 import { countRecords, selectRecordsByCode, selectRecordsByQuery } from '../recordTable';
 
 async function explainQuery(runQuery: (runner: QueryRunner) => Promise<unknown>) {
@@ -49,6 +50,20 @@ it('reads the work orders of one priority without sorting them', async () => {
   const plan = await explainQuery((runner) => selectRecordsByQuery(runner, query));
 
   expect(plan).toMatch(/^SEARCH .* work_order_sort_priority \(<expr>=\?\)$/);
+});
+
+it.each([
+  ['priority', [3, 0, '2027-01-09', 'WO-1042', 'id']],
+  ['due', [0, '2027-01-09', 3, 'WO-1042', 'id']],
+  ['newest', ['2027-01-09T08:00:00.000Z', 'WO-1042', 'id']],
+] as const)('seeks an earlier page by %s', async (sort, boundary) => {
+  const cursor = JSON.stringify({ isBackward: true, boundary });
+
+  const plan = await explainQuery((runner) =>
+    selectRecordPage(runner, buildQuery({ sort }), 50, cursor),
+  );
+
+  expect(plan).toMatch(/^(SEARCH .* work_order_sort_.*[<>]\?\)\n?)+$/);
 });
 
 it('counts only the work orders that have the listed statuses', async () => {

@@ -38,7 +38,7 @@ export interface IdentifiedRow {
   id: string;
 }
 
-function getFieldValue(row: object, field: string): FieldValue | null {
+export function getFieldValue(row: object, field: string): FieldValue | null {
   return (row as Record<string, FieldValue | null>)[field] ?? null;
 }
 

@@ -3,6 +3,7 @@ import { noop } from 'es-toolkit/function/noop';
 
 import type { DatasetName, Page } from '../../api/types';
 import { PAGE_SIZE } from '../../constants/config';
+import { selectRecordPage } from '../../database/recordPages';
 import {
   countRecords,
   selectRecordsByQuery,
@@ -121,20 +122,13 @@ export class RecordRepository {
     return { data: record.data as RecordOf<Type>, appliedBatchCount };
   }
 
-  /** A local cursor is a row offset. Pending changes never move stored rows, so it stays valid. */
   async loadPage<Row>(source: ListSource<Row>, cursor?: string): Promise<Snapshot<Page<Row>>> {
     this.assertDownloaded(source.datasets, source.partition);
     const appliedBatchCount = this.getAppliedBatchCount();
-    const offset = Number(cursor ?? 0);
-    const records = await this.context.database.runQuery((runner) =>
-      selectRecordsByQuery(runner, source.query, { offset, limit: PAGE_SIZE + 1 }),
+    const page = await this.context.database.runQuery((runner) =>
+      selectRecordPage(runner, source.query, PAGE_SIZE, cursor),
     );
-    const data: Page<Row> = {
-      items: records.slice(0, PAGE_SIZE).map((record) => record.data as Row),
-      nextCursor: records.length > PAGE_SIZE ? String(offset + PAGE_SIZE) : null,
-      previousCursor: offset > 0 ? String(offset - PAGE_SIZE) : null,
-    };
-    return { data, appliedBatchCount };
+    return { data: page as Page<Row>, appliedBatchCount };
   }
 
   /** Separate from `loadPage`, because counting a long list takes several times as long as a page. */
