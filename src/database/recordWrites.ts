@@ -27,18 +27,23 @@ const FIRST_CODE = buildDerivedSql(CODE_FIELDS, ([value]) => `upper(trim(${value
 const SECOND_CODE = buildDerivedSql(CODE_FIELDS, ([, value = 'null']) => `upper(trim(${value}))`);
 
 /**
+ * Keeps SQLite from flattening a subquery, and so from computing its columns again for each use.
+ * Unlike `materialized`, it needs no temporary table.
+ */
+const EVALUATE_ONCE = sql`limit -1 offset 0`;
+
+/**
  * Stores the `records` of each of `jsonBodies` with one statement. SQLite does all the parsing, which
  * would block the JavaScript thread for most of a download. A stored manifest must list the records.
  */
 export async function upsertRecordBodies(runner: QueryRunner, jsonBodies: string[]): Promise<void> {
-  const inputs = jsonBodies.map(
-    (json) => sql`
-      select value ->> '$.type' as type, jsonb_extract(value, '$.data') as data
-      from json_each(${json}, '$.records')`,
+  const elementQueries = jsonBodies.map(
+    (json) => sql`select jsonb(value) as element from json_each(${json}, '$.records')`,
   );
-  // Without `materialized`, SQLite would extract `data` again for each column that reads it.
   await runner.run(sql`
-    with input as materialized (${sql.join(inputs, sql` union all `)})
+    with elements as (${sql.join(elementQueries, sql` union all `)} ${EVALUATE_ONCE}), input as (
+      select element ->> '$.type' as type, jsonb_extract(element, '$.data') as data
+      from elements ${EVALUATE_ONCE})
     insert into ${records} (type, id, record_version, search_text, first_code, second_code, data)
     select type, data ->> '$.id', data ->> '$.recordVersion',
       coalesce(${SEARCH_TEXT}, ''), ${FIRST_CODE}, ${SECOND_CODE}, data
