@@ -6,8 +6,10 @@ import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { fonts, radius, spacing } from '../constants/theme';
+import { useQueuedCount } from '../hooks/useConnectionStatus';
 import { useHapticFeedback } from '../hooks/useHapticFeedback';
 import { createStyles } from '../hooks/useTheme';
+import { useUnsentUploadCount } from '../hooks/useUploads';
 import type { Tab } from './useTabs';
 
 const MAX_BADGE_COUNT = 99;
@@ -26,7 +28,9 @@ export function TabBarItem({ tab, isSelected, isRaised, onPress }: TabBarItemPro
   const { t } = useTranslation();
   const styles = useStyles();
   const playFeedback = useHapticFeedback();
-  const { label, icon, badgeCount = 0 } = tab;
+  const { name, label, icon } = tab;
+  const unsentCount = useQueuedCount() + useUnsentUploadCount();
+  const badgeCount = name === 'Sync' ? unsentCount : 0;
   const color = isSelected ? 'onHeaderAccent' : 'onHeaderMuted';
 
   return (

@@ -7,8 +7,6 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useConnectionStatus } from '../hooks/useConnectionStatus';
-import { useUnsentUploadCount } from '../hooks/useUploads';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import { ScanScreen } from '../screens/scan/ScanScreen';
@@ -22,15 +20,12 @@ export interface Tab {
   label: string;
   icon: LucideIcon;
   screen: ComponentType;
-  badgeCount?: number;
 }
 
 /** The signed-in user's tabs, in display order. */
 export function useTabs(): Tab[] {
   const { t } = useTranslation();
   const { mainModule } = useModules();
-  const { queuedCount } = useConnectionStatus();
-  const uploadCount = useUnsentUploadCount();
 
   return compact<Tab | undefined>([
     { name: 'Home', label: t('common.tabs.home'), icon: House, screen: HomeScreen },
@@ -41,13 +36,7 @@ export function useTabs(): Tab[] {
       screen: ROUTE_SCREENS[mainModule.route],
     },
     { name: 'Scan', label: t('common.tabs.scan'), icon: ScanLine, screen: ScanScreen },
-    {
-      name: 'Sync',
-      label: t('common.tabs.sync'),
-      icon: RefreshCw,
-      screen: SyncScreen,
-      badgeCount: queuedCount + uploadCount,
-    },
+    { name: 'Sync', label: t('common.tabs.sync'), icon: RefreshCw, screen: SyncScreen },
     { name: 'More', label: t('common.tabs.more'), icon: LayoutGrid, screen: MoreScreen },
   ]);
 }

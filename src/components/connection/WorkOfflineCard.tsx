@@ -2,7 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useConnectionStatus } from '../../hooks/useConnectionStatus';
+import { useConnection, useOfflineReadiness } from '../../hooks/useConnectionStatus';
 import { useUserServices } from '../../hooks/useServices';
 import { SwitchRow } from '../forms/SwitchRow';
 import { ListCard } from '../ListCard';
@@ -11,7 +11,8 @@ import { ListCard } from '../ListCard';
 export function WorkOfflineCard(): ReactElement | null {
   const { t } = useTranslation();
   const { connection } = useUserServices();
-  const { readiness, isWorkingOffline } = useConnectionStatus();
+  const { isWorkingOffline } = useConnection();
+  const readiness = useOfflineReadiness();
   if (readiness !== 'ready' && !isWorkingOffline) return null;
 
   return (

@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/layout/Flex';
-import { useConnectionStatus } from '../../hooks/useConnectionStatus';
+import { useConnection } from '../../hooks/useConnectionStatus';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useUserServices } from '../../hooks/useServices';
@@ -16,7 +16,7 @@ import { useUserServices } from '../../hooks/useServices';
 export function DownloadAge(): ReactElement | null {
   const { t } = useTranslation();
   const { formatTimeAgo } = useFormatter();
-  const { mode } = useConnectionStatus();
+  const { mode } = useConnection();
   const lastDownloadAt = useStore(
     useUserServices().offlineDataStore,
     (state) => state.lastDownloadAt,

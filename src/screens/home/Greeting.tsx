@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
 import { Column } from '../../components/layout/Flex';
-import { useConnectionStatus } from '../../hooks/useConnectionStatus';
+import { useLastSyncAt } from '../../hooks/useConnectionStatus';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useProfile } from '../../hooks/useProfile';
@@ -19,7 +19,7 @@ function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
 export function Greeting(): ReactElement {
   const { t } = useTranslation();
   const { user, site } = useProfile();
-  const { lastSyncAt } = useConnectionStatus();
+  const lastSyncAt = useLastSyncAt();
   const { formatTimeAgo } = useFormatter();
   const siteTime = new TZDate(useCurrentTime(millisecondsInMinute), site.timeZone);
   const [firstName = user.displayName] = user.displayName.split(' ');

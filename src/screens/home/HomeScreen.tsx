@@ -13,7 +13,7 @@ import { ReadFallback } from '../../components/ReadFallback';
 import { CountTilesSkeleton, Skeleton } from '../../components/Skeleton';
 import { TopTabs } from '../../components/TopTabs';
 import { WorkingNow } from '../../components/workOrders/WorkingNow';
-import { useConnectionStatus } from '../../hooks/useConnectionStatus';
+import { useSendingCount } from '../../hooks/useConnectionStatus';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { usePortlets } from '../../hooks/usePortlets';
 import { useSyncAction } from '../../hooks/useSyncAction';
@@ -29,7 +29,7 @@ export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const read = usePortlets();
   const syncQueue = useSyncAction();
-  const { sendingCount } = useConnectionStatus();
+  const sendingCount = useSendingCount();
   const { modules } = useModules();
   const columnCount = useColumnCount();
   const isShortWindow = useIsShortWindow();

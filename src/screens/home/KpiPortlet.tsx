@@ -12,7 +12,7 @@ import { BarChart } from '../../components/BarChart';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/layout/Flex';
-import { useConnectionStatus } from '../../hooks/useConnectionStatus';
+import { useConnection } from '../../hooks/useConnectionStatus';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useOpenListLink } from './useOpenListLink';
 
@@ -22,7 +22,7 @@ export function KpiPortlet({ portlet }: { portlet: Schemas['KpiPortlet'] }): Rea
   const openListLink = useOpenListLink();
   const { value, unit, target, isHigherBetter, trend, link } = portlet.payload;
   // The site's finished work is not downloaded, so an offline list would contradict the figure.
-  const canOpenList = useConnectionStatus().mode === 'online' && link !== undefined;
+  const canOpenList = useConnection().mode === 'online' && link !== undefined;
 
   function formatValue(figure: number | null): string {
     if (figure === null) return t('home.kpi.noValue');

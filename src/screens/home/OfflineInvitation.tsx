@@ -12,7 +12,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { spacing } from '../../constants/theme';
 import type { OfflineReadiness } from '../../domain/connection/offlineReadiness';
 import { useOpenSyncTab } from '../../hooks/useAppNavigation';
-import { useConnectionStatus } from '../../hooks/useConnectionStatus';
+import { useConnection, useOfflineReadiness } from '../../hooks/useConnectionStatus';
 import { useDeviceAction } from '../../hooks/useDeviceAction';
 import { useFullDownload } from '../../hooks/useFullDownload';
 import { useToast } from '../../hooks/useOverlays';
@@ -24,7 +24,8 @@ export function OfflineInvitation(): ReactElement | null {
   const showToast = useToast();
   const runAction = useDeviceAction();
   const openSyncTab = useOpenSyncTab();
-  const { readiness, isReachable } = useConnectionStatus();
+  const { isReachable } = useConnection();
+  const readiness = useOfflineReadiness();
   const { downloadAllDatasets, progress, isDownloading, hasFailed } = useFullDownload();
   const [dismissedReadiness, setDismissedReadiness] = useStoredValue<OfflineReadiness>(
     'home.dismissedInvitation',

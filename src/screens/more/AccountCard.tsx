@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useConnectionStatus } from '../../hooks/useConnectionStatus';
+import { useQueuedCount } from '../../hooks/useConnectionStatus';
 import { useConfirm } from '../../hooks/useOverlays';
 import { useServices } from '../../hooks/useServices';
 import { useUnsentUploadCount } from '../../hooks/useUploads';
@@ -15,7 +15,7 @@ import { useUnsentUploadCount } from '../../hooks/useUploads';
 export function AccountCard(): ReactElement {
   const { t } = useTranslation();
   const { auth } = useServices();
-  const { queuedCount } = useConnectionStatus();
+  const queuedCount = useQueuedCount();
   const uploadCount = useUnsentUploadCount();
   const navigation = useAppNavigation();
   const confirm = useConfirm();

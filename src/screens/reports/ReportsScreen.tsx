@@ -8,7 +8,7 @@ import { Screen } from '../../components/layout/Screen';
 import { StateView } from '../../components/StateView';
 import { TopTabs } from '../../components/TopTabs';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useConnectionStatus } from '../../hooks/useConnectionStatus';
+import { useConnection } from '../../hooks/useConnectionStatus';
 import { ReportFormLoader } from './form/ReportFormScreen';
 import { ReportCatalog } from './ReportCatalog';
 import { ReportViewer } from './ReportViewerScreen';
@@ -18,7 +18,7 @@ import { useSavedReports } from './useSavedReports';
 export function ReportsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isOnline = useConnectionStatus().mode === 'online';
+  const isOnline = useConnection().mode === 'online';
   const savedCount = useSavedReports().length;
   const [tab, setTab] = useState<'run' | 'saved'>(isOnline ? 'run' : 'saved');
   const savedLabel =

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { WorkOrderSummary } from '../../api/types';
 import { Button } from '../../components/Button';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useConnectionStatus } from '../../hooks/useConnectionStatus';
+import { useConnection } from '../../hooks/useConnectionStatus';
 import { useToast } from '../../hooks/useOverlays';
 import { useHasGrant } from '../../hooks/useProfile';
 import { useRunReport } from './useRunReport';
@@ -25,7 +25,7 @@ export function WorkOrderReportButton({
   const showWarning = (message: string): void => showToast({ tone: 'warning', message });
   const runReport = useRunReport(showWarning);
   const savedReport = useSavedReports().find(({ query }) => query.woId === woId);
-  const isOnline = useConnectionStatus().mode === 'online';
+  const isOnline = useConnection().mode === 'online';
   const canRun = useHasGrant('reports.workOrders');
   if (!canRun) return null;
 

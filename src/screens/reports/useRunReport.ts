@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ReportRequest, SavedReport } from '../../domain/reports/types';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useConnectionStatus } from '../../hooks/useConnectionStatus';
+import { useQueuedCount } from '../../hooks/useConnectionStatus';
 import { useConfirm, useToast } from '../../hooks/useOverlays';
 import { useUserServices } from '../../hooks/useServices';
 import { useUnsentUploadCount } from '../../hooks/useUploads';
@@ -18,7 +18,7 @@ export function useRunReport(
   const navigation = useAppNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
-  const unsyncedCount = useConnectionStatus().queuedCount + useUnsentUploadCount();
+  const unsyncedCount = useQueuedCount() + useUnsentUploadCount();
 
   function confirmUnsyncedWork(): Promise<boolean> {
     return confirm({

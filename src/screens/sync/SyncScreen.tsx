@@ -8,7 +8,7 @@ import { useHiddenBanner } from '../../components/connection/ConnectionBanner';
 import { useBannerContent } from '../../components/connection/useBannerContent';
 import { Screen } from '../../components/layout/Screen';
 import { TopTabs } from '../../components/TopTabs';
-import { useConnectionStatus } from '../../hooks/useConnectionStatus';
+import { useQueuedCount } from '../../hooks/useConnectionStatus';
 import { useUnsentUploadCount } from '../../hooks/useUploads';
 import type { SyncTabKey, TabParamList } from '../../navigation/types';
 import { LogTab } from './log/LogTab';
@@ -35,7 +35,7 @@ export function SyncScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<SyncScreenProps['navigation']>();
   const tab = useRoute<SyncScreenProps['route']>().params?.tab ?? 'waiting';
-  const { queuedCount } = useConnectionStatus();
+  const queuedCount = useQueuedCount();
   const uploadCount = useUnsentUploadCount();
 
   const tabs = (

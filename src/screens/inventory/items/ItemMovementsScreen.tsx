@@ -11,7 +11,7 @@ import { ListToolbar } from '../../../components/lists/ListToolbar';
 import { PagedList } from '../../../components/lists/PagedList';
 import { RecordTitle } from '../../../components/RecordTitle';
 import type { Movement } from '../../../domain/inventory/types';
-import { useConnectionStatus } from '../../../hooks/useConnectionStatus';
+import { useConnection } from '../../../hooks/useConnectionStatus';
 import { useMovementList } from '../../../hooks/useInventoryLists';
 import { useRecord } from '../../../hooks/useRecord';
 import type { ScreenProps } from '../../../navigation/types';
@@ -25,7 +25,7 @@ export function ItemMovementsScreen({
   const { t } = useTranslation();
   const item = useRecord('item', itemnum).data;
   const list = useMovementList({ itemnum, returnable });
-  const isOffline = useConnectionStatus().mode === 'offline';
+  const isOffline = useConnection().mode === 'offline';
   const title = t(returnable ? 'inventory.movements.returnTitle' : 'inventory.movements.title');
 
   function openReturnForm({ localId: issueLocalId, woId, storeroom, bin }: Movement): void {

@@ -10,7 +10,7 @@ import { FormLoader } from '../../../components/forms/FormLoader';
 import { Column } from '../../../components/layout/Flex';
 import { Screen } from '../../../components/layout/Screen';
 import type { Report } from '../../../domain/reports/types';
-import { useConnectionStatus } from '../../../hooks/useConnectionStatus';
+import { useConnection } from '../../../hooks/useConnectionStatus';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { ScreenProps } from '../../../navigation/types';
 import { useReports } from '../useReports';
@@ -26,7 +26,7 @@ import { ParameterField } from './ParameterField';
 function ReportForm({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const isOnline = useConnectionStatus().mode === 'online';
+  const isOnline = useConnection().mode === 'online';
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const runReport = useRunReport(setErrorMessage);
   const { control, handleSubmit, formState } = useForm<ReportFormValues>({

@@ -9,7 +9,7 @@ import { WorkOfflineCard } from '../../../components/connection/WorkOfflineCard'
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { ReadFallback } from '../../../components/ReadFallback';
-import { useConnectionStatus } from '../../../hooks/useConnectionStatus';
+import { useConnection } from '../../../hooks/useConnectionStatus';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useDeviceAction } from '../../../hooks/useDeviceAction';
 import { useConfirm } from '../../../hooks/useOverlays';
@@ -22,7 +22,7 @@ import { useDatasetChoice } from './useDatasetChoice';
 export function OfflineDataTab(): ReactElement {
   const { t } = useTranslation();
   const { offlineData, offlineDataStore } = useUserServices();
-  const { isReachable } = useConnectionStatus();
+  const { isReachable } = useConnection();
   const hasData = useStore(offlineDataStore, ({ datasets }) => datasets.length > 0);
   const choice = useDatasetChoice();
   const confirm = useConfirm();

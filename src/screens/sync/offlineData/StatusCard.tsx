@@ -17,7 +17,7 @@ import { IconTile } from '../../../components/IconTile';
 import { Column, Row } from '../../../components/layout/Flex';
 import { ProgressBar } from '../../../components/ProgressBar';
 import type { OfflineReadiness } from '../../../domain/connection/offlineReadiness';
-import { useConnectionStatus } from '../../../hooks/useConnectionStatus';
+import { useConnection, useOfflineReadiness } from '../../../hooks/useConnectionStatus';
 import { useDeviceAction } from '../../../hooks/useDeviceAction';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useUserServices } from '../../../hooks/useServices';
@@ -58,7 +58,8 @@ export function StatusCard({ choice }: { choice: DatasetChoice }): ReactElement 
   const { t } = useTranslation();
   const { offlineData, offlineDataStore } = useUserServices();
   const { formatTimeAgo } = useFormatter();
-  const { readiness, isReachable } = useConnectionStatus();
+  const { isReachable } = useConnection();
+  const readiness = useOfflineReadiness();
   const runAction = useDeviceAction();
   const state = useStore(offlineDataStore);
   const { datasets, lastDownloadAt, isDownloading, progress, error } = state;

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { StateView } from '../../../components/StateView';
-import { useConnectionStatus } from '../../../hooks/useConnectionStatus';
+import { useLastSyncAt } from '../../../hooks/useConnectionStatus';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useSyncAction } from '../../../hooks/useSyncAction';
@@ -17,7 +17,7 @@ import { listStyles } from '../listStyles';
 export function EmptyQueue(): ReactElement {
   const { t } = useTranslation();
   const { formatTimeAgo } = useFormatter();
-  const { lastSyncAt } = useConnectionStatus();
+  const lastSyncAt = useLastSyncAt();
   const hasUploads = useUnsentUploadCount() > 0;
   const syncQueue = useSyncAction();
   useCurrentTime(millisecondsInMinute);
