@@ -19,6 +19,8 @@ const KEEP_ALIVE_TIMEOUT_MS = 125_000;
 const REQUEST_TIMEOUT_MS = 20 * 60_000;
 /** Releases the locks of an instance that froze or lost its network in the middle of a batch. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+/** A busy Node accepts connections slowly, and those beyond its default of 511 can be reset. */
+const CONNECTION_BACKLOG = 4096;
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
 
@@ -82,7 +84,7 @@ export async function startServer(config: Config, logger: Logger): Promise<Runni
     (request, response) =>
       compressResponse(request, response, () => void handleRequest(request, response)),
   );
-  await once(server.listen(config.port, config.listenAddress), 'listening');
+  await once(server.listen(config.port, config.listenAddress, CONNECTION_BACKLOG), 'listening');
 
   return {
     port: (server.address() as AddressInfo).port,
