@@ -45,13 +45,16 @@ function usePages<Row>(
   return useInfiniteQuery(
     {
       queryKey: [origin, 'pages', source.query],
-      queryFn: async ({ pageParam: cursor, signal, queryKey }): Promise<Snapshot<Page<Row>>> => {
+      queryFn: async ({ pageParam, signal, queryKey }): Promise<Snapshot<Page<Row>>> => {
+        const loaded = queryClient.getQueryData<Pages<Row>>(queryKey);
+        const topPage = loaded?.pages[0]?.data;
+        // Reading the first page by the cursor that led back to it would hide new rows above it.
+        const isFirstPage = pageParam === loaded?.pageParams[0] && !topPage?.previousCursor;
+        const cursor = isFirstPage ? undefined : pageParam;
         if (origin === 'local') return records.loadPage(source, cursor);
         const snapshot = await records.fetchPage(source, cursor, signal);
         // Only the first page has the count. The others inherit it, so it outlives that page.
-        const totalCount =
-          snapshot.data.totalCount ??
-          queryClient.getQueryData<Pages<Row>>(queryKey)?.pages[0]?.data.totalCount;
+        const totalCount = snapshot.data.totalCount ?? topPage?.totalCount;
         return { ...snapshot, data: { ...snapshot.data, totalCount } };
       },
       initialPageParam: undefined as string | undefined,
