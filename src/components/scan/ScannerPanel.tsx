@@ -1,15 +1,17 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { radius } from '../../constants/theme';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useIsSoftKeyboardOpen } from '../../hooks/useIsSoftKeyboardOpen';
+import { useOverlayState } from '../../hooks/useOverlays';
 import { createStyles } from '../../hooks/useTheme';
 import { CameraProblem } from '../camera/CameraProblem';
 import { TorchButton } from '../camera/TorchButton';
 import { useCamera } from '../camera/useCamera';
 import { Column } from '../layout/Flex';
+import { LayerIdContext } from '../overlays/ModalPortal';
 import { useHardwareScanner } from './HardwareScanner';
 import { ManualCodeField } from './ManualCodeField';
 import { ScanReticle, ScanStatus } from './ScanOverlay';
@@ -31,7 +33,13 @@ export function ScannerPanel({ onScan, hint, isFlexible }: ScannerPanelProps): R
   const camera = useCamera();
   const scanHandler = useScanHandler(onScan);
   const { submitCode, submitFrame, activeCode } = scanHandler;
-  const isBusy = activeCode !== null;
+  const layerId = useContext(LayerIdContext);
+  // A scan stays active while a sheet or a dialog above the panel waits for the user.
+  const isCovered = useOverlayState(
+    ({ layers, confirmations }) =>
+      confirmations.length > 0 || (layers.at(-1)?.id ?? null) !== layerId,
+  );
+  const isBusy = activeCode !== null && !isCovered;
   // A small phone has no room for the picture, the field and the keyboard.
   const isTyping = useIsSoftKeyboardOpen();
   useHardwareScanner(scanHandler);

@@ -35,6 +35,15 @@ it('makes one lookup and one prompt for 30 callbacks of one scan', async () => {
   expect(server.countRequests('GET /lookup')).toBe(1);
 });
 
+it('stops showing the lookup once its prompt is open', async () => {
+  await renderApp(await createSignedInDevice(server), { route });
+
+  await scanWithCamera('X-1');
+
+  await screen.findByText('No match');
+  expect(screen.queryByText('Looking up X-1', { includeHiddenElements: true })).toBeNull();
+});
+
 it('ignores the label that is still in view when the prompt closes', async () => {
   await renderApp(await createSignedInDevice(server), { route });
   await scanWithCamera('X-1');
