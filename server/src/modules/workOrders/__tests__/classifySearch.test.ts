@@ -4,7 +4,11 @@ import { beforeEach, expect, it } from 'vitest';
 import { createWorkOrder, testSite } from '../../../../test/factories.js';
 import { database } from '../../../../test/testServer.js';
 import { workOrders } from '../../../database/schema/workOrders.js';
-import { buildRareSearchCondition, classifySearch } from '../classifySearch.js';
+import {
+  buildRareSearchCondition,
+  buildUnindexedSearchCondition,
+  classifySearch,
+} from '../classifySearch.js';
 
 beforeEach(async () => {
   for (const description of ['Align pump', 'Grease pump', 'Test valve']) {
@@ -31,4 +35,12 @@ it('selects the same rows with the condition for a rare search', async () => {
   );
 
   expect(await database.$count(workOrders, buildRareSearchCondition(condition))).toBe(2);
+});
+
+it('selects the rows that have every term with the unindexed condition', async () => {
+  const scope = eq(workOrders.siteId, testSite.siteId);
+
+  const condition = buildUnindexedSearchCondition(scope, 'PUMP align');
+
+  expect(await database.$count(workOrders, condition)).toBe(1);
 });
